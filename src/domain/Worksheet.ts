@@ -1,0 +1,9 @@
+/** A string is always written as text and never as a formula. */
+export type WorksheetRow = readonly (string | number)[];
+
+export interface Worksheet {
+  readonly name: string;
+  /** In characters. */
+  readonly columnWidths: readonly number[];
+  readonly rows: readonly WorksheetRow[];
+}

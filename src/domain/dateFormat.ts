@@ -1,0 +1,36 @@
+import { translate } from '../locales/i18n';
+import {
+  countDaysBetween,
+  getDay,
+  getTimeOfDay,
+  getWeekdayIndex,
+  type Day,
+  type Instant,
+  type Month,
+} from './calendar';
+
+/** Returns 05/01/2027 for a day and 01/2027 for a month. `Intl` differs between phones. */
+export function formatDate(dayOrMonth: Day | Month): string {
+  return dayOrMonth.split('-').reverse().join('/');
+}
+
+function findRelativeName(day: Day, today: Day): string | null {
+  const elapsedDayCount = countDaysBetween(day, today);
+  if (elapsedDayCount === 0) return translate('common.today');
+  return elapsedDayCount === 1 ? translate('common.yesterday') : null;
+}
+
+/** Returns the word for today or yesterday, else the date. */
+export function formatRelativeDay(day: Day, today: Day): string {
+  return findRelativeName(day, today) ?? formatDate(day);
+}
+
+/** Returns the word for today or yesterday, else the weekday and the date. */
+export function formatDayHeading(day: Day, today: Day): string {
+  const weekdays = translate('common.weekdays', { returnObjects: true });
+  return findRelativeName(day, today) ?? `${weekdays[getWeekdayIndex(day)]}, ${formatDate(day)}`;
+}
+
+export function formatRelativeInstant(instant: Instant, today: Day): string {
+  return `${formatRelativeDay(getDay(instant), today)}, ${getTimeOfDay(instant)}`;
+}

@@ -1,0 +1,59 @@
+import { addDays, getStartOfDay, type Day } from '../calendar';
+import { getEntries } from '../ledger/ledger';
+import type { Ledger } from '../ledger/types';
+import { sumAmounts } from '../money';
+import { getDebtOverview, type CustomerSummary } from './overview';
+import type { DebtEntry } from './types';
+
+export const AGE_BANDS = ['under30', 'from30To90', 'over90'] as const;
+export type AgeBand = (typeof AGE_BANDS)[number];
+
+export interface AgeBandDebtor {
+  readonly summary: CustomerSummary;
+  /** The part of the customer's balance that lies in the band. */
+  readonly amount: number;
+}
+
+export interface AgeBandTotal {
+  readonly debtors: readonly AgeBandDebtor[];
+  readonly amount: number;
+}
+
+/** Payments settle the oldest debt first, so a balance consists of the newest debts. */
+function sumUnpaidSince(entries: readonly DebtEntry[], balance: number, start: string): number {
+  let debtSum = 0;
+  for (let index = entries.length - 1; index >= 0 && debtSum < balance; index--) {
+    const entry = entries[index] as DebtEntry;
+    if (entry.occurredAt < start) break;
+    if (entry.type !== 'payment') debtSum += entry.amount;
+  }
+  return Math.min(debtSum, balance);
+}
+
+function totalBand(debtors: readonly AgeBandDebtor[]): AgeBandTotal {
+  return {
+    debtors: debtors.filter(({ amount }) => amount > 0),
+    amount: sumAmounts(debtors, ({ amount }) => amount),
+  };
+}
+
+export function calculateDebtAges(ledger: Ledger, today: Day): Record<AgeBand, AgeBandTotal> {
+  const startOfUnder30 = getStartOfDay(addDays(today, -29));
+  const startOfUpTo90 = getStartOfDay(addDays(today, -90));
+  const under30: AgeBandDebtor[] = [];
+  const from30To90: AgeBandDebtor[] = [];
+  const over90: AgeBandDebtor[] = [];
+  for (const summary of getDebtOverview(ledger).debtorSummaries) {
+    const entries = getEntries(ledger, summary.customer.id);
+    const amountUnder30 = sumUnpaidSince(entries, summary.balance, startOfUnder30);
+    const amountUpTo90 = sumUnpaidSince(entries, summary.balance, startOfUpTo90);
+    under30.push({ summary, amount: amountUnder30 });
+    from30To90.push({ summary, amount: amountUpTo90 - amountUnder30 });
+    over90.push({ summary, amount: summary.balance - amountUpTo90 });
+  }
+  return {
+    under30: totalBand(under30),
+    from30To90: totalBand(from30To90),
+    over90: totalBand(over90),
+  };
+}

@@ -1,0 +1,54 @@
+import { isInRange, type InstantRange } from '../calendar';
+import type { Ledger } from '../ledger/types';
+import { sumAmounts } from '../money';
+import { getEntryKind, type DebtEntry, type EntryKind } from './types';
+
+export interface DebtFlow {
+  /** Excludes opening balances. */
+  readonly newDebt: number;
+  /** Excludes write-offs. */
+  readonly collected: number;
+}
+
+/** Walks each customer's entries from the newest, so a recent range costs little. */
+function listEntriesInRange(ledger: Ledger, { start, end }: InstantRange): DebtEntry[] {
+  const entriesInRange: DebtEntry[] = [];
+  ledger.entriesByCustomerId.forEach((entries) => {
+    for (let index = entries.length - 1; index >= 0; index--) {
+      const entry = entries[index] as DebtEntry;
+      if (entry.occurredAt < start) break;
+      if (entry.occurredAt < end) entriesInRange.push(entry);
+    }
+  });
+  return entriesInRange;
+}
+
+function sumKind(entries: readonly DebtEntry[], kind: EntryKind): number {
+  return sumAmounts(entries, (entry) => (getEntryKind(entry) === kind ? entry.amount : 0));
+}
+
+function summarizeFlow(entries: readonly DebtEntry[]): DebtFlow {
+  return { newDebt: sumKind(entries, 'debt'), collected: sumKind(entries, 'payment') };
+}
+
+export function calculateDebtFlow(ledger: Ledger, range: InstantRange): DebtFlow {
+  return summarizeFlow(listEntriesInRange(ledger, range));
+}
+
+/** `ranges` must be in chronological order. */
+export function calculateDebtFlows(ledger: Ledger, ranges: readonly InstantRange[]): DebtFlow[] {
+  const span = { start: ranges[0]?.start ?? '', end: ranges.at(-1)?.end ?? '' };
+  const entries = listEntriesInRange(ledger, span);
+  return ranges.map((range) =>
+    summarizeFlow(entries.filter((entry) => isInRange(entry.occurredAt, range))),
+  );
+}
+
+/** A debt that records an order is left out, because order revenue already counts it. */
+export function calculateCreditSales(ledger: Ledger, range: InstantRange): number {
+  const entries = listEntriesInRange(ledger, range);
+  return sumKind(
+    entries.filter((entry) => entry.orderId === undefined),
+    'debt',
+  );
+}

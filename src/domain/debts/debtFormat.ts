@@ -1,0 +1,31 @@
+import { translate } from '../../locales/i18n';
+import { countDaysBetween, type Day } from '../calendar';
+import { formatDate } from '../dateFormat';
+import { formatInteger, formatMoney } from '../money';
+import { getSignedAmount } from './balance';
+import type { DebtEntry } from './types';
+
+export function formatSignedAmount(entry: DebtEntry): string {
+  const signedAmount = getSignedAmount(entry);
+  return (signedAmount > 0 ? '+' : '') + formatMoney(signedAmount);
+}
+
+export function formatBalance(balance: number): string {
+  if (balance === 0) return translate('debts.balance.settled');
+  const amount = formatMoney(Math.abs(balance));
+  return translate(balance > 0 ? 'debts.balance.owed' : 'debts.balance.overpaid', { amount });
+}
+
+export function formatDueDay(dueDay: Day, today: Day): string {
+  const overdueDayCount = countDaysBetween(dueDay, today);
+  if (overdueDayCount < 0) return translate('debts.due.upcoming', { date: formatDate(dueDay) });
+  if (overdueDayCount === 0) return translate('debts.due.today');
+  return translate('debts.due.overdue', { dayCount: formatInteger(overdueDayCount) });
+}
+
+export function formatReminderMessage(shopName: string, balance: number): string {
+  return translate('collection.reminder.message', {
+    shopName: shopName || translate('collection.reminder.defaultShopName'),
+    amount: formatMoney(balance),
+  });
+}

@@ -1,0 +1,91 @@
+import { parseAmount } from '../money';
+import { isValidPhone, normalizePhone } from '../phone';
+import { foldText } from '../search';
+import { parsePaperLine, removeListMarker, type PaperDebt } from './parsePaperLine';
+
+interface Columns {
+  readonly separator: RegExp;
+  readonly columnCount: number;
+  readonly nameIndex: number;
+  readonly phoneIndex: number;
+  readonly amountIndex: number;
+}
+
+const NAME_HEADER = /^(?:ho (?:va )?ten|ten|ten khach(?: hang)?|khach(?: hang| no)?|name)$/;
+const PHONE_HEADER = /^(?:sdt|dt|(?:so )?dien thoai|so dt|phone)$/;
+const AMOUNT_HEADER =
+  /^(?:so tien(?: no)?|tien(?: no)?|(?:con |so |du |tong )?no(?: cu)?|amount)(?: \((?:d|dong|vnd|₫)\))?$/;
+const SPACED_HEADER =
+  /^(?:stt )?(?:ho (?:va )?)?ten(?: khach)?\W+(?:(?:sdt|so dien thoai)\W+)?so tien$/;
+const TITLE = /^(?:so no|so ghi no|danh sach|cong no|bang ke)\b/;
+// Accents are kept here, because "Tống" is a surname.
+const TOTAL_LABEL = /^(?:tổng(?: cộng| nợ| tiền)?|tong cong|cộng)$/;
+const CELL_SEPARATORS = [/\t/, /;/, /\|/, /,(?=(?:[^"]*"[^"]*")*[^"]*$)/];
+const MAX_TITLE_LINE_COUNT = 5;
+/** Longer text cannot be a row. It is returned unread, and the form then flags it. */
+const MAX_LINE_LENGTH = 500;
+
+function splitCells(line: string, separator: RegExp): string[] {
+  return line.split(separator).map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
+}
+
+function readColumns(line: string): Columns | null {
+  if (line.length > MAX_LINE_LENGTH) return null;
+  for (const separator of CELL_SEPARATORS) {
+    const cells = splitCells(foldText(line.replace(/\t/g, '¦')).replace(/¦/g, '\t'), separator);
+    const nameIndex = cells.findIndex((cell) => NAME_HEADER.test(cell));
+    const amountIndex = cells.findIndex((cell) => AMOUNT_HEADER.test(cell));
+    if (nameIndex < 0 || amountIndex < 0) continue;
+    const phoneIndex = cells.findIndex((cell) => PHONE_HEADER.test(cell));
+    return { separator, columnCount: cells.length, nameIndex, phoneIndex, amountIndex };
+  }
+  return null;
+}
+
+function readPhoneCell(cell: string): string | null {
+  if (/^[-–]?$/.test(cell)) return null;
+  // A spreadsheet drops the leading zero of a phone that it takes for a number.
+  if (/^[35789]\d{8}$/.test(cell)) return `0${cell}`;
+  return isValidPhone(cell) ? normalizePhone(cell) : cell;
+}
+
+function parseLine(line: string, columns: Columns | null): PaperDebt {
+  if (line.length > MAX_LINE_LENGTH) return { name: line, phone: null, amount: null };
+  const cells = columns ? splitCells(line, columns.separator) : [];
+  if (columns === null || cells.length !== columns.columnCount) return parsePaperLine(line);
+  const name = cells[columns.nameIndex] ?? '';
+  const amountText = cells[columns.amountIndex] ?? '';
+  const amount = parseAmount(amountText);
+  return {
+    name: amount === null ? `${name} ${amountText}`.trim() : name,
+    phone: readPhoneCell(cells[columns.phoneIndex] ?? ''),
+    amount,
+  };
+}
+
+function isTitle(line: string, isAboveHeader: boolean): boolean {
+  const text = foldText(removeListMarker(line));
+  if (TITLE.test(text) || SPACED_HEADER.test(text)) return true;
+  if (!isAboveHeader) return false;
+  // Above a header row, a year or a month is part of a title, but an amount is somebody's debt.
+  const { phone, amount } = parseLine(line.replace(/\b20\d\d\b/g, ''), null);
+  return phone === null && (amount === null || amount <= 31);
+}
+
+export function splitPaperLines(text: string): string[] {
+  return text.split(/\r\n|[\r\n\u2028]/).filter((line) => /[^\s,;|"-]/.test(line));
+}
+
+/** Reads lines pasted from a notes app or a spreadsheet, leaving out its title, header and total. */
+export function parsePaperDebts(text: string): PaperDebt[] {
+  const lines = splitPaperLines(text.normalize('NFC'));
+  const headerIndex = lines.slice(0, MAX_TITLE_LINE_COUNT + 1).findIndex(readColumns);
+  const columns = readColumns(lines[headerIndex] ?? '');
+  return lines
+    .filter((line, index) => {
+      if (index === headerIndex) return false;
+      return index >= MAX_TITLE_LINE_COUNT || !isTitle(line, index < headerIndex);
+    })
+    .map((line) => parseLine(line, columns))
+    .filter(({ name }) => !TOTAL_LABEL.test(name.toLowerCase()));
+}

@@ -1,0 +1,69 @@
+import { parseAmount } from '../money';
+import { findPhone } from '../phone';
+import { foldCharacters, foldText } from '../search';
+
+export interface PaperDebt {
+  readonly name: string;
+  readonly phone: string | null;
+  /** Null when the line has no amount or several. `name` then keeps the unread text. */
+  readonly amount: number | null;
+}
+
+const LIST_MARKER =
+  /^\s*(?:\d{1,4}(?:[.)/:]\s+|[.)](?=[^\d\s])|\s+-\s+(?=\D)|[\t;,|](?=\D))|[-–•*+]\s*)/;
+// These patterns run on folded text.
+const UNIT_AMOUNT =
+  /\d+(?:[.,]\d+)* ?(?:k|nghin|ngan|trieu|tr|ty)(?: ?(?:\d{1,3}(?:k| ?nghin| ?ngan)?|ruoi))?/;
+const PLAIN_AMOUNT = /\d{1,3}(?:[., ]\d{3})+(?:[.,]00)?|\d{4,}(?:[.,]00)?/;
+const CURRENCY = /(?: ?(?:₫|vnd|dong|d))?/;
+const AMOUNT = new RegExp(
+  `(?<![\\w/]|\\d[.,])(?:${UNIT_AMOUNT.source}|${PLAIN_AMOUNT.source})${CURRENCY.source}(?![\\w/]|[.,]\\d)`,
+  'g',
+);
+const TRAILING_SMALL_AMOUNT = /(?<![\w/]|\d[.,-])\d{1,3}(?: ?[₫d])?(?=[\s.;,|]*$)/g;
+/** In "Cô 7" the digit is the birth rank that serves as the name. */
+const RANK_NAME = /^(?:anh|chi|co|chu|bac|ba|ong|di|cau|mo|thim|duong|em) (?:\d|10)(?= |$)/;
+const SEPARATORS = /^[\s"'.,;:|=–-]+|[\s"'.,;:|=–-]+$/g;
+const FILLER_WORDS = /(?:^|\s)(?:còn nợ|còn thiếu|nợ|thiếu|còn|sđt|sdt|đt)$/;
+
+function cleanName(text: string): string {
+  const name = text
+    .replace(/\(\s*\)/g, '')
+    .replace(/\s+/g, ' ')
+    .replace(SEPARATORS, '');
+  const nameWithoutFiller = name.replace(FILLER_WORDS, '');
+  return nameWithoutFiller === name || nameWithoutFiller === ''
+    ? name
+    : cleanName(nameWithoutFiller);
+}
+
+function findSoleAmount(text: string): RegExpMatchArray | null {
+  const foldedText = foldCharacters(text).replace(RANK_NAME, (name) => '_'.repeat(name.length));
+  const matches = [...foldedText.matchAll(AMOUNT)];
+  const candidates = matches.length > 0 ? matches : [...foldedText.matchAll(TRAILING_SMALL_AMOUNT)];
+  const [match] = candidates;
+  if (match === undefined || candidates.length > 1) return null;
+  const isNegative = /\s[-−]$/.test(foldedText.slice(0, match.index));
+  return isNegative ? null : match;
+}
+
+export function removeListMarker(line: string): string {
+  return line.replace(LIST_MARKER, '').trim();
+}
+
+/** Reads a name, a phone and an amount, in any order, from one NFC line of free text. */
+export function parsePaperLine(line: string): PaperDebt {
+  const content = removeListMarker(line.replace(/\u00a0/g, ' '));
+  const phoneMatch = findPhone(content);
+  const phone = phoneMatch?.phone ?? null;
+  const text = phoneMatch
+    ? `${cleanName(phoneMatch.textBefore)}\t${phoneMatch.textAfter.replace(/^[,;|)]/, '')}`.trim()
+    : content;
+
+  const match = findSoleAmount(text);
+  const amount = match && parseAmount(foldText(match[0]));
+  if (match === null || amount === null) return { name: cleanName(text), phone, amount: null };
+  const start = match.index ?? 0;
+  const nameParts = [text.slice(0, start), text.slice(start + match[0].length)].map(cleanName);
+  return { name: nameParts.join(' ').trim(), phone, amount };
+}

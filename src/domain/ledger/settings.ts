@@ -1,0 +1,30 @@
+import type { Instant } from '../calendar';
+import type { RevenueBookHeader, SectorKey, TaxMethod } from '../tax/types';
+import type { Ledger, LedgerChange } from './types';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+export interface BankAccount {
+  readonly bankBin: string;
+  readonly accountNumber: string;
+  readonly holderName: string;
+}
+
+export interface Settings {
+  readonly shopName: string;
+  readonly theme: ThemePreference;
+  readonly nextOrderNumber: number;
+  readonly bankAccount?: BankAccount;
+  readonly taxSector?: SectorKey;
+  readonly taxMethod?: TaxMethod;
+  readonly revenueBookHeader?: RevenueBookHeader;
+  readonly lastBackupAt?: Instant;
+  readonly backupReminderDismissedAt?: Instant;
+}
+
+export const DEFAULT_SETTINGS: Settings = { shopName: '', theme: 'system', nextOrderNumber: 1 };
+
+export function updateSettings(ledger: Ledger, update: Partial<Settings>): LedgerChange[] {
+  return [{ type: 'putSettings', settings: { ...ledger.settings, ...update } }];
+}

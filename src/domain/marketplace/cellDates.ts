@@ -1,0 +1,65 @@
+import { getStartOfDay, isValidDay, type Instant } from '../calendar';
+import { UserFacingError } from '../UserFacingError';
+import type { ExportRow } from './readTable';
+import type { MarketplaceChannel } from './types';
+
+export type DateOrder = 'dayFirst' | 'monthFirst';
+
+const TIME = /(?:[ T,]+(\d{1,2})[:h](\d\d)(?::(\d\d)(?:\.\d+)?)? ?(am|pm|sa|ch)?)?/;
+const YEAR_FIRST = new RegExp(`^(\\d{4})[-/.](\\d\\d?)[-/.](\\d\\d?)${TIME.source}$`, 'i');
+const YEAR_LAST = new RegExp(`^(\\d\\d?)[-/.](\\d\\d?)[-/.](\\d{4}|\\d\\d)${TIME.source}$`, 'i');
+const DATE_COLUMNS = ['createdAt', 'completedAt', 'deliveredAt'] as const;
+
+function readDayAndMonth(text: string): [first: number, second: number] | null {
+  const match = YEAR_LAST.exec(text);
+  return match && [Number(match[1]), Number(match[2])];
+}
+
+/** A Shopee order id starts with the order's date as yyMMdd. */
+function inferFromOrderId(row: ExportRow): DateOrder | undefined {
+  const [first, second] = readDayAndMonth(row.getCell('createdAt')) ?? [];
+  const month = Number(row.getCell('externalId').slice(2, 4));
+  if (first === second) return undefined;
+  if (month === second) return 'dayFirst';
+  return month === first ? 'monthFirst' : undefined;
+}
+
+/** Decides once for the whole file whether 03/12/2026 is in December or in March. */
+export function detectDateOrder(
+  rows: readonly ExportRow[],
+  channel: MarketplaceChannel,
+): DateOrder {
+  const pairs = rows
+    .flatMap((row) => DATE_COLUMNS.map((column) => readDayAndMonth(row.getCell(column))))
+    .filter((pair) => pair !== null);
+  if (pairs.some(([first]) => first > 12)) return 'dayFirst';
+  if (pairs.some(([, second]) => second > 12)) return 'monthFirst';
+  // TikTok Shop writes the day first. Shopee writes the year first, so its file was saved again.
+  if (channel === 'tiktok' || pairs.every(([first, second]) => first === second)) return 'dayFirst';
+  const dateOrder = rows.map(inferFromOrderId).find((candidate) => candidate !== undefined);
+  if (dateOrder === undefined) throw new UserFacingError('orderImport.errors.ambiguousDates');
+  return dateOrder;
+}
+
+/** Returns the year, month and day, followed by the parts of the time. */
+function matchDateTime(text: string, dateOrder: DateOrder): (string | undefined)[] | undefined {
+  const yearLastMatch = YEAR_LAST.exec(text);
+  if (yearLastMatch === null) return YEAR_FIRST.exec(text)?.slice(1);
+  const [, first, second, year = '', ...time] = yearLastMatch;
+  const monthAndDay = dateOrder === 'dayFirst' ? [second, first] : [first, second];
+  return [year.padStart(4, '20'), ...monthAndDay, ...time];
+}
+
+/** Reads a Vietnam date with an optional time. Returns null when `text` is not one. */
+export function parseCellInstant(text: string, dateOrder: DateOrder): Instant | null {
+  const [year, month = '', dayOfMonth = '', hourText = '0', minute = '0', second = '0', meridiem] =
+    matchDateTime(text, dateOrder) ?? [];
+  const day = `${year}-${month.padStart(2, '0')}-${dayOfMonth.padStart(2, '0')}`;
+  if (!isValidDay(day) || Number(hourText) > 23 || Number(minute) > 59 || Number(second) > 59) {
+    return null;
+  }
+  const afternoonHours = /pm|ch/i.test(meridiem ?? '') ? 12 : 0;
+  const hour = meridiem ? (Number(hourText) % 12) + afternoonHours : Number(hourText);
+  const secondOfDay = (hour * 60 + Number(minute)) * 60 + Number(second);
+  return new Date(Date.parse(getStartOfDay(day)) + secondOfDay * 1000).toISOString();
+}

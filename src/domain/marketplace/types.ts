@@ -1,0 +1,30 @@
+import type { Instant } from '../calendar';
+import type { OrderItem, OrderStatus } from '../orders/types';
+
+export type MarketplaceChannel = 'shopee' | 'tiktok';
+
+export interface ExportedOrder {
+  readonly externalId: string;
+  readonly status: OrderStatus;
+  readonly items: readonly Omit<OrderItem, 'id'>[];
+  readonly discount: number;
+  readonly createdAt: Instant;
+  readonly completedAt: Instant | null;
+  readonly customerName: string;
+  readonly phone: string | null;
+  readonly address: string;
+  readonly trackingNumber: string;
+}
+
+export interface SkippedRow {
+  /** The row's number in the file, from 1. */
+  readonly rowNumber: number;
+  /** In Vietnamese. */
+  readonly reason: string;
+}
+
+export interface OrderExport {
+  readonly channel: MarketplaceChannel;
+  readonly orders: readonly ExportedOrder[];
+  readonly skippedRows: readonly SkippedRow[];
+}

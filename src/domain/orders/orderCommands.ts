@@ -1,0 +1,163 @@
+import { assertNotFuture } from '../assertions';
+import { moveToDay, type Day } from '../calendar';
+import { findLinkedEntry } from '../debts/lookup';
+import { findOrder } from '../ledger/ledger';
+import { updateSettings } from '../ledger/settings';
+import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
+import { parseOptionalPhone } from '../phone';
+import { normalizeText } from '../text';
+import { UserFacingError } from '../UserFacingError';
+import { formatOrderCode } from './orderCode';
+import { findAmountsError } from './orderRules';
+import { listAllowedStatuses, moveOrderToStatus } from './statusTransitions';
+import { calculateOrderTotals, type OrderAmounts } from './totals';
+import type { Channel, Order, OrderItem, OrderStatus } from './types';
+
+export interface OrderInput extends OrderAmounts {
+  readonly channel: Channel;
+  readonly customerName: string;
+  readonly phone: string;
+  readonly address: string;
+  readonly note: string;
+  readonly trackingNumber: string;
+  readonly items: readonly Omit<OrderItem, 'id'>[];
+}
+
+type OrderFields = Pick<Order, keyof OrderInput>;
+
+export function requireOrder(ledger: Ledger, orderId: string): Order {
+  const order = findOrder(ledger, orderId);
+  if (order === undefined) throw new UserFacingError('orders.errors.orderMissing');
+  return order;
+}
+
+export function assertUnlinked(ledger: Ledger, order: Order): void {
+  if (findLinkedEntry(ledger, order.id)) {
+    throw new UserFacingError('orders.errors.linked', { code: order.code });
+  }
+}
+
+function normalizeFields(input: OrderInput, { createId }: CommandContext): OrderFields {
+  const customerName = normalizeText(input.customerName);
+  if (customerName === '') throw new UserFacingError('common.validation.nameRequired');
+  const amountsError = findAmountsError(input);
+  if (amountsError) throw amountsError;
+  const trackingNumber = normalizeText(input.trackingNumber);
+  return {
+    channel: input.channel,
+    customerName,
+    phone: parseOptionalPhone(input.phone),
+    address: normalizeText(input.address),
+    discount: input.discount,
+    shippingFee: input.shippingFee,
+    shippingPaidBy: input.shippingPaidBy,
+    prepaid: input.prepaid,
+    note: normalizeText(input.note),
+    items: input.items.map(({ productName, quantity, unitPrice }) => ({
+      id: createId(),
+      productName: normalizeText(productName),
+      quantity,
+      unitPrice,
+    })),
+    ...(trackingNumber !== '' && { trackingNumber }),
+  };
+}
+
+export function addOrder(
+  ledger: Ledger,
+  input: OrderInput,
+  context: CommandContext,
+): LedgerChange[] {
+  const { now, createId } = context;
+  const { nextOrderNumber } = ledger.settings;
+  const order: Order = {
+    id: createId(),
+    code: formatOrderCode(nextOrderNumber),
+    ...normalizeFields(input, context),
+    status: 'pending',
+    completedAt: null,
+    createdAt: now,
+    updatedAt: now,
+    statusChanges: [{ id: createId(), from: null, to: 'pending', at: now }],
+  };
+  return [
+    { type: 'putOrder', order },
+    ...updateSettings(ledger, { nextOrderNumber: nextOrderNumber + 1 }),
+  ];
+}
+
+function serializeAmounts(order: OrderAmounts): string {
+  const { items, discount, shippingFee, shippingPaidBy, prepaid } = order;
+  const lines = items.map(({ quantity, unitPrice }) => [quantity, unitPrice]);
+  return JSON.stringify([lines, discount, shippingFee, shippingPaidBy, prepaid]);
+}
+
+export function updateOrder(
+  ledger: Ledger,
+  input: OrderInput & { readonly orderId: string },
+  context: CommandContext,
+): LedgerChange[] {
+  const { trackingNumber, ...previousOrder } = requireOrder(ledger, input.orderId);
+  if (serializeAmounts(input) !== serializeAmounts(previousOrder)) {
+    assertUnlinked(ledger, previousOrder);
+  }
+  // The channel is part of an imported order's identity: changing it would allow a duplicate.
+  const channel = previousOrder.externalId === undefined ? input.channel : previousOrder.channel;
+  const fields = normalizeFields({ ...input, channel }, context);
+  return [{ type: 'putOrder', order: { ...previousOrder, ...fields, updatedAt: context.now } }];
+}
+
+/** Moves all of the orders or none. */
+export function changeOrderStatuses(
+  ledger: Ledger,
+  input: { readonly orderIds: readonly string[]; readonly status: OrderStatus },
+  context: CommandContext,
+): LedgerChange[] {
+  const orderIds = new Set(input.orderIds);
+  const orders = ledger.orders.filter((order) => orderIds.has(order.id));
+  if (orders.length < orderIds.size) throw new UserFacingError('orders.errors.orderMissing');
+  return orders.map((order) => {
+    if (!listAllowedStatuses([order.status]).includes(input.status)) {
+      throw new UserFacingError('orders.errors.transition', { code: order.code });
+    }
+    // Only a completed order can be linked.
+    if (order.status === 'completed') assertUnlinked(ledger, order);
+    return { type: 'putOrder', order: moveOrderToStatus(order, input.status, context) };
+  });
+}
+
+export function correctCompletionDay(
+  ledger: Ledger,
+  input: { readonly orderId: string; readonly day: Day },
+  { now }: CommandContext,
+): LedgerChange[] {
+  const order = requireOrder(ledger, input.orderId);
+  if (order.completedAt === null) throw new UserFacingError('orders.errors.notCompleted');
+  assertNotFuture(input.day, now);
+  const completedAt = moveToDay(order.completedAt, input.day, now);
+  return [
+    {
+      type: 'putOrder',
+      order: { ...order, completedAt, isCompletedAtCorrected: true, updatedAt: now },
+    },
+  ];
+}
+
+/** Counts the COD amount as prepaid, so that the courier does not collect it again. */
+export function markOrderPaid(
+  ledger: Ledger,
+  orderId: string,
+  { now }: CommandContext,
+): LedgerChange[] {
+  const order = requireOrder(ledger, orderId);
+  assertUnlinked(ledger, order);
+  const prepaid = calculateOrderTotals(order).total;
+  return [{ type: 'putOrder', order: { ...order, prepaid, updatedAt: now } }];
+}
+
+export function deleteOrder(ledger: Ledger, orderId: string): LedgerChange[] {
+  if (requireOrder(ledger, orderId).status !== 'cancelled') {
+    throw new UserFacingError('orders.errors.notCancelled');
+  }
+  return [{ type: 'deleteOrder', id: orderId }];
+}

@@ -1,0 +1,43 @@
+import { MAX_AMOUNT } from '../limits';
+import { addAmounts, Decimal, roundAmount, sumAmounts } from '../money';
+import type { Order, OrderItem } from './types';
+
+type PricedItem = Pick<OrderItem, 'quantity' | 'unitPrice'>;
+
+export interface OrderAmounts extends Pick<
+  Order,
+  'discount' | 'shippingFee' | 'shippingPaidBy' | 'prepaid'
+> {
+  readonly items: readonly PricedItem[];
+}
+
+export interface OrderTotals {
+  readonly goodsValue: number;
+  readonly total: number;
+  readonly cod: number;
+}
+
+export function calculateLineTotal({ quantity, unitPrice }: PricedItem): number {
+  return quantity === 1 ? unitPrice : roundAmount(new Decimal(unitPrice).times(quantity));
+}
+
+export function calculateGoodsValue(order: Pick<OrderAmounts, 'items' | 'discount'>): number {
+  return Math.max(sumAmounts(order.items, calculateLineTotal) - order.discount, 0);
+}
+
+function getChargedShippingFee(order: OrderAmounts): number {
+  return order.shippingPaidBy === 'customer' ? order.shippingFee : 0;
+}
+
+/** Call it before `calculateOrderTotals` on unchecked input, whose sum can pass a safe integer. */
+export function isTotalWithinLimit(order: OrderAmounts): boolean {
+  // Floating point is exact up to the limit, and stays above the limit past it.
+  const subtotal = order.items.reduce((sum, item) => sum + item.quantity * item.unitPrice, 0);
+  return subtotal - order.discount + getChargedShippingFee(order) <= MAX_AMOUNT;
+}
+
+export function calculateOrderTotals(order: OrderAmounts): OrderTotals {
+  const goodsValue = calculateGoodsValue(order);
+  const total = addAmounts(goodsValue, getChargedShippingFee(order));
+  return { goodsValue, total, cod: Math.max(total - order.prepaid, 0) };
+}

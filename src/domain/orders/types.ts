@@ -1,0 +1,51 @@
+import type { Instant } from '../calendar';
+
+export const CHANNELS = ['facebook', 'zalo', 'shopee', 'tiktok', 'other'] as const;
+export type Channel = (typeof CHANNELS)[number];
+
+/** In the order in which a marketplace order advances. */
+export const ORDER_STATUSES = ['pending', 'shipping', 'completed', 'cancelled'] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+export const SHIPPING_PAYERS = ['customer', 'shop'] as const;
+export type ShippingPayer = (typeof SHIPPING_PAYERS)[number];
+
+export interface OrderItem {
+  readonly id: string;
+  readonly productName: string;
+  readonly quantity: number;
+  readonly unitPrice: number;
+}
+
+export interface StatusChange {
+  readonly id: string;
+  readonly from: OrderStatus | null;
+  readonly to: OrderStatus;
+  readonly at: Instant;
+}
+
+export interface Order {
+  readonly id: string;
+  readonly code: string;
+  readonly channel: Channel;
+  readonly customerName: string;
+  readonly phone: string | null;
+  readonly address: string;
+  readonly discount: number;
+  readonly shippingFee: number;
+  readonly shippingPaidBy: ShippingPayer;
+  readonly prepaid: number;
+  readonly note: string;
+  readonly status: OrderStatus;
+  readonly completedAt: Instant | null;
+  readonly createdAt: Instant;
+  readonly updatedAt: Instant;
+  readonly items: readonly OrderItem[];
+  /** Oldest first. */
+  readonly statusChanges: readonly StatusChange[];
+  /** The marketplace's order id. With `channel`, it identifies an imported order. */
+  readonly externalId?: string;
+  readonly trackingNumber?: string;
+  /** True once the owner has corrected `completedAt`, so that an import keeps it. */
+  readonly isCompletedAtCorrected?: boolean;
+}

@@ -1,0 +1,63 @@
+import { translate } from '../../locales/i18n';
+import {
+  addMonths,
+  createDay,
+  getMonthRange,
+  getYear,
+  getYearRange,
+  type Day,
+  type InstantRange,
+} from '../calendar';
+import { formatDate } from '../dateFormat';
+import { FIRST_TAX_YEAR, type TaxMethod, type TaxPeriod } from './types';
+
+export interface YearPeriod {
+  readonly year: number;
+  readonly period: TaxPeriod;
+}
+
+function getQuarterNumber(period: TaxPeriod): number {
+  return Number(period.slice(1));
+}
+
+/** A phone whose clock is before the first rule set gets that rule set's year. */
+export function getCurrentTaxYear(today: Day): number {
+  return Math.max(getYear(today), FIRST_TAX_YEAR);
+}
+
+/** Newest first, from next year back to the first year that has rules. */
+export function listTaxYears(today: Day): number[] {
+  const lastYear = getCurrentTaxYear(today) + 1;
+  return Array.from({ length: lastYear - FIRST_TAX_YEAR + 1 }, (_, index) => lastYear - index);
+}
+
+export function getPeriodRange({ year, period }: YearPeriod): InstantRange {
+  if (period === 'year') return getYearRange(year);
+  return getMonthRange(addMonths(`${year}-01`, (getQuarterNumber(period) - 1) * 3), 3);
+}
+
+export function formatPeriod({ year, period }: YearPeriod): string {
+  return translate('tax.periodOfYear', { period: translate(`tax.periods.${period}`), year });
+}
+
+export function getAnnualReportDeadline(year: number): Day {
+  return createDay(year + 1, 1, 31);
+}
+
+/** Gives the statutory day. Days off are announced yearly, so the text states that rule. */
+export function formatFilingDeadline(
+  { year, period }: YearPeriod,
+  method: TaxMethod,
+  isExempt: boolean,
+): string {
+  const annualDate = formatDate(getAnnualReportDeadline(year));
+  if (isExempt) return translate('tax.deadline.exempt', { year, date: annualDate });
+  if (period !== 'year') {
+    // Day 0 of a month is the last day of the month before it.
+    const date = formatDate(createDay(year, getQuarterNumber(period) * 3 + 2, 0));
+    return translate('tax.deadline.quarter', { date });
+  }
+  if (method === 'revenue') return translate('tax.deadline.yearByRevenue', { date: annualDate });
+  const settlementDate = formatDate(createDay(year + 1, 3, 31));
+  return translate('tax.deadline.yearByIncome', { date: annualDate, settlementDate });
+}

@@ -1,0 +1,86 @@
+import { object, type ObjectSchema } from 'yup';
+
+import { translate } from '../../locales/i18n';
+import { addDays, getDay, type Day } from '../calendar';
+import { formatDate } from '../dateFormat';
+import { createTextSchema } from '../fieldSchemas';
+import { MAX_NAME_LENGTH, MAX_REFERENCE_LENGTH, MAX_TEXT_LENGTH } from '../limits';
+import { sumAmounts } from '../money';
+import { getOrderRevenue, type CompletedOrder } from '../orders/revenue';
+import { compareText, normalizeText } from '../text';
+import type { Worksheet } from '../Worksheet';
+import { formatPeriod, getPeriodRange, type YearPeriod } from './period';
+import type { RevenueBookHeader } from './types';
+
+export interface RevenueBookContent extends YearPeriod {
+  readonly orders: readonly CompletedOrder[];
+  /** Revenue without orders: what the owner added, or the whole of a manual figure. */
+  readonly otherRevenue: number;
+}
+
+export const revenueBookHeaderSchema: ObjectSchema<RevenueBookHeader> = object({
+  householdName: createTextSchema(MAX_NAME_LENGTH),
+  address: createTextSchema(MAX_TEXT_LENGTH),
+  taxCode: createTextSchema(MAX_REFERENCE_LENGTH),
+  businessLocation: createTextSchema(MAX_TEXT_LENGTH),
+});
+
+export function normalizeRevenueBookHeader(header: RevenueBookHeader): RevenueBookHeader {
+  return {
+    householdName: normalizeText(header.householdName),
+    address: normalizeText(header.address),
+    taxCode: normalizeText(header.taxCode),
+    businessLocation: normalizeText(header.businessLocation),
+  };
+}
+
+export function calculateRevenueBookTotal(content: RevenueBookContent): number {
+  return sumAmounts(content.orders, getOrderRevenue) + content.otherRevenue;
+}
+
+/** Lays the period's revenue out as form S1a-HKD. */
+export function createRevenueBook(
+  content: RevenueBookContent,
+  header: RevenueBookHeader,
+  today: Day,
+): Worksheet {
+  const labels = translate('tax.revenueBook', { returnObjects: true });
+  const channelLabels = translate('orders.channels', { returnObjects: true });
+  const orderRows = [...content.orders]
+    .sort((left, right) => compareText(left.completedAt, right.completedAt))
+    .map((order) => [
+      formatDate(getDay(order.completedAt)),
+      `${order.customerName} - ${order.code} (${channelLabels[order.channel]})`,
+      getOrderRevenue(order),
+    ]);
+  const lastDay = addDays(getDay(getPeriodRange(content).end), -1);
+  const otherRow = [
+    formatDate(lastDay < today ? lastDay : today),
+    labels.otherRevenue,
+    content.otherRevenue,
+  ];
+  const [year, month, day] = today.split('-');
+  return {
+    name: labels.formCode,
+    columnWidths: [22, 56, 32],
+    rows: [
+      [`${labels.fields.householdName}:`, header.householdName, labels.formName],
+      [`${labels.fields.address}:`, header.address, labels.formSource],
+      [`${labels.fields.taxCode}:`, header.taxCode],
+      [],
+      ['', labels.title],
+      [`${labels.fields.businessLocation}:`, header.businessLocation],
+      [`${labels.period}:`, formatPeriod(content)],
+      [`${labels.unit}:`, labels.unitName],
+      [],
+      labels.columns,
+      ...orderRows,
+      ...(content.otherRevenue > 0 ? [otherRow] : []),
+      ['', labels.total, calculateRevenueBookTotal(content)],
+      [],
+      ['', '', translate('tax.revenueBook.signedOn', { day, month, year })],
+      ['', '', labels.signer],
+      ['', '', labels.signature],
+    ],
+  };
+}

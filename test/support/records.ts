@@ -1,0 +1,104 @@
+import { applyChanges } from '../../src/domain/ledger/applyChanges';
+import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+
+/** 10:00 on Sunday 10 January 2027 in Vietnam. */
+export const NOW = '2027-01-10T03:00:00.000Z';
+const EARLIER = '2027-01-05T03:00:00.000Z';
+
+let idCount = 0;
+
+/** Ids sort in creation order. */
+export function createId() {
+  idCount += 1;
+  return `id${String(idCount).padStart(6, '0')}`;
+}
+
+export function createContext(now = NOW) {
+  return { now, createId };
+}
+
+export function createCustomer(overrides = {}) {
+  return {
+    id: 'customer1',
+    name: 'Nguyễn Thị Mai',
+    phone: '0900000001',
+    note: '',
+    createdAt: EARLIER,
+    updatedAt: EARLIER,
+    ...overrides,
+  };
+}
+
+export function createDebt(overrides = {}) {
+  return {
+    id: createId(),
+    customerId: 'customer1',
+    type: 'debt',
+    amount: 500_000,
+    note: '',
+    occurredAt: EARLIER,
+    createdAt: EARLIER,
+    ...overrides,
+  };
+}
+
+export function createPayment(overrides = {}) {
+  return createDebt({ type: 'payment', ...overrides });
+}
+
+export function createOrderItem(overrides = {}) {
+  return {
+    id: createId(),
+    productName: 'Cà phê rang xay',
+    quantity: 1,
+    unitPrice: 150_000,
+    ...overrides,
+  };
+}
+
+export function createOrder({ status = 'pending', ...overrides } = {}) {
+  return {
+    id: createId(),
+    code: 'DH0001',
+    channel: 'facebook',
+    customerName: 'Nguyễn Thị Mai',
+    phone: '0900000001',
+    address: '12 Lê Lợi',
+    discount: 0,
+    shippingFee: 0,
+    shippingPaidBy: 'customer',
+    prepaid: 0,
+    note: '',
+    status,
+    completedAt: status === 'completed' ? EARLIER : null,
+    createdAt: EARLIER,
+    updatedAt: EARLIER,
+    items: [createOrderItem()],
+    statusChanges: [{ id: createId(), from: null, to: status, at: EARLIER }],
+    ...overrides,
+  };
+}
+
+export function createLedger({
+  customers = [],
+  entries = [],
+  orders = [],
+  taxEstimates = [],
+  settings = {},
+} = {}) {
+  return applyChanges(EMPTY_LEDGER, [
+    ...customers.map((customer) => ({ type: 'putCustomer', customer })),
+    ...entries.map((entry) => ({ type: 'putEntry', entry })),
+    ...orders.map((order) => ({ type: 'putOrder', order })),
+    ...taxEstimates.map((taxEstimate) => ({ type: 'putTaxEstimate', taxEstimate })),
+    {
+      type: 'putSettings',
+      settings: { ...EMPTY_LEDGER.settings, nextOrderNumber: orders.length + 1, ...settings },
+    },
+  ]);
+}
+
+/** Returns the ledger after `command`. */
+export function runCommand(ledger, command, input, now = NOW) {
+  return applyChanges(ledger, command(ledger, input, createContext(now)));
+}
