@@ -1,0 +1,21 @@
+export interface PickedFile {
+  /** Known without reading the file, so a file past a limit is refused quickly. */
+  readonly byteCount: number;
+  readBytes(): Promise<Uint8Array>;
+  readText(): Promise<string>;
+}
+
+export interface CacheFile {
+  readonly name: string;
+  readonly uri: string;
+  append(content: string | Uint8Array): void;
+}
+
+export interface FileService {
+  /** Resolves to null when the owner cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Creates an empty file in the cache, replacing one of the same name. */
+  createCacheFile(fileName: string): CacheFile;
+  /** Removes every file that the app created in its cache or that the picker copied there. */
+  clearCache(): void;
+}

@@ -1,0 +1,63 @@
+import type { ComponentType } from 'react';
+import type { View } from 'react-native';
+
+import type { Day, Instant } from '../domain/calendar';
+import type { ThemePreference } from '../domain/ledger/settings';
+import type { LedgerStore } from '../storage/LedgerStore';
+import type { SnapshotDirectory } from '../storage/SnapshotDirectory';
+import type { CacheFile, FileService } from './FileService';
+
+export type ContactResult =
+  | { readonly status: 'picked'; readonly name: string; readonly phones: readonly string[] }
+  | { readonly status: 'cancelled' }
+  | { readonly status: 'denied'; readonly canAskAgain: boolean };
+
+export interface ContactService {
+  /** Requests permission, then opens the system picker. `name` and `phones` can be empty. */
+  pickContact(): Promise<ContactResult>;
+  openSystemSettings(): Promise<void>;
+}
+
+export interface DatePickerProps {
+  readonly title: string;
+  readonly day: Day;
+  readonly minimumDay?: Day;
+  readonly maximumDay?: Day;
+  readonly onPick: (day: Day) => void;
+}
+
+export interface SharingService {
+  shareText(text: string): Promise<void>;
+  /** The share sheet resolves alike on cancel and on success, hence `presented`. */
+  shareFile(file: CacheFile, mimeType: string): Promise<'presented' | 'unavailable'>;
+  /** Renders `view` as a PNG image. */
+  captureImage(view: View): Promise<Uint8Array>;
+}
+
+export interface ClipboardService {
+  copyText(text: string): Promise<void>;
+  readText(): Promise<string>;
+}
+
+export interface SystemUiService {
+  /** Applies the theme to what the system draws: dialogs, the keyboard and the root view. */
+  applyTheme(preference: ThemePreference, backgroundColor: string): void;
+  hideSplashScreen(): void;
+}
+
+/** Everything that the app needs from the device. Each entry point supplies its own. */
+export interface Services {
+  readonly ledgerStore: LedgerStore;
+  readonly snapshotDirectory: SnapshotDirectory;
+  readonly files: FileService;
+  readonly contacts: ContactService;
+  /** Opened as a sheet. It closes itself after `onPick` or a cancel. */
+  readonly DatePicker: ComponentType<DatePickerProps>;
+  readonly sharing: SharingService;
+  readonly clipboard: ClipboardService;
+  readonly systemUi: SystemUiService;
+  readonly haptics: { playTick(): void };
+  readonly dialer: { dialPhone(phone: string): Promise<void> };
+  readonly clock: { getNow(): Instant };
+  readonly ids: { createId(): string };
+}
