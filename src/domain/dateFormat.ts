@@ -31,6 +31,15 @@ export function formatDayHeading(day: Day, today: Day): string {
   return findRelativeName(day, today) ?? `${weekdays[getWeekdayIndex(day)]}, ${formatDate(day)}`;
 }
 
+/** Returns the word for today or yesterday, else the number of days since `day`. */
+export function formatElapsedDays(day: Day, today: Day): string {
+  if (day > today) return formatDate(day);
+  return (
+    findRelativeName(day, today) ??
+    translate('common.daysAgo', { dayCount: countDaysBetween(day, today) })
+  );
+}
+
 export function formatRelativeInstant(instant: Instant, today: Day): string {
   return `${formatRelativeDay(getDay(instant), today)}, ${getTimeOfDay(instant)}`;
 }

@@ -1,7 +1,7 @@
 import { string, type StringSchema, type ValidationError } from 'yup';
 
 import { translate } from '../locales/i18n';
-import { MAX_AMOUNT, MAX_NAME_LENGTH } from './limits';
+import { MAX_AMOUNT, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from './limits';
 import { createAmountLimitError } from './assertions';
 import { formatInteger, parseAmount } from './money';
 import { isValidPhone } from './phone';
@@ -34,6 +34,8 @@ export const customerNameSchema = createRequiredTextSchema(
   MAX_NAME_LENGTH,
   translate('common.validation.nameRequired'),
 );
+
+export const noteSchema = createTextSchema(MAX_TEXT_LENGTH);
 
 export const optionalPhoneSchema = string()
   .defined()

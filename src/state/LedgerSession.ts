@@ -53,9 +53,9 @@ export class LedgerSession {
   }
 
   /** Runs `createLedger` inside the write queue, and replaces all data with its result. */
-  replaceLedger(createLedger: (ledger: Ledger) => Ledger | Promise<Ledger>): Promise<void> {
+  replaceLedger(createLedger: (ledger: Ledger) => Ledger): Promise<void> {
     return this.queue.enqueue(async () => {
-      const nextLedger = await createLedger(this.ledger);
+      const nextLedger = createLedger(this.ledger);
       await this.store.replaceAll(nextLedger);
       this.publish(nextLedger);
     });

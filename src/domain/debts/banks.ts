@@ -1,5 +1,6 @@
 import { Banks, VietQRStatus } from 'vietnam-qr-pay';
 
+import type { BankAccount } from '../ledger/settings';
 import { createSearchKey, createSearchMatcher } from '../search';
 
 export interface Bank {
@@ -24,4 +25,8 @@ export function searchBanks(query: string): Bank[] {
 
 export function getBankName(bin: string): string {
   return RECEIVING_BANKS.find((bank) => bank.bin === bin)?.shortName ?? bin;
+}
+
+export function formatBankAccount({ bankBin, accountNumber }: BankAccount): string {
+  return `${getBankName(bankBin)} · ${accountNumber}`;
 }

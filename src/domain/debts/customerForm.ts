@@ -2,17 +2,17 @@ import { object, string, type ObjectSchema } from 'yup';
 
 import { getDay, type Day } from '../calendar';
 import {
-  createTextSchema,
+  noteSchema,
   customerNameSchema,
   formatAmountField,
   optionalAmountSchema,
   optionalPhoneSchema,
   readAmountField,
 } from '../fieldSchemas';
-import { MAX_TEXT_LENGTH } from '../limits';
+import type { Ledger } from '../ledger/types';
 import { formatPhone } from '../phone';
 import type { CustomerInput } from './customerCommands';
-import type { Customer, DebtEntry } from './types';
+import { findOpeningEntry } from './lookup';
 
 export interface CustomerFormValues {
   name: string;
@@ -27,14 +27,16 @@ export const customerFormSchema: ObjectSchema<CustomerFormValues> = object({
   phone: optionalPhoneSchema,
   openingAmount: optionalAmountSchema,
   openingDay: string().defined(),
-  note: createTextSchema(MAX_TEXT_LENGTH),
+  note: noteSchema,
 });
 
 export function createCustomerFormValues(
-  customer: Customer | undefined,
-  openingEntry: DebtEntry | undefined,
+  ledger: Ledger,
+  customerId: string | undefined,
   today: Day,
 ): CustomerFormValues {
+  const customer = customerId === undefined ? undefined : ledger.customers.get(customerId);
+  const openingEntry = customer && findOpeningEntry(ledger, customer.id);
   return {
     name: customer?.name ?? '',
     phone: formatPhone(customer?.phone ?? ''),

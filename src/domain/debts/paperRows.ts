@@ -7,7 +7,9 @@ import {
   optionalPhoneSchema,
   readAmountField,
 } from '../fieldSchemas';
-import { formatInteger, parseAmount } from '../money';
+import { MAX_AMOUNT } from '../limits';
+import { memoizeByReference } from '../memoizeByReference';
+import { formatInteger } from '../money';
 import { formatPhone } from '../phone';
 import type { CustomerInput } from './customerCommands';
 import type { PaperDebt } from './parsePaperLine';
@@ -48,17 +50,23 @@ export function findPaperRowErrors(row: PaperRow): PaperRowErrors {
   return errors;
 }
 
+/** Returns 0 for an amount that is unreadable or past the limit. */
+export const getPaperAmount = memoizeByReference((row: PaperRow): number => {
+  const amount = readAmountField(row.amount);
+  return amount <= MAX_AMOUNT ? amount : 0;
+});
+
 /** A paper notebook often writes 250 for 250.000. */
 export function hasSmallAmount(row: PaperRow): boolean {
-  const amount = parseAmount(row.amount) ?? 0;
-  return amount > 0 && amount < THOUSAND;
+  return getPaperAmount(row) > 0 && getPaperAmount(row) < THOUSAND;
 }
 
 export function readAsThousands<Row extends PaperRow>(row: Row): Row {
   if (!hasSmallAmount(row)) return row;
-  return { ...row, amount: formatInteger(readAmountField(row.amount) * THOUSAND) };
+  return { ...row, amount: formatInteger(getPaperAmount(row) * THOUSAND) };
 }
 
-export function toCustomerInput({ name, phone, amount }: PaperRow): CustomerInput {
-  return { name, phone, note: '', openingAmount: readAmountField(amount), openingDay: null };
+export function toCustomerInput(row: PaperRow): CustomerInput {
+  const { name, phone } = row;
+  return { name, phone, note: '', openingAmount: getPaperAmount(row), openingDay: null };
 }

@@ -41,6 +41,13 @@ export function createStatement(
   };
 }
 
+const KIND_LABELS = translate('debts.kinds', { returnObjects: true });
+
+export function formatEntryTitle(entry: DebtEntry): string {
+  const note = entry.note === '' ? '' : ` (${entry.note.replace(/\s+/g, ' ')})`;
+  return `${formatDate(getDay(entry.occurredAt))} ${KIND_LABELS[getEntryKind(entry)]}${note}`;
+}
+
 interface StatementHeading {
   readonly shopName: string;
   readonly customerName: string;
@@ -49,12 +56,9 @@ interface StatementHeading {
 
 /** Takes the customer's name and not the record, so the private note cannot reach the text. */
 export function formatStatement(statement: Statement, heading: StatementHeading): string {
-  const kindLabels = translate('debts.kinds', { returnObjects: true });
-  const entryLines = statement.lines.map(({ entry }) => {
-    const date = formatDate(getDay(entry.occurredAt));
-    const note = entry.note === '' ? '' : ` (${entry.note.replace(/\s+/g, ' ')})`;
-    return `${date} ${kindLabels[getEntryKind(entry)]} ${formatSignedAmount(entry)}${note}`;
-  });
+  const entryLines = statement.lines.map(
+    ({ entry }) => `${formatEntryTitle(entry)}: ${formatSignedAmount(entry)}`,
+  );
   return [
     heading.shopName,
     translate('collection.statement.textTitle', {

@@ -28,3 +28,8 @@ export const DEFAULT_SETTINGS: Settings = { shopName: '', theme: 'system', nextO
 export function updateSettings(ledger: Ledger, update: Partial<Settings>): LedgerChange[] {
   return [{ type: 'putSettings', settings: { ...ledger.settings, ...update } }];
 }
+
+export function removeBankAccount(ledger: Ledger): LedgerChange[] {
+  const { bankAccount, ...settings } = ledger.settings;
+  return [{ type: 'putSettings', settings }];
+}

@@ -7,6 +7,7 @@ import {
   createTextSchema,
   customerNameSchema,
   formatAmountField,
+  noteSchema,
   optionalAmountSchema,
   optionalPhoneSchema,
   readAmountField,
@@ -128,5 +129,5 @@ export const orderFormSchema: ObjectSchema<OrderFormValues> = object({
     return context.createError({ message: error.userMessage });
   }),
   trackingNumber: createTextSchema(MAX_REFERENCE_LENGTH),
-  note: createTextSchema(MAX_TEXT_LENGTH),
+  note: noteSchema,
 });

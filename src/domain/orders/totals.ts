@@ -33,7 +33,8 @@ function getChargedShippingFee(order: OrderAmounts): number {
 export function isTotalWithinLimit(order: OrderAmounts): boolean {
   // Floating point is exact up to the limit, and stays above the limit past it.
   const subtotal = order.items.reduce((sum, item) => sum + item.quantity * item.unitPrice, 0);
-  return subtotal - order.discount + getChargedShippingFee(order) <= MAX_AMOUNT;
+  const total = Math.max(subtotal - order.discount, 0) + getChargedShippingFee(order);
+  return total <= MAX_AMOUNT && subtotal <= Number.MAX_SAFE_INTEGER;
 }
 
 export function calculateOrderTotals(order: OrderAmounts): OrderTotals {

@@ -40,6 +40,12 @@ export function formatPeriod({ year, period }: YearPeriod): string {
   return translate('tax.periodOfYear', { period: translate(`tax.periods.${period}`), year });
 }
 
+/** In January, last year's revenue is due to be reported. */
+export function findYearToReport(today: Day): number | null {
+  const lastYear = getYear(today) - 1;
+  return today <= getAnnualReportDeadline(lastYear) && lastYear >= FIRST_TAX_YEAR ? lastYear : null;
+}
+
 export function getAnnualReportDeadline(year: number): Day {
   return createDay(year + 1, 1, 31);
 }

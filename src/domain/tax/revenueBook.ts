@@ -10,6 +10,7 @@ import { getOrderRevenue, type CompletedOrder } from '../orders/revenue';
 import { compareText, normalizeText } from '../text';
 import type { Worksheet } from '../Worksheet';
 import { formatPeriod, getPeriodRange, type YearPeriod } from './period';
+import type { PeriodOrders, TaxFigures, TaxForm } from './taxForm';
 import type { RevenueBookHeader } from './types';
 
 export interface RevenueBookContent extends YearPeriod {
@@ -32,6 +33,17 @@ export function normalizeRevenueBookHeader(header: RevenueBookHeader): RevenueBo
     taxCode: normalizeText(header.taxCode),
     businessLocation: normalizeText(header.businessLocation),
   };
+}
+
+/** The content adds up to the revenue on screen, so a manual figure has no order rows. */
+export function selectRevenueBookContent(
+  { year, period, revenueSource }: TaxForm,
+  orders: PeriodOrders,
+  figures: TaxFigures,
+): RevenueBookContent {
+  if (revenueSource === 'manual')
+    return { year, period, orders: [], otherRevenue: figures.input.revenue };
+  return { year, period, orders: orders.completedOrders, otherRevenue: figures.otherRevenue };
 }
 
 export function calculateRevenueBookTotal(content: RevenueBookContent): number {

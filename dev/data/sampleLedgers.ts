@@ -1,0 +1,100 @@
+import { addDays, getDay, type Instant } from '../../src/domain/calendar';
+import { addCustomers, setDueDay } from '../../src/domain/debts/customerCommands';
+import { addEntry } from '../../src/domain/debts/entryCommands';
+import type { EntryKind } from '../../src/domain/debts/types';
+import { applyChanges } from '../../src/domain/ledger/applyChanges';
+import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { updateSettings } from '../../src/domain/ledger/settings';
+import type { Command, Ledger } from '../../src/domain/ledger/types';
+import { MAX_AMOUNT } from '../../src/domain/limits';
+import { addOrder, type OrderInput } from '../../src/domain/orders/orderCommands';
+import { generateLedger } from './generateLedger';
+import { Random } from './random';
+
+const HOUR_MILLISECONDS = 60 * 60 * 1000;
+const BANK_ACCOUNT = { bankBin: '970403', accountNumber: '0011012345678', holderName: 'LE THI BA' };
+const SAMPLE_ORDER: OrderInput = {
+  channel: 'facebook',
+  customerName: 'Nguyễn Thị Mai',
+  phone: '0900000001',
+  address: '12 Lê Lợi, phường Bến Thành',
+  items: [
+    { productName: 'Cà phê rang xay', quantity: 2, unitPrice: 150_000 },
+    { productName: 'Phin nhôm', quantity: 1, unitPrice: 50_000 },
+  ],
+  discount: 0,
+  shippingFee: 30_000,
+  shippingPaidBy: 'customer',
+  prepaid: 100_000,
+  note: '',
+  trackingNumber: '',
+};
+
+/** Builds a ledger with the app's own commands, each run some hours before `now`. */
+class LedgerBuilder {
+  private readonly random = new Random(7);
+
+  constructor(
+    public ledger: Ledger,
+    private readonly now: Instant,
+  ) {}
+
+  run<Input>(hoursAgo: number, command: Command<Input>, input: Input): void {
+    const now = new Date(Date.parse(this.now) - hoursAgo * HOUR_MILLISECONDS).toISOString();
+    this.ledger = applyChanges(
+      this.ledger,
+      command(this.ledger, input, { now, createId: this.random.createId }),
+    );
+  }
+
+  /** Returns the new customer's id. */
+  addCustomer(hoursAgo: number, name: string, phone: string, openingAmount: number): string {
+    this.run(hoursAgo, addCustomers, [{ name, phone, note: '', openingAmount, openingDay: null }]);
+    return [...this.ledger.customers.keys()].at(-1) as string;
+  }
+
+  addEntry(hoursAgo: number, customerId: string, kind: EntryKind, amount: number, note = ''): void {
+    this.run(hoursAgo, addEntry, { customerId, kind, amount, note, day: null });
+  }
+}
+
+export function createSampleLedger(now: Instant): Ledger {
+  const size = { customerCount: 12, entryCount: 90, orderCount: 127, dayCount: 150 };
+  const builder = new LedgerBuilder(generateLedger(size, 3, now), now);
+
+  const maiId = builder.addCustomer(960, 'Nguyễn Thị Mai', '0900000001', 800_000);
+  builder.addEntry(112, maiId, 'debt', 365_000, 'Thùng sữa');
+  builder.addEntry(26, maiId, 'debt', 285_000, 'Gạo, dầu ăn');
+  builder.addEntry(17, maiId, 'payment', 200_000, 'Chuyển khoản');
+
+  const binhId = builder.addCustomer(2_600, 'Trần Văn Bình', '0900000002', 3_930_000);
+  builder.addEntry(2, binhId, 'payment', 1_150_000);
+  builder.addEntry(1, binhId, 'debt', 420_000, 'Bia, nước ngọt');
+
+  const tuId = builder.addCustomer(400, 'Chú Tư xe ôm', '', 1_860_000);
+  builder.run(200, setDueDay, { customerId: tuId, dueDay: addDays(getDay(now), -3) });
+
+  builder.run(1, addOrder, SAMPLE_ORDER);
+  builder.run(0, updateSettings, { bankAccount: BANK_ACCOUNT });
+  return builder.ledger;
+}
+
+/** The longest names and the largest amounts that the app accepts. */
+export function createExtremeLedger(now: Instant): Ledger {
+  const name = 'Công Tằng Tôn Nữ Nguyễn Thị Hoàng Ngọc Diễm Phương Uyên bán rau ở đầu chợ Đệm Cũ';
+  const builder = new LedgerBuilder(EMPTY_LEDGER, now);
+  const customerId = builder.addCustomer(400, name, '0900000003', MAX_AMOUNT);
+  builder.addEntry(2, customerId, 'payment', MAX_AMOUNT, name);
+  builder.addEntry(1, customerId, 'debt', MAX_AMOUNT);
+  builder.addEntry(1, builder.addCustomer(400, 'Đỗ Lan', '', 45_000), 'payment', 50_000);
+  builder.run(1, addOrder, {
+    ...SAMPLE_ORDER,
+    channel: 'tiktok',
+    customerName: name,
+    items: [{ productName: name, quantity: 1, unitPrice: MAX_AMOUNT }],
+    shippingFee: 0,
+    prepaid: 0,
+  });
+  builder.run(0, updateSettings, { shopName: name, bankAccount: BANK_ACCOUNT });
+  return builder.ledger;
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../../src/components/Button';
+import { TextField } from '../../src/components/fields/TextField';
+import { Sheet } from '../../src/components/sheets/Sheet';
+import { useCloseSheet } from '../../src/components/sheets/SheetProvider';
+import { isValidDay } from '../../src/domain/calendar';
+import { formatDate } from '../../src/domain/dateFormat';
+import type { DatePickerProps } from '../../src/services/Services';
+
+/** Stands in for the system date picker, which renders nothing in a browser or under Jest. */
+export function TypedDatePicker({
+  title,
+  day,
+  minimumDay,
+  maximumDay,
+  onPick,
+}: DatePickerProps): ReactElement {
+  const close = useCloseSheet();
+  const [text, setText] = useState(formatDate(day));
+  const typedDay = text.split('/').reverse().join('-');
+  const isAllowed =
+    isValidDay(typedDay) &&
+    typedDay >= (minimumDay ?? typedDay) &&
+    typedDay <= (maximumDay ?? typedDay);
+
+  function pick(): void {
+    close();
+    onPick(typedDay);
+  }
+
+  return (
+    <Sheet title={title} footer={<Button label="Xong" isDisabled={!isAllowed} onPress={pick} />}>
+      <TextField
+        label="Ngày/tháng/năm"
+        value={text}
+        onChangeText={setText}
+        error={isAllowed ? undefined : 'Không chọn được ngày này'}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { openURL } from 'expo-linking';
+
+import type { Services } from '../services/Services';
+import { PagedLedgerStore } from '../storage/PagedLedgerStore';
+import { clipboard } from './clipboard';
+import { contacts } from './contacts';
+import { files } from './files';
+import { haptics } from './haptics';
+import { NativeDatePicker } from './NativeDatePicker';
+import { clock, ids } from './runtime';
+import { sharing } from './sharing';
+import { snapshotDirectory } from './snapshotDirectory';
+import { systemUi } from './systemUi';
+
+export function createDeviceServices(): Services {
+  return {
+    ledgerStore: new PagedLedgerStore(AsyncStorage),
+    snapshotDirectory,
+    files,
+    contacts,
+    DatePicker: NativeDatePicker,
+    sharing,
+    clipboard,
+    systemUi,
+    haptics,
+    dialer: {
+      // `canOpenURL` is not asked first: on Android 11 and later it needs a manifest query.
+      async dialPhone(phone) {
+        await openURL(`tel:${phone}`);
+      },
+    },
+    clock,
+    ids,
+  };
+}

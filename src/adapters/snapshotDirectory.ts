@@ -1,0 +1,31 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import type { SnapshotDirectory } from '../storage/SnapshotDirectory';
+
+function getDirectory(): Directory {
+  // iCloud copies the documents directory off the phone, but skips the cache.
+  return new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'ledger-snapshots');
+}
+
+function getFile(fileName: string): File {
+  return new File(getDirectory(), fileName);
+}
+
+export const snapshotDirectory: SnapshotDirectory = {
+  async listFileNames() {
+    const directory = getDirectory();
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
+  },
+  readFile: (fileName) => getFile(fileName).text(),
+  appendToFile(fileName, text) {
+    const file = getFile(fileName);
+    if (!file.exists) file.create({ intermediates: true });
+    file.write(text, { append: true });
+  },
+  renameFile: (fileName, newFileName) => getFile(fileName).rename(newFileName),
+  removeFile(fileName) {
+    const file = getFile(fileName);
+    if (file.exists) file.delete();
+  },
+};

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { CURRENCY_SYMBOL, formatInteger } from '../domain/money';
+import type { ColorName } from '../theme/colors';
+import { MAX_COMPACT_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
+import { AppText, type AppTextProps } from './AppText';
+
+/** Text that holds an amount. It shrinks rather than wraps. */
+export function AmountText(props: AppTextProps): ReactElement {
+  return (
+    <AppText
+      variant="emphasis"
+      align="right"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      {...props}
+    />
+  );
+}
+
+interface DisplayAmountProps {
+  readonly amount: number;
+  readonly color?: ColorName;
+}
+
+/** The screen margins and the padding of a card, on both sides. */
+const HORIZONTAL_INSET = 80;
+/** The mean width of a bold digit or dot, in ems. */
+const CHARACTER_WIDTH = 0.6;
+const SYMBOL_SCALE = 0.55;
+
+/** A large centred amount, sized to the width of the screen. */
+export function DisplayAmount({ amount, color = 'text' }: DisplayAmountProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const digits = formatInteger(amount);
+  const fittingSize = (width - HORIZONTAL_INSET) / (CHARACTER_WIDTH * (digits.length + 1));
+  const fontSize = Math.min(TEXT_STYLES.display.fontSize, fittingSize);
+  const textProps = { variant: 'display', color, allowFontScaling: false } as const;
+  return (
+    <AppText {...textProps} align="center" style={{ fontSize }}>
+      {`${digits}\u00a0`}
+      <AppText {...textProps} style={{ fontSize: fontSize * SYMBOL_SCALE }}>
+        {CURRENCY_SYMBOL}
+      </AppText>
+    </AppText>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '../theme/colors';
+import { AppText, Caption } from './AppText';
+import { IconCircle } from './Avatar';
+import { Icon, type IconName } from './Icon';
+import { Fill } from './layout';
+import { Touchable } from './Touchable';
+
+export interface MenuRowProps {
+  readonly title: string;
+  readonly subtitle?: string;
+  readonly icon?: IconName;
+  readonly tone?: Tone;
+  /** Replaces the icon. */
+  readonly leading?: ReactNode;
+  /** Replaces the chevron. */
+  readonly trailing?: ReactNode;
+  /** A row without it is read-only. */
+  readonly onPress?: () => void;
+}
+
+export function MenuRow({
+  title,
+  subtitle,
+  icon,
+  tone = 'neutral',
+  leading = icon && <IconCircle icon={icon} tone={tone} />,
+  onPress,
+  trailing = onPress && <Icon name="chevron-right" color="textSecondary" />,
+}: MenuRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <Fill>
+        <AppText weight="medium" color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </AppText>
+        {subtitle ? <Caption>{subtitle}</Caption> : null}
+      </Fill>
+      {trailing}
+    </>
+  );
+  if (onPress === undefined) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 48 },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { TONES, type Tone } from '../theme/colors';
+import { RADII, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { useColors } from '../theme/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Fill, Row, SplitRow } from './layout';
+import { Touchable } from './Touchable';
+
+export interface LabelledAction {
+  readonly label: string;
+  readonly onPress: () => void;
+}
+
+interface NoticeProps {
+  readonly message: string;
+  readonly tone?: Tone;
+  readonly icon?: IconName;
+  readonly actions?: readonly LabelledAction[];
+}
+
+export function Notice({
+  message,
+  tone = 'info',
+  icon = 'information-outline',
+  actions = [],
+}: NoticeProps): ReactElement {
+  const { foreground, background } = TONES[tone];
+  const actionButtons = actions.map(({ label, onPress }) => (
+    <Touchable key={label} onPress={onPress} hitSlop={12} style={styles.action}>
+      <AppText variant="label" weight="bold" color={foreground} align="right">
+        {label}
+      </AppText>
+    </Touchable>
+  ));
+  const text = (
+    <AppText variant="caption" color={foreground} aria-live="polite" style={styles.message}>
+      {message}
+    </AppText>
+  );
+  const isInline = actions.length === 1 && message.length < 40;
+  return (
+    <Row gap={10} style={[styles.notice, { backgroundColor: useColors()[background] }]}>
+      <Icon name={icon} color={foreground} size={20} />
+      <Fill style={styles.body}>
+        {isInline ? <SplitRow trailing={actionButtons}>{text}</SplitRow> : text}
+        {!isInline && actions.length > 0 ? (
+          <Row gap={24} style={styles.actions}>
+            {actionButtons}
+          </Row>
+        ) : null}
+      </Fill>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { alignItems: 'flex-start', padding: 12, borderRadius: RADII.card },
+  body: { gap: 8 },
+  message: { paddingTop: 1 },
+  actions: { justifyContent: 'flex-end', flexWrap: 'wrap' },
+  action: { minWidth: TOUCH_TARGET_SIZE - 24, flexShrink: 1 },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Fill, Row } from './layout';
+
+interface PeriodStepperProps {
+  readonly title: string;
+  readonly canStepForward: boolean;
+  readonly onStep: (direction: -1 | 1) => void;
+}
+
+export function PeriodStepper({ title, canStepForward, onStep }: PeriodStepperProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap={4}>
+      <IconButton
+        icon="chevron-left"
+        label={t('common.previousPeriod')}
+        onPress={() => onStep(-1)}
+      />
+      <Fill>
+        <AppText variant="label" weight="semiBold" align="center" aria-live="polite">
+          {title}
+        </AppText>
+      </Fill>
+      {canStepForward ? (
+        <IconButton icon="chevron-right" label={t('common.nextPeriod')} onPress={() => onStep(1)} />
+      ) : (
+        <View style={{ width: TOUCH_TARGET_SIZE }} />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RADII } from '../theme/metrics';
+import { createStylesHook } from '../theme/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  readonly label: string;
+  readonly values: readonly Value[];
+  readonly selectedValue: Value;
+  readonly onSelect: (value: Value) => void;
+  readonly getLabel: (value: Value) => string;
+  /** A figure shown above each label. Segments then take the width of their content. */
+  readonly getCount?: (value: Value) => string;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  values,
+  selectedValue,
+  onSelect,
+  getLabel,
+  getCount,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {values.map((value) => {
+        const isSelected = value === selectedValue;
+        const textProps = {
+          color: isSelected ? 'text' : 'textSecondary',
+          align: 'center',
+          maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+        } as const;
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={getCount ? `${getLabel(value)} (${getCount(value)})` : getLabel(value)}
+            hitSlop={{ top: 4, bottom: 4 }}
+            onPress={() => onSelect(value)}
+            style={[styles.segment, !getCount && styles.equalWidth, isSelected && styles.selected]}
+          >
+            {getCount ? (
+              <AppText {...textProps} weight="semiBold">
+                {getCount(value)}
+              </AppText>
+            ) : null}
+            <AppText
+              {...textProps}
+              variant={getCount ? 'badge' : 'label'}
+              weight={isSelected ? 'semiBold' : 'medium'}
+            >
+              {getLabel(value)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    padding: 4,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.segmentTrack,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: 36,
+    minWidth: 44,
+    paddingHorizontal: 5,
+    paddingVertical: 4,
+    borderRadius: RADII.summary,
+  },
+  equalWidth: { flexBasis: 0 },
+  selected: { backgroundColor: colors.segmentSelected, boxShadow: `0 1px 3px ${colors.shadow}` },
+}));

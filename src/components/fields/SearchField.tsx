@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { PillInput } from './PillInput';
+
+interface SearchFieldProps {
+  readonly label: string;
+  readonly query: string;
+  readonly onChangeQuery: (query: string) => void;
+}
+
+export function SearchField({ label, query, onChangeQuery }: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const clearButton = (
+    <View style={{ marginRight: -12 }}>
+      <IconButton
+        variant="plain"
+        icon="close-circle"
+        label={t('common.search.clear')}
+        onPress={() => onChangeQuery('')}
+      />
+    </View>
+  );
+  return (
+    <PillInput
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      value={query}
+      onChangeText={onChangeQuery}
+      enterKeyHint="search"
+      autoCapitalize="none"
+      leading={<Icon name="magnify" color="textSecondary" />}
+      trailing={query === '' ? null : clearButton}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../../theme/metrics';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
+import { AppText, Caption } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Fill, Row } from '../layout';
+
+interface HeaderProps {
+  readonly title: string;
+  /** Round buttons at the right edge. */
+  readonly actions?: ReactNode;
+}
+
+/** The header of a tab: a small line above a bold title. */
+export function ScreenHeader({
+  overline,
+  title,
+  actions,
+}: HeaderProps & { overline: string }): ReactElement {
+  return (
+    <Row gap={8} style={styles.header}>
+      <Fill>
+        <Caption numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {overline}
+        </Caption>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {title}
+        </AppText>
+      </Fill>
+      {actions}
+    </Row>
+  );
+}
+
+/** The header of a pushed screen: a back button and a centred title. */
+export function BackHeader({ title, actions }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row gap={8} style={styles.header}>
+      <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
+      <Fill>
+        <AppText
+          role="heading"
+          variant="heading"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+      </Fill>
+      <View style={styles.actions}>{actions}</View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 12 },
+  actions: { minWidth: TOUCH_TARGET_SIZE },
+});

@@ -1,0 +1,139 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MOTION_MILLISECONDS, RADII, SCREEN_MARGIN } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
+import { AppText, Caption } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Fill, Row } from '../layout';
+import { useAndroidBackButton } from '../useAndroidBackButton';
+import { useCloseSheet } from './SheetProvider';
+
+export interface SheetProps {
+  readonly title: string;
+  readonly subtitle?: string;
+  /** Scrolls when the sheet is taller than the screen. */
+  readonly children?: ReactNode;
+  /** A virtualised list in place of `children`. The sheet then takes the full height. */
+  readonly list?: ReactNode;
+  /** Pinned under the content. */
+  readonly footer?: ReactNode;
+  /** Replaces closing when the owner dismisses the sheet. */
+  readonly onDismiss?: () => void;
+}
+
+// Reanimated skips these when the system asks for reduced motion.
+const BACKDROP_IN = FadeIn.duration(MOTION_MILLISECONDS);
+const BACKDROP_OUT = FadeOut.duration(MOTION_MILLISECONDS);
+const SHEET_IN = SlideInDown.duration(MOTION_MILLISECONDS);
+const SHEET_OUT = SlideOutDown.duration(MOTION_MILLISECONDS);
+
+export function Sheet({
+  title,
+  subtitle,
+  children,
+  list,
+  footer,
+  onDismiss,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const close = useCloseSheet();
+  const dismiss = onDismiss ?? close;
+  useAndroidBackButton(dismiss);
+  const flingDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(dismiss);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={dismiss}
+      style={styles.fill}
+    >
+      <Animated.View
+        aria-hidden
+        entering={BACKDROP_IN}
+        exiting={BACKDROP_OUT}
+        style={styles.backdrop}
+      >
+        <Pressable tabIndex={-1} onPress={dismiss} style={styles.fill} />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[styles.container, { paddingTop: top + 8 }]}
+      >
+        <Animated.View
+          entering={SHEET_IN}
+          exiting={SHEET_OUT}
+          style={[styles.sheet, Boolean(list) && styles.fill, { paddingBottom: bottom + 12 }]}
+        >
+          <GestureDetector gesture={flingDown}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.handle} />
+              <Row>
+                <Fill>
+                  <AppText
+                    role="heading"
+                    variant="heading"
+                    maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                  >
+                    {title}
+                  </AppText>
+                  {subtitle ? (
+                    <Caption numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                      {subtitle}
+                    </Caption>
+                  ) : null}
+                </Fill>
+                <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
+              </Row>
+            </View>
+          </GestureDetector>
+          {list ?? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  fill: { flex: 1 },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+  },
+  header: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.strongBorder,
+  },
+  scroll: { flexGrow: 0 },
+  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+}));

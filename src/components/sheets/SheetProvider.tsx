@@ -1,0 +1,74 @@
+import {
+  createContext,
+  useCallback,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useRequiredContext } from '../useRequiredContext';
+
+/** Opens `sheet` above any open ones. The sheet owns its state and closes itself. */
+type OpenSheet = (sheet: ReactElement) => void;
+
+interface StackEntry {
+  readonly key: number;
+  readonly sheet: ReactElement;
+  readonly close: () => void;
+}
+
+const OpenSheetContext = createContext<OpenSheet | null>(null);
+const CloseSheetContext = createContext<(() => void) | null>(null);
+
+/**
+ * Draws sheets in the app's own view tree. A native `Modal` would hide toasts, and iOS could not
+ * present a picker or the share sheet while one is being dismissed.
+ */
+export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
+  const [stack, setStack] = useState<readonly StackEntry[]>([]);
+  const openedCount = useRef(0);
+
+  const openSheet = useCallback<OpenSheet>((sheet) => {
+    const key = ++openedCount.current;
+    const close = (): void => {
+      Keyboard.dismiss();
+      setStack((entries) => entries.filter((entry) => entry.key !== key));
+    };
+    Keyboard.dismiss();
+    // A double tap must not open the same sheet twice.
+    setStack((entries) =>
+      entries.at(-1)?.sheet.type === sheet.type ? entries : [...entries, { key, sheet, close }],
+    );
+  }, []);
+
+  return (
+    <OpenSheetContext value={openSheet}>
+      <View collapsable={false} aria-hidden={stack.length > 0} style={styles.content}>
+        {children}
+      </View>
+      {stack.map(({ key, sheet, close }, index) => (
+        <View
+          key={key}
+          collapsable={false}
+          aria-hidden={index < stack.length - 1}
+          style={StyleSheet.absoluteFill}
+        >
+          <CloseSheetContext value={close}>{sheet}</CloseSheetContext>
+        </View>
+      ))}
+    </OpenSheetContext>
+  );
+}
+
+export function useOpenSheet(): OpenSheet {
+  return useRequiredContext(OpenSheetContext);
+}
+
+/** Returns the function that closes the sheet in which it is called. */
+export function useCloseSheet(): () => void {
+  return useRequiredContext(CloseSheetContext);
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,0 +1,59 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShowToast } from '../components/Toast';
+import type { Command } from '../domain/ledger/types';
+import type { Commit } from '../state/LedgerSession';
+import { useAction } from './useAction';
+import { useAppData } from './useLedger';
+
+interface CommandOptions {
+  /** Shown in a toast that offers to undo the command. */
+  readonly undoMessage?: string;
+  readonly onSuccess?: (commit: Commit) => void;
+}
+
+interface CommandRunner {
+  readonly isSaving: boolean;
+  /** Does nothing while an earlier write is pending. A failure shows a toast and changes nothing. */
+  readonly execute: <Input>(
+    command: Command<Input>,
+    input: Input,
+    options?: CommandOptions,
+  ) => Promise<void>;
+}
+
+export function useCommand(): CommandRunner {
+  const { t } = useTranslation();
+  const { session } = useAppData();
+  const showToast = useShowToast();
+  const { isRunning, run } = useAction('common.errors.writeFailed');
+
+  const offerUndo = useCallback(
+    (commit: Commit, message: string): void => {
+      const undo = (): Promise<void> =>
+        run(async () => {
+          await session.undo(commit);
+          showToast({ message: t('common.undone') });
+        });
+      const hideToast = showToast({ message, action: { label: t('common.undo'), onPress: undo } });
+      // An undo is valid only until the next commit.
+      const unsubscribe = session.subscribe(() => {
+        unsubscribe();
+        hideToast();
+      });
+    },
+    [run, session, showToast, t],
+  );
+
+  const execute = useCallback<CommandRunner['execute']>(
+    (command, input, { undoMessage, onSuccess } = {}) =>
+      run(async () => {
+        const commit = await session.execute(command, input);
+        if (undoMessage !== undefined) offerUndo(commit, undoMessage);
+        onSuccess?.(commit);
+      }),
+    [offerUndo, run, session],
+  );
+  return { isSaving: isRunning, execute };
+}

@@ -1,0 +1,10 @@
+import { normalizePhone } from '../domain/phone';
+import { useAction } from './useAction';
+import { useServices } from './useServices';
+
+export function useDialPhone(): (phone: string) => void {
+  const { dialer } = useServices();
+  const { run } = useAction('common.errors.callFailed');
+  // Only digits reach the link, so a restored phone cannot carry a USSD code.
+  return (phone) => run(() => dialer.dialPhone(normalizePhone(phone)));
+}

@@ -1,0 +1,31 @@
+import { createContext, useDeferredValue, useSyncExternalStore } from 'react';
+
+import { useRequiredContext } from '../components/useRequiredContext';
+import type { Settings } from '../domain/ledger/settings';
+import type { Ledger } from '../domain/ledger/types';
+import type { AppData } from '../state/openLedger';
+
+export const AppDataContext = createContext<AppData | null>(null);
+
+export function useAppData(): AppData {
+  return useRequiredContext(AppDataContext);
+}
+
+/** Re-renders only when the result of `select` changes identity. */
+export function useLedgerValue<Value>(select: (ledger: Ledger) => Value): Value {
+  const { session } = useAppData();
+  return useSyncExternalStore(session.subscribe, () => select(session.getLedger()));
+}
+
+export function useLedger(): Ledger {
+  return useLedgerValue((ledger) => ledger);
+}
+
+/** For a tab, which stays mounted under other screens: the screen in front paints a change first. */
+export function useDeferredLedger(): Ledger {
+  return useDeferredValue(useLedger());
+}
+
+export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
+  return useLedgerValue((ledger) => ledger.settings[name]);
+}

@@ -1,0 +1,9 @@
+import { useOpenSheet } from '../components/sheets/SheetProvider';
+import type { DatePickerProps } from '../services/Services';
+import { useServices } from './useServices';
+
+export function usePickDay(): (props: DatePickerProps) => void {
+  const { DatePicker } = useServices();
+  const openSheet = useOpenSheet();
+  return (props) => openSheet(<DatePicker {...props} />);
+}

@@ -1,0 +1,57 @@
+import { UserFacingError } from '../domain/UserFacingError';
+import type { Worksheet } from '../domain/Worksheet';
+import { writeSpreadsheet, XLSX_MIME_TYPE } from '../files/spreadsheet';
+import type { CacheFile } from '../services/FileService';
+import { yieldToEventLoop } from '../state/runInSlices';
+import { useAction } from './useAction';
+import { useServices } from './useServices';
+
+interface SharedFile {
+  /** Built from fixed text and dates only, never from what the owner typed. */
+  readonly fileName: string;
+  readonly mimeType: string;
+  readonly write: (file: CacheFile) => Promise<void> | void;
+  readonly onPresented?: () => void;
+}
+
+interface Sharing {
+  readonly isSharing: boolean;
+  readonly shareText: (text: string) => void;
+  readonly shareFile: (sharedFile: SharedFile) => void;
+  readonly shareSpreadsheet: (
+    fileName: string,
+    createWorksheets: () => Worksheet[],
+    onPresented?: () => void,
+  ) => void;
+}
+
+export function useSharing(): Sharing {
+  const { files, sharing } = useServices();
+  const textAction = useAction('common.errors.shareFailed');
+  const fileAction = useAction('common.errors.fileFailed');
+
+  const shareFile: Sharing['shareFile'] = ({ fileName, mimeType, write, onPresented }) =>
+    fileAction.run(async () => {
+      // Lets the loading state paint before a large file is built.
+      await yieldToEventLoop();
+      const file = files.createCacheFile(fileName);
+      await write(file);
+      if ((await sharing.shareFile(file, mimeType)) === 'unavailable') {
+        throw new UserFacingError('common.errors.sharingUnavailable', { fileName });
+      }
+      onPresented?.();
+    });
+
+  return {
+    isSharing: fileAction.isRunning,
+    shareText: (text) => textAction.run(() => sharing.shareText(text)),
+    shareFile,
+    shareSpreadsheet: (fileName, createWorksheets, onPresented) =>
+      shareFile({
+        fileName,
+        mimeType: XLSX_MIME_TYPE,
+        write: async (file) => file.append(await writeSpreadsheet(createWorksheets())),
+        onPresented,
+      }),
+  };
+}

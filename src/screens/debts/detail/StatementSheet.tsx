@@ -1,0 +1,128 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Caption } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Column, WrapRow } from '../../../components/layout';
+import { ScreenList } from '../../../components/screen/ScreenList';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
+import { formatSignedAmount } from '../../../domain/debts/debtFormat';
+import {
+  createStatement,
+  formatEntryTitle,
+  formatStatement,
+  STATEMENT_RANGES,
+  type StatementRange,
+} from '../../../domain/debts/statement';
+import { getEntryKind } from '../../../domain/debts/types';
+import { getEntries } from '../../../domain/ledger/ledger';
+import { formatMoney } from '../../../domain/money';
+import { useCopyText } from '../../../hooks/useCopyText';
+import { useLedgerValue, useSetting } from '../../../hooks/useLedger';
+import { useSharing } from '../../../hooks/useSharing';
+import { useToday } from '../../../hooks/useToday';
+import { SCREEN_MARGIN } from '../../../theme/metrics';
+import { ENTRY_APPEARANCES } from '../entryAppearance';
+
+/** Android cannot pass much more than this to another app, so a longer statement goes as a file. */
+const MAX_SHARED_TEXT_LENGTH = 50_000;
+
+export function StatementSheet({
+  customerId,
+  customerName,
+}: {
+  customerId: string;
+  customerName: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const shopName = useSetting('shopName');
+  const entries = useLedgerValue((ledger) => getEntries(ledger, customerId));
+  const copyText = useCopyText();
+  const { shareText, shareFile, isSharing } = useSharing();
+  const [range, setRange] = useState<StatementRange>('sinceSettled');
+  const statement = useMemo(() => createStatement(entries, range, today), [entries, range, today]);
+  const createText = (): string => formatStatement(statement, { shopName, customerName, today });
+
+  function share(): void {
+    const text = createText();
+    if (text.length <= MAX_SHARED_TEXT_LENGTH) shareText(text);
+    else
+      shareFile({
+        fileName: `sao-ke-${today}.txt`,
+        mimeType: 'text/plain',
+        write: (file) => file.append(text),
+      });
+  }
+
+  const list = (
+    <ScreenList
+      initialNumToRender={16}
+      contentContainerStyle={styles.list}
+      data={statement.lines}
+      keyExtractor={({ entry }) => entry.id}
+      ListHeaderComponent={
+        <Column>
+          <SegmentedControl
+            label={t('collection.statement.range')}
+            values={STATEMENT_RANGES}
+            selectedValue={range}
+            onSelect={setRange}
+            getLabel={(value) => t(`collection.statement.ranges.${value}`)}
+          />
+          <TotalsBox>
+            <TotalsLine
+              label={t('collection.statement.opening')}
+              value={formatMoney(statement.openingBalance)}
+            />
+            <TotalsLine
+              isStrong
+              label={t('collection.statement.closing')}
+              value={formatMoney(statement.closingBalance)}
+            />
+          </TotalsBox>
+        </Column>
+      }
+      ListEmptyComponent={<Caption align="center">{t('collection.statement.empty')}</Caption>}
+      renderItem={({ item: { entry } }) => (
+        <TotalsLine
+          label={formatEntryTitle(entry)}
+          value={formatSignedAmount(entry)}
+          labelColor="text"
+          valueColor={ENTRY_APPEARANCES[getEntryKind(entry)].color}
+        />
+      )}
+    />
+  );
+  const footer = (
+    <WrapRow>
+      <Button
+        isExpanded
+        variant="secondary"
+        icon="content-copy"
+        label={t('collection.statement.copy')}
+        onPress={() => copyText(createText(), t('collection.statement.copied'))}
+      />
+      <Button
+        isExpanded
+        icon="share-variant"
+        label={t('collection.statement.share')}
+        isLoading={isSharing}
+        onPress={share}
+      />
+    </WrapRow>
+  );
+  return (
+    <Sheet
+      title={t('collection.statement.title')}
+      subtitle={customerName}
+      list={list}
+      footer={footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: 12, paddingHorizontal: SCREEN_MARGIN } });

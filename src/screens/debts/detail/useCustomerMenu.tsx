@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../../components/sheets/ConfirmSheet';
+import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { useOpenSheet } from '../../../components/sheets/SheetProvider';
+import { formatDate } from '../../../domain/dateFormat';
+import { calculateBalance } from '../../../domain/debts/balance';
+import { deleteCustomer, setDueDay } from '../../../domain/debts/customerCommands';
+import type { Customer, DebtEntry } from '../../../domain/debts/types';
+import { formatInteger } from '../../../domain/money';
+import { useCommand } from '../../../hooks/useCommand';
+import { usePickDay } from '../../../hooks/usePickDay';
+import { useToday } from '../../../hooks/useToday';
+import { AmountSheet } from '../entry/AmountSheet';
+
+/** Returns the function that opens the customer's menu. */
+export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[]): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const confirm = useConfirm();
+  const pickDay = usePickDay();
+  const today = useToday();
+  const { execute } = useCommand();
+  const { id: customerId, name, dueDay } = customer;
+  const isOwing = calculateBalance(entries) > 0;
+
+  function pickDueDay(): void {
+    pickDay({
+      title: t('debts.due.title'),
+      day: dueDay !== undefined && dueDay > today ? dueDay : today,
+      minimumDay: today,
+      onPick: (day) =>
+        execute(
+          setDueDay,
+          { customerId, dueDay: day },
+          { undoMessage: t('debts.due.saved', { date: formatDate(day) }) },
+        ),
+    });
+  }
+
+  function confirmDeletion(): void {
+    confirm({
+      title: t('debts.detail.deleteTitle'),
+      message: t('debts.detail.deleteMessage', { name, entryCount: formatInteger(entries.length) }),
+      confirmLabel: t('debts.detail.delete'),
+      onConfirm: () =>
+        execute(deleteCustomer, customerId, {
+          undoMessage: t('debts.detail.deleted', { name }),
+          onSuccess: () => navigation.goBack(),
+        }),
+    });
+  }
+
+  return () =>
+    openSheet(
+      <OptionSheet
+        title={name}
+        options={[
+          isOwing && {
+            icon: 'calendar-clock',
+            title: t(dueDay ? 'debts.due.change' : 'debts.due.title'),
+            onPress: pickDueDay,
+          },
+          dueDay !== undefined && {
+            icon: 'calendar-remove-outline',
+            title: t('debts.due.clear'),
+            onPress: () =>
+              execute(
+                setDueDay,
+                { customerId, dueDay: null },
+                { undoMessage: t('debts.due.cleared') },
+              ),
+          },
+          isOwing && {
+            icon: 'gift-outline',
+            title: t('debts.kinds.writeOff'),
+            onPress: () => openSheet(<AmountSheet customerId={customerId} kind="writeOff" />),
+          },
+          {
+            icon: 'pencil-outline',
+            title: t('debts.form.editTitle'),
+            onPress: () => navigation.navigate('CustomerForm', { customerId }),
+          },
+          {
+            icon: 'trash-can-outline',
+            tone: 'danger',
+            title: t('debts.detail.delete'),
+            onPress: confirmDeletion,
+          },
+        ]}
+      />,
+    );
+}

@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuRow } from '../../../components/MenuRow';
+import { SearchSheet } from '../../../components/sheets/SearchSheet';
+import { useCloseSheet } from '../../../components/sheets/SheetProvider';
+import {
+  findSimilarCustomers,
+  getDebtOverview,
+  searchCustomers,
+} from '../../../domain/debts/overview';
+import type { Customer } from '../../../domain/debts/types';
+import { formatMoney } from '../../../domain/money';
+import { recordOrderAsDebt } from '../../../domain/orders/recordOrderAsDebt';
+import { calculateOrderTotals } from '../../../domain/orders/totals';
+import type { Order } from '../../../domain/orders/types';
+import { useCommand } from '../../../hooks/useCommand';
+import { useLedger } from '../../../hooks/useLedger';
+import { describeCustomer } from '../../shared/describeCustomer';
+
+/** Lists the customers who match the order first, and offers to add its recipient. */
+export function RecordDebtSheet({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const close = useCloseSheet();
+  const { execute } = useCommand();
+  const [query, setQuery] = useState('');
+  const amount = formatMoney(calculateOrderTotals(order).cod);
+
+  const similarCustomers =
+    query === '' ? findSimilarCustomers(ledger, order.customerName, order.phone ?? '') : [];
+  const otherCustomers = searchCustomers(getDebtOverview(ledger).summaries, query)
+    .map(({ customer }) => customer)
+    .filter((customer) => !similarCustomers.includes(customer));
+  // Null stands for a new customer.
+  const choices: (Customer | null)[] = [...similarCustomers, null, ...otherCustomers];
+
+  function recordDebt(customerId: string | null): void {
+    void execute(
+      recordOrderAsDebt,
+      { orderId: order.id, customerId },
+      { undoMessage: t('orders.debt.recorded', { amount }), onSuccess: close },
+    );
+  }
+
+  return (
+    <SearchSheet
+      title={t('orders.debt.title')}
+      subtitle={t('orders.debt.subtitle', { amount })}
+      search={{ label: t('debts.overview.search'), query, onChangeQuery: setQuery }}
+      data={choices}
+      keyExtractor={(customer) => customer?.id ?? order.id}
+      renderItem={({ item: customer }) =>
+        customer ? (
+          <MenuRow
+            {...describeCustomer(ledger, customer)}
+            onPress={() => recordDebt(customer.id)}
+          />
+        ) : (
+          <MenuRow
+            icon="account-plus-outline"
+            tone="info"
+            title={t('orders.debt.newCustomer')}
+            subtitle={order.customerName}
+            onPress={() => recordDebt(null)}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,146 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Caption, SectionTitle } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { DashedLine } from '../../../components/DashedLine';
+import { EmptyState } from '../../../components/EmptyState';
+import { Column } from '../../../components/layout';
+import { Notice } from '../../../components/Notice';
+import { FormLayout } from '../../../components/screen/FormLayout';
+import { BackHeader } from '../../../components/screen/ScreenHeader';
+import { ScreenList } from '../../../components/screen/ScreenList';
+import { useShowToast } from '../../../components/Toast';
+import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
+import { formatDate } from '../../../domain/dateFormat';
+import { importOrders } from '../../../domain/marketplace/importOrders';
+import { formatInteger, formatMoney } from '../../../domain/money';
+import { useAction } from '../../../hooks/useAction';
+import { useCommand } from '../../../hooks/useCommand';
+import { useAppData } from '../../../hooks/useLedger';
+import type { Commit } from '../../../state/LedgerSession';
+import type { ImportPreview } from './useOrderFile';
+
+function ImportTotals({ orderExport, summary }: ImportPreview): ReactElement {
+  const { t } = useTranslation();
+  const { dayRange } = summary;
+  return (
+    <TotalsBox>
+      <TotalsLine
+        label={t('orders.form.channel')}
+        value={t(`orders.channels.${orderExport.channel}`)}
+      />
+      {dayRange ? (
+        <TotalsLine
+          label={t('orderImport.dayRange')}
+          value={`${formatDate(dayRange.first)} – ${formatDate(dayRange.last)}`}
+        />
+      ) : null}
+      <DashedLine />
+      {(['newCount', 'updatedCount', 'unchangedCount'] as const).map((countName) => (
+        <TotalsLine
+          key={countName}
+          label={t(`orderImport.${countName}`)}
+          value={formatInteger(summary[countName])}
+        />
+      ))}
+      <DashedLine />
+      <TotalsLine
+        isStrong
+        label={t('orderImport.completedRevenue')}
+        value={formatMoney(summary.completedRevenue)}
+      />
+    </TotalsBox>
+  );
+}
+
+/** Shows what a file will change, saves it on confirmation, and then offers to undo it. */
+export function ImportPreviewScreen({
+  preview,
+  onPickFile,
+}: {
+  preview: ImportPreview;
+  onPickFile: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { session } = useAppData();
+  const showToast = useShowToast();
+  const { execute, isSaving } = useCommand();
+  const undoAction = useAction('common.errors.writeFailed');
+  const [commit, setCommit] = useState<Commit | null>(null);
+  const { orderExport, summary } = preview;
+  const { skippedRows } = orderExport;
+  const changedCount = summary.newCount + summary.updatedCount;
+
+  function undo(importCommit: Commit): Promise<void> {
+    return undoAction.run(async () => {
+      await session.undo(importCommit);
+      setCommit(null);
+      showToast({ message: t('common.undone') });
+    });
+  }
+
+  const footer = commit ? (
+    <>
+      <Button label={t('orderImport.viewOrders')} onPress={() => navigation.goBack()} />
+      <Button
+        variant="link"
+        label={t('common.undo')}
+        isLoading={undoAction.isRunning}
+        onPress={() => undo(commit)}
+      />
+    </>
+  ) : (
+    <>
+      {changedCount > 0 ? (
+        <Button
+          label={t('orderImport.confirm', { orderCount: formatInteger(changedCount) })}
+          isLoading={isSaving}
+          onPress={() => execute(importOrders, orderExport, { onSuccess: setCommit })}
+        />
+      ) : null}
+      <Button
+        variant="link"
+        label={t('orderImport.pickAnother')}
+        isDisabled={isSaving}
+        onPress={onPickFile}
+      />
+    </>
+  );
+  const listHeader = (
+    <Column>
+      {commit ? (
+        <EmptyState icon="check" tone="success" title={t('orderImport.doneTitle')} />
+      ) : null}
+      {changedCount === 0 ? <Notice message={t('orderImport.nothingNew')} /> : null}
+      <ImportTotals {...preview} />
+      {skippedRows.length > 0 ? (
+        <SectionTitle color="warning">
+          {t('orderImport.skipped', { rowCount: formatInteger(skippedRows.length) })}
+        </SectionTitle>
+      ) : null}
+    </Column>
+  );
+
+  return (
+    <FormLayout
+      header={<BackHeader title={t('orderImport.title')} />}
+      footer={footer}
+      renderList={() => (
+        <ScreenList
+          data={skippedRows}
+          keyExtractor={({ rowNumber }) => String(rowNumber)}
+          ListHeaderComponent={listHeader}
+          renderItem={({ item: { rowNumber, reason } }) => (
+            <Column gap={0} style={{ marginTop: 10 }}>
+              <AppText variant="label">{t('orderImport.skippedRow', { rowNumber })}</AppText>
+              <Caption>{reason}</Caption>
+            </Column>
+          )}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipGroup, HorizontalScroll } from '../../../components/ChipGroup';
+import { SearchField } from '../../../components/fields/SearchField';
+import { Column } from '../../../components/layout';
+import { Notice } from '../../../components/Notice';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { formatInteger, formatMoney } from '../../../domain/money';
+import {
+  sumCod,
+  type ChannelFilter,
+  type OrdersByStatus,
+  type StatusFilter,
+} from '../../../domain/orders/orderList';
+import { CHANNELS, ORDER_STATUSES } from '../../../domain/orders/types';
+
+export interface OrderFilter {
+  readonly query: string;
+  readonly status: StatusFilter;
+  readonly channel: ChannelFilter;
+}
+
+interface OrderFiltersProps {
+  readonly filter: OrderFilter;
+  readonly ordersByStatus: OrdersByStatus;
+  readonly onChange: (filter: OrderFilter) => void;
+}
+
+const STATUS_FILTERS = ['all', ...ORDER_STATUSES] as const;
+const CHANNEL_FILTERS = ['all', ...CHANNELS] as const;
+
+export function OrderFilters({
+  filter,
+  ordersByStatus,
+  onChange,
+}: OrderFiltersProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column gap={8}>
+      <SearchField
+        label={t('orders.list.search')}
+        query={filter.query}
+        onChangeQuery={(query) => onChange({ ...filter, query })}
+      />
+      <HorizontalScroll>
+        <SegmentedControl
+          label={t('orders.list.statusFilter')}
+          values={STATUS_FILTERS}
+          selectedValue={filter.status}
+          onSelect={(status) => onChange({ ...filter, status })}
+          getLabel={(status) => t(`orders.statuses.${status}`)}
+          getCount={(status) => formatInteger(ordersByStatus[status].length)}
+        />
+      </HorizontalScroll>
+      <ChipGroup
+        label={t('orders.list.channelFilter')}
+        values={CHANNEL_FILTERS}
+        selectedValue={filter.channel}
+        onSelect={(channel) => onChange({ ...filter, channel })}
+        getLabel={(channel) => t(`orders.channels.${channel}`)}
+      />
+      {filter.status === 'shipping' ? (
+        <Notice
+          icon="cash-clock"
+          message={t('orders.list.codToCollect', {
+            amount: formatMoney(sumCod(ordersByStatus.shipping)),
+          })}
+        />
+      ) : null}
+    </Column>
+  );
+}

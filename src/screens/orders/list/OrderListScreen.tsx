@@ -1,0 +1,144 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { EmptyState, NoSearchResult } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/screen/Screen';
+import { ScreenList } from '../../../components/screen/ScreenList';
+import { filterOrders } from '../../../domain/orders/orderList';
+import { useLedgerValue } from '../../../hooks/useLedger';
+import { SCREEN_MARGIN } from '../../../theme/metrics';
+import { createStylesHook } from '../../../theme/theme';
+import { TabHeader } from '../../shared/TabHeader';
+import { StatusButtons } from '../StatusButtons';
+import { OrderCard } from './OrderCard';
+import { OrderFilters, type OrderFilter } from './OrderFilters';
+import { useOrderSelection } from './useOrderSelection';
+
+const NO_FILTER: OrderFilter = { query: '', status: 'all', channel: 'all' };
+
+export function OrderListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const orders = useDeferredValue(useLedgerValue((ledger) => ledger.orders));
+  const [filter, setFilter] = useState(NO_FILTER);
+  const query = useDeferredValue(filter.query);
+  const ordersByStatus = useMemo(
+    () => filterOrders(orders, filter.channel, query),
+    [orders, filter.channel, query],
+  );
+  const listedOrders = ordersByStatus[filter.status];
+  const { selectedOrders, selectedIds, toggleOrder, selectAll, clearSelection } =
+    useOrderSelection(listedOrders);
+  const isSelecting = selectedOrders.length > 0;
+
+  const openOrder = useCallback(
+    (orderId: string) => navigation.navigate('OrderDetail', { orderId }),
+    [navigation],
+  );
+  const openForm = (): void => navigation.navigate('OrderForm', {});
+  const openImport = (): void => navigation.navigate('OrderImport');
+
+  function renderEmptyState(): ReactElement {
+    if (orders.length === 0) {
+      return (
+        <EmptyState title={t('orders.list.emptyTitle')} message={t('orders.list.emptyMessage')}>
+          <Button icon="plus" label={t('orders.add')} onPress={openForm} />
+          <Button
+            variant="secondary"
+            icon="file-import-outline"
+            label={t('orderImport.title')}
+            onPress={openImport}
+          />
+        </EmptyState>
+      );
+    }
+    if (query.trim() !== '' && ordersByStatus.all.length === 0)
+      return <NoSearchResult query={query} />;
+    return (
+      <EmptyState
+        title={t('orders.list.filterEmptyTitle')}
+        message={t('orders.list.filterEmptyMessage')}
+      >
+        <Button
+          variant="secondary"
+          label={t('orders.list.clearFilters')}
+          onPress={() => setFilter(NO_FILTER)}
+        />
+      </EmptyState>
+    );
+  }
+
+  const selectionActions = (
+    <>
+      <IconButton icon="check-all" label={t('orders.list.selectAll')} onPress={selectAll} />
+      <IconButton icon="close" label={t('orders.list.endSelection')} onPress={clearSelection} />
+    </>
+  );
+  const listActions = (
+    <>
+      <IconButton
+        icon="chart-bar"
+        label={t('orders.report.title')}
+        onPress={() => navigation.navigate('OrderReport')}
+      />
+      <IconButton icon="file-import-outline" label={t('orderImport.title')} onPress={openImport} />
+    </>
+  );
+
+  return (
+    <Screen>
+      {isSelecting ? (
+        <TabHeader
+          title={t('orders.list.selectedCount', { orderCount: selectedOrders.length })}
+          actions={selectionActions}
+        />
+      ) : (
+        <TabHeader
+          title={t('common.tabs.orders')}
+          actions={orders.length > 0 ? listActions : null}
+        />
+      )}
+      <ScreenList
+        initialNumToRender={5}
+        data={listedOrders}
+        keyExtractor={(order) => order.id}
+        ListHeaderComponent={
+          orders.length > 0 ? (
+            <OrderFilters filter={filter} ordersByStatus={ordersByStatus} onChange={setFilter} />
+          ) : null
+        }
+        ListEmptyComponent={renderEmptyState()}
+        renderItem={({ item: order }) => (
+          <OrderCard
+            order={order}
+            isSelected={isSelecting ? selectedIds.has(order.id) : undefined}
+            onOpen={openOrder}
+            onToggle={toggleOrder}
+          />
+        )}
+      />
+      {isSelecting ? (
+        <View style={styles.selectionBar}>
+          <StatusButtons orders={selectedOrders} onChanged={clearSelection} />
+        </View>
+      ) : null}
+      {orders.length > 0 && !isSelecting ? (
+        <IconButton variant="floating" icon="plus" label={t('orders.add')} onPress={openForm} />
+      ) : null}
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  selectionBar: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

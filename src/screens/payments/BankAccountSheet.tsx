@@ -1,0 +1,120 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/fields/FormField';
+import { PickerField } from '../../components/fields/PickerField';
+import { Notice } from '../../components/Notice';
+import { FormSheet } from '../../components/sheets/FormSheet';
+import { Sheet } from '../../components/sheets/Sheet';
+import { useCloseSheet, useOpenSheet } from '../../components/sheets/SheetProvider';
+import { bankAccountSchema, normalizeBankAccount } from '../../domain/debts/bankAccount';
+import { getBankName } from '../../domain/debts/banks';
+import { removeBankAccount, updateSettings, type BankAccount } from '../../domain/ledger/settings';
+import { useCommand } from '../../hooks/useCommand';
+import { useSetting } from '../../hooks/useLedger';
+import { BankPickerSheet } from './BankPickerSheet';
+import { PaymentCard } from './PaymentCard';
+
+interface BankAccountSheetProps {
+  /** Called once the owner has saved an account and seen its test code. */
+  readonly onDone?: () => void;
+}
+
+const BLANK_ACCOUNT: BankAccount = { bankBin: '', accountNumber: '', holderName: '' };
+const TEST_AMOUNT = 10_000;
+
+function AccountTestSheet({ onDone }: BankAccountSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const close = useCloseSheet();
+
+  function finish(): void {
+    close();
+    onDone?.();
+  }
+
+  return (
+    <Sheet
+      title={t('collection.bank.testTitle')}
+      footer={<Button label={t('common.done')} onPress={finish} />}
+    >
+      <Notice message={t('collection.bank.testMessage')} />
+      <PaymentCard
+        amount={TEST_AMOUNT}
+        caption={t('collection.bank.testPurpose')}
+        purpose={t('collection.bank.testPurpose')}
+      />
+    </Sheet>
+  );
+}
+
+export function BankAccountSheet({ onDone }: BankAccountSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const account = useSetting('bankAccount');
+  const openSheet = useOpenSheet();
+  const close = useCloseSheet();
+  const { execute, isSaving } = useCommand();
+  const { control, handleSubmit, formState } = useForm<BankAccount>({
+    defaultValues: account ?? BLANK_ACCOUNT,
+    resolver: yupResolver(bankAccountSchema),
+  });
+  const { field: bank, fieldState: bankState } = useController({ control, name: 'bankBin' });
+
+  const save = handleSubmit((values) =>
+    execute(
+      updateSettings,
+      { bankAccount: normalizeBankAccount(values) },
+      {
+        onSuccess: () => {
+          close();
+          openSheet(<AccountTestSheet onDone={onDone} />);
+        },
+      },
+    ),
+  );
+
+  return (
+    <FormSheet
+      title={t('collection.bank.title')}
+      subtitle={t('collection.bank.subtitle')}
+      isDirty={formState.isDirty}
+      footer={<Button label={t('collection.bank.save')} isLoading={isSaving} onPress={save} />}
+    >
+      <PickerField
+        isRequired
+        label={t('collection.bank.bank')}
+        value={bank.value === '' ? t('collection.bank.pickBank') : getBankName(bank.value)}
+        error={bankState.error?.message}
+        onPress={() => openSheet(<BankPickerSheet onPick={bank.onChange} />)}
+      />
+      <FormField
+        isRequired
+        control={control}
+        name="accountNumber"
+        label={t('collection.bank.accountNumber')}
+        inputMode="numeric"
+      />
+      <FormField
+        isRequired
+        control={control}
+        name="holderName"
+        label={t('collection.bank.holderName')}
+        autoCapitalize="characters"
+      />
+      {account ? (
+        <Button
+          variant="link"
+          label={t('collection.bank.remove')}
+          onPress={() =>
+            execute(removeBankAccount, undefined, {
+              undoMessage: t('collection.bank.removed'),
+              onSuccess: close,
+            })
+          }
+        />
+      ) : null}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { expo as appConfig } from '../../../app.json';
+import { Caption } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Field } from '../../components/fields/Field';
+import { MenuRow } from '../../components/MenuRow';
+import { FormLayout } from '../../components/screen/FormLayout';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useOpenSheet } from '../../components/sheets/SheetProvider';
+import { getDay } from '../../domain/calendar';
+import { formatDate, formatElapsedDays } from '../../domain/dateFormat';
+import { formatBankAccount } from '../../domain/debts/banks';
+import { THEME_PREFERENCES, updateSettings } from '../../domain/ledger/settings';
+import { getCurrentTaxYear } from '../../domain/tax/period';
+import { getTaxRuleSet } from '../../domain/tax/ruleSets';
+import { useBackup } from '../../hooks/useBackup';
+import { useCommand } from '../../hooks/useCommand';
+import { useLedgerValue } from '../../hooks/useLedger';
+import { useToday } from '../../hooks/useToday';
+import { BankAccountSheet } from '../payments/BankAccountSheet';
+import { TabHeader } from '../shared/TabHeader';
+import { DeleteAllSheet } from './DeleteAllSheet';
+import { useRestoreFromFile } from './restore/useRestoreFromFile';
+import { useSnapshotList } from './restore/useSnapshotList';
+import { ShopNameSheet } from './ShopNameSheet';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { shopName, theme, bankAccount, lastBackupAt } = useLedgerValue(
+    (ledger) => ledger.settings,
+  );
+  const today = useToday();
+  const openSheet = useOpenSheet();
+  const { execute } = useCommand();
+  const { createBackup, isBackingUp } = useBackup();
+  const restoreFromFile = useRestoreFromFile();
+  const openSnapshotList = useSnapshotList();
+
+  const ruleSet = getTaxRuleSet(getCurrentTaxYear(today));
+  const ruleVersion = t('settings.taxRules.version', {
+    version: ruleSet.version,
+    date: formatDate(ruleSet.effectiveFrom),
+  });
+  const lastBackup = lastBackupAt
+    ? t('settings.backup.last', {
+        time: formatElapsedDays(getDay(lastBackupAt), today).toLowerCase(),
+      })
+    : t('settings.backup.never');
+
+  return (
+    <FormLayout header={<TabHeader title={t('common.tabs.settings')} />}>
+      <Card>
+        <MenuRow
+          icon="storefront-outline"
+          tone="info"
+          title={t('settings.shopName.title')}
+          subtitle={shopName || t('settings.shopName.empty')}
+          onPress={() => openSheet(<ShopNameSheet />)}
+        />
+        <MenuRow
+          icon="bank-outline"
+          tone="info"
+          title={t('collection.bank.title')}
+          subtitle={bankAccount ? formatBankAccount(bankAccount) : t('collection.bank.subtitle')}
+          onPress={() => openSheet(<BankAccountSheet />)}
+        />
+      </Card>
+      <Field label={t('settings.theme.title')}>
+        <SegmentedControl
+          label={t('settings.theme.title')}
+          values={THEME_PREFERENCES}
+          selectedValue={theme}
+          onSelect={(value) => execute(updateSettings, { theme: value })}
+          getLabel={(value) => t(`settings.theme.${value}`)}
+        />
+      </Field>
+      <Field label={t('settings.data')}>
+        <Card>
+          <MenuRow
+            icon="tray-arrow-up"
+            title={t('settings.backup.title')}
+            subtitle={isBackingUp ? t('settings.backup.creating') : lastBackup}
+            onPress={createBackup}
+          />
+          <MenuRow
+            icon="tray-arrow-down"
+            title={t('settings.restore.title')}
+            onPress={restoreFromFile}
+          />
+          <MenuRow
+            icon="history"
+            title={t('settings.snapshots.title')}
+            subtitle={t('settings.snapshots.subtitle')}
+            onPress={openSnapshotList}
+          />
+          <MenuRow
+            icon="trash-can-outline"
+            tone="danger"
+            title={t('settings.deleteAll.title')}
+            onPress={() => openSheet(<DeleteAllSheet />)}
+          />
+        </Card>
+      </Field>
+      <Card>
+        <MenuRow
+          icon="scale-balance"
+          title={t('settings.taxRules.title')}
+          subtitle={
+            ruleSet.isVerified
+              ? ruleVersion
+              : `${ruleVersion}\n${t('settings.taxRules.unverified')}`
+          }
+        />
+      </Card>
+      <Caption align="center">{t('settings.about', { version: appConfig.version })}</Caption>
+    </FormLayout>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Caption } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { useCloseSheet } from '../../../components/sheets/SheetProvider';
+import { useShowToast } from '../../../components/Toast';
+import { getDay, getTimeOfDay } from '../../../domain/calendar';
+import { formatDate } from '../../../domain/dateFormat';
+import { countRecords } from '../../../domain/ledger/statistics';
+import type { Ledger } from '../../../domain/ledger/types';
+import { useAction } from '../../../hooks/useAction';
+import { useAppData, useLedger } from '../../../hooks/useLedger';
+import { restoreLedger } from '../../../state/replaceData';
+import { CountComparison } from './CountComparison';
+import { useBackupValidation } from './useBackupValidation';
+
+interface RestoreSheetProps {
+  readonly readText: () => Promise<string>;
+  readonly onRestored?: () => void;
+}
+
+/** Validates a backup or a snapshot, and replaces all data with it after confirmation. */
+export function RestoreSheet({ readText, onRestored }: RestoreSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const data = useAppData();
+  const currentLedger = useLedger();
+  const close = useCloseSheet();
+  const showToast = useShowToast();
+  const { run, isRunning } = useAction('common.errors.writeFailed');
+  const validation = useBackupValidation(readText);
+
+  async function restore(ledger: Ledger): Promise<void> {
+    await restoreLedger(data, ledger);
+    close();
+    showToast({ message: t('settings.restore.done') });
+    onRestored?.();
+  }
+
+  if (validation.stage === 'checking') {
+    return (
+      <Sheet
+        title={t('settings.restore.checking')}
+        footer={<Button variant="secondary" label={t('settings.restore.cancel')} onPress={close} />}
+      >
+        <ProgressBar label={t('settings.restore.checking')} progress={validation.percent / 100} />
+        <Caption>{t('backup.unchanged')}</Caption>
+      </Sheet>
+    );
+  }
+  if (validation.stage === 'invalid') {
+    return (
+      <Sheet
+        title={t(validation.isNewerFormat ? 'backup.newerFormatTitle' : 'backup.invalidTitle')}
+        footer={<Button label={t('common.understood')} onPress={close} />}
+      >
+        <Notice tone="danger" icon="file-alert-outline" message={validation.message} />
+        <AppText color="textSecondary">{t('backup.unchanged')}</AppText>
+      </Sheet>
+    );
+  }
+
+  const { exportedAt, ledger } = validation.backup;
+  return (
+    <Sheet
+      title={t('settings.restore.confirmTitle')}
+      // Closing mid-write would let the owner add an entry that the restore then replaces.
+      onDismiss={isRunning ? () => undefined : close}
+      footer={
+        <Button
+          label={t('settings.restore.confirm')}
+          isLoading={isRunning}
+          onPress={() => run(() => restore(ledger))}
+        />
+      }
+    >
+      <AppText>
+        {t('settings.restore.exportedAt', {
+          time: getTimeOfDay(exportedAt),
+          date: formatDate(getDay(exportedAt)),
+        })}
+      </AppText>
+      <CountComparison current={currentLedger} backup={ledger} />
+      {countRecords(currentLedger) > 0 ? (
+        <Notice tone="warning" message={t('settings.restore.warning')} />
+      ) : null}
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+
+import { parseBackup, type Backup } from '../../../domain/backup/parseBackup';
+import { getUserMessage, UserFacingError } from '../../../domain/UserFacingError';
+import { runInSlices, yieldToEventLoop } from '../../../state/runInSlices';
+
+type Validation =
+  | { readonly stage: 'checking'; readonly percent: number }
+  | { readonly stage: 'invalid'; readonly message: string; readonly isNewerFormat: boolean }
+  | { readonly stage: 'valid'; readonly backup: Backup };
+
+/** Reads and validates a backup in slices. Unmounting cancels the work. */
+export function useBackupValidation(readText: () => Promise<string>): Validation {
+  const [percent, setPercent] = useState(0);
+  const [outcome, setOutcome] = useState<Validation | null>(null);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+
+    async function validate(): Promise<Validation> {
+      try {
+        const text = await readText();
+        await yieldToEventLoop();
+        const onProgress = (progress: number): void => setPercent(Math.floor(progress * 100));
+        return {
+          stage: 'valid',
+          backup: await runInSlices(parseBackup(text), { signal, onProgress }),
+        };
+      } catch (error) {
+        const isNewerFormat =
+          error instanceof UserFacingError && error.messageKey === 'backup.faults.newerFormat';
+        return {
+          stage: 'invalid',
+          message: getUserMessage(error, 'backup.faults.unreadable'),
+          isNewerFormat,
+        };
+      }
+    }
+
+    void validate().then((validation) => {
+      if (!signal.aborted) setOutcome(validation);
+    });
+    return () => controller.abort();
+  }, [readText]);
+
+  return outcome ?? { stage: 'checking', percent };
+}

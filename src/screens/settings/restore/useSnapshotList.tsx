@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { Caption } from '../../../components/AppText';
+import { EmptyState } from '../../../components/EmptyState';
+import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { useOpenSheet } from '../../../components/sheets/SheetProvider';
+import { formatRelativeInstant } from '../../../domain/dateFormat';
+import { useAction } from '../../../hooks/useAction';
+import { useAppData } from '../../../hooks/useLedger';
+import { useToday } from '../../../hooks/useToday';
+import { RestoreSheet } from './RestoreSheet';
+
+/** Returns the function that lists the snapshots, each of which can be restored. */
+export function useSnapshotList(): () => void {
+  const { t } = useTranslation();
+  const { snapshots } = useAppData();
+  const openSheet = useOpenSheet();
+  const today = useToday();
+  const { run } = useAction('settings.snapshots.failed');
+
+  return () =>
+    run(async () => {
+      const options = (await snapshots.listSnapshots()).map((snapshot) => ({
+        icon: 'history' as const,
+        title: formatRelativeInstant(snapshot.createdAt, today),
+        subtitle: t(`settings.snapshots.kinds.${snapshot.kind}`),
+        onPress: () =>
+          openSheet(<RestoreSheet readText={() => snapshots.readSnapshot(snapshot)} />),
+      }));
+      openSheet(
+        <OptionSheet title={t('settings.snapshots.title')} options={options}>
+          {options.length === 0 ? (
+            <EmptyState
+              title={t('settings.snapshots.empty')}
+              message={t('settings.snapshots.emptyMessage')}
+            />
+          ) : (
+            <Caption>{t('settings.snapshots.note')}</Caption>
+          )}
+        </OptionSheet>,
+      );
+    });
+}

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FormLayout } from '../../components/screen/FormLayout';
+import { useConfirm } from '../../components/sheets/ConfirmSheet';
+import { useOpenSheet } from '../../components/sheets/SheetProvider';
+import { getDay } from '../../domain/calendar';
+import { formatDate } from '../../domain/dateFormat';
+import { EMPTY_LEDGER } from '../../domain/ledger/ledger';
+import { useAction } from '../../hooks/useAction';
+import { useAppData } from '../../hooks/useLedger';
+import type { OpenProblem } from '../../state/openLedger';
+import { restoreLedger } from '../../state/replaceData';
+import type { Snapshot } from '../../state/SnapshotManager';
+import { RestoreSheet } from '../settings/restore/RestoreSheet';
+import { useRestoreFromFile } from '../settings/restore/useRestoreFromFile';
+
+interface RecoveryScreenProps {
+  readonly problem: OpenProblem;
+  readonly snapshot: Snapshot | undefined;
+  /** Opens the store again. */
+  readonly onReopen: () => void;
+}
+
+/** Shown in place of the app when the store cannot be used. It writes only at the owner's word. */
+export function RecoveryScreen({ problem, snapshot, onReopen }: RecoveryScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const data = useAppData();
+  const openSheet = useOpenSheet();
+  const confirm = useConfirm();
+  const { run, isRunning } = useAction('common.errors.writeFailed');
+
+  function finishWithoutSnapshot(): void {
+    try {
+      if (snapshot) data.snapshots.excludeFromRotation(snapshot);
+    } finally {
+      onReopen();
+    }
+  }
+
+  const restoreFromFile = useRestoreFromFile(finishWithoutSnapshot);
+
+  function confirmNewLedger(): void {
+    confirm({
+      title: t('startup.startNewTitle'),
+      message: t('startup.startNewMessage'),
+      confirmLabel: t('startup.startNewConfirm'),
+      onConfirm: () => run(() => restoreLedger(data, EMPTY_LEDGER).then(finishWithoutSnapshot)),
+    });
+  }
+
+  const recoveryActions = (
+    <>
+      {snapshot ? (
+        <Button
+          icon="history"
+          label={t('startup.useSnapshot', { date: formatDate(getDay(snapshot.createdAt)) })}
+          onPress={() =>
+            openSheet(
+              <RestoreSheet
+                readText={() => data.snapshots.readSnapshot(snapshot)}
+                onRestored={onReopen}
+              />,
+            )
+          }
+        />
+      ) : null}
+      <Button
+        variant="secondary"
+        icon="tray-arrow-down"
+        label={t('settings.restore.title')}
+        onPress={restoreFromFile}
+      />
+      <Button
+        variant="link"
+        label={t('startup.startNew')}
+        isLoading={isRunning}
+        onPress={confirmNewLedger}
+      />
+    </>
+  );
+  return (
+    <FormLayout>
+      <EmptyState
+        title={t(`startup.problems.${problem}.title`)}
+        message={t(`startup.problems.${problem}.message`)}
+      >
+        {problem === 'emptied' ? null : (
+          <Button
+            variant={snapshot ? 'secondary' : 'primary'}
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={onReopen}
+          />
+        )}
+        {problem === 'newerFormat' ? null : recoveryActions}
+      </EmptyState>
+    </FormLayout>
+  );
+}

@@ -1,0 +1,99 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+/** 18:00 on Sunday 10 January 2027 in Vietnam. */
+const START_TIME = new Date('2027-01-10T11:00:00.000Z');
+const CONTROL_ROLES = ['radio', 'checkbox', 'tab', 'link'];
+
+/** Operates the app by role and label, as its owner would. */
+export class AppDriver {
+  constructor(readonly page) {}
+
+  async open(scenario) {
+    await this.page.goto(scenario ? `/?scenario=${scenario}` : '/');
+  }
+
+  /** A string must match the whole name. */
+  getControl(name) {
+    const options = { name, exact: true };
+    const buttons = this.page.getByRole('button', options);
+    return CONTROL_ROLES.reduce(
+      (controls, role) => controls.or(this.page.getByRole(role, options)),
+      buttons,
+    ).first();
+  }
+
+  getField(label) {
+    const options = { name: label, exact: true };
+    return this.page.getByRole('textbox', options).or(this.page.getByRole('searchbox', options));
+  }
+
+  async press(...names) {
+    for (const name of names) await this.getControl(name).click();
+  }
+
+  async fill(textsByLabel) {
+    for (const [label, text] of Object.entries(textsByLabel)) await this.getField(label).fill(text);
+  }
+
+  async swipe(name, distance) {
+    const control = this.getControl(name);
+    await control.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await control.boundingBox();
+    await this.page.mouse.move(x + width / 2, y + height / 2);
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 12 });
+    await this.page.mouse.up();
+  }
+
+  /** `file` is a path or a Playwright file payload. */
+  async pickFile(buttonName, file) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.press(buttonName);
+    await (await chooser).setFiles(file);
+  }
+
+  /** Returns the path of the file that the button produces. */
+  async download(buttonName) {
+    const download = this.page.waitForEvent('download');
+    await this.press(buttonName);
+    return (await download).path();
+  }
+
+  async waitForText(text) {
+    const match = this.page.getByText(text).filter({ visible: true }).first();
+    await expect(match).toBeVisible();
+    await match.scrollIntoViewIfNeeded();
+  }
+
+  /** Asserts on a figure that has its label in its accessible name, such as a total. */
+  async expectFigure(name) {
+    await expect(this.page.getByRole('group', { name, exact: true }).first()).toBeVisible();
+  }
+}
+
+/** Every browser test fails on a console error, or on a request that would leave the machine. */
+export const test = baseTest.extend({
+  expectsConsoleErrors: [false, { option: true }],
+  app: async ({ page, baseURL, expectsConsoleErrors }, provide) => {
+    const consoleErrors = [];
+    const outsideRequests = [];
+    page.on('pageerror', (error) => consoleErrors.push(error.message));
+    page.on(
+      'console',
+      (message) => message.type() === 'error' && consoleErrors.push(message.text()),
+    );
+    await page.route(
+      (url) => url.origin !== baseURL,
+      (route) => {
+        outsideRequests.push(route.request().url());
+        return route.abort();
+      },
+    );
+    await page.clock.setSystemTime(START_TIME);
+
+    await provide(new AppDriver(page));
+
+    expect(outsideRequests).toEqual([]);
+    if (!expectsConsoleErrors) expect(consoleErrors).toEqual([]);
+  },
+});
