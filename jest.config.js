@@ -1,3 +1,6 @@
+// Not Vietnam's zone, so that code which uses the device's zone fails.
+process.env.TZ = 'UTC';
+
 const setupFastCheck = '<rootDir>/test/support/setupFastCheck.ts';
 
 /** Rules, storage and files need no React Native, and run once under Node. */
@@ -9,12 +12,32 @@ const nodeProject = {
   setupFiles: [setupFastCheck],
 };
 
+/** Prefixes of the packages that ship ES modules or Flow. */
+const ES_MODULE_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nanoid',
+  'react-error-boundary',
+];
+
 function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{acceptance,adapters,components,screens}/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup', setupFastCheck],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    // Metro takes this entry's source. Its CommonJS build loses the markers of its worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/support/setupReactNative.ts'],
   };
 }

@@ -63,9 +63,9 @@ export function createSampleLedger(now: Instant): Ledger {
   const builder = new LedgerBuilder(generateLedger(size, 3, now), now);
 
   const maiId = builder.addCustomer(960, 'Nguyễn Thị Mai', '0900000001', 800_000);
-  builder.addEntry(112, maiId, 'debt', 365_000, 'Thùng sữa');
-  builder.addEntry(26, maiId, 'debt', 285_000, 'Gạo, dầu ăn');
-  builder.addEntry(17, maiId, 'payment', 200_000, 'Chuyển khoản');
+  builder.addEntry(120, maiId, 'debt', 365_000, 'Thùng sữa');
+  builder.addEntry(34, maiId, 'debt', 285_000, 'Gạo, dầu ăn');
+  builder.addEntry(25, maiId, 'payment', 200_000, 'Chuyển khoản');
 
   const binhId = builder.addCustomer(2_600, 'Trần Văn Bình', '0900000002', 3_930_000);
   builder.addEntry(2, binhId, 'payment', 1_150_000);

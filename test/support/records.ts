@@ -102,3 +102,34 @@ export function createLedger({
 export function runCommand(ledger, command, input, now = NOW) {
   return applyChanges(ledger, command(ledger, input, createContext(now)));
 }
+
+/** The order of acceptance check 5: goods 350.000, total 380.000, COD 280.000. */
+export function createOrderInput(overrides = {}) {
+  return {
+    channel: 'facebook',
+    customerName: 'Nguyễn Thị Mai',
+    phone: '0900 000 001',
+    address: '12 Lê Lợi',
+    items: [
+      { productName: 'Cà phê rang xay', quantity: 2, unitPrice: 150_000 },
+      { productName: 'Phin nhôm', quantity: 1, unitPrice: 50_000 },
+    ],
+    discount: 0,
+    shippingFee: 30_000,
+    shippingPaidBy: 'customer',
+    prepaid: 100_000,
+    note: '',
+    trackingNumber: '',
+    ...overrides,
+  };
+}
+
+/** Returns a completed order whose goods value is `unitPrice`. */
+export function createSale(unitPrice, completedAt, overrides = {}) {
+  return createOrder({
+    status: 'completed',
+    completedAt,
+    items: [createOrderItem({ unitPrice })],
+    ...overrides,
+  });
+}

@@ -10,3 +10,12 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// React reports a missing key or a bad prop only through console.error.
+beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
+afterEach(() => {
+  const messages = console.error.mock.calls.map((parts) => parts.join(' ').slice(0, 400));
+  console.error.mockRestore();
+  // Virtualised lists and deferred renders update from timers, outside any act() scope.
+  expect(messages.filter((message) => !message.includes('not wrapped in act'))).toEqual([]);
+});

@@ -1,0 +1,301 @@
+import { getYearRange } from '../../src/domain/calendar';
+import { deleteCustomer } from '../../src/domain/debts/customerCommands';
+import { findLinkedEntry } from '../../src/domain/debts/lookup';
+import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { formatCourierSummary } from '../../src/domain/orders/formatCourierSummary';
+import {
+  addOrder,
+  changeOrderStatuses,
+  correctCompletionDay,
+  deleteOrder,
+  markOrderPaid,
+  updateOrder,
+} from '../../src/domain/orders/orderCommands';
+import { filterOrders } from '../../src/domain/orders/orderList';
+import { createOrderReport } from '../../src/domain/orders/orderReport';
+import { recordOrderAsDebt } from '../../src/domain/orders/recordOrderAsDebt';
+import { calculateRevenue } from '../../src/domain/orders/revenue';
+import { listAllowedStatuses } from '../../src/domain/orders/statusTransitions';
+import { suggestCustomers, suggestProducts } from '../../src/domain/orders/suggestions';
+import { calculateOrderTotals } from '../../src/domain/orders/totals';
+import {
+  createCustomer,
+  createLedger,
+  createOrder,
+  createOrderInput,
+  createOrderItem,
+  createSale,
+  NOW,
+  runCommand,
+} from '../support/records';
+import { getRefusal } from '../support/refusals';
+
+const orderId = 'order1';
+
+function createLedgerWithOrder(overrides) {
+  return createLedger({
+    customers: [createCustomer()],
+    orders: [createOrder({ id: orderId, ...overrides })],
+  });
+}
+
+function changeStatus(ledger, status) {
+  return runCommand(ledger, changeOrderStatuses, { orderIds: [orderId], status });
+}
+
+test.each([
+  ['the customer pays shipping', {}, { goodsValue: 350_000, total: 380_000, cod: 280_000 }],
+  [
+    'the shop pays shipping',
+    { shippingPaidBy: 'shop' },
+    { goodsValue: 350_000, total: 350_000, cod: 250_000 },
+  ],
+  [
+    'there is a discount',
+    { discount: 50_000 },
+    { goodsValue: 300_000, total: 330_000, cod: 230_000 },
+  ],
+  [
+    'the discount exceeds the goods',
+    { discount: 999_000 },
+    { goodsValue: 0, total: 30_000, cod: 0 },
+  ],
+])('calculateOrderTotals when %s', (_name, overrides, expected) => {
+  expect(calculateOrderTotals(createOrderInput(overrides))).toEqual(expected);
+});
+
+test.each([
+  ['Chưa có tên khách', { customerName: ' ' }],
+  ['Đơn cần có ít nhất một món', { items: [] }],
+  ['Mỗi đơn có tối đa 200 món', { items: Array(201).fill(createOrderItem()) }],
+  [
+    'Tổng đơn tối đa là 10.000.000.000 ₫',
+    { items: Array(200).fill(createOrderItem({ quantity: 99_999, unitPrice: 1e10 })) },
+  ],
+  ['Trả trước không được lớn hơn tổng đơn 380.000 ₫', { prepaid: 380_001 }],
+])('addOrder refuses with: %s', (message, overrides) => {
+  expect(getRefusal(() => runCommand(EMPTY_LEDGER, addOrder, createOrderInput(overrides)))).toBe(
+    message,
+  );
+});
+
+test('addOrder accepts a prepaid amount equal to the total', () => {
+  expect(
+    runCommand(EMPTY_LEDGER, addOrder, createOrderInput({ prepaid: 380_000 })).orders,
+  ).toHaveLength(1);
+});
+
+test('the code of a deleted order is not reused', () => {
+  const ledger = runCommand(createLedgerWithOrder({ status: 'cancelled' }), deleteOrder, orderId);
+
+  expect(runCommand(ledger, addOrder, createOrderInput()).orders[0].code).toBe('DH0002');
+});
+
+test('deleteOrder refuses an order that is not cancelled', () => {
+  expect(getRefusal(() => runCommand(createLedgerWithOrder(), deleteOrder, orderId))).toBe(
+    'Chỉ xoá được đơn đã huỷ.',
+  );
+});
+
+test('updateOrder keeps the channel of an imported order', () => {
+  const ledger = createLedgerWithOrder({ channel: 'shopee', externalId: 'X1' });
+
+  expect(runCommand(ledger, updateOrder, createOrderInput({ orderId })).orders[0].channel).toBe(
+    'shopee',
+  );
+});
+
+test.each([
+  [['pending'], ['shipping', 'completed', 'cancelled']],
+  [['shipping'], ['completed', 'cancelled']],
+  [['completed'], ['shipping']],
+  [['cancelled'], ['pending']],
+  [
+    ['pending', 'shipping'],
+    ['completed', 'cancelled'],
+  ],
+  [['completed', 'cancelled'], []],
+])('listAllowedStatuses(%j) returns %j', (statuses, expected) => {
+  expect(listAllowedStatuses(statuses)).toEqual(expected);
+});
+
+test('changeOrderStatuses refuses a transition that is not allowed', () => {
+  expect(
+    getRefusal(() => changeStatus(createLedgerWithOrder({ status: 'completed' }), 'pending')),
+  ).toBe('Đơn DH0001 không chuyển sang trạng thái này được.');
+});
+
+test('a status change is recorded', () => {
+  expect(
+    changeStatus(createLedgerWithOrder(), 'shipping').orders[0].statusChanges[1],
+  ).toMatchObject({ from: 'pending', to: 'shipping', at: NOW });
+});
+
+test('entering completed sets completedAt', () => {
+  expect(changeStatus(createLedgerWithOrder(), 'completed').orders[0].completedAt).toBe(NOW);
+});
+
+test('leaving completed clears completedAt', () => {
+  expect(
+    changeStatus(createLedgerWithOrder({ status: 'completed' }), 'shipping').orders[0].completedAt,
+  ).toBeNull();
+});
+
+test('correctCompletionDay refuses a future day', () => {
+  const ledger = createLedgerWithOrder({ status: 'completed' });
+
+  expect(
+    getRefusal(() => runCommand(ledger, correctCompletionDay, { orderId, day: '2027-01-11' })),
+  ).toBe('Không chọn được ngày trong tương lai');
+});
+
+test('markOrderPaid leaves no COD to collect', () => {
+  const [order] = runCommand(
+    createLedgerWithOrder({ shippingFee: 30_000, prepaid: 1_000 }),
+    markOrderPaid,
+    orderId,
+  ).orders;
+
+  expect(order.prepaid).toBe(180_000);
+});
+
+describe('an order recorded as a debt', () => {
+  const ledger = runCommand(
+    createLedgerWithOrder({ status: 'completed', prepaid: 50_000 }),
+    recordOrderAsDebt,
+    { orderId, customerId: 'customer1' },
+  );
+  const unchangedAmounts = { items: [createOrderItem()], shippingFee: 0, prepaid: 50_000 };
+
+  test('has an entry for its COD amount', () => {
+    expect(findLinkedEntry(ledger, orderId)).toMatchObject({
+      type: 'debt',
+      amount: 100_000,
+      note: 'Đơn DH0001',
+    });
+  });
+
+  test.each([
+    ['a second recording', recordOrderAsDebt, { orderId, customerId: null }],
+    ['a status change', changeOrderStatuses, { orderIds: [orderId], status: 'shipping' }],
+    ['an edit of its amounts', updateOrder, createOrderInput({ orderId })],
+    ['a payment', markOrderPaid, orderId],
+  ])('refuses %s', (_name, command, input) => {
+    expect(getRefusal(() => runCommand(ledger, command, input))).toContain('đã ghi vào sổ nợ');
+  });
+
+  test('accepts an edit of its note', () => {
+    expect(
+      runCommand(
+        ledger,
+        updateOrder,
+        createOrderInput({ orderId, ...unchangedAmounts, note: 'Gọi trước' }),
+      ).orders[0].note,
+    ).toBe('Gọi trước');
+  });
+
+  test('is unlinked when the customer is deleted', () => {
+    expect(
+      findLinkedEntry(runCommand(ledger, deleteCustomer, 'customer1'), orderId),
+    ).toBeUndefined();
+  });
+});
+
+test('formatCourierSummary lists the filled fields and ends with the COD amount', () => {
+  const [order] = runCommand(EMPTY_LEDGER, addOrder, createOrderInput()).orders;
+
+  expect(formatCourierSummary(order, 'Cô Ba').split('\n')).toEqual([
+    'Người gửi: Cô Ba',
+    'Mã đơn: DH0001',
+    'Người nhận: Nguyễn Thị Mai',
+    'Số điện thoại: 0900000001',
+    'Địa chỉ: 12 Lê Lợi',
+    'Hàng: 2 × Cà phê rang xay; 1 × Phin nhôm',
+    'Thu hộ (COD): 280.000\u00a0₫',
+  ]);
+});
+
+test.each(['mai', 'CA PHE', '0900 000', 'dh0001', '261220aaaa', 'spxvn01'])(
+  'filterOrders finds an order by "%s"',
+  (query) => {
+    const order = createOrder({ externalId: '261220AAAA0001', trackingNumber: 'SPXVN01' });
+    const otherOrder = createOrder({
+      code: 'DH0002',
+      customerName: 'Bình',
+      phone: null,
+      items: [createOrderItem({ productName: 'Trà' })],
+    });
+
+    expect(filterOrders([order, otherOrder], 'all', query).all).toEqual([order]);
+  },
+);
+
+describe('revenue', () => {
+  const orders = [
+    createSale(100_000, '2026-01-15T03:00:00.000Z', { shippingFee: 30_000, discount: 10_000 }),
+    createSale(200_000, '2026-12-31T16:59:59.999Z', { channel: 'zalo' }),
+    createSale(400_000, '2026-12-31T17:00:00.000Z'),
+    createOrder({ status: 'cancelled' }),
+  ];
+
+  test('calculateRevenue sums the goods value of orders completed in the range', () => {
+    expect(calculateRevenue(orders, getYearRange(2026)).revenue).toBe(290_000);
+  });
+
+  test('createOrderReport splits the year by month', () => {
+    expect(createOrderReport(orders, 2026).months.map(({ revenue }) => revenue)).toEqual([
+      90_000,
+      ...Array(10).fill(0),
+      200_000,
+    ]);
+  });
+
+  test('createOrderReport ranks the channels', () => {
+    expect(createOrderReport(orders, 2026).channels).toEqual([
+      { channel: 'zalo', orderCount: 1, revenue: 200_000 },
+      { channel: 'facebook', orderCount: 1, revenue: 90_000 },
+    ]);
+  });
+
+  test('createOrderReport adds up each product', () => {
+    expect(createOrderReport(orders, 2026).topProducts).toEqual([
+      { productName: 'Cà phê rang xay', quantity: 2, amount: 300_000 },
+    ]);
+  });
+});
+
+describe('suggestions', () => {
+  const ledger = createLedger({
+    customers: [createCustomer({ name: 'Mai Anh', phone: null })],
+    orders: [
+      createOrder({
+        address: 'Cũ',
+        createdAt: '2026-01-01T00:00:00.000Z',
+        items: [createOrderItem({ unitPrice: 120_000 })],
+      }),
+      createOrder({ address: 'Mới' }),
+      createOrder({
+        customerName: 'Mai ***',
+        externalId: 'X1',
+        createdAt: '2025-01-01T00:00:00.000Z',
+      }),
+    ],
+  });
+
+  test('suggestCustomers gives each unmasked customer once, with the latest address', () => {
+    expect(suggestCustomers(ledger, 'mai')).toEqual([
+      { name: 'Nguyễn Thị Mai', phone: '0900000001', address: 'Mới' },
+      { name: 'Mai Anh', phone: null, address: '' },
+    ]);
+  });
+
+  test('suggestCustomers does not match a product name', () => {
+    expect(suggestCustomers(ledger, 'rang xay')).toEqual([]);
+  });
+
+  test('suggestProducts gives the latest price', () => {
+    expect(suggestProducts(ledger.orders, 'ca phe')).toEqual([
+      { productName: 'Cà phê rang xay', unitPrice: 150_000 },
+    ]);
+  });
+});

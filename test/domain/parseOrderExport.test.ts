@@ -1,0 +1,131 @@
+import fc from 'fast-check';
+
+import { parseOrderExport } from '../../src/domain/marketplace/parseOrderExport';
+import { UserFacingError } from '../../src/domain/UserFacingError';
+import { createShopeeRows, parseShopeeRows } from '../support/exports';
+import { getRefusal } from '../support/refusals';
+
+test.each([
+  ['a title and an empty row above the header', (rows) => [['Đơn tháng 12'], [], ...rows]],
+  [
+    'upper-case headers in NFD',
+    ([header, row]) => [header.map((cell) => cell.toUpperCase().normalize('NFD')), row],
+  ],
+  ['another column order', (rows) => rows.map((row) => [...row].reverse())],
+  ['blank rows and a repeated header', ([header, row]) => [header, ['', ' ', '-'], row, header]],
+])('a file with %s gives the same orders', (_name, transform) => {
+  expect(parseOrderExport(transform(createShopeeRows({})))).toEqual(parseShopeeRows({}));
+});
+
+test.each([
+  '1250000',
+  '1250000,00',
+  '1.250.000',
+  '1,250,000.00',
+  '1.25e+06',
+  '1,25E+06',
+  '1.250.000 ₫',
+])('the price %s is 1.250.000', (text) => {
+  expect(parseShopeeRows({ 'Giá gốc': text }).orders[0].items[0].unitPrice).toBe(1_250_000);
+});
+
+test.each([
+  ['2026-12-03 21:15:00', '2026-12-03T14:15:00.000Z'],
+  ['2026/12/3', '2026-12-02T17:00:00.000Z'],
+  ['03/12/2026 21:15', '2026-12-03T14:15:00.000Z'],
+  ['12/3/26 9:15 PM', '2026-12-03T14:15:00.000Z'],
+  ['3.12.2026 12:15 SA', '2026-12-02T17:15:00.000Z'],
+])('the date %s of an order whose id starts with 261203 is %s', (text, expected) => {
+  expect(parseShopeeRows({ 'Ngày đặt hàng': text }).orders[0].createdAt).toBe(expected);
+});
+
+test('dates whose day and month cannot be told apart are refused', () => {
+  expect(
+    getRefusal(() => parseShopeeRows({ 'Mã đơn hàng': 'ABCDEF', 'Ngày đặt hàng': '03/12/2026' })),
+  ).toContain('ngày trước hay tháng trước');
+});
+
+test('a missing column is named', () => {
+  const rows = createShopeeRows({}).map((row) => row.filter((_cell, index) => index !== 5));
+
+  expect(getRefusal(() => parseOrderExport(rows))).toBe(
+    'Tệp thiếu cột “Giá gốc”. Hãy tải lại tệp từ sàn.',
+  );
+});
+
+test('a table of another kind is refused', () => {
+  expect(getRefusal(() => parseOrderExport([['Tên', 'Số tiền']]))).toContain(
+    'không phải tệp đơn hàng',
+  );
+});
+
+test.each([
+  [
+    'Trạng Thái Đơn Hàng',
+    'Giao thất bại',
+    'Không hiểu “Giao thất bại” ở cột “Trạng Thái Đơn Hàng”',
+  ],
+  ['Số lượng', '0', 'Không hiểu “0” ở cột “Số lượng”'],
+  ['Số lượng sản phẩm được hoàn trả', '3', 'Không hiểu “3”'],
+  ['Giá gốc', '-', 'Cột “Giá gốc” để trống'],
+  ['Giá gốc', '10000000000', 'Tổng đơn tối đa'],
+  ['Ngày đặt hàng', '2026-02-30', 'Không hiểu “2026-02-30”'],
+  ['Mã đơn hàng', '5.8E+17', 'bị bảng tính làm tròn'],
+])('a row whose %s is %s is skipped with its reason', (column, text, reason) => {
+  expect(parseShopeeRows({ [column]: text })).toMatchObject({
+    orders: [],
+    skippedRows: [{ rowNumber: 2, reason: expect.stringContaining(reason) }],
+  });
+});
+
+test('one bad row skips its whole order, also when the rows are not adjacent', () => {
+  const { skippedRows } = parseShopeeRows({}, { 'Mã đơn hàng': 'OTHER' }, { 'Số lượng': 'x' });
+
+  expect(skippedRows).toMatchObject([
+    { rowNumber: 2, reason: 'Cùng đơn với dòng 4 bị lỗi' },
+    { rowNumber: 4 },
+  ]);
+});
+
+test('a variation joins the product name', () => {
+  expect(
+    parseShopeeRows({ 'Tên phân loại hàng': 'Hộp 500 g' }).orders[0].items[0].productName,
+  ).toBe('Trà sen - Hộp 500 g');
+});
+
+test('a masked phone is null', () => {
+  expect(parseShopeeRows({}).orders[0].phone).toBeNull();
+});
+
+test('an order without a recipient gets the default name', () => {
+  expect(parseShopeeRows({ 'Tên Người nhận': '' }).orders[0].customerName).toBe('Khách Shopee');
+});
+
+test('a name past its limit is truncated', () => {
+  expect(parseShopeeRows({ 'Tên Người nhận': 'a'.repeat(81) }).orders[0].customerName).toHaveLength(
+    80,
+  );
+});
+
+test('arbitrary cells give a result or a refusal, and never another error', () => {
+  const [header] = createShopeeRows();
+  const cell = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('9e99', '99999', '0.5', '9'.repeat(400), '13/13/13', '01/02/03'),
+  );
+  fc.assert(
+    fc.property(
+      fc.array(fc.dictionary(fc.constantFrom(...header), cell, { maxKeys: 2 })),
+      (rows) => {
+        let outcome;
+        try {
+          outcome = parseShopeeRows(...rows).orders;
+        } catch (error) {
+          outcome = error;
+        }
+        expect(Array.isArray(outcome) || outcome instanceof UserFacingError).toBe(true);
+      },
+    ),
+    { numRuns: 500 },
+  );
+});

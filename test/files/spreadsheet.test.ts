@@ -1,0 +1,175 @@
+import { readFileSync } from 'node:fs';
+
+import { read, utils, write } from '@e965/xlsx';
+import { zipSync } from 'fflate';
+
+import { createDebtBook } from '../../src/domain/debts/createDebtBook';
+import { parseOrderExport } from '../../src/domain/marketplace/parseOrderExport';
+import { calculateGoodsValue } from '../../src/domain/orders/totals';
+import { createRevenueBook } from '../../src/domain/tax/revenueBook';
+import { readSpreadsheetRows, writeSpreadsheet } from '../../src/files/spreadsheet';
+import expected from '../fixtures/marketplace/expected.json';
+import {
+  createCustomer,
+  createDebt,
+  createLedger,
+  createPayment,
+  createSale,
+} from '../support/records';
+
+function readFixture(fileName) {
+  return new Uint8Array(readFileSync(`test/fixtures/marketplace/${fileName}`));
+}
+
+function readCsv(text) {
+  return readSpreadsheetRows(new TextEncoder().encode(text));
+}
+
+function createWorkbook(...sheets) {
+  const workbook = utils.book_new();
+  sheets.forEach((rows) => utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows)));
+  return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx' }));
+}
+
+test.each([
+  ['shopee.xlsx', 'shopee'],
+  ['shopee-semicolon.csv', 'shopee'],
+  ['tiktok.csv', 'tiktok'],
+  ['tiktok-row-per-cell.xlsx', 'tiktok'],
+  ['tiktok-wrong-dimension.xlsx', 'tiktok'],
+])('%s gives the expected %s orders', async (fileName, expectedChannel) => {
+  const { channel, orders, skippedRows } = parseOrderExport(
+    await readSpreadsheetRows(readFixture(fileName)),
+  );
+
+  expect({
+    channel,
+    skippedRowNumbers: skippedRows.map(({ rowNumber }) => rowNumber),
+    orders: orders.map((order) => ({
+      externalId: order.externalId,
+      status: order.status,
+      goodsValue: calculateGoodsValue(order),
+      completedAt: order.completedAt,
+    })),
+  }).toEqual({ channel: expectedChannel, ...expected[expectedChannel] });
+});
+
+test.each([',', ';', '\t'])(
+  'a CSV file without a byte-order mark, separated by %j, is read as UTF-8',
+  async (separator) => {
+    expect(await readCsv(`Mã${separator}Giá\r\n007${separator}=1+1`)).toEqual([
+      ['Mã', 'Giá'],
+      ['007', '=1+1'],
+    ]);
+  },
+);
+
+test('a date cell is read as its date and time', async () => {
+  expect(
+    await readSpreadsheetRows(createWorkbook([[{ t: 'n', v: 46359.5, z: 'm/d/yy h:mm' }]])),
+  ).toEqual([['2026-12-03 12:00:00']]);
+});
+
+test('an 18-digit number cell is read with an exponent, because it has lost digits', async () => {
+  expect(await readSpreadsheetRows(createWorkbook([[580000000000000000]]))).toEqual([['5.8e+17']]);
+});
+
+test('the largest sheet is read, and not a cover sheet', async () => {
+  expect(await readSpreadsheetRows(createWorkbook([['Bìa']], [['a', 'b']]))).toEqual([['a', 'b']]);
+});
+
+test('20,000 rows are read', async () => {
+  expect(await readCsv('a,b\n'.repeat(20_000))).toHaveLength(20_000);
+});
+
+test.each([
+  ['20,001 rows', () => readCsv('a,b\n'.repeat(20_001)), 'Tệp có hơn 20.000 dòng'],
+  [
+    'a file above 20 MB',
+    () => readSpreadsheetRows(new Uint8Array(20 * 1024 * 1024 + 1)),
+    'giới hạn 20 MB',
+  ],
+  [
+    'an archive above 100 MB unzipped',
+    () =>
+      readSpreadsheetRows(
+        zipSync({ 'sheet.xml': new Uint8Array(101 * 1024 * 1024) }, { level: 1 }),
+      ),
+    'giới hạn 100 MB',
+  ],
+  [
+    'a truncated workbook',
+    () => readSpreadsheetRows(readFixture('shopee.xlsx').slice(0, 900)),
+    'Tệp bị hỏng',
+  ],
+  [
+    'an archive that is not a workbook',
+    () => readSpreadsheetRows(zipSync({ 'a.txt': new Uint8Array(1) })),
+    'Tệp bị hỏng',
+  ],
+])('%s is refused', async (_name, readFile, message) => {
+  await expect(readFile()).rejects.toMatchObject({ userMessage: expect.stringContaining(message) });
+});
+
+describe('the revenue book', () => {
+  const header = {
+    householdName: 'Cô Ba',
+    address: '12 Lê Lợi',
+    taxCode: '0123456789',
+    businessLocation: '',
+  };
+  const orders = [
+    createSale(200_000, '2026-12-31T16:00:00.000Z', { code: 'DH0002' }),
+    createSale(100_000, '2026-10-01T03:00:00.000Z', { customerName: '=1+1' }),
+  ];
+  const book = createRevenueBook(
+    { year: 2026, period: 'Q4', orders, otherRevenue: 50_000 },
+    header,
+    '2027-01-10',
+  );
+
+  async function readBookSheet() {
+    return read(await writeSpreadsheet([book])).Sheets['S1a-HKD'];
+  }
+
+  test('has a row per order by date, one for other revenue, and a numeric total', async () => {
+    expect(utils.sheet_to_json(await readBookSheet(), { header: 1 }).slice(9, 14)).toEqual([
+      ['Ngày tháng', 'Diễn giải', 'Số tiền'],
+      ['01/10/2026', '=1+1 - DH0001 (Facebook)', 100_000],
+      ['31/12/2026', 'Nguyễn Thị Mai - DH0002 (Facebook)', 200_000],
+      ['31/12/2026', 'Doanh thu khác trong kỳ', 50_000],
+      ['', 'Tổng cộng', 350_000],
+    ]);
+  });
+
+  test('holds a customer named =1+1 as text and not as a formula', async () => {
+    const { t: type, f: formula } = (await readBookSheet()).B11;
+
+    expect({ type, formula }).toEqual({ type: 's', formula: undefined });
+  });
+});
+
+test('the debt book lists balances and entries, with phones as text', async () => {
+  const ledger = createLedger({
+    customers: [createCustomer()],
+    entries: [createDebt(), createPayment({ amount: 200_000 })],
+  });
+
+  const { Sheets } = read(await writeSpreadsheet(createDebtBook(ledger, '2027-01-10')));
+
+  expect(utils.sheet_to_json(Sheets['Khách'], { header: 1 })[2]).toEqual([
+    'Nguyễn Thị Mai',
+    '0900000001',
+    300_000,
+    '',
+    '',
+  ]);
+  expect(utils.sheet_to_json(Sheets['Các khoản'], { header: 1 })[2]).toEqual([
+    'Nguyễn Thị Mai',
+    '05/01/2027 10:00',
+    'Thu tiền',
+    -200_000,
+    300_000,
+    '',
+  ]);
+});

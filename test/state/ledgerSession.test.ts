@@ -1,0 +1,169 @@
+import fc from 'fast-check';
+
+import { MemoryKeyValueStorage } from '../../dev/standIns/MemoryKeyValueStorage';
+import { MemoryLedgerStore } from '../../dev/standIns/MemoryLedgerStore';
+import { getCustomerBalance } from '../../src/domain/debts/balance';
+import { addCustomers, deleteCustomer } from '../../src/domain/debts/customerCommands';
+import { addEntry, deleteEntry, updateEntry } from '../../src/domain/debts/entryCommands';
+import { EMPTY_LEDGER, listAllEntries } from '../../src/domain/ledger/ledger';
+import { addOrder, changeOrderStatuses, deleteOrder } from '../../src/domain/orders/orderCommands';
+import { ORDER_STATUSES } from '../../src/domain/orders/types';
+import { UserFacingError } from '../../src/domain/UserFacingError';
+import { LedgerSession } from '../../src/state/LedgerSession';
+import { readBackup, writeBackup } from '../support/backups';
+import {
+  createContext,
+  createCustomer,
+  createDebt,
+  createLedger,
+  createOrderInput,
+} from '../support/records';
+import { createStore, reopenLedger } from '../support/stores';
+
+const DEBT_INPUT = { customerId: 'customer1', kind: 'debt', amount: 1_000, note: '', day: null };
+
+function createSession(ledger = createLedger({ customers: [createCustomer()] })) {
+  const store = new MemoryLedgerStore(ledger);
+  return { store, session: new LedgerSession(store, ledger, createContext) };
+}
+
+test('a failed write leaves the ledger in memory as it was', async () => {
+  const { store, session } = createSession();
+  const ledger = session.getLedger();
+  store.isWriteFailing = true;
+
+  await expect(session.execute(addEntry, DEBT_INPUT)).rejects.toThrow();
+
+  expect(session.getLedger()).toBe(ledger);
+});
+
+test('overlapping commands each see the result of the one before', async () => {
+  const { session } = createSession();
+
+  await Promise.all([
+    session.execute(addOrder, createOrderInput()),
+    session.execute(addOrder, createOrderInput()),
+  ]);
+
+  expect(session.getLedger().orders.map(({ code }) => code)).toEqual(['DH0002', 'DH0001']);
+});
+
+test('undo brings back a deleted customer with every entry', async () => {
+  const ledger = createLedger({
+    customers: [createCustomer()],
+    entries: [createDebt(), createDebt()],
+  });
+  const { session } = createSession(ledger);
+
+  await session.undo(await session.execute(deleteCustomer, 'customer1'));
+
+  expect(session.getLedger()).toEqual(ledger);
+});
+
+test('undo never lowers nextOrderNumber', async () => {
+  const { session } = createSession();
+
+  await session.undo(await session.execute(addOrder, createOrderInput()));
+
+  expect(session.getLedger()).toMatchObject({ orders: [], settings: { nextOrderNumber: 2 } });
+});
+
+test('undo is refused after another commit', async () => {
+  const { session } = createSession();
+  const commit = await session.execute(addEntry, DEBT_INPUT);
+  await session.execute(addEntry, DEBT_INPUT);
+
+  await expect(session.undo(commit)).rejects.toThrow('undoExpired');
+});
+
+describe('after any sequence of commands', () => {
+  const steps = fc.array(
+    fc.record({
+      action: fc.constantFrom(
+        'addCustomer',
+        'debt',
+        'debt',
+        'payment',
+        'edit',
+        'deleteEntry',
+        'deleteCustomer',
+        'addOrder',
+        'status',
+        'deleteOrder',
+      ),
+      index: fc.nat(),
+      amount: fc.integer({ min: 1, max: 10_000_000_000 }),
+      day: fc.constantFrom(null, '2026-12-31', '2027-01-05'),
+      isUndone: fc.constantFrom(false, false, false, true),
+    }),
+    { minLength: 10, maxLength: 50 },
+  );
+
+  /** Returns the command, its input, and its effect on one customer's balance in a naive model. */
+  function planStep(ledger, { action, index, amount, day }) {
+    const pickItem = (items) => items[index % items.length];
+    const customerId = pickItem([...ledger.customers.keys()]) ?? 'missing';
+    const entry = pickItem(listAllEntries(ledger)) ?? createDebt({ customerId: 'missing' });
+    const entryInput = { customerId: entry.customerId, entryId: entry.id, amount, note: '', day };
+    const sign = entry.type === 'payment' ? -1 : 1;
+    const orderId = pickItem(ledger.orders)?.id ?? 'missing';
+    return {
+      addCustomer: [
+        addCustomers,
+        [{ name: 'Mai', phone: '', note: '', openingAmount: 0, openingDay: null }],
+      ],
+      debt: [addEntry, { customerId, kind: 'debt', amount, note: '', day }, customerId, amount],
+      payment: [
+        addEntry,
+        { customerId, kind: 'payment', amount, note: '', day },
+        customerId,
+        -amount,
+      ],
+      edit: [updateEntry, entryInput, entry.customerId, sign * (amount - entry.amount)],
+      deleteEntry: [deleteEntry, entryInput, entry.customerId, -sign * entry.amount],
+      deleteCustomer: [deleteCustomer, customerId],
+      addOrder: [addOrder, createOrderInput()],
+      status: [changeOrderStatuses, { orderIds: [orderId], status: ORDER_STATUSES[amount % 4] }],
+      deleteOrder: [deleteOrder, orderId],
+    }[action];
+  }
+
+  async function runSteps(sequence) {
+    const storage = new MemoryKeyValueStorage();
+    const session = new LedgerSession(await createStore(storage), EMPTY_LEDGER, createContext);
+    const modelBalances = new Map();
+    for (const step of sequence) {
+      const [command, input, customerId, difference = 0] = planStep(session.getLedger(), step);
+      try {
+        const commit = await session.execute(command, input);
+        if (step.isUndone) await session.undo(commit);
+        else modelBalances.set(customerId, (modelBalances.get(customerId) ?? 0) + difference);
+      } catch (error) {
+        if (!(error instanceof UserFacingError)) throw error;
+      }
+    }
+    // An empty command waits in the queue for a pending compaction.
+    await session.execute(() => [], undefined);
+    return { storage, ledger: session.getLedger(), modelBalances };
+  }
+
+  function assertAfterSteps(check) {
+    return fc.assert(fc.asyncProperty(steps, async (sequence) => check(await runSteps(sequence))));
+  }
+
+  test('balances equal those of a naive model', () =>
+    assertAfterSteps(({ ledger, modelBalances }) => {
+      for (const id of ledger.customers.keys())
+        expect(getCustomerBalance(ledger, id)).toBe(modelBalances.get(id) ?? 0);
+    }));
+
+  test('the reopened ledger equals the one in memory', () =>
+    assertAfterSteps(async ({ storage, ledger }) => {
+      expect(await reopenLedger(storage)).toStrictEqual(ledger);
+    }));
+
+  test('the backup restores to the ledger in memory', () =>
+    assertAfterSteps(({ ledger }) => {
+      expect(readBackup(writeBackup(ledger))).toStrictEqual(ledger);
+    }));
+});

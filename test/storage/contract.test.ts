@@ -1,0 +1,85 @@
+import fc from 'fast-check';
+
+import { ledgerArbitrary } from '../../dev/data/ledgerArbitrary';
+import { MemoryLedgerStore } from '../../dev/standIns/MemoryLedgerStore';
+import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { PagedLedgerStore } from '../../src/storage/PagedLedgerStore';
+import { BACKENDS } from '../support/backends';
+import { createCustomer, createLedger } from '../support/records';
+import { commitChanges, putCustomer } from '../support/stores';
+
+function createMemorySubject() {
+  const store = new MemoryLedgerStore();
+  return { store, reopen: () => store.open(), failNextWrite: () => (store.isWriteFailing = true) };
+}
+
+function createPagedSubject(backend) {
+  return {
+    store: new PagedLedgerStore(backend),
+    reopen: () => {
+      backend.restart();
+      return new PagedLedgerStore(backend).open();
+    },
+    failNextWrite: () => backend.faults.schedule(0, 'error'),
+  };
+}
+
+describe.each([
+  ['MemoryLedgerStore', createMemorySubject],
+  ...BACKENDS.map(([name, Backend]) => [
+    `PagedLedgerStore on ${name}`,
+    () => createPagedSubject(new Backend()),
+  ]),
+])('%s', (_name, createSubject) => {
+  async function openSubject() {
+    const subject = createSubject();
+    await subject.store.open();
+    return subject;
+  }
+
+  test('opens as empty before the first write', async () => {
+    expect(await createSubject().store.open()).toEqual({ status: 'empty' });
+  });
+
+  test('reopens with a committed change', async () => {
+    const { store, reopen } = await openSubject();
+
+    await commitChanges(store, EMPTY_LEDGER, [putCustomer('a')]);
+
+    expect((await reopen()).ledger).toEqual(
+      createLedger({ customers: [createCustomer({ id: 'a' })] }),
+    );
+  });
+
+  test('reopens without a deleted record', async () => {
+    const { store, reopen } = await openSubject();
+    const ledger = await commitChanges(store, EMPTY_LEDGER, [putCustomer('a')]);
+
+    await commitChanges(store, ledger, [{ type: 'deleteCustomer', id: 'a' }]);
+
+    expect((await reopen()).ledger).toEqual(EMPTY_LEDGER);
+  });
+
+  test('rejects a failed commit and keeps the old ledger', async () => {
+    const { store, reopen, failNextWrite } = await openSubject();
+    const ledger = await commitChanges(store, EMPTY_LEDGER, [putCustomer('a')]);
+    failNextWrite();
+
+    await expect(commitChanges(store, ledger, [putCustomer('b')])).rejects.toThrow();
+
+    expect((await reopen()).ledger).toEqual(ledger);
+  });
+
+  test('reopens with exactly the ledger of the last replaceAll', async () => {
+    await fc.assert(
+      fc.asyncProperty(ledgerArbitrary, ledgerArbitrary, async (first, second) => {
+        const { store, reopen } = await openSubject();
+        await store.replaceAll(first);
+        await store.replaceAll(second);
+        await store.compact(second);
+
+        expect((await reopen()).ledger).toStrictEqual(second);
+      }),
+    );
+  });
+});

@@ -1,0 +1,25 @@
+import { readFileSync } from 'node:fs';
+
+import { parseBackup } from '../../src/domain/backup/parseBackup';
+import { serializeBackup } from '../../src/domain/backup/serializeBackup';
+import { NOW } from './records';
+
+export const BACKUP_V1_TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8');
+
+export function writeBackup(ledger) {
+  return [...serializeBackup(ledger, NOW)].join('');
+}
+
+export function readBackup(text) {
+  const task = parseBackup(text);
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value.ledger;
+}
+
+/** Returns the version 1 fixture after `mutate` has changed its parsed form. */
+export function mutateBackup(mutate) {
+  const file = JSON.parse(BACKUP_V1_TEXT);
+  mutate(file);
+  return JSON.stringify(file);
+}

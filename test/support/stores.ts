@@ -1,0 +1,42 @@
+import { applyChanges } from '../../src/domain/ledger/applyChanges';
+import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { PagedLedgerStore } from '../../src/storage/PagedLedgerStore';
+import { createCustomer, createLedger } from './records';
+
+/** Returns an opened store that holds `ledger`. */
+export async function createStore(backend, ledger) {
+  const store = new PagedLedgerStore(backend);
+  await store.open();
+  if (ledger) await store.replaceAll(ledger);
+  return store;
+}
+
+/** Returns the ledger that the next start of the app would see. */
+export async function reopenLedger(backend) {
+  backend.restart?.();
+  const result = await new PagedLedgerStore(backend).open();
+  if (result.status === 'empty') return EMPTY_LEDGER;
+  if (result.status !== 'opened') throw new Error(`open returned status ${result.status}`);
+  return result.ledger;
+}
+
+/** Returns the ledger after the commit. */
+export async function commitChanges(store, ledger, changes) {
+  const nextLedger = applyChanges(ledger, changes);
+  await store.commit(changes, nextLedger);
+  return nextLedger;
+}
+
+/** The length of `note` sets how much of a page the change takes. */
+export function putCustomer(id, noteLength = 0) {
+  return { type: 'putCustomer', customer: createCustomer({ id, note: 'x'.repeat(noteLength) }) };
+}
+
+export const FULL_PAGE_LENGTH = 33_000;
+
+export function createLedgerOfPages(pageCount, idPrefix = 'customer') {
+  const changes = Array.from({ length: pageCount }, (_, index) =>
+    putCustomer(`${idPrefix}${index}`, FULL_PAGE_LENGTH),
+  );
+  return applyChanges(createLedger(), changes);
+}
