@@ -59,11 +59,11 @@ export function BarChart({ series, groups }: BarChartProps): ReactElement {
           ))}
         </Row>
       </View>
-      <WrapRow gap={16} style={styles.legend}>
+      <WrapRow aria-hidden style={styles.tableRow}>
         {series.map(({ label, color }) => (
-          <Row key={label} gap={6}>
+          <Row key={label} gap={6} style={[styles.tableCell, styles.legend]}>
             <Dot color={color} size={10} />
-            <Caption>{label}</Caption>
+            <Caption weight="semiBold">{label}</Caption>
           </Row>
         ))}
       </WrapRow>
@@ -102,7 +102,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   group: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: 3 },
   bar: { flex: 1, maxWidth: 16, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
-  legend: { justifyContent: 'center' },
+  legend: { justifyContent: 'flex-end' },
   tableRow: { justifyContent: 'flex-end', rowGap: 0 },
   tableTitle: { flexGrow: 1 },
   tableCell: { minWidth: '32%' },

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps extends AccessibilityProps {
   readonly leading: ReactNode;
   readonly children: ReactNode;
-  readonly onPress: () => void;
+  readonly onPress: (() => void) | undefined;
 }
 
 /** A row of a list with a divider. It is opaque, so that it covers its swipe actions. */

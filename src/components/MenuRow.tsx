@@ -44,11 +44,7 @@ export function MenuRow({
   );
   if (onPress === undefined) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable
-      aria-label={subtitle ? `${title}, ${subtitle}` : title}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <Touchable onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   );

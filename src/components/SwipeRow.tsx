@@ -83,7 +83,7 @@ export function SwipeRow({
     >
       <ListRow
         {...rowProps}
-        onPress={isRevealed ? () => runAction(undefined) : rowProps.onPress}
+        onPress={isRevealed ? undefined : rowProps.onPress}
         accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
           runAction(actions.find(({ label }) => label === nativeEvent.actionName))

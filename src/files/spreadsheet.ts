@@ -1,5 +1,5 @@
 import type { CellObject, WorkBook, WorkSheet } from '@e965/xlsx';
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 
 import {
   BYTES_PER_MEGABYTE,
@@ -16,7 +16,6 @@ type CellRows = (CellObject | undefined)[][];
 
 export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-const UTF8_CODE_PAGE = 65001;
 const MAX_COLUMN_COUNT = 200;
 /** Rows read past the limit, so that blank rows at the limit cannot hide data after them. */
 const LOOKAHEAD_ROW_COUNT = 100;
@@ -34,8 +33,6 @@ export function assertSpreadsheetSize(byteCount: number): void {
 
 /** Reads the ZIP directory only: the filter declines to inflate any entry. */
 function assertUnzippedSize(bytes: Uint8Array): void {
-  const isZip = bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 0x03;
-  if (!isZip) return;
   let unzippedByteCount = 0;
   unzipSync(bytes, {
     filter: ({ originalSize }) => {
@@ -50,10 +47,11 @@ function assertUnzippedSize(bytes: Uint8Array): void {
 
 function readWorkbook(sheetJs: SheetJs, bytes: Uint8Array): WorkBook {
   try {
-    assertUnzippedSize(bytes);
-    return sheetJs.read(bytes, {
-      type: 'array',
-      codepage: UTF8_CODE_PAGE,
+    // An .xlsx file is a ZIP archive, which starts with "PK". Anything else is read as UTF-8 text.
+    const isXlsx = bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 0x03;
+    if (isXlsx) assertUnzippedSize(bytes);
+    return sheetJs.read(isXlsx ? bytes : strFromU8(bytes), {
+      type: isXlsx ? 'array' : 'string',
       // TikTok Shop declares a dimension that is smaller than its data.
       nodim: true,
       dense: true,

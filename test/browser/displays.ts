@@ -18,7 +18,11 @@ export function enlargeText(page) {
       return 2;
     }
 
-    [...document.querySelectorAll('#root [dir="auto"], #root input, #root textarea')]
+    [
+      ...document.querySelectorAll(
+        '#root [dir="auto"], #root [role="heading"], #root input, #root textarea',
+      ),
+    ]
       .map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
         return { element, fontSize, lineHeight, scale: getScale(element) };

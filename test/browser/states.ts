@@ -227,7 +227,7 @@ export const STATES = {
   'order-report': ['sample', press('Đơn hàng', 'Báo cáo đơn hàng', 'Kỳ trước')],
   'order-report-products': [
     'sample',
-    press('Đơn hàng', 'Báo cáo đơn hàng'),
+    press('Đơn hàng', 'Báo cáo đơn hàng', 'Kỳ trước'),
     waitForText('Bán chạy nhất'),
   ],
   'order-report-empty': ['extreme', press('Đơn hàng', 'Báo cáo đơn hàng')],
@@ -245,7 +245,7 @@ export const STATES = {
   ],
   'tax-invalid': [
     'sample',
-    press('Thuế', /^Kỳ tính thuế/, 'Quý 1'),
+    press('Thuế', 'Xem năm 2026', /^Kỳ tính thuế/, 'Quý 4'),
     fill({ 'Doanh thu cả năm': '1' }),
     waitForText('Sửa ô đang báo lỗi'),
   ],

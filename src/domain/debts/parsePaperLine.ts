@@ -21,6 +21,8 @@ const AMOUNT = new RegExp(
   'g',
 );
 const TRAILING_SMALL_AMOUNT = /(?<![\w/]|\d[.,-])\d{1,3}(?: ?[₫d])?(?=[\s.;,|]*$)/g;
+/** A phone number that lacks a digit or its leading zero. */
+const DAMAGED_PHONE = /^0\d|^[35789]\d{5}(?!000)\d{3}$/;
 /** In "Cô 7" the digit is the birth rank that serves as the name. */
 const RANK_NAME = /^(?:anh|chi|co|chu|bac|ba|ong|di|cau|mo|thim|duong|em) (?:\d|10)(?= |$)/;
 const SEPARATORS = /^[\s"'.,;:|=–-]+|[\s"'.,;:|=–-]+$/g;
@@ -44,7 +46,7 @@ function findSoleAmount(text: string): RegExpMatchArray | null {
   const [match] = candidates;
   if (match === undefined || candidates.length > 1) return null;
   const isNegative = /\s[-−]$/.test(foldedText.slice(0, match.index));
-  return isNegative ? null : match;
+  return isNegative || DAMAGED_PHONE.test(match[0]) ? null : match;
 }
 
 export function removeListMarker(line: string): string {

@@ -43,7 +43,7 @@ export function createStatement(
 
 const KIND_LABELS = translate('debts.kinds', { returnObjects: true });
 
-export function formatEntryTitle(entry: DebtEntry): string {
+function formatEntryTitle(entry: DebtEntry): string {
   const note = entry.note === '' ? '' : ` (${entry.note.replace(/\s+/g, ' ')})`;
   return `${formatDate(getDay(entry.occurredAt))} ${KIND_LABELS[getEntryKind(entry)]}${note}`;
 }

@@ -51,36 +51,8 @@ export function RecoveryScreen({ problem, snapshot, onReopen }: RecoveryScreenPr
     });
   }
 
-  const recoveryActions = (
-    <>
-      {snapshot ? (
-        <Button
-          icon="history"
-          label={t('startup.useSnapshot', { date: formatDate(getDay(snapshot.createdAt)) })}
-          onPress={() =>
-            openSheet(
-              <RestoreSheet
-                readText={() => data.snapshots.readSnapshot(snapshot)}
-                onRestored={onReopen}
-              />,
-            )
-          }
-        />
-      ) : null}
-      <Button
-        variant="secondary"
-        icon="tray-arrow-down"
-        label={t('settings.restore.title')}
-        onPress={restoreFromFile}
-      />
-      <Button
-        variant="link"
-        label={t('startup.startNew')}
-        isLoading={isRunning}
-        onPress={confirmNewLedger}
-      />
-    </>
-  );
+  // Data in a newer format is whole, and needs only a newer app.
+  const canReplaceData = problem !== 'newerFormat';
   return (
     <FormLayout>
       <EmptyState
@@ -88,14 +60,39 @@ export function RecoveryScreen({ problem, snapshot, onReopen }: RecoveryScreenPr
         message={t(`startup.problems.${problem}.message`)}
       >
         {problem === 'emptied' ? null : (
-          <Button
-            variant={snapshot ? 'secondary' : 'primary'}
-            icon="refresh"
-            label={t('common.retry')}
-            onPress={onReopen}
-          />
+          <Button icon="refresh" label={t('common.retry')} onPress={onReopen} />
         )}
-        {problem === 'newerFormat' ? null : recoveryActions}
+        {canReplaceData && snapshot ? (
+          <Button
+            variant={problem === 'emptied' ? 'primary' : 'secondary'}
+            icon="history"
+            label={t('startup.useSnapshot', { date: formatDate(getDay(snapshot.createdAt)) })}
+            onPress={() =>
+              openSheet(
+                <RestoreSheet
+                  readText={() => data.snapshots.readSnapshot(snapshot)}
+                  onRestored={onReopen}
+                />,
+              )
+            }
+          />
+        ) : null}
+        {canReplaceData ? (
+          <>
+            <Button
+              variant="secondary"
+              icon="tray-arrow-down"
+              label={t('settings.restore.title')}
+              onPress={restoreFromFile}
+            />
+            <Button
+              variant="link"
+              label={t('startup.startNew')}
+              isLoading={isRunning}
+              onPress={confirmNewLedger}
+            />
+          </>
+        ) : null}
       </EmptyState>
     </FormLayout>
   );

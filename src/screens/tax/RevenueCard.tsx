@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption } from '../../components/AppText';
@@ -48,11 +48,10 @@ function ThresholdBar({
   );
 }
 
-function OrderRevenueFields({
+function OtherRevenueField({
   form,
   setAmountText,
   ledger,
-  orders,
   evaluation,
 }: RevenueCardProps): ReactElement {
   const { t } = useTranslation();
@@ -63,16 +62,6 @@ function OrderRevenueFields({
   );
   return (
     <>
-      <Column gap={2}>
-        <TotalsLine
-          isStrong
-          label={t('orders.report.completedCount', {
-            orderCount: formatInteger(orders.completedOrders.length),
-          })}
-          value={formatMoney(orders.revenue)}
-        />
-        <Caption>{t('tax.ordersNote')}</Caption>
-      </Column>
       <AmountField
         label={t('tax.otherRevenue')}
         value={form.otherRevenue}
@@ -91,6 +80,35 @@ function OrderRevenueFields({
           ]}
         />
       ) : null}
+    </>
+  );
+}
+
+function OrderRevenueFields(props: RevenueCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { form, orders } = props;
+  const [isOtherRevenueShown, setIsOtherRevenueShown] = useState(form.otherRevenue !== '');
+  const orderCount = formatInteger(orders.completedOrders.length);
+  return (
+    <>
+      <Column gap={2}>
+        <TotalsLine
+          isStrong
+          label={t('orders.report.completedCount', { orderCount })}
+          value={formatMoney(orders.revenue)}
+        />
+        <Caption>{t('tax.ordersNote')}</Caption>
+      </Column>
+      {isOtherRevenueShown || form.otherRevenue !== '' ? (
+        <OtherRevenueField {...props} />
+      ) : (
+        <Button
+          variant="tinted"
+          icon="plus"
+          label={t('tax.otherRevenue')}
+          onPress={() => setIsOtherRevenueShown(true)}
+        />
+      )}
     </>
   );
 }

@@ -2,16 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountText } from '../../../components/AmountText';
-import { AppText, Caption } from '../../../components/AppText';
+import { AppText } from '../../../components/AppText';
 import { IconCircle } from '../../../components/Avatar';
-import { SplitRow } from '../../../components/layout';
 import { useConfirm } from '../../../components/sheets/ConfirmSheet';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { SwipeRow } from '../../../components/SwipeRow';
 import { getTimeOfDay } from '../../../domain/calendar';
-import { formatBalance, formatSignedAmount } from '../../../domain/debts/debtFormat';
 import { deleteEntry } from '../../../domain/debts/entryCommands';
 import type { HistoryLine } from '../../../domain/debts/history';
 import { getEntryKind } from '../../../domain/debts/types';
@@ -19,6 +16,7 @@ import { formatMoney } from '../../../domain/money';
 import { useCommand } from '../../../hooks/useCommand';
 import { AmountSheet } from '../entry/AmountSheet';
 import { ENTRY_APPEARANCES } from '../entryAppearance';
+import { HistoryLineContent } from './HistoryLineContent';
 
 export const HistoryRow = memo(function HistoryRow({
   entry,
@@ -33,7 +31,7 @@ export const HistoryRow = memo(function HistoryRow({
   const kind = getEntryKind(entry);
   const kindLabel = t(`debts.kinds.${kind}`);
   const amount = formatMoney(entry.amount);
-  const { icon, iconTone, color } = ENTRY_APPEARANCES[kind];
+  const { icon, iconTone } = ENTRY_APPEARANCES[kind];
 
   function openEditor(): void {
     openSheet(<AmountSheet customerId={customerId} kind={kind} entry={entry} />);
@@ -77,10 +75,8 @@ export const HistoryRow = memo(function HistoryRow({
     );
   }
 
-  const details =
-    kind === 'opening'
-      ? [note || t('debts.detail.openingNote')]
-      : [getTimeOfDay(entry.occurredAt), note];
+  const caption =
+    kind === 'opening' ? t('debts.detail.openingNote') : getTimeOfDay(entry.occurredAt);
   return (
     <SwipeRow
       leading={<IconCircle icon={icon} tone={iconTone} />}
@@ -95,19 +91,7 @@ export const HistoryRow = memo(function HistoryRow({
         },
       ]}
     >
-      <SplitRow
-        trailing={
-          <>
-            <AmountText color={color}>{formatSignedAmount(entry)}</AmountText>
-            <Caption align="right" maxFontSizeMultiplier={1.35}>
-              {formatBalance(balanceAfter)}
-            </Caption>
-          </>
-        }
-      >
-        <AppText weight="medium">{kindLabel}</AppText>
-        <Caption numberOfLines={2}>{details.filter(Boolean).join(' · ')}</Caption>
-      </SplitRow>
+      <HistoryLineContent entry={entry} balanceAfter={balanceAfter} caption={caption} />
     </SwipeRow>
   );
 });

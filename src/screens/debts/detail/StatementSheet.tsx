@@ -4,20 +4,20 @@ import { StyleSheet } from 'react-native';
 
 import { Caption } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { DashedLine } from '../../../components/DashedLine';
 import { Column, WrapRow } from '../../../components/layout';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
-import { formatSignedAmount } from '../../../domain/debts/debtFormat';
+import { getDay } from '../../../domain/calendar';
+import { formatDate } from '../../../domain/dateFormat';
 import {
   createStatement,
-  formatEntryTitle,
   formatStatement,
   STATEMENT_RANGES,
   type StatementRange,
 } from '../../../domain/debts/statement';
-import { getEntryKind } from '../../../domain/debts/types';
 import { getEntries } from '../../../domain/ledger/ledger';
 import { formatMoney } from '../../../domain/money';
 import { useCopyText } from '../../../hooks/useCopyText';
@@ -25,7 +25,7 @@ import { useLedgerValue, useSetting } from '../../../hooks/useLedger';
 import { useSharing } from '../../../hooks/useSharing';
 import { useToday } from '../../../hooks/useToday';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
-import { ENTRY_APPEARANCES } from '../entryAppearance';
+import { HistoryLineContent } from './HistoryLineContent';
 
 /** Android cannot pass much more than this to another app, so a longer statement goes as a file. */
 const MAX_SHARED_TEXT_LENGTH = 50_000;
@@ -60,7 +60,7 @@ export function StatementSheet({
 
   const list = (
     <ScreenList
-      initialNumToRender={16}
+      initialNumToRender={8}
       contentContainerStyle={styles.list}
       data={statement.lines}
       keyExtractor={({ entry }) => entry.id}
@@ -87,13 +87,11 @@ export function StatementSheet({
         </Column>
       }
       ListEmptyComponent={<Caption align="center">{t('collection.statement.empty')}</Caption>}
-      renderItem={({ item: { entry } }) => (
-        <TotalsLine
-          label={formatEntryTitle(entry)}
-          value={formatSignedAmount(entry)}
-          labelColor="text"
-          valueColor={ENTRY_APPEARANCES[getEntryKind(entry)].color}
-        />
+      renderItem={({ item }) => (
+        <Column>
+          <HistoryLineContent {...item} caption={formatDate(getDay(item.entry.occurredAt))} />
+          <DashedLine color="border" />
+        </Column>
       )}
     />
   );

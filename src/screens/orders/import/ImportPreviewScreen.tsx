@@ -32,10 +32,10 @@ function ImportTotals({ orderExport, summary }: ImportPreview): ReactElement {
         value={t(`orders.channels.${orderExport.channel}`)}
       />
       {dayRange ? (
-        <TotalsLine
-          label={t('orderImport.dayRange')}
-          value={`${formatDate(dayRange.first)} – ${formatDate(dayRange.last)}`}
-        />
+        <>
+          <TotalsLine label={t('orderImport.firstDay')} value={formatDate(dayRange.first)} />
+          <TotalsLine label={t('orderImport.lastDay')} value={formatDate(dayRange.last)} />
+        </>
       ) : null}
       <DashedLine />
       {(['newCount', 'updatedCount', 'unchangedCount'] as const).map((countName) => (

@@ -1,0 +1,149 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { readSpreadsheetRows } from '../../src/files/spreadsheet';
+import { BANK_ACCOUNT, createDebtorLedger, openDebtor } from '../support/flows';
+import { createDebt } from '../support/records';
+import {
+  expectFigure,
+  expectText,
+  fill,
+  findControl,
+  press,
+  queryControl,
+  renderApp,
+} from '../support/renderApp';
+
+const LEDGER = createDebtorLedger({
+  customer: { note: 'Hay quên trả' },
+  settings: { shopName: 'Cô Ba', bankAccount: BANK_ACCOUNT },
+});
+
+test('the reminder names the shop and the balance', async () => {
+  const { clipboard } = await openDebtor({ ledger: LEDGER });
+
+  await press('Nhắc nợ', 'Chép lời nhắc');
+
+  expect(clipboard.copyText).toHaveBeenCalledWith(
+    expect.stringContaining('anh/chị còn thiếu Cô Ba 500.000\u00a0₫'),
+  );
+});
+
+test('an edited reminder is shared as edited', async () => {
+  const { sharing } = await openDebtor({ ledger: LEDGER });
+  await press('Nhắc nợ');
+
+  await fill({ 'Lời nhắc': 'Chị Mai ơi' });
+  await press('Gửi lời nhắc');
+
+  expect(sharing.shareText).toHaveBeenCalledWith('Chị Mai ơi');
+});
+
+test('the reminder card is shared as a PNG file', async () => {
+  const { getSharedFile } = await openDebtor({ ledger: LEDGER });
+
+  await press('Nhắc nợ', 'Gửi ảnh');
+
+  await waitFor(() =>
+    expect(getSharedFile()).toEqual({
+      name: 'nhac-no-2027-01-10.png',
+      bytes: Buffer.from('image'),
+    }),
+  );
+});
+
+test('the reminder card is light in the dark theme', async () => {
+  await openDebtor({
+    ledger: createDebtorLedger({ settings: { theme: 'dark', bankAccount: BANK_ACCOUNT } }),
+  });
+
+  await press('Nhắc nợ');
+
+  expect(screen.getByText('LE THI BA')).toHaveStyle({ color: '#1F2937' });
+});
+
+test('without an account, the QR button leads to the form, a test code and then the code', async () => {
+  await openDebtor();
+  await press('Mã QR', 'Ngân hàng: Chọn ngân hàng');
+  await fill({ 'Tìm ngân hàng': 'sacom' });
+  await press(/^Sacombank/);
+  await fill({ 'Số tài khoản': '0011 0123 45678', 'Tên chủ tài khoản': 'Lê Thị Ba' });
+
+  await press('Lưu tài khoản');
+  await expectText('Quét thử trước khi dùng');
+  await press('Xong');
+
+  await expectFigure('Mã QR chuyển khoản 500.000 ₫');
+  await expectText('Sacombank · 0011012345678');
+  await expectText('LE THI BA');
+});
+
+test('"Đã nhận tiền" opens Thu tiền with the balance filled in', async () => {
+  await openDebtor({ ledger: LEDGER });
+
+  await press('Mã QR', 'Đã nhận tiền');
+
+  expect(await findControl('Thu 500.000 ₫')).toBeOnTheScreen();
+});
+
+test('there is no QR code when nothing is due', async () => {
+  await openDebtor({ ledger: LEDGER });
+
+  await press('Thu tiền', /^Trả hết/, 'Thu 500.000 ₫');
+
+  expect(queryControl('Mã QR')).toBeNull();
+});
+
+test('the statement is shared without the private note on the customer', async () => {
+  const { sharing } = await openDebtor({ ledger: LEDGER });
+
+  await press('Sao kê', 'Gửi sao kê');
+
+  const [text] = sharing.shareText.mock.lastCall;
+  expect(text).toContain('05/01/2027 Ghi nợ (Gạo): +500.000');
+  expect(text).not.toContain('Hay quên trả');
+});
+
+test('a statement too long to share as text is shared as a file', async () => {
+  const { getSharedFile } = await openDebtor({
+    ledger: createDebtorLedger({ entries: Array.from({ length: 2_000 }, () => createDebt()) }),
+  });
+
+  await press('Sao kê', 'Gửi sao kê');
+
+  await waitFor(() =>
+    expect(getSharedFile().bytes.toString()).toContain('Nợ cuối kỳ: 1.000.000.000'),
+  );
+});
+
+describe('the debt report', () => {
+  async function openReport() {
+    const app = await renderApp({ ledger: LEDGER });
+    await press('Báo cáo nợ');
+    return app;
+  }
+
+  test('gives each bar as text', async () => {
+    await openReport();
+
+    await press('Theo tháng');
+
+    await expectFigure('01/2027, Nợ mới 500.000 ₫, Đã thu 0 ₫');
+  });
+
+  test('leads from an age band to its customers', async () => {
+    await openReport();
+
+    await press('Dưới 30 ngày', 'Nguyễn Thị Mai');
+
+    await expectFigure('Còn nợ: 500.000 ₫');
+  });
+
+  test('shares the debt book as a spreadsheet', async () => {
+    const { getSharedFile } = await openReport();
+
+    await press('Xuất sổ nợ ra Excel');
+
+    const { bytes } = await waitFor(getSharedFile);
+    expect((await readSpreadsheetRows(new Uint8Array(bytes))).flat()).toContain('500000');
+  });
+});

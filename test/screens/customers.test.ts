@@ -1,0 +1,214 @@
+import { screen } from '@testing-library/react-native';
+
+import { createContactStandIn } from '../../dev/standIns/contacts';
+import { createDebtorLedger, openDebtor } from '../support/flows';
+import { createCustomer, createDebt, createLedger } from '../support/records';
+import {
+  expectFigure,
+  expectText,
+  fill,
+  findControl,
+  pickDate,
+  press,
+  queryControl,
+  renderApp,
+} from '../support/renderApp';
+
+const SEARCH = 'Tìm tên hoặc số điện thoại';
+
+test('saving a customer with an opening balance leads to the detail', async () => {
+  await renderApp();
+  await press('Thêm khách');
+  await fill({ 'Tên khách': 'Đỗ Lan', 'Nợ cũ': '645k' });
+  await press(/^Ngày ghi nợ cũ/);
+  await pickDate('01/12/2026');
+
+  await press('Lưu khách');
+
+  await expectFigure('Còn nợ: 645.000 ₫');
+  await expectText('Thứ Ba, 01/12/2026');
+});
+
+test.each(['Nguyê', 'Nguyễn ', 'Nguyễn'.normalize('NFD')])(
+  'the name field shows %j exactly as typed',
+  async (text) => {
+    await renderApp();
+    await press('Thêm khách');
+
+    await fill({ 'Tên khách': text });
+
+    expect(screen.getByLabelText('Tên khách').props.value).toBe(text);
+  },
+);
+
+test.each([
+  [{ 'Tên khách': ' ' }, 'Chưa có tên khách'],
+  [{ 'Tên khách': 'a'.repeat(81) }, 'Dài quá, tối đa 80 ký tự'],
+  [{ 'Số điện thoại': '0900' }, 'Số điện thoại cần có từ 8 đến 15 chữ số'],
+  [{ 'Nợ cũ': '12,5' }, 'Không đọc được số tiền. Ví dụ: 250.000'],
+])('the form refuses %j at the field', async (texts, message) => {
+  await renderApp();
+  await press('Thêm khách');
+
+  await fill(texts);
+  await press('Lưu khách');
+
+  await expectText(message);
+});
+
+test('a contact with several numbers fills the first and offers the others', async () => {
+  await renderApp();
+
+  await press('Thêm khách', 'Chọn từ danh bạ');
+  expect(screen.getByLabelText('Số điện thoại')).toHaveDisplayValue('0900 000 011');
+  await press('0900 000 012');
+
+  expect(screen.getByLabelText('Số điện thoại')).toHaveDisplayValue('0900 000 012');
+});
+
+test('a permanent denial of contacts links to the system settings', async () => {
+  const contacts = {
+    ...createContactStandIn({ status: 'denied', canAskAgain: false }),
+    openSystemSettings: jest.fn(async () => undefined),
+  };
+  await renderApp({ contacts });
+
+  await press('Thêm khách', 'Chọn từ danh bạ', 'Mở cài đặt của máy');
+
+  expect(contacts.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+test('cancelling the contact picker says that the fields can be typed', async () => {
+  await renderApp({ contacts: createContactStandIn({ status: 'cancelled' }) });
+
+  await press('Thêm khách', 'Chọn từ danh bạ');
+
+  await expectText(/^Chưa chọn ai từ danh bạ/);
+});
+
+describe('adding a customer whose name exists', () => {
+  async function saveNamesake() {
+    const app = await renderApp({ ledger: createDebtorLedger() });
+    await press('Thêm khách');
+    await fill({ 'Tên khách': 'nguyen thi mai' });
+    await press('Lưu khách');
+    return app;
+  }
+
+  test('offers the existing customer', async () => {
+    await saveNamesake();
+
+    await press('0900 000 001 · Còn nợ 500.000 ₫');
+
+    await expectFigure('Còn nợ: 500.000 ₫');
+  });
+
+  test('still allows a namesake', async () => {
+    const { readStoredLedger } = await saveNamesake();
+
+    await press('Vẫn thêm khách mới');
+
+    expect((await readStoredLedger()).customers.size).toBe(2);
+  });
+});
+
+test('leaving the form with unsaved input asks first', async () => {
+  await renderApp();
+  await press('Thêm khách');
+  await fill({ 'Tên khách': 'Lan' });
+
+  await press('Quay lại');
+  await expectText('Bỏ phần đang nhập?');
+  await press('Bỏ, không lưu');
+
+  await expectText('Chưa có khách nợ');
+});
+
+test('an edit returns to the detail with the new name', async () => {
+  await openDebtor();
+  await press('Tuỳ chọn khác', 'Sửa thông tin khách');
+
+  await fill({ 'Tên khách': 'Chị Mai' });
+  await press('Lưu khách');
+
+  expect(screen.getByRole('heading', { name: 'Chị Mai' })).toBeOnTheScreen();
+});
+
+test('deleting a customer returns to the overview, and undo brings the debt back', async () => {
+  await openDebtor();
+
+  await press('Tuỳ chọn khác', 'Xoá khách', 'Xoá khách');
+  await expectFigure('Tổng tiền khách nợ: 0 ₫');
+  await press('Hoàn tác');
+
+  await expectFigure('Tổng tiền khách nợ: 500.000 ₫');
+});
+
+test('tapping the phone number dials its digits only', async () => {
+  const { dialer } = await openDebtor({
+    ledger: createDebtorLedger({ customer: { phone: '*0900 000 001#' } }),
+  });
+
+  await press(/^Gọi /);
+
+  expect(dialer.dialPhone).toHaveBeenCalledWith('0900000001');
+});
+
+describe('an overview with a debtor, an overdue debtor and a settled customer', () => {
+  const NAMES = ['Đặng Thuỷ', 'Trần Bình', 'Đỗ Lan'];
+
+  beforeEach(() => {
+    const customers = [
+      createCustomer({ id: 'owing', name: 'Đặng Thuỷ' }),
+      createCustomer({ id: 'overdue', name: 'Trần Bình', phone: null, dueDay: '2027-01-07' }),
+      createCustomer({ id: 'settled', name: 'Đỗ Lan', phone: null }),
+    ];
+    return renderApp({
+      ledger: createLedger({
+        customers,
+        entries: [createDebt({ customerId: 'owing' }), createDebt({ customerId: 'overdue' })],
+      }),
+    });
+  });
+
+  test('lists only debtors at first', () => {
+    expect(NAMES.filter(queryControl)).toEqual(['Đặng Thuỷ', 'Trần Bình']);
+  });
+
+  test('lists everyone under "Tất cả"', async () => {
+    await press('Tất cả (3)');
+
+    expect(NAMES.filter(queryControl)).toEqual(NAMES);
+  });
+
+  test.each(['dang', 'thuy', '+84 900 000 001'])('finds a customer by "%s"', async (query) => {
+    await fill({ [SEARCH]: query });
+
+    expect(NAMES.filter(queryControl)).toEqual(['Đặng Thuỷ']);
+  });
+
+  test('points to a match that the filter hides', async () => {
+    await fill({ [SEARCH]: 'lan' });
+
+    await press('Xem tất cả khách');
+
+    expect(NAMES.filter(queryControl)).toEqual(['Đỗ Lan']);
+  });
+
+  test('filters to the customers who are due', async () => {
+    await press('Xem');
+
+    expect(NAMES.filter(queryControl)).toEqual(['Trần Bình']);
+    expect(await findControl('Trần Bình')).toHaveTextContent(/Quá hạn 3 ngày/);
+  });
+});
+
+test('a promise for today shows on the overview row', async () => {
+  await openDebtor();
+
+  await press('Tuỳ chọn khác', 'Hẹn trả');
+  await pickDate('10/01/2027');
+  await press('Quay lại');
+
+  expect(await findControl('Nguyễn Thị Mai')).toHaveTextContent(/Hẹn hôm nay/);
+});

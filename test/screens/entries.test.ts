@@ -1,0 +1,220 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { getEntries } from '../../src/domain/ledger/ledger';
+import { createDebtorLedger, openDebtor } from '../support/flows';
+import {
+  expectFigure,
+  expectText,
+  fill,
+  findControl,
+  fireAndSettle,
+  holdNextWrite,
+  pickDate,
+  press,
+  pressTwice,
+  queryControl,
+  renderApp,
+} from '../support/renderApp';
+
+async function readAmounts({ readStoredLedger }) {
+  return getEntries(await readStoredLedger(), 'customer1').map(({ amount }) => amount);
+}
+
+test('a payment in full takes four taps from the overview', async () => {
+  await renderApp({ ledger: createDebtorLedger() });
+
+  await press('Nguyễn Thị Mai', 'Thu tiền', 'Trả hết 500.000', 'Thu 500.000 ₫');
+
+  await expectFigure('Còn nợ: 0 ₫');
+});
+
+test('a repeated debt takes four taps from the overview', async () => {
+  await renderApp({ ledger: createDebtorLedger() });
+
+  await press('Nguyễn Thị Mai', 'Ghi nợ', '500.000', 'Ghi nợ 500.000 ₫');
+
+  await expectFigure('Còn nợ: 1.000.000 ₫');
+});
+
+test('the sheet previews the balance after the entry', async () => {
+  await openDebtor();
+
+  await press('Thu tiền', '5', '5', 'Xoá một số', '000');
+
+  await expectText('Sau khoản này: Còn nợ 495.000 ₫');
+});
+
+test('saving an entry plays a haptic tick', async () => {
+  const { haptics } = await openDebtor();
+
+  await press('Thu tiền', '5', 'Thu 5 ₫');
+
+  expect(haptics.playTick).toHaveBeenCalledTimes(1);
+});
+
+test('pressing save twice during a pending write makes one entry', async () => {
+  const app = await openDebtor();
+  await press('Thu tiền', '5');
+  const finishWrite = holdNextWrite(app.backend);
+
+  await pressTwice('Thu 5 ₫');
+  await finishWrite();
+
+  expect(await readAmounts(app)).toEqual([500_000, 5]);
+});
+
+test('paying the same amount again afterwards makes a second entry', async () => {
+  const app = await openDebtor();
+
+  await press('Thu tiền', '5', 'Thu 5 ₫', 'Thu tiền', '5', 'Thu 5 ₫');
+
+  expect(await readAmounts(app)).toEqual([500_000, 5, 5]);
+});
+
+test('a failed write shows an error and keeps the input for a retry', async () => {
+  const app = await openDebtor();
+  await press('Thu tiền', '5');
+  app.backend.faults.schedule(0, 'error');
+
+  await press('Thu 5 ₫');
+  await expectText(/^Chưa lưu được/);
+  await press('Thu 5 ₫');
+
+  expect(await readAmounts(app)).toEqual([500_000, 5]);
+});
+
+test('saving without an amount says so', async () => {
+  await openDebtor();
+
+  await press('Thu tiền', 'Thu 0 ₫');
+
+  await expectText('Chưa có số tiền');
+});
+
+test('a key that would pass the limit names the limit', async () => {
+  await openDebtor();
+
+  await press('Ghi nợ', '2', '000', '000', '000', '0');
+
+  await expectText('Số tiền tối đa là 10.000.000.000 ₫');
+});
+
+test('an overpayment is saved only after a warning, and is labelled', async () => {
+  const app = await openDebtor();
+
+  await press('Thu tiền', '6', '0', '0', '000', 'Thu 600.000 ₫');
+  expect(await readAmounts(app)).toEqual([500_000]);
+  await press('Vẫn thu');
+
+  await expectFigure('Khách trả dư: −100.000 ₫');
+});
+
+test('an entry at 06:30 in Vietnam is grouped under today on a device in UTC', async () => {
+  await openDebtor({ now: '2027-01-09T23:30:00.000Z' });
+
+  await press('Thu tiền', '5', 'Ngày: Hôm nay');
+  await pickDate('10/01/2027');
+  await press('Thu 5 ₫');
+
+  expect(screen.getByRole('heading', { name: 'Hôm nay' })).toBeOnTheScreen();
+  expect(await findControl('−5 ₫')).toHaveTextContent(/06:30/);
+});
+
+test('a back-dated entry changes the running balance of later entries', async () => {
+  await openDebtor();
+
+  await press('Ghi nợ', '1', '000', 'Ngày: Hôm nay');
+  await pickDate('01/12/2026');
+  await press('Ghi nợ 1.000 ₫');
+
+  expect(await findControl('+500.000 ₫')).toHaveTextContent(/Còn nợ 501.000 ₫/);
+});
+
+test('an entry is edited after confirmation', async () => {
+  await openDebtor();
+
+  await press('+500.000 ₫', 'Sửa', 'Xoá một số', 'Lưu 50.000 ₫', 'Lưu thay đổi');
+
+  await expectFigure('Còn nợ: 50.000 ₫');
+});
+
+test('an entry is deleted after confirmation', async () => {
+  const app = await openDebtor();
+
+  await press('+500.000 ₫', 'Xoá', 'Xoá khoản');
+
+  expect(await readAmounts(app)).toEqual([]);
+});
+
+test('undo brings a deleted entry back', async () => {
+  const app = await openDebtor();
+
+  await press('+500.000 ₫', 'Xoá', 'Xoá khoản', 'Hoàn tác');
+
+  expect(await readAmounts(app)).toEqual([500_000]);
+});
+
+test('undo removes a saved entry', async () => {
+  const app = await openDebtor();
+
+  await press('Thu tiền', '5', 'Thu 5 ₫', 'Hoàn tác');
+
+  expect(await readAmounts(app)).toEqual([500_000]);
+});
+
+test('the undo offer disappears at the next commit', async () => {
+  await openDebtor();
+
+  await press('Thu tiền', '5', 'Thu 5 ₫', 'Quay lại', 'Cài đặt', 'Tối');
+
+  expect(queryControl('Hoàn tác')).toBeNull();
+});
+
+test("a screen reader reaches an overview row's swipe action", async () => {
+  await renderApp({ ledger: createDebtorLedger() });
+
+  await fireAndSettle(await findControl('Nguyễn Thị Mai'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'Thu tiền' },
+  });
+
+  expect(await findControl('Trả hết 500.000')).toBeOnTheScreen();
+});
+
+test('closing the sheet with a typed amount asks first', async () => {
+  await openDebtor();
+
+  await press('Thu tiền', '5', 'Đóng', 'Nhập tiếp');
+
+  expect(await findControl('Thu 5 ₫')).toBeOnTheScreen();
+});
+
+test('a note past its limit is refused at the field', async () => {
+  await openDebtor();
+  await press('Thu tiền', '5');
+
+  await fill({ 'Ghi chú': 'a'.repeat(501) });
+
+  await expectText('Dài quá, tối đa 500 ký tự');
+});
+
+test("a write-off lowers the balance but not the day's collections", async () => {
+  await openDebtor();
+
+  await press('Tuỳ chọn khác', 'Bớt nợ', '3', '000', 'Bớt 3.000 ₫', 'Quay lại');
+
+  await expectFigure('Tổng tiền khách nợ: 497.000 ₫');
+  await expectFigure('Đã thu hôm nay: 0 ₫');
+});
+
+if (Platform.OS === 'android') {
+  test('the back button closes the top sheet', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openDebtor();
+    await press('Thu tiền');
+
+    await act(async () => addEventListener.mock.lastCall[1]());
+
+    expect(queryControl('000')).toBeNull();
+  });
+}
