@@ -1,4 +1,4 @@
-import fc, { type Arbitrary } from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getDay } from '../../src/domain/calendar';
 import { ENTRY_TYPES, type Customer, type DebtEntry } from '../../src/domain/debts/types';
@@ -35,15 +35,15 @@ import {
 
 /** Needs a generator for every field, optional ones too, so a new field cannot be left out. */
 function generateRecord<Item>(fields: {
-  [Field in keyof Item]-?: Arbitrary<Item[Field]>;
-}): Arbitrary<Item> {
+  [Field in keyof Item]-?: fc.Arbitrary<Item[Field]>;
+}): fc.Arbitrary<Item> {
   // JSON drops the fields that came out undefined, as storage does.
   return fc
-    .record(fields as Record<string, Arbitrary<unknown>>)
+    .record(fields as Record<string, fc.Arbitrary<unknown>>)
     .map((item) => JSON.parse(JSON.stringify(item)) as Item);
 }
 
-function generateOptional<Value>(arbitrary: Arbitrary<Value>): Arbitrary<Value | undefined> {
+function generateOptional<Value>(arbitrary: fc.Arbitrary<Value>): fc.Arbitrary<Value | undefined> {
   return fc.option(arbitrary, { nil: undefined, freq: 2 });
 }
 
@@ -219,7 +219,7 @@ function assembleLedger(
   return applyChanges(EMPTY_LEDGER, changes);
 }
 
-export const ledgerArbitrary: Arbitrary<Ledger> = fc
+export const ledgerArbitrary: fc.Arbitrary<Ledger> = fc
   .tuple(
     fc.array(fc.tuple(customer, fc.array(entry, { maxLength: 8 })), listSize),
     fc.array(order, listSize),

@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { TONES, type Tone } from '../theme/colors';
 import { AppText } from './AppText';
 import { Circle } from './Avatar';
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
 import { NotebookDrawing } from './NotebookDrawing';
-import { TONES, type Tone } from '../theme/colors';
 
 interface EmptyStateProps {
   readonly title: string;

@@ -1,8 +1,8 @@
 import { string, type StringSchema, type ValidationError } from 'yup';
 
 import { translate } from '../locales/i18n';
-import { MAX_AMOUNT, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from './limits';
 import { createAmountLimitError } from './assertions';
+import { MAX_AMOUNT, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from './limits';
 import { formatInteger, parseAmount } from './money';
 import { isValidPhone } from './phone';
 import { normalizeText } from './text';

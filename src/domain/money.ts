@@ -4,7 +4,7 @@ import { foldText } from './search';
 
 /** 40 digits hold the product of two safe integers and a rate without rounding. */
 export const Decimal = BaseDecimal.clone({ precision: 40, rounding: BaseDecimal.ROUND_HALF_UP });
-export type Decimal = BaseDecimal;
+export type DecimalValue = BaseDecimal;
 
 export const CURRENCY_SYMBOL = '₫';
 
@@ -16,7 +16,7 @@ function assertSafeInteger(amount: number): number {
 }
 
 /** Rounds half-up to whole đồng. */
-export function roundAmount(value: Decimal): number {
+export function roundAmount(value: DecimalValue): number {
   return assertSafeInteger(value.toDecimalPlaces(0).toNumber());
 }
 
@@ -66,26 +66,26 @@ const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*$/;
 const ZERO_DECIMALS = /^(\d{4,}|[\d.]+\.\d{3}(?=,)|[\d,]+,\d{3}(?=\.))[.,]00?$/;
 const MAX_AMOUNT_TEXT_LENGTH = 40;
 
-function parseInteger(text: string): Decimal | null {
+function parseInteger(text: string): DecimalValue | null {
   const isInteger = /^\d+$/.test(text) || GROUPED_INTEGER.test(text);
   return isInteger ? new Decimal(text.replace(/\D/g, '')) : null;
 }
 
 /** Parses the number before a unit. "1.200k" is 1.200.000, but "1.200tr" is ambiguous. */
-function parseUnitCount(text: string, multiplier: number): Decimal | null {
+function parseUnitCount(text: string, multiplier: number): DecimalValue | null {
   if (/^\d+[.,]\d{1,2}$/.test(text)) return new Decimal(text.replace(',', '.'));
   return multiplier === 1e3 || /^\d+$/.test(text) ? parseInteger(text) : null;
 }
 
 /** Parses what follows a unit: its decimals ("1tr25"), a half ("rưỡi") or a smaller unit ("1tr50k"). */
-function parseRemainder(text: string, multiplier: number): Decimal | null {
+function parseRemainder(text: string, multiplier: number): DecimalValue | null {
   if (text === 'ruoi') return new Decimal(multiplier).dividedBy(2);
   if (/^\d{1,6}$/.test(text)) return new Decimal(`0.${text}`).times(multiplier);
   const remainder = ENDS_WITH_UNIT.test(text) ? parseAmountWithUnit(text) : null;
   return remainder?.lessThan(multiplier) ? remainder : null;
 }
 
-function parseAmountWithUnit(text: string): Decimal | null {
+function parseAmountWithUnit(text: string): DecimalValue | null {
   const [, countText = '', unit = '', remainderText = ''] = AMOUNT_WITH_UNIT.exec(text) ?? [];
   const multiplier = UNIT_MULTIPLIERS[unit];
   if (multiplier === undefined) return null;

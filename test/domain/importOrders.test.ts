@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import { importOrders, summarizeImport } from '../../src/domain/marketplace/importOrders';

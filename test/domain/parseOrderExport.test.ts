@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseOrderExport } from '../../src/domain/marketplace/parseOrderExport';
 import { UserFacingError } from '../../src/domain/UserFacingError';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseOrderMessage } from '../../src/domain/orders/parseOrderMessage';
 import cases from '../fixtures/text-input.json';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parsePaperDebts } from '../../src/domain/debts/parsePaperDebts';
 import cases from '../fixtures/text-input.json';

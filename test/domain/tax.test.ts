@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { array, boolean, number, object, string } from 'yup';
 
 import ruleSets from '../../assets/tax-rule-sets.json';

@@ -45,6 +45,25 @@ test('the sheet previews the balance after the entry', async () => {
   await expectText('Sau khoản này: Còn nợ 495.000 ₫');
 });
 
+test('a keypad press re-renders nothing outside the sheet', async () => {
+  await openDebtor();
+  await press('Thu tiền');
+  // A re-render gives an element a new props object.
+  const listProps = () =>
+    screen
+      .getAllByText(/Gạo|Sao kê|Tổng tiền khách nợ/, { includeHiddenElements: true })
+      .map(({ props }) => props);
+  const propsBefore = listProps();
+
+  await press('5');
+
+  expect(listProps().map((props, index) => props === propsBefore[index])).toEqual([
+    true,
+    true,
+    true,
+  ]);
+});
+
 test('saving an entry plays a haptic tick', async () => {
   const { haptics } = await openDebtor();
 

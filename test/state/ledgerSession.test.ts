@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MemoryKeyValueStorage } from '../../dev/standIns/MemoryKeyValueStorage';
 import { MemoryLedgerStore } from '../../dev/standIns/MemoryLedgerStore';

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addCustomers } from '../../src/domain/debts/customerCommands';
 import { applyChanges } from '../../src/domain/ledger/applyChanges';

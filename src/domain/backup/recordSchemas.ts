@@ -1,5 +1,7 @@
 import { array, boolean, number, object, string, type AnyObjectSchema, type Schema } from 'yup';
 
+import { isValidDay } from '../calendar';
+import { ACCOUNT_NUMBER_PATTERN, BANK_BIN_PATTERN } from '../debts/bankAccount';
 import { ENTRY_TYPES } from '../debts/types';
 import { THEME_PREFERENCES, type BankAccount, type Settings } from '../ledger/settings';
 import {
@@ -12,7 +14,6 @@ import {
 } from '../limits';
 import { ORDER_CODE_PATTERN } from '../orders/orderCode';
 import { CHANNELS, ORDER_STATUSES, SHIPPING_PAYERS } from '../orders/types';
-import { ACCOUNT_NUMBER_PATTERN, BANK_BIN_PATTERN } from '../debts/bankAccount';
 import {
   FIRST_TAX_YEAR,
   REVENUE_SOURCES,
@@ -22,7 +23,6 @@ import {
   type RevenueBookHeader,
   type TaxStep,
 } from '../tax/types';
-import { isValidDay } from '../calendar';
 import type { BackupRecords, CollectionName } from './format';
 
 /** A schema for every field of `Record`, optional ones too, so a new field cannot be left out. */

@@ -1,5 +1,5 @@
 import { translate } from '../../locales/i18n';
-import { Decimal, formatInteger, formatPercent, roundAmount } from '../money';
+import { Decimal, formatInteger, formatPercent, roundAmount, type DecimalValue } from '../money';
 import { getSector, type TaxRuleSet } from './ruleSets';
 import type { SectorKey, TaxMethod, TaxStep } from './types';
 
@@ -35,7 +35,7 @@ export function isExempt(annualRevenue: number, ruleSet: TaxRuleSet): boolean {
 }
 
 /** Multiplies before dividing, so that the period's ratio adds no rounding error. */
-function prorate(annualValue: Decimal, { revenue, annualRevenue }: TaxInput): Decimal {
+function prorate(annualValue: DecimalValue, { revenue, annualRevenue }: TaxInput): DecimalValue {
   return annualValue.times(revenue).dividedBy(annualRevenue);
 }
 

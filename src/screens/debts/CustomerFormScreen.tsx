@@ -24,8 +24,8 @@ import { useLedger } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { ContactPicker } from '../shared/ContactPicker';
-import { describeCustomer } from '../shared/describeCustomer';
 import { DateField } from '../shared/DateField';
+import { describeCustomer } from '../shared/describeCustomer';
 
 const MAX_SIMILAR_COUNT = 5;
 

@@ -22,6 +22,8 @@ import { useAppData } from '../../../hooks/useLedger';
 import type { Commit } from '../../../state/LedgerSession';
 import type { ImportPreview } from './useOrderFile';
 
+const COUNT_NAMES = ['newCount', 'updatedCount', 'unchangedCount'] as const;
+
 function ImportTotals({ orderExport, summary }: ImportPreview): ReactElement {
   const { t } = useTranslation();
   const { dayRange } = summary;
@@ -38,7 +40,7 @@ function ImportTotals({ orderExport, summary }: ImportPreview): ReactElement {
         </>
       ) : null}
       <DashedLine />
-      {(['newCount', 'updatedCount', 'unchangedCount'] as const).map((countName) => (
+      {COUNT_NAMES.map((countName) => (
         <TotalsLine
           key={countName}
           label={t(`orderImport.${countName}`)}

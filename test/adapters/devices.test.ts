@@ -1,0 +1,143 @@
+import { setStringAsync } from 'expo-clipboard';
+import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
+import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
+import { openURL } from 'expo-linking';
+import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance, Platform, Share } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+
+import { createDeviceServices } from '../../src/adapters/createDeviceServices';
+
+// Each reply below is one that the module's native source can give.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-contacts/legacy', () => ({
+  requestPermissionsAsync: jest.fn(),
+  presentContactPickerAsync: jest.fn(),
+}));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
+}));
+jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
+jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+
+const { contacts, haptics, sharing, clipboard, dialer, systemUi, ids, ledgerStore } =
+  createDeviceServices();
+const FILE = { name: 'a.json', uri: 'file:///cache/a.json' };
+
+afterEach(() => jest.clearAllMocks());
+
+test.each([true, false])(
+  'a denied contacts permission with canAskAgain %s opens no picker',
+  async (canAskAgain) => {
+    requestPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain });
+
+    expect(await contacts.pickContact()).toEqual({ status: 'denied', canAskAgain });
+    expect(presentContactPickerAsync).not.toHaveBeenCalled();
+  },
+);
+
+test.each([
+  [null, { status: 'cancelled' }],
+  [undefined, { status: 'cancelled' }],
+  [{}, { status: 'picked', name: '', phones: [] }],
+  [
+    { name: 'Mai', phoneNumbers: [{ number: '0900 000 001' }, {}] },
+    { status: 'picked', name: 'Mai', phones: ['0900 000 001'] },
+  ],
+  [
+    { firstName: 'Mai', middleName: 'Thị', lastName: 'Nguyễn' },
+    { status: 'picked', name: 'Nguyễn Thị Mai', phones: [] },
+  ],
+])('the contact picker reply %j gives %j', async (reply, expected) => {
+  requestPermissionsAsync.mockResolvedValue({ granted: true });
+  presentContactPickerAsync.mockResolvedValue(reply);
+
+  expect(await contacts.pickContact()).toEqual(expected);
+});
+
+test('the tick uses the call that works on this platform, and ignores its failure', () => {
+  impactAsync.mockRejectedValue(new Error('Unavailable'));
+  performAndroidHapticsAsync.mockRejectedValue(new Error('Unavailable'));
+
+  haptics.playTick();
+
+  const calls = { ios: impactAsync.mock.calls, android: performAndroidHapticsAsync.mock.calls };
+  expect(calls).toEqual({
+    ios: [],
+    android: [],
+    [Platform.OS]: [[Platform.select({ ios: 'light', android: 'clock-tick' })]],
+  });
+});
+
+test('shareFile reports a device that cannot share', async () => {
+  isAvailableAsync.mockResolvedValue(false);
+
+  expect(await sharing.shareFile(FILE, 'application/json')).toBe('unavailable');
+});
+
+test('shareFile passes the URI and the type to the share sheet', async () => {
+  isAvailableAsync.mockResolvedValue(true);
+
+  await sharing.shareFile(FILE, 'application/json');
+
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/a.json', {
+    mimeType: 'application/json',
+    dialogTitle: 'a.json',
+  });
+});
+
+test('shareText treats a dismissed share sheet as done', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+
+  await expect(sharing.shareText('Chào')).resolves.toBeUndefined();
+});
+
+test('captureImage decodes the base64 reply', async () => {
+  captureRef.mockResolvedValue('iVBORw==');
+
+  expect([...(await sharing.captureImage({}))]).toEqual([0x89, 0x50, 0x4e, 0x47]);
+});
+
+test('copyText rejects when the clipboard refuses the text', async () => {
+  setStringAsync.mockResolvedValue(false);
+
+  await expect(clipboard.copyText('a')).rejects.toThrow();
+});
+
+test('dialPhone opens a tel: link', async () => {
+  await dialer.dialPhone('+12025550100');
+
+  expect(openURL).toHaveBeenCalledWith('tel:+12025550100');
+});
+
+test.each([
+  ['system', 'unspecified'],
+  ['dark', 'dark'],
+])('the theme %s sets the colour scheme %s', (preference, expected) => {
+  setBackgroundColorAsync.mockResolvedValue(undefined);
+  const setColorScheme = jest
+    .spyOn(Appearance, 'setColorScheme')
+    .mockImplementation(() => undefined);
+
+  systemUi.applyTheme(preference, '#151718');
+
+  expect(setColorScheme).toHaveBeenCalledWith(expected);
+});
+
+test('ids are distinct', () => {
+  expect(new Set(Array.from({ length: 1_000 }, ids.createId)).size).toBe(1_000);
+});
+
+test("the store opens on AsyncStorage's own mock", async () => {
+  expect(await ledgerStore.open()).toEqual({ status: 'empty' });
+});

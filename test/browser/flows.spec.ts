@@ -1,0 +1,137 @@
+import { readFileSync } from 'node:fs';
+
+import { expect } from '@playwright/test';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+import { QRPay } from 'vietnam-qr-pay';
+
+import { test } from './AppDriver';
+
+const MAI = /^Nguyễn Thị Mai 0900 000 001/;
+
+function decodePayment(image) {
+  const { data, width, height } = PNG.sync.read(image);
+  const { consumer, amount } = new QRPay(jsQR(new Uint8ClampedArray(data), width, height).data);
+  return { bankBin: consumer.bankBin, accountNumber: consumer.bankNumber, amount };
+}
+
+const MAI_PAYMENT = { bankBin: '970403', accountNumber: '0011012345678', amount: '1250000' };
+
+test("a grocery's day from an empty app is still there after a reload", async ({ app, page }) => {
+  await app.open();
+  await app.press('Nhập từ sổ giấy');
+  await app.getField('Tên khách, dòng 1').click();
+  await page.keyboard.type('Chị Mai\n0900000001\n500000\nChú Tư\n\n1tr2');
+  await app.press('Lưu tất cả', /^Chị Mai/, 'Ghi nợ', '4', '5', '000', 'Ghi nợ 45.000 ₫');
+  await app.press('Thu tiền', '2', '0', '0', '000', 'Thu 200.000 ₫');
+  await app.expectFigure('Còn nợ: 345.000 ₫');
+
+  await page.reload();
+
+  await app.expectFigure('Tổng tiền khách nợ: 1.545.000 ₫');
+  await app.expectFigure('Đã thu hôm nay: 200.000 ₫');
+});
+
+test("an online seller's day from an empty app is still there after a reload", async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.press('Đơn hàng', 'Nhập đơn từ tệp');
+  await app.pickFile('Chọn tệp', 'test/fixtures/marketplace/shopee.xlsx');
+  await app.press('Nhập 8 đơn', 'Xem đơn hàng', 'Thêm đơn hàng', 'Zalo', 'Dán tin nhắn');
+  await app.fill({ 'Tin nhắn của khách': 'Đỗ Lan\n0900000002\n5/12 Trần Phú, Đà Nẵng' });
+  await app.press('Điền vào đơn');
+  await app.fill({ 'Tên sản phẩm, món 1': 'tra sen' });
+  await app.press(/^Trà sen/, 'Lưu đơn', 'Giao hàng');
+  await app.waitForText('Đã chuyển sang Đang giao');
+
+  await page.reload();
+
+  await app.press('Đơn hàng');
+  await expect(app.getControl(/^DH0009/)).toHaveText(/Zalo.*Đang giao.*Đỗ Lan.*COD 155.000/);
+  await app.press('Thuế', 'Xem năm 2026');
+  await app.expectFigure('3 đơn hoàn thành: 730.000 ₫');
+});
+
+test('acceptance 12: a downloaded backup file restores after delete all', async ({ app }) => {
+  await app.open('sample');
+  await app.press('Thuế', 'Lưu ước tính', 'Cài đặt');
+  const backupPath = await app.download(/^Sao lưu ra tệp/);
+  await app.press('Xoá toàn bộ dữ liệu');
+  await app.fill({ 'Gõ XOA để xác nhận': 'xoá' });
+  await app.press('Xoá hết');
+
+  await app.pickFile('Khôi phục từ tệp', backupPath);
+  await app.expectFigure('Khách: hiện tại 0, bản sao lưu 15');
+  await app.press('Khôi phục');
+  await app.waitForText('Đã khôi phục dữ liệu');
+
+  const [before, after] = [backupPath, await app.download(/^Sao lưu ra tệp/)].map((filePath) => {
+    const { exportedAt, settings, ...collections } = JSON.parse(readFileSync(filePath, 'utf8'));
+    return collections;
+  });
+  expect(after).toEqual(before);
+  expect(after).toMatchObject({
+    debtEntries: { length: 98 },
+    orders: { length: 128 },
+    taxEstimates: { length: 1 },
+  });
+});
+
+test('the QR code on a dark screen decodes to the account and the balance', async ({
+  app,
+  page,
+}) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.open('sample');
+
+  await app.press(MAI, 'Mã QR');
+  await app.waitForText('LE THI BA');
+
+  expect(decodePayment(await page.screenshot())).toEqual(MAI_PAYMENT);
+});
+
+test('the shared reminder image still scans after JPEG compression', async ({ app, page }) => {
+  await app.open('sample');
+  await app.press(MAI, 'Nhắc nợ');
+  const image = readFileSync(await app.download('Gửi ảnh'));
+
+  await page.setContent(`<img src="data:image/png;base64,${image.toString('base64')}">`);
+  const compressedImage = await page.screenshot({ type: 'jpeg', quality: 30 });
+  await page.setContent(`<img src="data:image/jpeg;base64,${compressedImage.toString('base64')}">`);
+
+  expect(decodePayment(await page.screenshot())).toEqual(MAI_PAYMENT);
+});
+
+for (const [distance, title] of [
+  [120, 'Ghi nợ'],
+  [-120, 'Thu tiền'],
+]) {
+  test(`swiping an overview row by ${distance} opens ${title}`, async ({ app, page }) => {
+    await app.open('sample');
+
+    await app.swipe(/^Trần Văn Bình/, distance);
+
+    await expect(page.getByRole('dialog', { name: title })).toContainText('Trần Văn Bình');
+  });
+}
+
+test('swiping an entry offers to delete it', async ({ app }) => {
+  await app.open('sample');
+  await app.press(MAI);
+
+  await app.swipe(/^Thu tiền .*Chuyển khoản/, -130);
+  await app.press('Xoá', 'Xoá khoản');
+
+  await app.expectFigure('Còn nợ: 1.450.000 ₫');
+});
+
+test('the lists of a large ledger are virtualised', async ({ app, page }) => {
+  await app.open('large');
+
+  await app.press('Đơn hàng');
+  await app.waitForText('DH20000');
+
+  expect(await page.getByRole('button', { includeHidden: true }).count()).toBeLessThan(120);
+});

@@ -1,0 +1,53 @@
+import { execFileSync } from 'node:child_process';
+
+const config = JSON.parse(
+  execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+    {
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      encoding: 'utf8',
+    },
+  ),
+);
+const { android, ios } = config._internal.modResults;
+const { manifest } = android.manifest;
+
+function listPermissions(isRemoved) {
+  return manifest['uses-permission']
+    .filter(({ $ }) => ($['tools:node'] === 'remove') === isRemoved)
+    .map(({ $ }) => $['android:name']);
+}
+
+test('the release manifest asks for READ_CONTACTS and nothing else', () => {
+  expect(listPermissions(false)).toEqual(['android.permission.READ_CONTACTS']);
+});
+
+test.each(['INTERNET', 'VIBRATE', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'])(
+  'the manifest removes %s, which a library would merge in',
+  (name) => {
+    expect(listPermissions(true)).toContain(`android.permission.${name}`);
+  },
+);
+
+test('Android does not back the app up to the cloud', () => {
+  expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+});
+
+test('the AsyncStorage database may grow to 512 MB', () => {
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '512',
+  });
+});
+
+test('iOS asks only for contacts, in Vietnamese', () => {
+  const descriptions = Object.entries(ios.infoPlist).filter(([key]) =>
+    key.endsWith('UsageDescription'),
+  );
+
+  expect(descriptions).toEqual([
+    ['NSContactsUsageDescription', expect.stringContaining('danh bạ')],
+  ]);
+});
