@@ -2,10 +2,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileService } from '../services/FileService';
+import { appendToFile } from './appendToFile';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
-/** Where expo-document-picker copies a picked file, on both platforms. */
-const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+/** Where expo-document-picker copies a file, and where expo-contacts saves a photo on iOS. */
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'Contacts'];
 
 export const files: FileService = {
   async pickFile() {
@@ -23,12 +24,12 @@ export const files: FileService = {
     return {
       name: fileName,
       uri: file.uri,
-      append: (content) => file.write(content, { append: true }),
+      append: (content) => appendToFile(file, content),
     };
   },
 
   clearCache() {
-    for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
+    for (const name of [EXPORT_DIRECTORY_NAME, ...PICKER_DIRECTORY_NAMES]) {
       const directory = new Directory(Paths.cache, name);
       if (directory.exists) directory.delete();
     }

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { SnapshotDirectory } from '../storage/SnapshotDirectory';
+import { appendToFile } from './appendToFile';
 
 function getDirectory(): Directory {
   // iCloud copies the documents directory off the phone, but skips the cache.
@@ -21,7 +22,7 @@ export const snapshotDirectory: SnapshotDirectory = {
   appendToFile(fileName, text) {
     const file = getFile(fileName);
     if (!file.exists) file.create({ intermediates: true });
-    file.write(text, { append: true });
+    appendToFile(file, text);
   },
   renameFile: (fileName, newFileName) => getFile(fileName).rename(newFileName),
   removeFile(fileName) {

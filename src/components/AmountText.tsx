@@ -6,14 +6,16 @@ import type { ColorName } from '../theme/colors';
 import { MAX_COMPACT_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
 import { AppText, type AppTextProps } from './AppText';
 
-/** Text that holds an amount. It shrinks rather than wraps. */
+/**
+ * An amount on one line. Its font scale is capped so that the largest fits, because
+ * `adjustsFontSizeToFit` also shrinks text that fits (react-native #52642, #56799).
+ */
 export function AmountText(props: AppTextProps): ReactElement {
   return (
     <AppText
       variant="emphasis"
       align="right"
       numberOfLines={1}
-      adjustsFontSizeToFit
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       {...props}
     />

@@ -36,7 +36,7 @@ export function Notice({
     </Touchable>
   ));
   const text = (
-    <AppText variant="caption" color={foreground} aria-live="polite" style={styles.message}>
+    <AppText variant="caption" color={foreground} style={styles.message}>
       {message}
     </AppText>
   );
@@ -44,7 +44,7 @@ export function Notice({
   return (
     <Row gap={10} style={[styles.notice, { backgroundColor: useColors()[background] }]}>
       <Icon name={icon} color={foreground} size={20} />
-      <Fill style={styles.body}>
+      <Fill aria-live="polite" style={styles.body}>
         {isInline ? <SplitRow trailing={actionButtons}>{text}</SplitRow> : text}
         {!isInline && actions.length > 0 ? (
           <Row gap={24} style={styles.actions}>

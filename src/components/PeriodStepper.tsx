@@ -22,8 +22,8 @@ export function PeriodStepper({ title, canStepForward, onStep }: PeriodStepperPr
         label={t('common.previousPeriod')}
         onPress={() => onStep(-1)}
       />
-      <Fill>
-        <AppText variant="label" weight="semiBold" align="center" aria-live="polite">
+      <Fill aria-live="polite">
+        <AppText variant="label" weight="semiBold" align="center">
           {title}
         </AppText>
       </Fill>

@@ -1,57 +1,33 @@
-import type { CellObject, WorkBook, WorkSheet } from '@e965/xlsx';
-import { strFromU8, unzipSync } from 'fflate';
+import type { CellObject, WorkBook } from '@e965/xlsx';
 
-import {
-  BYTES_PER_MEGABYTE,
-  MAX_SPREADSHEET_BYTES,
-  MAX_SPREADSHEET_ROW_COUNT,
-  MAX_UNZIPPED_SPREADSHEET_BYTES,
-} from '../domain/limits';
+import { MAX_SPREADSHEET_ROW_COUNT } from '../domain/limits';
 import { formatInteger } from '../domain/money';
 import { UserFacingError } from '../domain/UserFacingError';
-import type { Worksheet } from '../domain/Worksheet';
-
-type SheetJs = typeof import('@e965/xlsx');
-type CellRows = (CellObject | undefined)[][];
-
-export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+import { loadSheetJs, type SheetJs } from './loadSheetJs';
+import { assertCompleteCsv, assertSpreadsheetSize, assertUnzippedSize } from './spreadsheetChecks';
 
 const MAX_COLUMN_COUNT = 200;
 /** Rows read past the limit, so that blank rows at the limit cannot hide data after them. */
 const LOOKAHEAD_ROW_COUNT = 100;
 
-/** SheetJS is large, so it loads on first use and not at start. */
-function loadSheetJs(): Promise<SheetJs> {
-  return import('@e965/xlsx');
+/** An .xlsx file is a ZIP archive, which starts with "PK". */
+function isZip(bytes: Uint8Array): boolean {
+  return bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 0x03;
 }
 
-export function assertSpreadsheetSize(byteCount: number): void {
-  if (byteCount <= MAX_SPREADSHEET_BYTES) return;
-  const limit = MAX_SPREADSHEET_BYTES / BYTES_PER_MEGABYTE;
-  throw new UserFacingError('orderImport.errors.fileTooLarge', { limit });
-}
-
-/** Reads the ZIP directory only: the filter declines to inflate any entry. */
-function assertUnzippedSize(bytes: Uint8Array): void {
-  let unzippedByteCount = 0;
-  unzipSync(bytes, {
-    filter: ({ originalSize }) => {
-      unzippedByteCount += originalSize;
-      return false;
-    },
-  });
-  if (unzippedByteCount <= MAX_UNZIPPED_SPREADSHEET_BYTES) return;
-  const limit = MAX_UNZIPPED_SPREADSHEET_BYTES / BYTES_PER_MEGABYTE;
-  throw new UserFacingError('orderImport.errors.unzippedTooLarge', { limit });
-}
-
-function readWorkbook(sheetJs: SheetJs, bytes: Uint8Array): WorkBook {
+function decodeUtf8(bytes: Uint8Array): string {
   try {
-    // An .xlsx file is a ZIP archive, which starts with "PK". Anything else is read as UTF-8 text.
-    const isXlsx = bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 0x03;
-    if (isXlsx) assertUnzippedSize(bytes);
-    return sheetJs.read(isXlsx ? bytes : strFromU8(bytes), {
-      type: isXlsx ? 'array' : 'string',
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new UserFacingError('orderImport.errors.notUtf8');
+  }
+}
+
+function readWorkbook(sheetJs: SheetJs, content: Uint8Array | string): WorkBook {
+  try {
+    if (typeof content !== 'string') assertUnzippedSize(content);
+    return sheetJs.read(content, {
+      type: typeof content === 'string' ? 'string' : 'array',
       // TikTok Shop declares a dimension that is smaller than its data.
       nodim: true,
       dense: true,
@@ -80,49 +56,44 @@ function formatCell({ SSF }: SheetJs, cell: CellObject | undefined, date1904: bo
   return Number.isInteger(value) ? String(value) : value.toFixed(2);
 }
 
-function getCellRows(sheet: WorkSheet): CellRows {
-  return Array.from(sheet['!data'] ?? [], (cells) => cells?.slice(0, MAX_COLUMN_COUNT) ?? []);
+/** Returns each sheet as text, the one with the most cells first. */
+function readSheets(sheetJs: SheetJs, workbook: WorkBook): string[][][] {
+  const date1904 = workbook.Workbook?.WBProps?.date1904 === true;
+  const countCells = (rows: string[][]): number =>
+    rows.reduce((count, cells) => count + cells.length, 0);
+  return Object.values(workbook.Sheets)
+    .map((sheet) =>
+      Array.from(sheet['!data'] ?? [], (cells: CellObject[] | undefined) =>
+        Array.from(cells?.slice(0, MAX_COLUMN_COUNT) ?? [], (cell) =>
+          formatCell(sheetJs, cell, date1904),
+        ),
+      ),
+    )
+    .sort((left, right) => countCells(right) - countCells(left));
 }
 
-function countCells(rows: CellRows): number {
-  return rows.reduce((count, cells) => count + cells.length, 0);
+/** Returns the widest row, which in an export is the header. */
+function findWidestRow(rows: string[][]): string[] {
+  return rows.reduce((widest, cells) => (cells.length > widest.length ? cells : widest), []);
 }
 
 /** Returns the largest sheet of an .xlsx or .csv file as text. Index 0 is the file's row 1. */
 export async function readSpreadsheetRows(bytes: Uint8Array): Promise<string[][]> {
   assertSpreadsheetSize(bytes.length);
+  const content = isZip(bytes) ? bytes : decodeUtf8(bytes);
   const sheetJs = await loadSheetJs();
-  const workbook = readWorkbook(sheetJs, bytes);
-  const date1904 = workbook.Workbook?.WBProps?.date1904 === true;
-  const [cellRows = []] = Object.values(workbook.Sheets)
-    .map(getCellRows)
-    .sort((left, right) => countCells(right) - countCells(left));
-  const rows = cellRows.map((cells) =>
-    Array.from(cells, (cell) => formatCell(sheetJs, cell, date1904)),
-  );
+  const [rows = [], ...otherSheets] = readSheets(sheetJs, readWorkbook(sheetJs, content));
+
   if (rows.slice(MAX_SPREADSHEET_ROW_COUNT).some((cells) => cells.join('').trim() !== '')) {
     const limit = formatInteger(MAX_SPREADSHEET_ROW_COUNT);
     throw new UserFacingError('orderImport.errors.tooManyRows', { limit });
   }
-  return rows.slice(0, MAX_SPREADSHEET_ROW_COUNT);
-}
-
-function createCell(value: string | number): CellObject {
-  return typeof value === 'number' ? { t: 'n', v: value, z: '#,##0' } : { t: 's', v: value };
-}
-
-export async function writeSpreadsheet(worksheets: readonly Worksheet[]): Promise<Uint8Array> {
-  const { utils, write } = await loadSheetJs();
-  const workbook = utils.book_new();
-  for (const { name, columnWidths, rows } of worksheets) {
-    const lastCell = { r: rows.length - 1, c: columnWidths.length - 1 };
-    const sheet: WorkSheet = {
-      '!data': rows.map((row) => row.map(createCell)),
-      '!ref': utils.encode_range({ r: 0, c: 0 }, lastCell),
-      '!cols': columnWidths.map((wch) => ({ wch })),
-    };
-    utils.book_append_sheet(workbook, sheet, name);
+  const header = findWidestRow(rows);
+  if (
+    otherSheets.some((sheet) => sheet.length > 1 && findWidestRow(sheet).join() === header.join())
+  ) {
+    throw new UserFacingError('orderImport.errors.severalSheets');
   }
-  const options = { type: 'array', bookType: 'xlsx', bookSST: true, compression: true } as const;
-  return new Uint8Array(write(workbook, options) as ArrayBuffer);
+  if (typeof content === 'string') assertCompleteCsv(content, header.length);
+  return rows.slice(0, MAX_SPREADSHEET_ROW_COUNT);
 }

@@ -1,6 +1,6 @@
 import { UserFacingError } from '../domain/UserFacingError';
 import type { Worksheet } from '../domain/Worksheet';
-import { writeSpreadsheet, XLSX_MIME_TYPE } from '../files/spreadsheet';
+import { writeSpreadsheet, XLSX_MIME_TYPE } from '../files/writeSpreadsheet';
 import type { CacheFile } from '../services/FileService';
 import { yieldToEventLoop } from '../state/runInSlices';
 import { useAction } from './useAction';

@@ -40,11 +40,16 @@ export class SnapshotManager {
     private readonly getNow: () => Instant,
   ) {}
 
-  /** Newest first. */
+  /** Newest first, except that snapshots dated by a clock that was ahead come last. */
   async listSnapshots(): Promise<Snapshot[]> {
-    return (await this.directory.listFileNames())
+    const snapshots = (await this.directory.listFileNames())
       .flatMap(parseFileName)
       .sort((left, right) => compareText(right.createdAt, left.createdAt));
+    const now = this.getNow();
+    return [
+      ...snapshots.filter(({ createdAt }) => createdAt <= now),
+      ...snapshots.filter(({ createdAt }) => createdAt > now),
+    ];
   }
 
   readSnapshot(snapshot: Snapshot): Promise<string> {
@@ -95,7 +100,6 @@ export class SnapshotManager {
     const fileName = getFileName(kind, createdAt);
     await this.writeAtomically(fileName, serializeBackup(ledger, createdAt));
     await beforeRotation?.();
-    // The new snapshot always stays, even when a clock that was ahead dated others later.
     (await this.listSnapshots())
       .filter((snapshot) => snapshot.kind === kind && snapshot.fileName !== fileName)
       .slice(RETAINED_COUNTS[kind] - 1)

@@ -11,8 +11,12 @@ export function scheduleSnapshots(session: LedgerSession, snapshots: SnapshotMan
 
   async function saveIfChanged(): Promise<void> {
     const ledger = session.getLedger();
-    const latest = (await snapshots.listSnapshots()).find(({ kind }) => kind === 'daily');
-    const hasChanged = ledger !== initialLedger || hasChangedSince(ledger, latest?.createdAt ?? '');
+    const [latest] = await snapshots.listSnapshots();
+    // After a restore the latest snapshot holds other data, however old the restored records are.
+    const hasChanged =
+      ledger !== initialLedger ||
+      latest?.kind !== 'daily' ||
+      hasChangedSince(ledger, latest.createdAt);
     if (hasChanged) await snapshots.saveDailySnapshot(session.getLedger);
   }
 

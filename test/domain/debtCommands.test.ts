@@ -57,6 +57,12 @@ test('a back-dated entry sorts before later ones', () => {
   expect(entries.map(({ amount }) => amount)).toEqual([1_000, 203_000]);
 });
 
+test('a back-dated entry follows the entries already on its day', () => {
+  const ledger = runAddEntry({ kind: 'payment', day: '2027-01-05' }, '2027-01-06T01:00:00.000Z');
+
+  expect(getEntries(ledger, customerId).map(({ type }) => type)).toEqual(['debt', 'payment']);
+});
+
 test('entries with equal occurredAt keep their creation order', () => {
   const entries = [
     createDebt({ id: 'a', createdAt: '2027-01-07T00:00:00.000Z' }),

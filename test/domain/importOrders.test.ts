@@ -130,6 +130,12 @@ test('summarizeImport counts new, updated and unchanged orders', () => {
   });
 });
 
+test('a file with an order after today is refused', () => {
+  expect(
+    getRefusal(() => importFiles([{ 'Thời gian hoàn thành đơn hàng': '2027-05-01' }])),
+  ).toContain('01/05/2027, sau hôm nay');
+});
+
 test('an import that would take the ledger past the backup limit is refused', () => {
   const items = Array(200).fill(createOrderItem({ productName: 'ệ'.repeat(400) }));
   const ledger = createLedger({

@@ -87,6 +87,55 @@ test('one bad row skips its whole order, also when the rows are not adjacent', (
   ]);
 });
 
+test('an order in two exports pasted into one sheet is skipped, and not doubled', () => {
+  expect(parseOrderExport([...createShopeeRows({}), ...createShopeeRows({})])).toMatchObject({
+    orders: [],
+    skippedRows: [{ rowNumber: 2 }, { rowNumber: 4 }],
+  });
+});
+
+test.each(["'261203aaaa0001", '="261203AAAA0001"'])(
+  'the id %s is read without its text markers',
+  (text) => {
+    expect(parseShopeeRows({ 'Mã đơn hàng': text }).orders[0].externalId).toBe('261203AAAA0001');
+  },
+);
+
+test('an id that is only a text marker is skipped', () => {
+  expect(parseShopeeRows({ 'Mã đơn hàng': "'" }).orders).toEqual([]);
+});
+
+test('a file whose ids were rounded to 15 digits is refused', () => {
+  expect(getRefusal(() => parseShopeeRows({ 'Mã đơn hàng': '580123456789012000' }))).toContain(
+    'bị bảng tính làm tròn',
+  );
+});
+
+test('a TikTok Shop file in which Excel swapped only some dates is refused', () => {
+  const header = [
+    'Order ID',
+    'Order Status',
+    'Product Name',
+    'Quantity',
+    'SKU Unit Original Price',
+    'SKU Seller Discount',
+    'Created Time',
+  ];
+  const rows = ['2026-05-12 10:00:00', '20/12/2026 10:00:00'].map((date, index) => [
+    index + 'A',
+    'Completed',
+    'Trà',
+    '1',
+    '1000',
+    '0',
+    date,
+  ]);
+
+  expect(getRefusal(() => parseOrderExport([header, ...rows]))).toContain(
+    'ngày trước hay tháng trước',
+  );
+});
+
 test('a variation joins the product name', () => {
   expect(
     parseShopeeRows({ 'Tên phân loại hàng': 'Hộp 500 g' }).orders[0].items[0].productName,

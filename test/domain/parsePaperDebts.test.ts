@@ -27,6 +27,9 @@ test.each([
   'Tạp hoá Cô Ba 2026\nSTT\tSố tiền\tHọ và tên\tĐiện thoại\tGhi chú\n1\t250000\tChị Mai\t900000001\tgạo',
   'TÊN,SĐT,SỐ TIỀN\nChị Mai,0900000001,"250,000"\n,,',
   'Tên SĐT Số tiền\nChị Mai 0900000001 250k',
+  'Tên\tSĐT khách\tNợ\tĐã trả\tCòn nợ\nChị Mai\t0900000001\t450.000\t200.000\t250.000',
+  'Tên\tLiên lạc\tSố tiền\nChị Mai\t0900000001\t250.000',
+  'Khách nợ 2026\nChị Mai 0900000001 250k\nTỔNG SỐ TIỀN: 250.000',
 ])('parsePaperDebts reads the spelling %j', (text) => {
   expect(parsePaperDebts(text)).toEqual([MAI]);
 });
@@ -42,6 +45,21 @@ test.each([
   ['Mai 12/10 50k', 'Mai 12/10', 50_000],
   ['Mai 250k + 100k', 'Mai 250k + 100k', null],
   ['Mai 250k 100k', 'Mai 250k 100k', null],
+  ['Mai 1tr 2 bao gạo', 'Mai 2 bao gạo', 1_000_000],
+  ['Mai 250k 2 thùng bia', 'Mai 2 thùng bia', 250_000],
+  ['Mai phòng 12 250', 'Mai phòng 12', 250],
+  ['Út 5 Tý 200k', 'Út 5 Tý', 200_000],
+  ['Công nợ chị Mai 250k', 'Công nợ chị Mai', 250_000],
+  ['Tổng kho Minh 250k', 'Tổng kho Minh 250000', null],
+  ['Tên\tSố tiền\tĐã trả\nMai\t500k\t200k', 'Mai 500k 200k', null],
+  ...[
+    'Mai 2 trăm 50 nghìn',
+    'Mai 250 + 100k',
+    'Huy sn 1990 250',
+    'Mai 912.345.678',
+    'Mai dư 50k',
+    'Mai 250k đã trả',
+  ].map((text) => [text, text, null]),
   ['Mai 12,5', 'Mai 12,5', null],
   ['Mai 1.25.000', 'Mai 1.25.000', null],
   ['Mai -50k', 'Mai -50k', null],

@@ -7,7 +7,8 @@ import { createDebtBook } from '../../src/domain/debts/createDebtBook';
 import { parseOrderExport } from '../../src/domain/marketplace/parseOrderExport';
 import { calculateGoodsValue } from '../../src/domain/orders/totals';
 import { createRevenueBook } from '../../src/domain/tax/revenueBook';
-import { readSpreadsheetRows, writeSpreadsheet } from '../../src/files/spreadsheet';
+import { readSpreadsheetRows } from '../../src/files/spreadsheet';
+import { writeSpreadsheet } from '../../src/files/writeSpreadsheet';
 import expected from '../fixtures/marketplace/expected.json';
 import {
   createCustomer,
@@ -106,6 +107,17 @@ test.each([
     'an archive that is not a workbook',
     () => readSpreadsheetRows(zipSync({ 'a.txt': new Uint8Array(1) })),
     'Tệp bị hỏng',
+  ],
+  ['a CSV file that ends inside a row', () => readCsv('a,b,c\n1,2,3\n4,5'), 'bị cắt dở'],
+  [
+    'a CSV file in Latin-1',
+    () => readSpreadsheetRows(Buffer.from('Cà phê,1', 'latin1')),
+    'CSV UTF-8',
+  ],
+  [
+    'a workbook with two sheets of orders',
+    () => readSpreadsheetRows(createWorkbook([['Mã'], ['1']], [['Mã'], ['2']])),
+    'nhiều trang tính',
   ],
 ])('%s is refused', async (_name, readFile, message) => {
   await expect(readFile()).rejects.toMatchObject({ userMessage: expect.stringContaining(message) });

@@ -69,12 +69,12 @@ test('the latest three daily snapshots are kept', async () => {
   ]);
 });
 
-test('a new snapshot is kept among three that a wrong clock dated later', async () => {
+test('a new snapshot is listed before three that a wrong clock dated later', async () => {
   const { saveOnDays, listSnapshots } = await openData();
 
   await saveOnDays('2099-01-01', '2099-01-02', '2099-01-03', '2027-01-10');
 
-  expect(await listSnapshots()).toContain('daily 2027-01-10');
+  expect((await listSnapshots())[0]).toBe('daily 2027-01-10');
 });
 
 test('an empty ledger is never saved', async () => {
@@ -215,6 +215,18 @@ describe('scheduleSnapshots', () => {
     await jest.advanceTimersByTimeAsync(9_000);
 
     expect(await listSnapshots()).toEqual(['daily 2027-01-10']);
+  });
+
+  test('saves at a start after a restore, although the restored records are old', async () => {
+    const { data, session, snapshots, saveOnDays, setDay, listSnapshots } = await openData();
+    await saveOnDays('2027-01-10');
+    setDay('2027-01-11');
+    await restoreLedger(data, OTHER_LEDGER);
+
+    scheduleSnapshots(session, snapshots);
+    await jest.runAllTimersAsync();
+
+    expect(await listSnapshots()).toContain('daily 2027-01-11');
   });
 
   test('saves at start when records are newer than the last snapshot', async () => {

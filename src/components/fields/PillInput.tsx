@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useColors } from '../../theme/theme';
 import { FONT_FAMILIES, MAX_COMPACT_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
@@ -22,17 +23,22 @@ export function PillInput({
   style,
   ...inputProps
 }: PillInputProps): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const pillStyles = usePillStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const color = inputProps.readOnly ? colors.textSecondary : colors.text;
+  const hasNextField = inputProps.enterKeyHint === 'next';
   return (
     <View
       style={[pillStyles.pill, isFocused && pillStyles.focused, isInvalid && pillStyles.invalid]}
     >
       {leading}
       <TextInput
-        autoCorrect={false}
+        // On Android, turning correction off also stops some keyboards from composing Telex.
+        autoCorrect={Platform.OS === 'ios' ? false : undefined}
+        submitBehavior={hasNextField ? 'submit' : undefined}
+        // An iOS number pad has no return key, and labels its substitute in English by default.
+        inputAccessoryViewButtonLabel={hasNextField ? t('common.next') : undefined}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
@@ -45,7 +51,12 @@ export function PillInput({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, { color }, style]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          { color: colors.text },
+          style,
+        ]}
       />
       {trailing}
     </View>

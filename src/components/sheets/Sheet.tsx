@@ -26,6 +26,8 @@ export interface SheetProps {
   readonly footer?: ReactNode;
   /** Replaces closing when the owner dismisses the sheet. */
   readonly onDismiss?: () => void;
+  /** Keeps the sheet open, so that nothing can be entered while all data is being replaced. */
+  readonly isLocked?: boolean;
 }
 
 // Reanimated skips these when the system asks for reduced motion.
@@ -41,12 +43,13 @@ export function Sheet({
   list,
   footer,
   onDismiss,
+  isLocked = false,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const close = useCloseSheet();
-  const dismiss = onDismiss ?? close;
+  const dismiss = (): void => (isLocked ? undefined : (onDismiss ?? close)());
   useAndroidBackButton(dismiss);
   const flingDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(dismiss);
 
@@ -66,51 +69,52 @@ export function Sheet({
       >
         <Pressable tabIndex={-1} onPress={dismiss} style={styles.fill} />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        style={[styles.container, { paddingTop: top + 8 }]}
-      >
-        <Animated.View
-          entering={SHEET_IN}
-          exiting={SHEET_OUT}
-          style={[styles.sheet, Boolean(list) && styles.fill, { paddingBottom: bottom + 12 }]}
+      {/* The animated view fills the screen: Reanimated would freeze a frame that resizes on entry. */}
+      <Animated.View entering={SHEET_IN} exiting={SHEET_OUT} style={styles.container}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={[styles.container, { paddingTop: top + 8 }]}
         >
-          <GestureDetector gesture={flingDown}>
-            <View collapsable={false} style={styles.header}>
-              <View style={styles.handle} />
-              <Row>
-                <Fill>
-                  <AppText
-                    role="heading"
-                    variant="heading"
-                    maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-                  >
-                    {title}
-                  </AppText>
-                  {subtitle ? (
-                    <Caption numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-                      {subtitle}
-                    </Caption>
-                  ) : null}
-                </Fill>
-                <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
-              </Row>
-            </View>
-          </GestureDetector>
-          {list ?? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroll}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
+          <View
+            style={[styles.sheet, Boolean(list) && styles.fill, { paddingBottom: bottom + 12 }]}
+          >
+            <GestureDetector gesture={flingDown}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.handle} />
+                <Row>
+                  <Fill>
+                    <AppText
+                      role="heading"
+                      variant="heading"
+                      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                    >
+                      {title}
+                    </AppText>
+                    {subtitle ? (
+                      <Caption numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                        {subtitle}
+                      </Caption>
+                    ) : null}
+                  </Fill>
+                  <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
+                </Row>
+              </View>
+            </GestureDetector>
+            {list ?? (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroll}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </View>
   );
 }

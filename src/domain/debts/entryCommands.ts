@@ -1,5 +1,6 @@
 import { assertNotFuture, assertPositiveAmount } from '../assertions';
-import { getDay, moveToDay, type Day, type Instant } from '../calendar';
+import { getDay, getDayRange, moveToDay, type Day, type Instant } from '../calendar';
+import { getEntries } from '../ledger/ledger';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
 import { normalizeText } from '../text';
 import { UserFacingError } from '../UserFacingError';
@@ -61,6 +62,19 @@ export function touchCustomer(customer: Customer, balance: number, now: Instant)
   return { type: 'putCustomer', customer: { ...fields, updatedAt: now } };
 }
 
+/** The owner picks no time, so a back-dated entry follows those already on its day. */
+function moveAfterSameDayEntries(
+  entry: DebtEntry,
+  entries: readonly DebtEntry[],
+  now: Instant,
+): DebtEntry {
+  const { end } = getDayRange(getDay(entry.occurredAt));
+  const laterEntries = entries.filter(
+    ({ occurredAt }) => occurredAt > entry.occurredAt && occurredAt < end && occurredAt <= now,
+  );
+  return { ...entry, occurredAt: laterEntries.at(-1)?.occurredAt ?? entry.occurredAt };
+}
+
 function createWriteOffError(): UserFacingError {
   return new UserFacingError('debts.errors.writeOffAboveBalance');
 }
@@ -71,7 +85,11 @@ export function addEntry(
   context: CommandContext,
 ): LedgerChange[] {
   const customer = requireCustomer(ledger, input.customerId);
-  const entry = buildEntry(input, context);
+  const newEntry = buildEntry(input, context);
+  const entry =
+    input.day === null
+      ? newEntry
+      : moveAfterSameDayEntries(newEntry, getEntries(ledger, customer.id), context.now);
   const balance = getCustomerBalance(ledger, customer.id) + getSignedAmount(entry);
   if (entry.isWriteOff && balance < 0) throw createWriteOffError();
   const isPromiseKept = customer.dueDay !== undefined && balance <= 0;

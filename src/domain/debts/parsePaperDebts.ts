@@ -1,5 +1,5 @@
 import { parseAmount } from '../money';
-import { isValidPhone, normalizePhone } from '../phone';
+import { findPhone, isValidPhone, normalizePhone } from '../phone';
 import { foldText } from '../search';
 import { parsePaperLine, removeListMarker, type PaperDebt } from './parsePaperLine';
 
@@ -8,18 +8,21 @@ interface Columns {
   readonly columnCount: number;
   readonly nameIndex: number;
   readonly phoneIndex: number;
+  /** −1 when no single column holds what is owed. */
   readonly amountIndex: number;
 }
 
 const NAME_HEADER = /^(?:ho (?:va )?ten|ten|ten khach(?: hang)?|khach(?: hang| no)?|name)$/;
-const PHONE_HEADER = /^(?:sdt|dt|(?:so )?dien thoai|so dt|phone)$/;
+const PHONE_HEADER = /^(?:sdt|dt|(?:so )?dien thoai|so dt|phone)\b/;
 const AMOUNT_HEADER =
   /^(?:so tien(?: no)?|tien(?: no)?|(?:con |so |du |tong )?no(?: cu)?|amount)(?: \((?:d|dong|vnd|₫)\))?$/;
+const BALANCE_HEADER = /^(?:con (?:no|lai|thieu)|du no)\b/;
+const PAID_HEADER = /^(?:da )?(?:tra|thu|thanh toan)\b/;
 const SPACED_HEADER =
   /^(?:stt )?(?:ho (?:va )?)?ten(?: khach)?\W+(?:(?:sdt|so dien thoai)\W+)?so tien$/;
-const TITLE = /^(?:so no|so ghi no|danh sach|cong no|bang ke)\b/;
+const TITLE = /^(?:so no|so ghi no|danh sach|cong no|khach no|bang ke)\b/;
 // Accents are kept here, because "Tống" is a surname.
-const TOTAL_LABEL = /^(?:tổng(?: cộng| nợ| tiền)?|tong cong|cộng)$/;
+const TOTAL_LABEL = /^(?:tổng(?:\s|$)|(?:tong(?: cong)?|cộng|tc)$)/;
 const CELL_SEPARATORS = [/\t/, /;/, /\|/, /,(?=(?:[^"]*"[^"]*")*[^"]*$)/];
 const MAX_TITLE_LINE_COUNT = 5;
 /** Longer text cannot be a row. It is returned unread, and the form then flags it. */
@@ -29,14 +32,26 @@ function splitCells(line: string, separator: RegExp): string[] {
   return line.split(separator).map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
 }
 
+function findAmountIndex(headers: string[]): number {
+  const balanceIndex = headers.findIndex((header) => BALANCE_HEADER.test(header));
+  if (balanceIndex >= 0) return balanceIndex;
+  const moneyHeaders = headers.filter(
+    (header) => AMOUNT_HEADER.test(header) || PAID_HEADER.test(header),
+  );
+  return moneyHeaders.length === 1 ? headers.findIndex((header) => AMOUNT_HEADER.test(header)) : -1;
+}
+
 function readColumns(line: string): Columns | null {
   if (line.length > MAX_LINE_LENGTH) return null;
   for (const separator of CELL_SEPARATORS) {
-    const cells = splitCells(foldText(line.replace(/\t/g, '¦')).replace(/¦/g, '\t'), separator);
+    const cells = splitCells(line, separator).map(foldText);
     const nameIndex = cells.findIndex((cell) => NAME_HEADER.test(cell));
-    const amountIndex = cells.findIndex((cell) => AMOUNT_HEADER.test(cell));
-    if (nameIndex < 0 || amountIndex < 0) continue;
+    const hasAmountHeader = cells.some(
+      (cell) => AMOUNT_HEADER.test(cell) || BALANCE_HEADER.test(cell),
+    );
+    if (nameIndex < 0 || !hasAmountHeader) continue;
     const phoneIndex = cells.findIndex((cell) => PHONE_HEADER.test(cell));
+    const amountIndex = findAmountIndex(cells);
     return { separator, columnCount: cells.length, nameIndex, phoneIndex, amountIndex };
   }
   return null;
@@ -52,24 +67,37 @@ function readPhoneCell(cell: string): string | null {
 function parseLine(line: string, columns: Columns | null): PaperDebt {
   if (line.length > MAX_LINE_LENGTH) return { name: line, phone: null, amount: null };
   const cells = columns ? splitCells(line, columns.separator) : [];
-  if (columns === null || cells.length !== columns.columnCount) return parsePaperLine(line);
+  if (columns === null || columns.amountIndex < 0 || cells.length !== columns.columnCount)
+    return parsePaperLine(line);
   const name = cells[columns.nameIndex] ?? '';
   const amountText = cells[columns.amountIndex] ?? '';
   const amount = parseAmount(amountText);
   return {
     name: amount === null ? `${name} ${amountText}`.trim() : name,
-    phone: readPhoneCell(cells[columns.phoneIndex] ?? ''),
+    phone: readPhoneCell(cells[columns.phoneIndex] ?? findPhone(line)?.phone ?? ''),
     amount,
   };
 }
 
 function isTitle(line: string, isAboveHeader: boolean): boolean {
   const text = foldText(removeListMarker(line));
-  if (TITLE.test(text) || SPACED_HEADER.test(text)) return true;
-  if (!isAboveHeader) return false;
-  // Above a header row, a year or a month is part of a title, but an amount is somebody's debt.
+  if (SPACED_HEADER.test(text)) return true;
+  if (!isAboveHeader && !TITLE.test(text)) return false;
+  // A year or a month is part of a title, but an amount is somebody's debt.
   const { phone, amount } = parseLine(line.replace(/\b20\d\d\b/g, ''), null);
   return phone === null && (amount === null || amount <= 31);
+}
+
+/** Drops a total that adds up. One that does not is kept without its amount, for the owner to see. */
+function removeTotals(debts: PaperDebt[]): PaperDebt[] {
+  const isTotal = ({ name }: PaperDebt): boolean => TOTAL_LABEL.test(name.toLowerCase());
+  const sum = debts.reduce((total, debt) => total + (isTotal(debt) ? 0 : (debt.amount ?? 0)), 0);
+  return debts.flatMap((debt) => {
+    if (!isTotal(debt)) return [debt];
+    return debt.amount === sum
+      ? []
+      : [{ ...debt, name: `${debt.name} ${debt.amount ?? ''}`.trim(), amount: null }];
+  });
 }
 
 export function splitPaperLines(text: string): string[] {
@@ -81,11 +109,9 @@ export function parsePaperDebts(text: string): PaperDebt[] {
   const lines = splitPaperLines(text.normalize('NFC'));
   const headerIndex = lines.slice(0, MAX_TITLE_LINE_COUNT + 1).findIndex(readColumns);
   const columns = readColumns(lines[headerIndex] ?? '');
-  return lines
-    .filter((line, index) => {
-      if (index === headerIndex) return false;
-      return index >= MAX_TITLE_LINE_COUNT || !isTitle(line, index < headerIndex);
-    })
-    .map((line) => parseLine(line, columns))
-    .filter(({ name }) => !TOTAL_LABEL.test(name.toLowerCase()));
+  const debtLines = lines.filter((line, index) => {
+    if (index === headerIndex) return false;
+    return index >= MAX_TITLE_LINE_COUNT || !isTitle(line, index < headerIndex);
+  });
+  return removeTotals(debtLines.map((line) => parseLine(line, columns)));
 }

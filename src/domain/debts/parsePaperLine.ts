@@ -12,17 +12,24 @@ export interface PaperDebt {
 const LIST_MARKER =
   /^\s*(?:\d{1,4}(?:[.)/:]\s+|[.)](?=[^\d\s])|\s+-\s+(?=\D)|[\t;,|](?=\D))|[-–•*+]\s*)/;
 // These patterns run on folded text.
-const UNIT_AMOUNT =
-  /\d+(?:[.,]\d+)* ?(?:k|nghin|ngan|trieu|tr|ty)(?: ?(?:\d{1,3}(?:k| ?nghin| ?ngan)?|ruoi))?/;
-const PLAIN_AMOUNT = /\d{1,3}(?:[., ]\d{3})+(?:[.,]00)?|\d{4,}(?:[.,]00)?/;
+const THOUSANDS = /\d+(?:[.,]\d+)* ?(?:k\d?|nghin|ngan)/;
+// After a space, a bare number continues the amount only at the end: "1 triệu 2", not "1tr 2 bao".
+const MILLIONS =
+  /\d+(?:[.,]\d+)* ?(?:trieu|tr|ty)(?: ?\d{1,3} ?(?:k|nghin|ngan)|\d{1,3}| \d{1,3}(?= *(?:\t|$))| ruoi)?/;
+const GROUPED_DIGITS = /\d{1,3}(?:(?:[.,]\d{3})+(?:[.,]00)?|(?: \d{3})* [05]00)/;
+const BARE_DIGITS = /\d{4,}(?:[.,]00)?/;
 const CURRENCY = /(?: ?(?:₫|vnd|dong|d))?/;
 const AMOUNT = new RegExp(
-  `(?<![\\w/]|\\d[.,])(?:${UNIT_AMOUNT.source}|${PLAIN_AMOUNT.source})${CURRENCY.source}(?![\\w/]|[.,]\\d)`,
+  `(?<![\\w/]|\\d[.,])(?:${[THOUSANDS, MILLIONS, GROUPED_DIGITS, BARE_DIGITS].map(({ source }) => source).join('|')})${CURRENCY.source}(?![\\w/]|[.,]\\d)`,
   'g',
 );
 const TRAILING_SMALL_AMOUNT = /(?<![\w/]|\d[.,-])\d{1,3}(?: ?[₫d])?(?=[\s.;,|]*$)/g;
-/** A phone number that lacks a digit or its leading zero. */
-const DAMAGED_PHONE = /^0\d|^[35789]\d{5}(?!000)\d{3}$/;
+/** A phone number that lacks a digit or its leading zero, or a year. */
+const NOT_AN_AMOUNT = /^0\d|^[35789]\d{5}(?!000)\d{3}$|^20[1-9]\d$/;
+/** Beside an amount, these mean that it is not simply what is owed. They need their accents. */
+const QUALIFIER = /\d ?(?:trăm|chục|củ|xị)|\+|(?:^|\s)(?:[x×*] ?\d|(?:trả|dư|thừa)(?=$|[\s:]))/;
+/** A name, which folds to the same text as the unit "tỷ". */
+const NAME_TY = /[Tt][ýí]/g;
 /** In "Cô 7" the digit is the birth rank that serves as the name. */
 const RANK_NAME = /^(?:anh|chi|co|chu|bac|ba|ong|di|cau|mo|thim|duong|em) (?:\d|10)(?= |$)/;
 const SEPARATORS = /^[\s"'.,;:|=–-]+|[\s"'.,;:|=–-]+$/g;
@@ -39,14 +46,20 @@ function cleanName(text: string): string {
     : cleanName(nameWithoutFiller);
 }
 
+function mask(text: string): string {
+  return '_'.repeat(text.length);
+}
+
 function findSoleAmount(text: string): RegExpMatchArray | null {
-  const foldedText = foldCharacters(text).replace(RANK_NAME, (name) => '_'.repeat(name.length));
+  const foldedText = foldCharacters(text.replace(NAME_TY, mask)).replace(RANK_NAME, mask);
   const matches = [...foldedText.matchAll(AMOUNT)];
   const candidates = matches.length > 0 ? matches : [...foldedText.matchAll(TRAILING_SMALL_AMOUNT)];
   const [match] = candidates;
-  if (match === undefined || candidates.length > 1) return null;
-  const isNegative = /\s[-−]$/.test(foldedText.slice(0, match.index));
-  return isNegative || DAMAGED_PHONE.test(match[0]) ? null : match;
+  if (match === undefined || candidates.length > 1 || QUALIFIER.test(text)) return null;
+  const isNegative = /\s[-−]$/.test(text.slice(0, match.index));
+  const isFollowedByNumber = /^\W*\d+\W*$/.test(foldedText.slice(match.index + match[0].length));
+  const isOtherNumber = NOT_AN_AMOUNT.test(match[0].replace(/[. ](?=\d{3})/g, ''));
+  return isNegative || isFollowedByNumber || isOtherNumber ? null : match;
 }
 
 export function removeListMarker(line: string): string {

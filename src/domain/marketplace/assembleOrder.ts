@@ -64,7 +64,7 @@ export function assembleOrder(
   // A spreadsheet can round a long tracking number, which is then of no use.
   const trackingNumber = firstRow.getCell('trackingNumber').replace(SCIENTIFIC_NOTATION, '');
   return {
-    externalId: getExternalId(firstRow),
+    externalId: firstRow.externalId,
     status,
     items,
     discount,
@@ -73,9 +73,4 @@ export function assembleOrder(
     ...readCustomer(firstRow, channel),
     trackingNumber: truncateText(trackingNumber, MAX_REFERENCE_LENGTH),
   };
-}
-
-/** Upper case, so that a file saved in another letter case names the same orders. */
-export function getExternalId(row: ExportRow): string {
-  return row.getCell('externalId').replace(/^'/, '').toUpperCase();
 }

@@ -18,7 +18,7 @@ function readDayAndMonth(text: string): [first: number, second: number] | null {
 /** A Shopee order id starts with the order's date as yyMMdd. */
 function inferFromOrderId(row: ExportRow): DateOrder | undefined {
   const [first, second] = readDayAndMonth(row.getCell('createdAt')) ?? [];
-  const month = Number(row.getCell('externalId').slice(2, 4));
+  const month = Number(row.externalId.slice(2, 4));
   if (first === second) return undefined;
   if (month === second) return 'dayFirst';
   return month === first ? 'monthFirst' : undefined;
@@ -32,6 +32,16 @@ export function detectDateOrder(
   const pairs = rows
     .flatMap((row) => DATE_COLUMNS.map((column) => readDayAndMonth(row.getCell(column))))
     .filter((pair) => pair !== null);
+  // Excel set to month first turns days up to 12 into swapped date cells, and leaves the rest as text.
+  const hasDateCells = rows.some((row) => YEAR_FIRST.test(row.getCell('createdAt')));
+  if (
+    channel === 'tiktok' &&
+    hasDateCells &&
+    pairs.length > 0 &&
+    pairs.every(([first]) => first > 12)
+  ) {
+    throw new UserFacingError('orderImport.errors.ambiguousDates');
+  }
   if (pairs.some(([first]) => first > 12)) return 'dayFirst';
   if (pairs.some(([, second]) => second > 12)) return 'monthFirst';
   // TikTok Shop writes the day first. Shopee writes the year first, so its file was saved again.

@@ -1,5 +1,6 @@
 import { estimateBackupBytes } from '../backup/estimateBackupBytes';
-import { getDay, type Day } from '../calendar';
+import { getDay, getDayRange, type Day, type Instant } from '../calendar';
+import { formatDate } from '../dateFormat';
 import { findLinkedEntry } from '../debts/lookup';
 import { applyChanges } from '../ledger/applyChanges';
 import { updateSettings } from '../ledger/settings';
@@ -57,8 +58,22 @@ function sortOldestFirst(orders: readonly ExportedOrder[]): ExportedOrder[] {
   );
 }
 
+/** A future date means a swapped day and month, or a wrong clock. Either would misplace revenue. */
+function assertNoFutureOrder(orders: readonly ExportedOrder[], now: Instant): void {
+  const { end } = getDayRange(getDay(now));
+  const futureInstant = orders
+    .flatMap(({ createdAt, completedAt }) => [createdAt, completedAt ?? ''])
+    .find((instant) => instant >= end);
+  if (futureInstant !== undefined) {
+    throw new UserFacingError('orderImport.errors.futureDate', {
+      date: formatDate(getDay(futureInstant)),
+    });
+  }
+}
+
 function planImport(ledger: Ledger, orderExport: OrderExport, context: CommandContext): ImportPlan {
   const { channel } = orderExport;
+  assertNoFutureOrder(orderExport.orders, context.now);
   const ordersByExternalId = new Map<string | undefined, Order>();
   ledger.orders.forEach((order) => {
     if (order.channel === channel) ordersByExternalId.set(order.externalId, order);

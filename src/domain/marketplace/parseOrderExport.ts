@@ -1,6 +1,6 @@
 import { translate } from '../../locales/i18n';
 import { UserFacingError } from '../UserFacingError';
-import { assembleOrder, getExternalId } from './assembleOrder';
+import { assembleOrder } from './assembleOrder';
 import { detectDateOrder, type DateOrder } from './cellDates';
 import type { ExportFormat } from './formats';
 import { readOrderLine, type OrderLine } from './readOrderLine';
@@ -20,7 +20,7 @@ function catchRefusal<Result>(read: () => Result): Result | UserFacingError {
 function groupByOrder(rows: readonly ExportRow[]): ExportRow[][] {
   const groups = new Map<string, ExportRow[]>();
   for (const row of rows) {
-    const externalId = getExternalId(row);
+    const { externalId } = row;
     const group = groups.get(externalId);
     if (group) group.push(row);
     else groups.set(externalId, [row]);
@@ -34,6 +34,12 @@ function readOrder(
   format: ExportFormat,
   dateOrder: DateOrder,
 ): ExportedOrder | SkippedRow[] {
+  if (rows.some(({ blockIndex }) => blockIndex !== rows[0]?.blockIndex)) {
+    return rows.map(({ rowNumber }) => ({
+      rowNumber,
+      reason: translate('orderImport.skip.repeated'),
+    }));
+  }
   const results = rows.map((row) => catchRefusal(() => readOrderLine(row, format, dateOrder)));
   const invalidRow = rows.find((_row, index) => results[index] instanceof UserFacingError);
   if (invalidRow) {

@@ -63,7 +63,7 @@ export function readOrderLine(
     return instant;
   }
 
-  const externalId = row.getCell('externalId');
+  const { externalId } = row;
   if (SCIENTIFIC_NOTATION.test(externalId)) {
     throw new UserFacingError('orderImport.skip.roundedId', { value: externalId });
   }

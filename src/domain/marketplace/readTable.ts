@@ -4,6 +4,10 @@ import { EXPORT_FORMATS, REQUIRED_COLUMNS, type Column, type ExportFormat } from
 
 export interface ExportRow {
   readonly rowNumber: number;
+  /** Counts the headers above the row: exports pasted into one sheet each bring their own. */
+  readonly blockIndex: number;
+  /** Without a spreadsheet's text markers, and in upper case. */
+  readonly externalId: string;
   /** Trimmed. An empty cell and an absent column both give ''. */
   readonly getCell: (column: Column) => string;
 }
@@ -18,6 +22,10 @@ interface Header {
 const MAX_HEADER_ROW_INDEX = 30;
 /** With more required columns missing than this, the row is not a header of that format. */
 const MAX_MISSING_COLUMN_COUNT = 3;
+/** As in '123 and ="123". */
+const TEXT_MARKERS = /^'|^=?"|"$/g;
+/** A spreadsheet keeps 15 digits of a number, and writes zeros for the rest. */
+const ROUNDED_ID = /^\d{15}0{3,}$/;
 const DESCRIPTION_PREFIX = 'platform unique order id';
 
 function matchHeader(foldedCells: string[], rowIndex: number, format: ExportFormat): Header {
@@ -59,13 +67,21 @@ export function readTable(rows: readonly (readonly string[])[]): {
   dataRows: ExportRow[];
 } {
   const { format, rowIndex, columnIndexes } = findHeader(rows);
-  const idHeader = rows[rowIndex]?.[columnIndexes.externalId ?? -1]?.trim();
+  const idHeader = foldText(format.headers.externalId);
+  let blockIndex = 0;
   const dataRows = rows.flatMap((cells, index): ExportRow[] => {
     if (index <= rowIndex || cells.every((cell) => cleanCell(cell) === '')) return [];
     const getCell = (column: Column): string => cleanCell(cells[columnIndexes[column] ?? -1]);
-    const id = getCell('externalId');
-    if (id === idHeader || id.toLowerCase().startsWith(DESCRIPTION_PREFIX)) return [];
-    return [{ rowNumber: index + 1, getCell }];
+    const externalId = getCell('externalId').replace(TEXT_MARKERS, '').trim().toUpperCase();
+    const foldedId = foldText(externalId);
+    if (foldedId === idHeader) blockIndex++;
+    if (foldedId === idHeader || foldedId.startsWith(DESCRIPTION_PREFIX)) return [];
+    return [{ rowNumber: index + 1, blockIndex, externalId, getCell }];
   });
+  if (dataRows.length > 0 && dataRows.every(({ externalId }) => ROUNDED_ID.test(externalId))) {
+    throw new UserFacingError('orderImport.skip.roundedId', {
+      value: dataRows[0]?.externalId ?? '',
+    });
+  }
   return { format, dataRows };
 }

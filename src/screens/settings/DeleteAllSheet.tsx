@@ -32,6 +32,7 @@ export function DeleteAllSheet(): ReactElement {
   return (
     <Sheet
       title={t('settings.deleteAll.title')}
+      isLocked={isRunning}
       footer={
         <Button
           variant="danger"

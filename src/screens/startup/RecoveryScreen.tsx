@@ -16,6 +16,7 @@ import { restoreLedger } from '../../state/replaceData';
 import type { Snapshot } from '../../state/SnapshotManager';
 import { RestoreSheet } from '../settings/restore/RestoreSheet';
 import { useRestoreFromFile } from '../settings/restore/useRestoreFromFile';
+import { useSnapshotList } from '../settings/restore/useSnapshotList';
 
 interface RecoveryScreenProps {
   readonly problem: OpenProblem;
@@ -41,6 +42,7 @@ export function RecoveryScreen({ problem, snapshot, onReopen }: RecoveryScreenPr
   }
 
   const restoreFromFile = useRestoreFromFile(finishWithoutSnapshot);
+  const openSnapshotList = useSnapshotList(finishWithoutSnapshot);
 
   function confirmNewLedger(): void {
     confirm({
@@ -85,6 +87,13 @@ export function RecoveryScreen({ problem, snapshot, onReopen }: RecoveryScreenPr
               label={t('settings.restore.title')}
               onPress={restoreFromFile}
             />
+            {snapshot ? (
+              <Button
+                variant="link"
+                label={t('startup.otherSnapshots')}
+                onPress={openSnapshotList}
+              />
+            ) : null}
             <Button
               variant="link"
               label={t('startup.startNew')}

@@ -37,7 +37,7 @@ export function AdjustmentsCard({
           subtitle={t('tax.vatReductionHint')}
           trailing={
             <Switch
-              aria-label={vatLabel}
+              accessibilityLabel={vatLabel}
               value={form.isVatReduced}
               onValueChange={(isVatReduced) => choose({ isVatReduced })}
               trackColor={{ false: colors.strongBorder, true: colors.primary }}

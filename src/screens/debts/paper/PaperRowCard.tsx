@@ -76,7 +76,6 @@ export const PaperRowCard = memo(function PaperRowCard({
       value: row[field],
       isInvalid: field in errors,
       enterKeyHint: 'next',
-      submitBehavior: 'submit',
       onChangeText: (text) => onChange(row.key, field, text),
     };
   }

@@ -4,7 +4,8 @@ import { summarizeImport, type ImportSummary } from '../../../domain/marketplace
 import { parseOrderExport } from '../../../domain/marketplace/parseOrderExport';
 import type { OrderExport } from '../../../domain/marketplace/types';
 import { getUserMessage } from '../../../domain/UserFacingError';
-import { assertSpreadsheetSize, readSpreadsheetRows } from '../../../files/spreadsheet';
+import { readSpreadsheetRows } from '../../../files/spreadsheet';
+import { assertSpreadsheetSize } from '../../../files/spreadsheetChecks';
 import { useAction } from '../../../hooks/useAction';
 import { useAppData } from '../../../hooks/useLedger';
 import { useServices } from '../../../hooks/useServices';

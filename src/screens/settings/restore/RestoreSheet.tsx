@@ -67,8 +67,7 @@ export function RestoreSheet({ readText, onRestored }: RestoreSheetProps): React
   return (
     <Sheet
       title={t('settings.restore.confirmTitle')}
-      // Closing mid-write would let the owner add an entry that the restore then replaces.
-      onDismiss={isRunning ? () => undefined : close}
+      isLocked={isRunning}
       footer={
         <Button
           label={t('settings.restore.confirm')}

@@ -11,7 +11,7 @@ import { useToday } from '../../../hooks/useToday';
 import { RestoreSheet } from './RestoreSheet';
 
 /** Returns the function that lists the snapshots, each of which can be restored. */
-export function useSnapshotList(): () => void {
+export function useSnapshotList(onRestored?: () => void): () => void {
   const { t } = useTranslation();
   const { snapshots } = useAppData();
   const openSheet = useOpenSheet();
@@ -25,7 +25,12 @@ export function useSnapshotList(): () => void {
         title: formatRelativeInstant(snapshot.createdAt, today),
         subtitle: t(`settings.snapshots.kinds.${snapshot.kind}`),
         onPress: () =>
-          openSheet(<RestoreSheet readText={() => snapshots.readSnapshot(snapshot)} />),
+          openSheet(
+            <RestoreSheet
+              readText={() => snapshots.readSnapshot(snapshot)}
+              onRestored={onRestored}
+            />,
+          ),
       }));
       openSheet(
         <OptionSheet title={t('settings.snapshots.title')} options={options}>
