@@ -29,7 +29,9 @@ export function sumAmounts<Item>(
   items: readonly Item[],
   getAmount: (item: Item) => number,
 ): number {
-  return items.reduce((sum, item) => addAmounts(sum, getAmount(item)), 0);
+  let sum = 0;
+  for (const item of items) sum = assertSafeInteger(sum + getAmount(item));
+  return sum;
 }
 
 /** Formats an integer with dots between thousands: 1.250.000. */

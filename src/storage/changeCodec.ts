@@ -66,7 +66,7 @@ function decodeEntry(tuple: EntryTuple): DebtEntry {
     occurredAt: tuple[6],
     createdAt: tuple[7] ?? tuple[6],
   };
-  return Object.assign(entry, tuple[8]);
+  return tuple[8] === null ? entry : { ...entry, ...tuple[8] };
 }
 
 // prettier-ignore
@@ -112,7 +112,7 @@ function decodeOrder(tuple: OrderTuple): Order {
     items: tuple[16].map(decodeItem),
     statusChanges: tuple[17].map(decodeStatusChange),
   };
-  return Object.assign(order, tuple[18]);
+  return tuple[18] === null ? order : { ...order, ...tuple[18] };
 }
 
 export function encodeChange(change: LedgerChange): StoredChange {

@@ -11,7 +11,7 @@ import {
   markOrderPaid,
   updateOrder,
 } from '../../src/domain/orders/orderCommands';
-import { filterOrders } from '../../src/domain/orders/orderList';
+import { filterOrders, NO_ORDER_FILTER } from '../../src/domain/orders/orderList';
 import { createOrderReport } from '../../src/domain/orders/orderReport';
 import { recordOrderAsDebt } from '../../src/domain/orders/recordOrderAsDebt';
 import { calculateRevenue } from '../../src/domain/orders/revenue';
@@ -226,7 +226,9 @@ test.each(['mai', 'CA PHE', '0900 000', 'dh0001', '261220aaaa', 'spxvn01'])(
       items: [createOrderItem({ productName: 'Trà' })],
     });
 
-    expect(filterOrders([order, otherOrder], 'all', query).all).toEqual([order]);
+    expect(filterOrders([order, otherOrder], { ...NO_ORDER_FILTER, query }).orders).toEqual([
+      order,
+    ]);
   },
 );
 

@@ -29,8 +29,9 @@ function* serializeCollection<Name extends CollectionName, Source>(
   yield ']';
 }
 
-function omitChildren({ items, statusChanges, ...order }: Order): BackupOrder {
-  return order;
+/** JSON.stringify leaves out an undefined field. */
+function omitChildren(order: Order): BackupOrder & Partial<Order> {
+  return { ...order, items: undefined, statusChanges: undefined };
 }
 
 /** Yields the backup file in small parts, so that the whole text is never in memory. */

@@ -1,7 +1,8 @@
-import { ValidationError, type AnyObjectSchema } from 'yup';
+import { ValidationError } from 'yup';
 
 import type { SlicedTask } from '../SlicedTask';
 import { UserFacingError } from '../UserFacingError';
+import { isInstant } from './fieldRules';
 import {
   BACKUP_APP_ID,
   BACKUP_FORMAT_VERSION,
@@ -9,14 +10,13 @@ import {
   type CollectionName,
 } from './format';
 import { InvalidRecordError } from './InvalidRecordError';
-import { instantSchema, RECORD_SCHEMAS, settingsSchema } from './recordSchemas';
+import { RECORD_SCHEMAS, SETTINGS_SCHEMA, type RecordSchema } from './recordSchemas';
 
 type UnknownRecord = Record<string, unknown>;
 
 const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS) as CollectionName[];
-const INSTANT_FIELD = /^at$|At$/;
-const CANONICAL_INSTANT = /^.{19}\.\d{3}Z$/;
-const RECORDS_PER_SLICE = 20;
+const CANONICAL_INSTANT_LENGTH = '2027-01-10T03:00:00.000Z'.length;
+const RECORDS_PER_SLICE = 100;
 
 function parseJson(text: string): UnknownRecord | null {
   try {
@@ -27,12 +27,13 @@ function parseJson(text: string): UnknownRecord | null {
 }
 
 function toCanonicalInstant(instant: string): string {
-  return CANONICAL_INSTANT.test(instant) ? instant : new Date(instant).toISOString();
+  const isCanonical = instant.length === CANONICAL_INSTANT_LENGTH && instant.endsWith('Z');
+  return isCanonical ? instant : new Date(instant).toISOString();
 }
 
 /** Returns the known fields of a valid record, with instants in the form that sorts as text. */
 function readRecord(
-  schema: AnyObjectSchema,
+  { schema, fieldNames }: RecordSchema,
   value: unknown,
   createError: (field: string) => UserFacingError,
 ): UnknownRecord {
@@ -42,11 +43,12 @@ function readRecord(
     throw ValidationError.isError(error) ? createError(error.path ?? '') : error;
   }
   const record: UnknownRecord = {};
-  for (const field of Object.keys(schema.fields)) {
+  for (const field of fieldNames) {
     const fieldValue = (value as UnknownRecord)[field];
     if (fieldValue === undefined) continue;
-    const isInstant = typeof fieldValue === 'string' && INSTANT_FIELD.test(field);
-    record[field] = isInstant ? toCanonicalInstant(fieldValue) : fieldValue;
+    const isInstantField =
+      typeof fieldValue === 'string' && (field === 'at' || field.endsWith('At'));
+    record[field] = isInstantField ? toCanonicalInstant(fieldValue) : fieldValue;
   }
   return record;
 }
@@ -57,18 +59,15 @@ function readHeader(file: UnknownRecord): UnknownRecord {
   if (typeof formatVersion === 'number' && formatVersion > BACKUP_FORMAT_VERSION) {
     throw new UserFacingError('backup.faults.newerFormat');
   }
-  if (
-    formatVersion !== BACKUP_FORMAT_VERSION ||
-    !instantSchema.isValidSync(exportedAt, { strict: true })
-  ) {
+  if (formatVersion !== BACKUP_FORMAT_VERSION || !isInstant(exportedAt)) {
     throw new UserFacingError('backup.faults.header');
   }
   const settings = readRecord(
-    settingsSchema,
+    SETTINGS_SCHEMA,
     file.settings,
     () => new UserFacingError('backup.faults.settings'),
   );
-  return { app, formatVersion, exportedAt: toCanonicalInstant(exportedAt as string), settings };
+  return { app, formatVersion, exportedAt: toCanonicalInstant(exportedAt), settings };
 }
 
 function getCollection(file: UnknownRecord, name: CollectionName): unknown[] {

@@ -1,19 +1,10 @@
-import type { Day, Instant } from '../calendar';
-import { getEntries } from '../ledger/ledger';
+import type { Day } from '../calendar';
 import type { Ledger } from '../ledger/types';
 import { memoizeByReference } from '../memoizeByReference';
 import { sumAmounts } from '../money';
 import { normalizePhone } from '../phone';
 import { createSearchKey, createSearchMatcher, foldText } from '../search';
-import { compareText } from '../text';
-import { calculateBalance } from './balance';
-import type { Customer } from './types';
-
-export interface CustomerSummary {
-  readonly customer: Customer;
-  readonly balance: number;
-  readonly lastEntryAt: Instant | null;
-}
+import type { Customer, CustomerSummary } from './types';
 
 export interface DebtOverview {
   /** Highest balance first. */
@@ -23,26 +14,15 @@ export interface DebtOverview {
   readonly totalOutstanding: number;
 }
 
-function compareSummaries(left: CustomerSummary, right: CustomerSummary): number {
-  return (
-    right.balance - left.balance ||
-    compareText(right.customer.createdAt, left.customer.createdAt) ||
-    compareText(left.customer.id, right.customer.id)
-  );
-}
-
-export const getDebtOverview = memoizeByReference((ledger: Ledger): DebtOverview => {
-  const summaries: CustomerSummary[] = [];
-  ledger.customers.forEach((customer) => {
-    const entries = getEntries(ledger, customer.id);
-    const lastEntryAt = entries[entries.length - 1]?.occurredAt ?? null;
-    summaries.push({ customer, balance: calculateBalance(entries), lastEntryAt });
-  });
-  summaries.sort(compareSummaries);
+const summarizeDebts = memoizeByReference((summaries: readonly CustomerSummary[]): DebtOverview => {
   const debtorSummaries = summaries.filter(({ balance }) => balance > 0);
   const totalOutstanding = sumAmounts(debtorSummaries, ({ balance }) => balance);
   return { summaries, debtorSummaries, totalOutstanding };
 });
+
+export function getDebtOverview(ledger: Ledger): DebtOverview {
+  return summarizeDebts(ledger.customerSummaries);
+}
 
 export const getCustomerSearchKey = memoizeByReference((customer: Customer): string =>
   createSearchKey([customer.name], customer.phone),

@@ -29,6 +29,15 @@ export interface DebtEntry {
   readonly orderId?: string;
 }
 
+/** Derived from a customer's entries, and never stored. */
+export interface CustomerSummary {
+  /** The customer's id. */
+  readonly id: string;
+  readonly customer: Customer;
+  readonly balance: number;
+  readonly lastEntryAt: Instant | null;
+}
+
 /** What the owner sees: a write-off is stored as a payment but is not money collected. */
 export type EntryKind = EntryType | 'writeOff';
 

@@ -1,11 +1,12 @@
-import type { Customer, DebtEntry } from '../debts/types';
+import { calculateBalance } from '../debts/balance';
+import type { Customer, CustomerSummary, DebtEntry } from '../debts/types';
 import { getOrderNumber } from '../orders/orderCode';
 import type { Order } from '../orders/types';
 import type { TaxEstimate } from '../tax/types';
 import { compareText } from '../text';
 import { groupChanges } from './groupChanges';
 import { getEntries } from './ledger';
-import { updateSortedRecords, type RecordUpdates } from './sortedRecords';
+import { putSortedRecord, updateSortedRecords, type RecordUpdates } from './sortedRecords';
 import type { Ledger, LedgerChange } from './types';
 
 // Each comparator is a total order, so replaying a log gives the order that memory had.
@@ -14,6 +15,14 @@ function compareEntries(left: DebtEntry, right: DebtEntry): number {
   return (
     compareText(left.occurredAt, right.occurredAt) ||
     compareText(left.createdAt, right.createdAt) ||
+    compareText(left.id, right.id)
+  );
+}
+
+function compareSummaries(left: CustomerSummary, right: CustomerSummary): number {
+  return (
+    right.balance - left.balance ||
+    compareText(right.customer.createdAt, left.customer.createdAt) ||
     compareText(left.id, right.id)
   );
 }
@@ -54,18 +63,50 @@ function updateEntries(
   return entriesByCustomerId;
 }
 
+function updateOrders(ledger: Ledger, updates: RecordUpdates<Order>): Ledger['orders'] {
+  const [order] = updates.values();
+  // An order's sort key never changes, so its earlier version needs no search by id.
+  if (order && updates.size === 1) return putSortedRecord(ledger.orders, order, compareOrders);
+  return updateSortedRecords(ledger.orders, updates, compareOrders);
+}
+
+function summarizeCustomer(ledger: Ledger, id: string): CustomerSummary | null {
+  const customer = ledger.customers.get(id);
+  if (customer === undefined) return null;
+  const entries = getEntries(ledger, id);
+  return {
+    id,
+    customer,
+    balance: calculateBalance(entries),
+    lastEntryAt: entries.at(-1)?.occurredAt ?? null,
+  };
+}
+
 /** Returns a new ledger that shares every untouched collection and record with `ledger`. */
 export function applyChanges(ledger: Ledger, changes: readonly LedgerChange[]): Ledger {
   const updates = groupChanges(changes);
-  return {
+  const nextLedger = {
+    ...ledger,
     customers: updateCustomers(ledger, updates.customers),
     entriesByCustomerId: updateEntries(ledger, updates.entriesByCustomerId),
-    orders: updateSortedRecords(ledger.orders, updates.orders, compareOrders),
+    orders: updateOrders(ledger, updates.orders),
     taxEstimates: updateSortedRecords(
       ledger.taxEstimates,
       updates.taxEstimates,
       compareTaxEstimates,
     ),
     settings: updates.settings ?? ledger.settings,
+  };
+  const changedIds = new Set([...updates.customers.keys(), ...updates.entriesByCustomerId.keys()]);
+  const summaryUpdates = new Map(
+    [...changedIds].map((id) => [id, summarizeCustomer(nextLedger, id)]),
+  );
+  return {
+    ...nextLedger,
+    customerSummaries: updateSortedRecords(
+      ledger.customerSummaries,
+      summaryUpdates,
+      compareSummaries,
+    ),
   };
 }

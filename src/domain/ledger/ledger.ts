@@ -6,6 +6,7 @@ import type { Ledger, LedgerChange } from './types';
 export const EMPTY_LEDGER: Ledger = {
   customers: new Map(),
   entriesByCustomerId: new Map(),
+  customerSummaries: [],
   orders: [],
   taxEstimates: [],
   settings: DEFAULT_SETTINGS,
@@ -19,7 +20,7 @@ export function getEntries(ledger: Ledger, customerId: string): readonly DebtEnt
 }
 
 export function listAllEntries(ledger: Ledger): DebtEntry[] {
-  return [...ledger.entriesByCustomerId.values()].flat();
+  return ([] as DebtEntry[]).concat(...ledger.entriesByCustomerId.values());
 }
 
 export function findOrder(ledger: Ledger, orderId: string): Order | undefined {

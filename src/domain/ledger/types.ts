@@ -1,5 +1,5 @@
 import type { Instant } from '../calendar';
-import type { Customer, DebtEntry } from '../debts/types';
+import type { Customer, CustomerSummary, DebtEntry } from '../debts/types';
 import type { Order } from '../orders/types';
 import type { TaxEstimate } from '../tax/types';
 import type { Settings } from './settings';
@@ -9,6 +9,8 @@ export interface Ledger {
   readonly customers: ReadonlyMap<string, Customer>;
   /** Oldest first. A customer without entries has no key. */
   readonly entriesByCustomerId: ReadonlyMap<string, readonly DebtEntry[]>;
+  /** One per customer, highest balance first. `applyChanges` derives it. */
+  readonly customerSummaries: readonly CustomerSummary[];
   /** Newest first. */
   readonly orders: readonly Order[];
   /** Newest first. */

@@ -31,6 +31,17 @@ export function requireOrder(ledger: Ledger, orderId: string): Order {
   return order;
 }
 
+/** Stops at the last of the orders, which are usually recent and so near the start. */
+function requireOrders(ledger: Ledger, orderIds: readonly string[]): Order[] {
+  const missingIds = new Set(orderIds);
+  const orders: Order[] = [];
+  for (const order of ledger.orders) {
+    if (missingIds.delete(order.id)) orders.push(order);
+    if (missingIds.size === 0) return orders;
+  }
+  throw new UserFacingError('orders.errors.orderMissing');
+}
+
 export function assertUnlinked(ledger: Ledger, order: Order): void {
   if (findLinkedEntry(ledger, order.id)) {
     throw new UserFacingError('orders.errors.linked', { code: order.code });
@@ -113,10 +124,7 @@ export function changeOrderStatuses(
   input: { readonly orderIds: readonly string[]; readonly status: OrderStatus },
   context: CommandContext,
 ): LedgerChange[] {
-  const orderIds = new Set(input.orderIds);
-  const orders = ledger.orders.filter((order) => orderIds.has(order.id));
-  if (orders.length < orderIds.size) throw new UserFacingError('orders.errors.orderMissing');
-  return orders.map((order) => {
+  return requireOrders(ledger, input.orderIds).map((order) => {
     if (!listAllowedStatuses([order.status]).includes(input.status)) {
       throw new UserFacingError('orders.errors.transition', { code: order.code });
     }

@@ -4,8 +4,8 @@ import { createSearchKey, createSearchMatcher } from '../search';
 import { calculateOrderTotals } from './totals';
 import type { Channel, Order, OrderStatus } from './types';
 
-export type StatusFilter = OrderStatus | 'all';
-export type ChannelFilter = Channel | 'all';
+type StatusFilter = OrderStatus | 'all';
+type ChannelFilter = Channel | 'all';
 
 export const getOrderSearchKey = memoizeByReference((order: Order): string =>
   createSearchKey(
@@ -20,30 +20,49 @@ export const getOrderSearchKey = memoizeByReference((order: Order): string =>
   ),
 );
 
-export type OrdersByStatus = Readonly<Record<StatusFilter, readonly Order[]>>;
+/** Lined up with `orders`, which saves a cache lookup per order on each keystroke. */
+const listOrderSearchKeys = memoizeByReference((orders: readonly Order[]): string[] =>
+  orders.map(getOrderSearchKey),
+);
 
-const groupByStatus = memoizeByReference((orders: readonly Order[]): OrdersByStatus => {
-  const groups: Record<OrderStatus, Order[]> = {
-    pending: [],
-    shipping: [],
-    completed: [],
-    cancelled: [],
-  };
-  orders.forEach((order) => groups[order.status].push(order));
-  return { all: orders, ...groups };
-});
+export interface OrderFilter {
+  readonly query: string;
+  readonly channel: ChannelFilter;
+  readonly status: StatusFilter;
+}
 
-/** Returns the matching orders of every status, which gives the list and the counts at once. */
-export function filterOrders(
-  orders: readonly Order[],
-  channel: ChannelFilter,
-  query: string,
-): OrdersByStatus {
-  const channelOrders =
-    channel === 'all' ? orders : orders.filter((order) => order.channel === channel);
-  if (query.trim() === '') return groupByStatus(channelOrders);
+export const NO_ORDER_FILTER: OrderFilter = { query: '', channel: 'all', status: 'all' };
+
+export interface OrderList {
+  readonly orders: readonly Order[];
+  /** Of the orders that match the query and the channel. */
+  readonly countsByStatus: Readonly<Record<StatusFilter, number>>;
+}
+
+function searchOrders(orders: readonly Order[], query: string): readonly Order[] {
+  if (query.trim() === '') return orders;
   const isMatch = createSearchMatcher(query);
-  return groupByStatus(channelOrders.filter((order) => isMatch(getOrderSearchKey(order))));
+  const searchKeys = listOrderSearchKeys(orders);
+  return orders.filter((_order, index) => isMatch(searchKeys[index] as string));
+}
+
+export function filterOrders(
+  allOrders: readonly Order[],
+  { query, channel, status }: OrderFilter,
+): OrderList {
+  const foundOrders = searchOrders(allOrders, query);
+  const matches =
+    channel === 'all' ? foundOrders : foundOrders.filter((order) => order.channel === channel);
+  const countsByStatus = {
+    all: matches.length,
+    pending: 0,
+    shipping: 0,
+    completed: 0,
+    cancelled: 0,
+  };
+  for (const order of matches) countsByStatus[order.status]++;
+  const orders = status === 'all' ? matches : matches.filter((order) => order.status === status);
+  return { orders, countsByStatus };
 }
 
 export function sumCod(orders: readonly Order[]): number {

@@ -26,6 +26,7 @@ export interface StatusChange {
 
 export interface Order {
   readonly id: string;
+  /** Never changes, and neither does `createdAt`: the ledger sorts and finds orders by them. */
   readonly code: string;
   readonly channel: Channel;
   readonly customerName: string;

@@ -6,7 +6,7 @@ import { Avatar } from '../../../components/Avatar';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { SwipeRow } from '../../../components/SwipeRow';
 import type { Day } from '../../../domain/calendar';
-import type { CustomerSummary } from '../../../domain/debts/overview';
+import type { CustomerSummary } from '../../../domain/debts/types';
 import { AmountSheet } from '../entry/AmountSheet';
 import { CustomerRowContent } from './CustomerRowContent';
 

@@ -8,7 +8,7 @@ import { Column, SplitRow } from '../../../components/layout';
 import { getDay, type Day } from '../../../domain/calendar';
 import { formatRelativeDay } from '../../../domain/dateFormat';
 import { formatDueDay } from '../../../domain/debts/debtFormat';
-import type { CustomerSummary } from '../../../domain/debts/overview';
+import type { CustomerSummary } from '../../../domain/debts/types';
 import { formatMoney } from '../../../domain/money';
 import { formatPhone } from '../../../domain/phone';
 

@@ -7,34 +7,19 @@ import { Column } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { formatInteger, formatMoney } from '../../../domain/money';
-import {
-  sumCod,
-  type ChannelFilter,
-  type OrdersByStatus,
-  type StatusFilter,
-} from '../../../domain/orders/orderList';
+import { sumCod, type OrderFilter, type OrderList } from '../../../domain/orders/orderList';
 import { CHANNELS, ORDER_STATUSES } from '../../../domain/orders/types';
-
-export interface OrderFilter {
-  readonly query: string;
-  readonly status: StatusFilter;
-  readonly channel: ChannelFilter;
-}
 
 interface OrderFiltersProps {
   readonly filter: OrderFilter;
-  readonly ordersByStatus: OrdersByStatus;
+  readonly list: OrderList;
   readonly onChange: (filter: OrderFilter) => void;
 }
 
 const STATUS_FILTERS = ['all', ...ORDER_STATUSES] as const;
 const CHANNEL_FILTERS = ['all', ...CHANNELS] as const;
 
-export function OrderFilters({
-  filter,
-  ordersByStatus,
-  onChange,
-}: OrderFiltersProps): ReactElement {
+export function OrderFilters({ filter, list, onChange }: OrderFiltersProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Column gap={8}>
@@ -50,7 +35,7 @@ export function OrderFilters({
           selectedValue={filter.status}
           onSelect={(status) => onChange({ ...filter, status })}
           getLabel={(status) => t(`orders.statuses.${status}`)}
-          getCount={(status) => formatInteger(ordersByStatus[status].length)}
+          getCount={(status) => formatInteger(list.countsByStatus[status])}
         />
       </HorizontalScroll>
       <ChipGroup
@@ -64,7 +49,7 @@ export function OrderFilters({
         <Notice
           icon="cash-clock"
           message={t('orders.list.codToCollect', {
-            amount: formatMoney(sumCod(ordersByStatus.shipping)),
+            amount: formatMoney(sumCod(list.orders)),
           })}
         />
       ) : null}

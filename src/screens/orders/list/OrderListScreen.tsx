@@ -8,32 +8,31 @@ import { EmptyState, NoSearchResult } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenList } from '../../../components/screen/ScreenList';
-import { filterOrders } from '../../../domain/orders/orderList';
+import { filterOrders, NO_ORDER_FILTER } from '../../../domain/orders/orderList';
 import { useLedgerValue } from '../../../hooks/useLedger';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/theme';
 import { TabHeader } from '../../shared/TabHeader';
 import { StatusButtons } from '../StatusButtons';
 import { OrderCard } from './OrderCard';
-import { OrderFilters, type OrderFilter } from './OrderFilters';
+import { OrderFilters } from './OrderFilters';
 import { useOrderSelection } from './useOrderSelection';
-
-const NO_FILTER: OrderFilter = { query: '', status: 'all', channel: 'all' };
 
 export function OrderListScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const orders = useDeferredValue(useLedgerValue((ledger) => ledger.orders));
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [filter, setFilter] = useState(NO_ORDER_FILTER);
   const query = useDeferredValue(filter.query);
-  const ordersByStatus = useMemo(
-    () => filterOrders(orders, filter.channel, query),
-    [orders, filter.channel, query],
+  const { channel, status } = filter;
+  const list = useMemo(
+    () => filterOrders(orders, { query, channel, status }),
+    [orders, query, channel, status],
   );
-  const listedOrders = ordersByStatus[filter.status];
-  const { selectedOrders, selectedIds, toggleOrder, selectAll, clearSelection } =
-    useOrderSelection(listedOrders);
+  const { selectedOrders, selectedIds, toggleOrder, selectAll, clearSelection } = useOrderSelection(
+    list.orders,
+  );
   const isSelecting = selectedOrders.length > 0;
 
   const openOrder = useCallback(
@@ -57,7 +56,7 @@ export function OrderListScreen(): ReactElement {
         </EmptyState>
       );
     }
-    if (query.trim() !== '' && ordersByStatus.all.length === 0)
+    if (query.trim() !== '' && list.countsByStatus.all === 0)
       return <NoSearchResult query={query} />;
     return (
       <EmptyState
@@ -67,7 +66,7 @@ export function OrderListScreen(): ReactElement {
         <Button
           variant="secondary"
           label={t('orders.list.clearFilters')}
-          onPress={() => setFilter(NO_FILTER)}
+          onPress={() => setFilter(NO_ORDER_FILTER)}
         />
       </EmptyState>
     );
@@ -105,11 +104,11 @@ export function OrderListScreen(): ReactElement {
       )}
       <ScreenList
         initialNumToRender={5}
-        data={listedOrders}
+        data={list.orders}
         keyExtractor={(order) => order.id}
         ListHeaderComponent={
           orders.length > 0 ? (
-            <OrderFilters filter={filter} ordersByStatus={ordersByStatus} onChange={setFilter} />
+            <OrderFilters filter={filter} list={list} onChange={setFilter} />
           ) : null
         }
         ListEmptyComponent={renderEmptyState()}
