@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export const BUTTON_VARIANTS = {
+const BUTTON_VARIANTS = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: { foreground: 'text', background: 'segmentTrack' },
   tinted: { foreground: 'info', background: 'infoBackground' },

@@ -11,7 +11,7 @@ import { ListRow } from './ListRow';
 import type { LabelledAction } from './Notice';
 import { Touchable } from './Touchable';
 
-export interface SwipeAction extends LabelledAction {
+interface SwipeAction extends LabelledAction {
   readonly icon: IconName;
   readonly color: 'primary' | 'danger' | 'success';
 }

@@ -1,5 +1,5 @@
 /** A string is always written as text and never as a formula. */
-export type WorksheetRow = readonly (string | number)[];
+type WorksheetRow = readonly (string | number)[];
 
 export interface Worksheet {
   readonly name: string;

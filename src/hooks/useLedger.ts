@@ -1,4 +1,4 @@
-import { createContext, useDeferredValue, useSyncExternalStore } from 'react';
+import { createContext, startTransition, useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useRequiredContext } from '../components/useRequiredContext';
 import type { Settings } from '../domain/ledger/settings';
@@ -21,9 +21,17 @@ export function useLedger(): Ledger {
   return useLedgerValue((ledger) => ledger);
 }
 
-/** For a tab, which stays mounted under other screens: the screen in front paints a change first. */
+/** For a screen that stays mounted under others: the screen in front paints a change first. */
 export function useDeferredLedger(): Ledger {
-  return useDeferredValue(useLedger());
+  const { session } = useAppData();
+  const [ledger, setLedger] = useState(session.getLedger);
+  useEffect(() => {
+    // `useDeferredValue` would still render this screen once, with the old ledger, before the paint.
+    const update = (): void => startTransition(() => setLedger(session.getLedger()));
+    update();
+    return session.subscribe(update);
+  }, [session]);
+  return ledger;
 }
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {

@@ -54,7 +54,7 @@ export function serializeChanges(changes: readonly LedgerChange[]): string {
   return JSON.stringify(changes.map(encodeChange)).slice(1, -1);
 }
 
-export function isPageFull(page: Page): boolean {
+function isPageFull(page: Page): boolean {
   return page.content.length >= FULL_PAGE_LENGTH;
 }
 

@@ -5,7 +5,7 @@ const START_TIME = new Date('2027-01-10T11:00:00.000Z');
 const CONTROL_ROLES = ['radio', 'checkbox', 'tab', 'link'];
 
 /** Operates the app by role and label, as its owner would. */
-export class AppDriver {
+class AppDriver {
   constructor(readonly page) {}
 
   async open(scenario) {

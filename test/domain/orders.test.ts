@@ -131,6 +131,15 @@ test('a status change is recorded', () => {
   ).toMatchObject({ from: 'pending', to: 'shipping', at: NOW });
 });
 
+test('a status change moves one order between the counts', () => {
+  expect(changeStatus(createLedgerWithOrder(), 'shipping').orderCountsByStatus).toEqual({
+    pending: 0,
+    shipping: 1,
+    completed: 0,
+    cancelled: 0,
+  });
+});
+
 test('entering completed sets completedAt', () => {
   expect(changeStatus(createLedgerWithOrder(), 'completed').orders[0].completedAt).toBe(NOW);
 });
@@ -226,9 +235,10 @@ test.each(['mai', 'CA PHE', '0900 000', 'dh0001', '261220aaaa', 'spxvn01'])(
       items: [createOrderItem({ productName: 'Trà' })],
     });
 
-    expect(filterOrders([order, otherOrder], { ...NO_ORDER_FILTER, query }).orders).toEqual([
-      order,
-    ]);
+    expect(
+      filterOrders(createLedger({ orders: [order, otherOrder] }), { ...NO_ORDER_FILTER, query })
+        .orders,
+    ).toEqual([order]);
   },
 );
 

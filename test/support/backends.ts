@@ -1,9 +1,9 @@
 // Models of AsyncStorage 2.2's two native backends, written from their source. Each calls
 // `faults.step()` before every disk operation, which is where an error or a crash can strike.
 
-export class CrashError extends Error {}
+class CrashError extends Error {}
 
-export class FaultInjector {
+class FaultInjector {
   stepCount = 0;
   isCrashed = false;
   /** Maps a step's index to 'error' or 'crash'. */

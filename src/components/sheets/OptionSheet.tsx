@@ -6,7 +6,7 @@ import { MenuRow, type MenuRowProps } from '../MenuRow';
 import { Sheet } from './Sheet';
 import { useCloseSheet } from './SheetProvider';
 
-export interface SheetOption extends Omit<MenuRowProps, 'trailing'> {
+interface SheetOption extends Omit<MenuRowProps, 'trailing'> {
   readonly onPress: () => void;
   readonly isSelected?: boolean;
 }

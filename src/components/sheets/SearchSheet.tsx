@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View, type FlatListProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { SearchField } from '../fields/SearchField';
-import { ScreenList } from '../screen/ScreenList';
+import { ScreenList, type ScreenListProps } from '../screen/ScreenList';
 import { Sheet } from './Sheet';
 
-interface SearchSheetProps<Item> extends FlatListProps<Item> {
+interface SearchSheetProps<Item> extends ScreenListProps<Item> {
   readonly title: string;
   readonly subtitle?: string;
   readonly search: ComponentProps<typeof SearchField>;
@@ -24,7 +24,12 @@ export function SearchSheet<Item>({
       <View style={styles.search}>
         <SearchField {...search} />
       </View>
-      <ScreenList initialNumToRender={10} contentContainerStyle={styles.list} {...listProps} />
+      <ScreenList
+        filterKey={search.query}
+        initialNumToRender={10}
+        contentContainerStyle={styles.list}
+        {...listProps}
+      />
     </>
   );
   return <Sheet title={title} subtitle={subtitle} list={list} />;

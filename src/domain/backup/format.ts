@@ -8,11 +8,11 @@ export const BACKUP_APP_ID = 'so-tiem';
 export const BACKUP_FORMAT_VERSION = 1;
 
 export type BackupOrder = Omit<Order, 'items' | 'statusChanges'>;
-export type BackupOrderItem = OrderItem & { readonly orderId: string };
-export type BackupStatusChange = StatusChange & { readonly orderId: string };
+type BackupOrderItem = OrderItem & { readonly orderId: string };
+type BackupStatusChange = StatusChange & { readonly orderId: string };
 
 type LaterEstimateField = 'annualRevenue' | 'pitReduction' | 'withheldTax';
-export type BackupTaxEstimate = Omit<TaxEstimate, LaterEstimateField> &
+type BackupTaxEstimate = Omit<TaxEstimate, LaterEstimateField> &
   Partial<Pick<TaxEstimate, LaterEstimateField>>;
 
 export interface BackupRecords {

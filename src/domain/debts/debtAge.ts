@@ -8,7 +8,7 @@ import type { CustomerSummary, DebtEntry } from './types';
 export const AGE_BANDS = ['under30', 'from30To90', 'over90'] as const;
 export type AgeBand = (typeof AGE_BANDS)[number];
 
-export interface AgeBandDebtor {
+interface AgeBandDebtor {
   readonly summary: CustomerSummary;
   /** The part of the customer's balance that lies in the band. */
   readonly amount: number;

@@ -8,11 +8,12 @@ export const EMPTY_LEDGER: Ledger = {
   entriesByCustomerId: new Map(),
   customerSummaries: [],
   orders: [],
+  orderCountsByStatus: { pending: 0, shipping: 0, completed: 0, cancelled: 0 },
   taxEstimates: [],
   settings: DEFAULT_SETTINGS,
 };
 
-const NO_ENTRIES: readonly DebtEntry[] = [];
+export const NO_ENTRIES: readonly DebtEntry[] = [];
 
 /** Returns the customer's entries, oldest first. */
 export function getEntries(ledger: Ledger, customerId: string): readonly DebtEntry[] {

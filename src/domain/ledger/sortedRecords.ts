@@ -31,17 +31,26 @@ function removeRecord<Item extends Identified>(
   return index < 0 ? records : records.slice(0, index).concat(records.slice(index + 1));
 }
 
-/** Replaces the record that has the sort key of `item`, or inserts `item`, by binary search. */
+/** Finds the record that has the sort key of `item`. */
+export function findSortedRecord<Item>(
+  records: readonly Item[],
+  item: Item,
+  compare: Comparator<Item>,
+): Item | undefined {
+  const record = records[findInsertionIndex(records, item, compare)];
+  return record !== undefined && compare(record, item) === 0 ? record : undefined;
+}
+
+/** Replaces the record that has the sort key of `item`, or else inserts `item`. */
 export function putSortedRecord<Item>(
   records: readonly Item[],
   item: Item,
   compare: Comparator<Item>,
 ): Item[] {
-  const index = findInsertionIndex(records, item, compare);
   // On Hermes, `concat` copies several times faster than a spread or `slice`.
   const updatedRecords = records.concat();
-  const isReplacement = index < records.length && compare(records[index] as Item, item) === 0;
-  updatedRecords.splice(index, isReplacement ? 1 : 0, item);
+  const replacedCount = findSortedRecord(records, item, compare) === undefined ? 0 : 1;
+  updatedRecords.splice(findInsertionIndex(records, item, compare), replacedCount, item);
   return updatedRecords;
 }
 

@@ -1,6 +1,6 @@
 import type { Instant } from '../calendar';
 import type { Customer, CustomerSummary, DebtEntry } from '../debts/types';
-import type { Order } from '../orders/types';
+import type { Order, OrderStatus } from '../orders/types';
 import type { TaxEstimate } from '../tax/types';
 import type { Settings } from './settings';
 
@@ -13,6 +13,8 @@ export interface Ledger {
   readonly customerSummaries: readonly CustomerSummary[];
   /** Newest first. */
   readonly orders: readonly Order[];
+  /** `applyChanges` derives it. */
+  readonly orderCountsByStatus: Readonly<Record<OrderStatus, number>>;
   /** Newest first. */
   readonly taxEstimates: readonly TaxEstimate[];
   readonly settings: Settings;

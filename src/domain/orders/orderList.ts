@@ -1,3 +1,4 @@
+import type { Ledger } from '../ledger/types';
 import { memoizeByReference } from '../memoizeByReference';
 import { sumAmounts } from '../money';
 import { createSearchKey, createSearchMatcher } from '../search';
@@ -46,23 +47,22 @@ function searchOrders(orders: readonly Order[], query: string): readonly Order[]
   return orders.filter((_order, index) => isMatch(searchKeys[index] as string));
 }
 
+export function countByStatus(orders: readonly Order[]): Record<OrderStatus, number> {
+  const counts = { pending: 0, shipping: 0, completed: 0, cancelled: 0 };
+  for (const order of orders) counts[order.status]++;
+  return counts;
+}
+
 export function filterOrders(
-  allOrders: readonly Order[],
+  ledger: Pick<Ledger, 'orders' | 'orderCountsByStatus'>,
   { query, channel, status }: OrderFilter,
 ): OrderList {
-  const foundOrders = searchOrders(allOrders, query);
+  const foundOrders = searchOrders(ledger.orders, query);
   const matches =
     channel === 'all' ? foundOrders : foundOrders.filter((order) => order.channel === channel);
-  const countsByStatus = {
-    all: matches.length,
-    pending: 0,
-    shipping: 0,
-    completed: 0,
-    cancelled: 0,
-  };
-  for (const order of matches) countsByStatus[order.status]++;
+  const counts = matches === ledger.orders ? ledger.orderCountsByStatus : countByStatus(matches);
   const orders = status === 'all' ? matches : matches.filter((order) => order.status === status);
-  return { orders, countsByStatus };
+  return { orders, countsByStatus: { all: matches.length, ...counts } };
 }
 
 export function sumCod(orders: readonly Order[]): number {

@@ -52,7 +52,7 @@ interface CatalogEntry {
 }
 
 /** Lists each product once, most recently ordered first, with its latest price. */
-export const getProductCatalog = memoizeByReference((orders: readonly Order[]): CatalogEntry[] => {
+const getProductCatalog = memoizeByReference((orders: readonly Order[]): CatalogEntry[] => {
   const entries = new Map<string, CatalogEntry>();
   orders.forEach((order) =>
     order.items.forEach((item) => {

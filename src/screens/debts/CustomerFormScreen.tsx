@@ -101,7 +101,7 @@ export function CustomerFormScreen({
       }
     >
       <ContactPicker
-        title={t('orders.form.customer')}
+        title={t('common.customer')}
         phone={phone}
         onPickName={(name) => setValue('name', name, EDIT_OPTIONS)}
         onPickPhone={(pickedPhone) => setValue('phone', pickedPhone, EDIT_OPTIONS)}

@@ -6,6 +6,7 @@ import { BarChart } from '../../components/BarChart';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { PeriodStepper } from '../../components/PeriodStepper';
+import { AfterFirstPaint } from '../../components/screen/AfterFirstPaint';
 import { FormLayout } from '../../components/screen/FormLayout';
 import { BackHeader } from '../../components/screen/ScreenHeader';
 import { ShareRow } from '../../components/ShareRow';
@@ -84,7 +85,9 @@ export function OrderReportScreen(): ReactElement {
         })}
       />
       {report.orderCount > 0 ? (
-        <ReportCards report={report} />
+        <AfterFirstPaint>
+          <ReportCards report={report} />
+        </AfterFirstPaint>
       ) : (
         <EmptyState
           title={t('orders.report.emptyTitle')}

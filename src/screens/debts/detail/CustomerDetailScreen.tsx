@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption } from '../../../components/AppText';
@@ -17,7 +17,7 @@ import { calculateBalance } from '../../../domain/debts/balance';
 import { formatDueDay } from '../../../domain/debts/debtFormat';
 import { calculateHistory } from '../../../domain/debts/history';
 import type { Customer } from '../../../domain/debts/types';
-import { getEntries } from '../../../domain/ledger/ledger';
+import { getEntries, NO_ENTRIES } from '../../../domain/ledger/ledger';
 import { formatPhone } from '../../../domain/phone';
 import { useDialPhone } from '../../../hooks/useDialPhone';
 import { useLedgerValue } from '../../../hooks/useLedger';
@@ -73,7 +73,9 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const entries = useLedgerValue((ledger) => getEntries(ledger, customer.id));
-  const history = useMemo(() => calculateHistory(entries).reverse(), [entries]);
+  // The balance and the buttons paint first, and the history follows them.
+  const listedEntries = useDeferredValue(entries, NO_ENTRIES);
+  const history = useMemo(() => calculateHistory(listedEntries).reverse(), [listedEntries]);
   const openMenu = useCustomerMenu(customer, entries);
 
   return (
@@ -89,10 +91,12 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactElement {
           <BalanceHeader customer={customer} balance={calculateBalance(entries)} today={today} />
         }
         ListEmptyComponent={
-          <EmptyState
-            title={t('debts.detail.emptyTitle')}
-            message={t('debts.detail.emptyMessage')}
-          />
+          entries.length === 0 ? (
+            <EmptyState
+              title={t('debts.detail.emptyTitle')}
+              message={t('debts.detail.emptyMessage')}
+            />
+          ) : null
         }
         renderItem={({ item, index }) => {
           // Days are compared per visible row, so a long history needs no grouping up front.

@@ -60,7 +60,7 @@ export function StatementSheet({
 
   const list = (
     <ScreenList
-      initialNumToRender={8}
+      filterKey={range}
       contentContainerStyle={styles.list}
       data={statement.lines}
       keyExtractor={({ entry }) => entry.id}

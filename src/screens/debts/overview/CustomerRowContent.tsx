@@ -12,7 +12,7 @@ import type { CustomerSummary } from '../../../domain/debts/types';
 import { formatMoney } from '../../../domain/money';
 import { formatPhone } from '../../../domain/phone';
 
-export function DueBadge({ dueDay, today }: { dueDay: Day; today: Day }): ReactElement {
+function DueBadge({ dueDay, today }: { dueDay: Day; today: Day }): ReactElement {
   return (
     <Badge label={formatDueDay(dueDay, today)} tone={dueDay <= today ? 'warning' : 'neutral'} />
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchField } from '../../../components/fields/SearchField';
@@ -29,7 +29,6 @@ export function DebtOverviewScreen(): ReactElement {
   const today = useToday();
   const [selectedFilter, setFilter] = useState<CustomerFilter>('owing');
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
 
   const lists = useMemo(() => {
     const overview = getDebtOverview(ledger);
@@ -40,10 +39,7 @@ export function DebtOverviewScreen(): ReactElement {
     };
   }, [ledger, today]);
   const filter = selectedFilter === 'due' && lists.due.length === 0 ? 'owing' : selectedFilter;
-  const summaries = useMemo(
-    () => searchCustomers(lists[filter], deferredQuery),
-    [lists, filter, deferredQuery],
-  );
+  const summaries = useMemo(() => searchCustomers(lists[filter], query), [lists, filter, query]);
   const hasCustomers = lists.all.length > 0;
 
   const headerActions = (
@@ -84,6 +80,7 @@ export function DebtOverviewScreen(): ReactElement {
       <TabHeader title={t('common.tabs.debts')} actions={hasCustomers ? headerActions : null} />
       <ScreenList
         data={summaries}
+        filterKey={`${selectedFilter} ${query}`}
         keyExtractor={({ customer }) => customer.id}
         renderItem={({ item }) => <CustomerRow {...item} today={today} />}
         ListHeaderComponent={
@@ -104,10 +101,8 @@ export function DebtOverviewScreen(): ReactElement {
         }
         ListEmptyComponent={
           <OverviewEmptyState
-            query={deferredQuery}
-            hiddenCount={
-              summaries.length === 0 ? searchCustomers(lists.all, deferredQuery).length : 0
-            }
+            query={query}
+            hiddenCount={summaries.length === 0 ? searchCustomers(lists.all, query).length : 0}
             onShowAll={() => setFilter('all')}
           />
         }

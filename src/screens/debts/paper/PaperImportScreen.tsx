@@ -103,7 +103,7 @@ export function PaperImportScreen(): ReactElement {
     <>
       <TotalsLine
         isStrong
-        label={t('debts.paper.customerCount', { customerCount: filledRows.length })}
+        label={t('common.customerCount', { customerCount: filledRows.length })}
         value={formatMoney(sumAmounts(filledRows, getPaperAmount))}
       />
       <Button label={t('debts.paper.saveAll')} isLoading={isSaving} onPress={saveRows} />

@@ -36,7 +36,7 @@ export function DebtAgeScreen({ route, navigation }: ScreenProps<'DebtAge'>): Re
               band: t(`collection.report.bands.${band}`).toLowerCase(),
             })}
             amount={bandTotal.amount}
-            pillText={t('debts.paper.customerCount', { customerCount: debtors.length })}
+            pillText={t('common.customerCount', { customerCount: debtors.length })}
           />
         }
         ListEmptyComponent={<EmptyState title={t('collection.report.bandEmpty')} />}

@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Fill, Row } from '../../../components/layout';
+import { AfterFirstPaint } from '../../../components/screen/AfterFirstPaint';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { ShareRow } from '../../../components/ShareRow';
@@ -38,7 +39,7 @@ export function DebtReportScreen({ navigation }: ScreenProps<'DebtReport'>): Rea
               <Fill>
                 <ShareRow
                   title={t(`collection.report.bands.${band}`)}
-                  caption={t('debts.paper.customerCount', {
+                  caption={t('common.customerCount', {
                     customerCount: ages[band].debtors.length,
                   })}
                   amount={ages[band].amount}
@@ -52,14 +53,18 @@ export function DebtReportScreen({ navigation }: ScreenProps<'DebtReport'>): Rea
         ))}
         <Caption>{t('collection.report.ageNote')}</Caption>
       </Card>
-      <DebtFlowCard ledger={ledger} today={today} />
-      <Button
-        variant="secondary"
-        icon="file-table-outline"
-        label={t('collection.report.export')}
-        isLoading={isSharing}
-        onPress={() => shareSpreadsheet(`so-no-${today}.xlsx`, () => createDebtBook(ledger, today))}
-      />
+      <AfterFirstPaint>
+        <DebtFlowCard ledger={ledger} today={today} />
+        <Button
+          variant="secondary"
+          icon="file-table-outline"
+          label={t('collection.report.export')}
+          isLoading={isSharing}
+          onPress={() =>
+            shareSpreadsheet(`so-no-${today}.xlsx`, () => createDebtBook(ledger, today))
+          }
+        />
+      </AfterFirstPaint>
     </FormLayout>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
+import { AfterFirstPaint } from '../../../components/screen/AfterFirstPaint';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { MissingRecordScreen } from '../../../components/screen/MissingRecordScreen';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
@@ -110,8 +111,10 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetai
         <CollectionActions order={order} />
       )}
       <RecipientCard order={order} />
-      <OrderReceipt order={order} />
-      <StatusHistory order={order} />
+      <AfterFirstPaint>
+        <OrderReceipt order={order} />
+        <StatusHistory order={order} />
+      </AfterFirstPaint>
     </FormLayout>
   );
 }

@@ -12,7 +12,7 @@ import { MAX_QUANTITY } from '../../../domain/limits';
 import { formatInteger, formatMoney } from '../../../domain/money';
 import type { OrderFormValues } from '../../../domain/orders/orderForm';
 import { suggestProducts } from '../../../domain/orders/suggestions';
-import { useLedgerValue } from '../../../hooks/useLedger';
+import { useAppData } from '../../../hooks/useLedger';
 import { SuggestionList } from './SuggestionList';
 
 interface ItemCardProps {
@@ -23,10 +23,10 @@ interface ItemCardProps {
 
 export function ItemCard({ index, onRemove }: ItemCardProps): ReactElement {
   const { t } = useTranslation();
-  const orders = useLedgerValue((ledger) => ledger.orders);
+  const { session } = useAppData();
   const { control, getValues, setValue, setFocus } = useFormContext<OrderFormValues>();
   const [query, setQuery] = useState('');
-  const products = suggestProducts(orders, useDeferredValue(query));
+  const products = suggestProducts(session.getLedger().orders, useDeferredValue(query));
   const item = `items.${index}` as const;
   const itemNumber = index + 1;
 

@@ -8,6 +8,7 @@ import { ChipGroup } from '../../../components/ChipGroup';
 import { Field } from '../../../components/fields/Field';
 import { FormField } from '../../../components/fields/FormField';
 import { Notice } from '../../../components/Notice';
+import { AfterFirstPaint } from '../../../components/screen/AfterFirstPaint';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { useShowToast } from '../../../components/Toast';
@@ -105,22 +106,24 @@ export function OrderFormScreen({ route, navigation }: ScreenProps<'OrderForm'>)
           />
         </Field>
         <RecipientSection />
-        {isLocked ? (
-          <Notice
-            tone="warning"
-            icon="lock-outline"
-            message={t('orders.errors.linked', { code: editedOrder?.code })}
+        <AfterFirstPaint>
+          {isLocked ? (
+            <Notice
+              tone="warning"
+              icon="lock-outline"
+              message={t('orders.errors.linked', { code: editedOrder?.code })}
+            />
+          ) : (
+            <AmountsSection />
+          )}
+          <FormField
+            control={control}
+            name="trackingNumber"
+            label={t('orders.courier.trackingNumber')}
+            autoCapitalize="characters"
           />
-        ) : (
-          <AmountsSection />
-        )}
-        <FormField
-          control={control}
-          name="trackingNumber"
-          label={t('orders.courier.trackingNumber')}
-          autoCapitalize="characters"
-        />
-        <FormField multiline control={control} name="note" label={t('common.note')} />
+          <FormField multiline control={control} name="note" label={t('common.note')} />
+        </AfterFirstPaint>
       </FormLayout>
     </FormProvider>
   );

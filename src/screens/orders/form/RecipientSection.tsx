@@ -15,7 +15,7 @@ import {
 } from '../../../domain/orders/parseOrderMessage';
 import { suggestCustomers } from '../../../domain/orders/suggestions';
 import { formatPhone } from '../../../domain/phone';
-import { useLedger } from '../../../hooks/useLedger';
+import { useAppData } from '../../../hooks/useLedger';
 import { ContactPicker } from '../../shared/ContactPicker';
 import { PasteSheet } from '../../shared/PasteSheet';
 import { SuggestionList } from './SuggestionList';
@@ -24,14 +24,14 @@ const NO_TYPING = { field: '', query: '' };
 
 export function RecipientSection(): ReactElement {
   const { t } = useTranslation();
-  const ledger = useLedger();
+  const { session } = useAppData();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const { control, setValue, setFocus } = useFormContext<OrderFormValues>();
   const phone = useWatch({ control, name: 'phone' });
   const [typing, setTyping] = useState(NO_TYPING);
   const { field: typedField, query } = useDeferredValue(typing);
-  const customers = useMemo(() => suggestCustomers(ledger, query), [ledger, query]);
+  const customers = useMemo(() => suggestCustomers(session.getLedger(), query), [session, query]);
 
   /** Leaves a field as it is when the source has nothing for it. */
   function fillRecipient(recipient: OrderMessage): void {
@@ -75,7 +75,7 @@ export function RecipientSection(): ReactElement {
   return (
     <>
       <ContactPicker
-        title={t('orders.form.customer')}
+        title={t('common.customer')}
         phone={phone}
         onPickName={(name) => setValue('customerName', name, EDIT_OPTIONS)}
         onPickPhone={(pickedPhone) => setValue('phone', pickedPhone, EDIT_OPTIONS)}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { filterOrders, NO_ORDER_FILTER } from '../../../domain/orders/orderList';
-import { useLedgerValue } from '../../../hooks/useLedger';
+import { useDeferredLedger } from '../../../hooks/useLedger';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/theme';
 import { TabHeader } from '../../shared/TabHeader';
@@ -22,13 +22,11 @@ export function OrderListScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const orders = useDeferredValue(useLedgerValue((ledger) => ledger.orders));
+  const { orders, orderCountsByStatus } = useDeferredLedger();
   const [filter, setFilter] = useState(NO_ORDER_FILTER);
-  const query = useDeferredValue(filter.query);
-  const { channel, status } = filter;
   const list = useMemo(
-    () => filterOrders(orders, { query, channel, status }),
-    [orders, query, channel, status],
+    () => filterOrders({ orders, orderCountsByStatus }, filter),
+    [orders, orderCountsByStatus, filter],
   );
   const { selectedOrders, selectedIds, toggleOrder, selectAll, clearSelection } = useOrderSelection(
     list.orders,
@@ -56,8 +54,8 @@ export function OrderListScreen(): ReactElement {
         </EmptyState>
       );
     }
-    if (query.trim() !== '' && list.countsByStatus.all === 0)
-      return <NoSearchResult query={query} />;
+    if (filter.query.trim() !== '' && list.countsByStatus.all === 0)
+      return <NoSearchResult query={filter.query} />;
     return (
       <EmptyState
         title={t('orders.list.filterEmptyTitle')}
@@ -105,6 +103,7 @@ export function OrderListScreen(): ReactElement {
       <ScreenList
         initialNumToRender={5}
         data={list.orders}
+        filterKey={JSON.stringify(filter)}
         keyExtractor={(order) => order.id}
         ListHeaderComponent={
           orders.length > 0 ? (

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useAndroidBackButton } from '../../../components/useAndroidBackButton';
@@ -13,12 +13,16 @@ interface OrderSelection {
   readonly clearSelection: () => void;
 }
 
+const NO_IDS: ReadonlySet<string> = new Set();
+
 export function useOrderSelection(listedOrders: readonly Order[]): OrderSelection {
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const [selectedIds, setSelectedIds] = useState(NO_IDS);
   const selectedOrders =
     selectedIds.size === 0 ? [] : listedOrders.filter((order) => selectedIds.has(order.id));
-  const clearSelection = (): void => setSelectedIds(new Set());
-  useAndroidBackButton(clearSelection, useIsFocused() && selectedOrders.length > 0);
+  const clearSelection = useCallback(() => setSelectedIds(NO_IDS), []);
+  // Leaving the tab ends the selection, which frees the back button for the next screen.
+  useFocusEffect(useCallback(() => clearSelection, [clearSelection]));
+  useAndroidBackButton(clearSelection, selectedOrders.length > 0);
 
   const toggleOrder = useCallback((orderId: string) => {
     setSelectedIds((currentIds) => {
