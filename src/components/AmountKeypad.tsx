@@ -4,7 +4,6 @@ import { useWindowDimensions } from 'react-native';
 
 import { RADII, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
-import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
@@ -54,11 +53,7 @@ export const AmountKeypad = memo(function AmountKeypad({
               {key === 'backspace' ? (
                 <Icon name="backspace-outline" size={24} />
               ) : (
-                <AppText
-                  variant="title"
-                  weight="medium"
-                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-                >
+                <AppText variant="title" weight="medium" isCompact>
                   {key}
                 </AppText>
               )}

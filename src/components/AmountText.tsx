@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { CURRENCY_SYMBOL, formatInteger } from '../domain/money';
 import type { ColorName } from '../theme/colors';
-import { MAX_COMPACT_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
+import { TEXT_STYLES } from '../theme/typography';
 import { AppText, type AppTextProps } from './AppText';
 
 /**
@@ -11,15 +11,7 @@ import { AppText, type AppTextProps } from './AppText';
  * `adjustsFontSizeToFit` also shrinks text that fits (react-native #52642, #56799).
  */
 export function AmountText(props: AppTextProps): ReactElement {
-  return (
-    <AppText
-      variant="emphasis"
-      align="right"
-      numberOfLines={1}
-      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      {...props}
-    />
-  );
+  return <AppText variant="emphasis" align="right" numberOfLines={1} isCompact {...props} />;
 }
 
 interface DisplayAmountProps {
@@ -29,8 +21,8 @@ interface DisplayAmountProps {
 
 /** The screen margins and the padding of a card, on both sides. */
 const HORIZONTAL_INSET = 80;
-/** The mean width of a bold digit or dot, in ems. */
-const CHARACTER_WIDTH = 0.6;
+/** An upper bound of the mean width of an amount's bold digits and dots, in ems. */
+const CHARACTER_WIDTH = 0.65;
 const SYMBOL_SCALE = 0.55;
 
 /** A large centred amount, sized to the width of the screen. */

@@ -3,13 +3,21 @@ import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme';
-import { FONT_FAMILIES, TEXT_STYLES, type FontWeight, type TextVariant } from '../theme/typography';
+import {
+  FONT_FAMILIES,
+  MAX_COMPACT_FONT_SCALE,
+  TEXT_STYLES,
+  type FontWeight,
+  type TextVariant,
+} from '../theme/typography';
 
 export interface AppTextProps extends TextProps {
   readonly variant?: TextVariant;
   readonly color?: ColorName;
   readonly weight?: FontWeight;
   readonly align?: 'center' | 'right';
+  /** For text in a fixed space, such as a control or a figure. It scales up less. */
+  readonly isCompact?: boolean;
 }
 
 const MAX_FONT_SCALE = 2;
@@ -19,6 +27,7 @@ export function AppText({
   color = 'text',
   weight,
   align,
+  isCompact = false,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -27,7 +36,7 @@ export function AppText({
   const fontFamily = weight ? FONT_FAMILIES[weight] : textStyle.fontFamily;
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         textStyle,
         { color: colors[color], fontFamily, textAlign: align, flexShrink: 1 },

@@ -22,7 +22,7 @@ export function Badge({ label, tone = 'neutral', dotColor }: BadgeProps): ReactE
   return (
     <View style={[styles.badge, { backgroundColor: useColors()[background] }]}>
       {dotColor ? <Dot color={dotColor} /> : null}
-      <AppText variant="badge" color={foreground}>
+      <AppText isCompact variant="badge" color={foreground}>
         {label}
       </AppText>
     </View>

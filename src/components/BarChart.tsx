@@ -32,7 +32,7 @@ export function BarChart({ series, groups }: BarChartProps): ReactElement {
   return (
     <Column>
       <View aria-hidden>
-        <Caption>{formatMoney(maxAmount)}</Caption>
+        <Caption isCompact>{formatMoney(maxAmount)}</Caption>
         <DashedLine />
         <Row gap={0} style={styles.plot}>
           {groups.map(({ title, amounts }) => (
@@ -63,7 +63,9 @@ export function BarChart({ series, groups }: BarChartProps): ReactElement {
         {series.map(({ label, color }) => (
           <Row key={label} gap={6} style={[styles.tableCell, styles.legend]}>
             <Dot color={color} size={10} />
-            <Caption weight="semiBold">{label}</Caption>
+            <Caption isCompact weight="semiBold">
+              {label}
+            </Caption>
           </Row>
         ))}
       </WrapRow>
@@ -80,7 +82,9 @@ export function BarChart({ series, groups }: BarChartProps): ReactElement {
             ].join(', ')}
             style={styles.tableRow}
           >
-            <Caption style={styles.tableTitle}>{title}</Caption>
+            <Caption isCompact style={styles.tableTitle}>
+              {title}
+            </Caption>
             {series.map(({ label, color }, index) => (
               <AmountText key={label} variant="label" color={color} style={styles.tableCell}>
                 {formatMoney(amounts[index] ?? 0)}

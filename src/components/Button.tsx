@@ -65,7 +65,7 @@ export function Button({
         weight="semiBold"
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={1.5}
+        isCompact
       >
         {label}
       </AppText>
@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 12, gap: 6 },
   link: { paddingHorizontal: 0, minWidth: TOUCH_TARGET_SIZE },
-  expanded: { flexGrow: 1 },
+  expanded: { flexGrow: 1, paddingHorizontal: 6 },
 });

@@ -53,7 +53,7 @@ export function ChipGroup<Value extends string | number>({
               onPress={() => onSelect(value)}
               style={[styles.chip, isSelected && styles.selected]}
             >
-              <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
+              <AppText isCompact variant="label" color={isSelected ? 'onPrimary' : 'text'}>
                 {getLabel(value)}
               </AppText>
             </Touchable>

@@ -37,7 +37,7 @@ export function MenuRow({
         <AppText weight="medium" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
         </AppText>
-        {subtitle ? <Caption>{subtitle}</Caption> : null}
+        {subtitle ? <Caption isCompact>{subtitle}</Caption> : null}
       </Fill>
       {trailing}
     </>
@@ -51,5 +51,5 @@ export function MenuRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 48 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 48, paddingVertical: 3 },
 });

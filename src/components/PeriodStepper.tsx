@@ -23,7 +23,7 @@ export function PeriodStepper({ title, canStepForward, onStep }: PeriodStepperPr
         onPress={() => onStep(-1)}
       />
       <Fill aria-live="polite">
-        <AppText variant="label" weight="semiBold" align="center">
+        <AppText isCompact variant="label" weight="semiBold" align="center">
           {title}
         </AppText>
       </Fill>

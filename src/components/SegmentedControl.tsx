@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { RADII } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
-import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -33,7 +32,7 @@ export function SegmentedControl<Value extends string>({
         const textProps = {
           color: isSelected ? 'text' : 'textSecondary',
           align: 'center',
-          maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+          isCompact: true,
         } as const;
         return (
           <Touchable

@@ -34,7 +34,7 @@ export function SummaryCard({
   const styles = useStyles();
   const colors = useColors();
   const pillLabel = (
-    <AppText variant="label" weight="semiBold" color="summaryEnd" align="center">
+    <AppText isCompact variant="label" weight="semiBold" color="summaryEnd" align="center">
       {pillText}
     </AppText>
   );
@@ -51,7 +51,13 @@ export function SummaryCard({
       style={styles.card}
     >
       <View accessible role="group" aria-label={`${title}: ${formatMoney(amount)}`}>
-        <AppText variant="badge" color="onSummarySecondary" align="center" style={styles.title}>
+        <AppText
+          isCompact
+          variant="badge"
+          color="onSummarySecondary"
+          align="center"
+          style={styles.title}
+        >
           {title}
         </AppText>
         <DisplayAmount amount={amount} color="onSummary" />

@@ -56,7 +56,7 @@ export function SwipeRow({
                 style={[styles.action, { backgroundColor: colors[action.color] }]}
               >
                 <Icon name={action.icon} color="onPrimary" />
-                <AppText variant="badge" color="onPrimary" maxFontSizeMultiplier={1.3}>
+                <AppText variant="badge" color="onPrimary" isCompact>
                   {action.label}
                 </AppText>
               </Touchable>

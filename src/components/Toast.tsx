@@ -52,7 +52,9 @@ function ToastCard({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
           color={isError ? 'danger' : 'success'}
           size={24}
         />
-        <AppText variant="label">{message}</AppText>
+        <AppText isCompact variant="label">
+          {message}
+        </AppText>
       </Touchable>
       {action ? (
         <Button

@@ -31,13 +31,14 @@ export function TotalsLine({
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`}>
       <SplitRow
+        isCompact
         trailing={
           <AmountText variant={isStrong ? 'heading' : 'label'} weight="semiBold" color={valueColor}>
             {value}
           </AmountText>
         }
       >
-        <AppText variant="label" weight="regular" color={labelColor}>
+        <AppText isCompact variant="label" weight="regular" color={labelColor}>
           {label}
         </AppText>
       </SplitRow>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 interface StackProps extends ViewProps {
   readonly gap?: number;
@@ -26,13 +26,18 @@ export function WrapRow({ gap = 8, style, ...viewProps }: StackProps): ReactElem
 interface SplitRowProps {
   readonly children: ReactNode;
   readonly trailing: ReactNode;
+  /** Tells that `children` holds compact text, which needs no line of its own at a large scale. */
+  readonly isCompact?: boolean;
 }
 
+const LARGE_FONT_SCALE = 1.5;
+
 /** `trailing` is right-aligned, and moves to its own line when it would squeeze `children`. */
-export function SplitRow({ children, trailing }: SplitRowProps): ReactElement {
+export function SplitRow({ children, trailing, isCompact = false }: SplitRowProps): ReactElement {
+  const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE && !isCompact;
   return (
     <View style={[styles.row, styles.wrap, styles.split]}>
-      <View style={styles.leading}>{children}</View>
+      <View style={[styles.leading, isStacked && styles.fullWidth]}>{children}</View>
       <View style={styles.trailing}>{trailing}</View>
     </View>
   );
@@ -44,5 +49,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   split: { columnGap: 12 },
   leading: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  fullWidth: { flexBasis: '100%' },
   trailing: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end' },
 });

@@ -22,5 +22,5 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** The largest font scale for text that must stay on one line: amounts, keys and chart labels. */
+/** At this scale the largest amount still fits on one line at 320 dp. */
 export const MAX_COMPACT_FONT_SCALE = 1.35;

@@ -1,12 +1,25 @@
 export const LARGE_VIEWPORT = { width: 390, height: 844 };
 export const SMALL_VIEWPORT = { width: 320, height: 640 };
 
+/** React Native Web reports a fixed font scale of 1. This lets `enlargeText` change it. */
+export function emulateFontScale(page) {
+  return page.route('**/index-*.js', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('fontScale:1', 'fontScale:window.fontScale??1');
+    await route.fulfill({ response, body });
+  });
+}
+
 /**
- * Doubles the text as a phone's font scale of 2 would. React Native Web has no font scale and
- * drops the props that limit it, so they are read from the React tree.
+ * Doubles the text as a phone's font scale of 2 would. React Native Web drops the props that
+ * limit scaling, so they are read from the React tree.
  */
 export function enlargeText(page) {
-  return page.evaluate(() => {
+  return page.evaluate(async () => {
+    window.fontScale = 2;
+    window.visualViewport.dispatchEvent(new Event('resize'));
+    await new Promise((resolve) => setTimeout(resolve, 100));
+
     function getScale(element) {
       const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
       let fiber = element[fiberKey].return;

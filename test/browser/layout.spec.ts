@@ -5,7 +5,7 @@ import { test } from './AppDriver';
 import { enlargeText, SMALL_VIEWPORT } from './displays';
 import { CRASH_STATE, enterState, STATES, waitForPaint } from './states';
 
-/** Returns the text that leaves the screen sideways, and the amounts that are cut short. */
+/** Returns the text that leaves the screen sideways, and the amounts that are cut short or wrapped. */
 function findOverflowingText(page) {
   return page.evaluate(() => {
     function isInsideHorizontalScroll(element) {
@@ -22,7 +22,11 @@ function findOverflowingText(page) {
       const isOffScreen = left < -1 || right > window.innerWidth + 1;
       const isAmount = /\d{3}(\u00a0₫)?$/.test(element.textContent);
       const isCutShort = isAmount && element.scrollWidth > element.clientWidth + 1;
-      return isCutShort || (isOffScreen && !isInsideHorizontalScroll(element));
+      const isBareAmount = /^[+−]?[\d.]+\u00a0₫$/.test(element.textContent);
+      const isWrapped =
+        isBareAmount &&
+        element.clientHeight > 1.5 * parseFloat(getComputedStyle(element).lineHeight);
+      return isCutShort || isWrapped || (isOffScreen && !isInsideHorizontalScroll(element));
     }
 
     return [...document.querySelectorAll('#root div[dir="auto"], #root h1, #root input')]

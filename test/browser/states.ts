@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { emulateFontScale } from './displays';
 
 const MAI = /^Nguyễn Thị Mai 0900 000 001/;
 const LONG_NAME = /^Công Tằng/;
@@ -288,7 +289,7 @@ export const STATES = {
     'sample',
     press('Cài đặt'),
     pickFile('Khôi phục từ tệp', BACKUP_PATH),
-    waitForText('Khôi phục bản sao lưu này'),
+    waitForText('Khôi phục bản này'),
   ],
   'restore-invalid': [
     'sample',
@@ -309,6 +310,7 @@ export const CRASH_STATE = 'start-crash';
 
 export async function enterState(app, name) {
   const [scenario, ...steps] = STATES[name];
+  await emulateFontScale(app.page);
   await app.open(scenario);
   for (const step of steps) await step(app);
   await waitForPaint(app.page);

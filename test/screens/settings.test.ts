@@ -42,7 +42,7 @@ test('the shop name appears above each tab', async () => {
   await openSettings();
   await press(/^Tên cửa hàng/);
 
-  await fill({ 'Tên khách hay gọi tiệm': 'Tạp hoá Cô Ba' });
+  await fill({ 'Tên tiệm của bạn': 'Tạp hoá Cô Ba' });
   await press('Lưu', 'Sổ nợ');
 
   await expectText('Tạp hoá Cô Ba');
@@ -231,7 +231,7 @@ describe('at start', () => {
   test('an emptied store is recovered from its snapshot', async () => {
     await renderApp({ snapshotDirectory: createSnapshotDirectory() });
 
-    await press('Lấy lại bản ngày 10/01/2027', 'Khôi phục');
+    await press('Lấy lại bản 10/01/2027', 'Khôi phục');
 
     await expectFigure('Tổng tiền khách nợ: 500.000 ₫');
   });

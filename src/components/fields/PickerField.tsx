@@ -24,13 +24,13 @@ export function PickerField({
       <Touchable
         aria-label={`${fieldProps.label}: ${value}`}
         onPress={onPress}
-        style={[styles.pill, Boolean(fieldProps.error) && styles.invalid]}
+        style={[
+          styles.pill,
+          { gap: 2, paddingRight: 12 },
+          Boolean(fieldProps.error) && styles.invalid,
+        ]}
       >
-        <AppText
-          weight="medium"
-          maxFontSizeMultiplier={1.5}
-          style={{ flexGrow: 1, paddingVertical: 8 }}
-        >
+        <AppText weight="medium" isCompact style={{ flexGrow: 1, paddingVertical: 8 }}>
           {value}
         </AppText>
         <Icon name={icon} color="textSecondary" size={20} />

@@ -8,6 +8,7 @@ import { createStylesHook } from '../../theme/theme';
 import { Screen } from './Screen';
 
 interface FormLayoutProps {
+  /** Without it, the content is centred on the screen. */
   readonly header?: ReactNode;
   /** Pinned to the bottom, and above the keyboard while it is open. */
   readonly footer?: ReactNode;
@@ -43,7 +44,11 @@ export function FormLayout({
     );
   }
 
-  const contentContainerStyle = [styles.content, !footer && { paddingBottom: bottom + 24 }];
+  const contentContainerStyle = [
+    styles.content,
+    !header && styles.centered,
+    !footer && { paddingBottom: bottom + 24 },
+  ];
   return (
     <Screen>
       {header}
@@ -67,6 +72,7 @@ export function FormLayout({
 
 const useStyles = createStylesHook((colors) => ({
   content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 24 },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.background },
   footerContent: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
 }));

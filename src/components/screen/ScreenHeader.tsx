@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../../theme/metrics';
-import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText, Caption } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Fill, Row } from '../layout';
@@ -24,10 +23,10 @@ export function ScreenHeader({
   return (
     <Row gap={8} style={styles.header}>
       <Fill>
-        <Caption numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Caption numberOfLines={1} isCompact>
           {overline}
         </Caption>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <AppText role="heading" variant="title" isCompact>
           {title}
         </AppText>
       </Fill>
@@ -44,13 +43,7 @@ export function BackHeader({ title, actions }: HeaderProps): ReactElement {
     <Row gap={8} style={styles.header}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
       <Fill>
-        <AppText
-          role="heading"
-          variant="heading"
-          align="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
+        <AppText role="heading" variant="heading" align="center" numberOfLines={2} isCompact>
           {title}
         </AppText>
       </Fill>

@@ -8,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_MILLISECONDS, RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
-import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText, Caption } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Fill, Row } from '../layout';
@@ -84,15 +83,11 @@ export function Sheet({
                 <View style={styles.handle} />
                 <Row>
                   <Fill>
-                    <AppText
-                      role="heading"
-                      variant="heading"
-                      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-                    >
+                    <AppText role="heading" variant="heading" isCompact>
                       {title}
                     </AppText>
                     {subtitle ? (
-                      <Caption numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                      <Caption numberOfLines={1} isCompact>
                         {subtitle}
                       </Caption>
                     ) : null}

@@ -42,11 +42,13 @@ export function PaymentCard({
         <View ref={ref} collapsable={false} style={{ backgroundColor: lightColors.paper }}>
           <TotalsBox style={{ alignItems: 'center', gap: 2 }}>
             {shopName === '' ? null : (
-              <AppText variant="emphasis" align="center">
+              <AppText isCompact variant="emphasis" align="center">
                 {shopName}
               </AppText>
             )}
-            <Caption align="center">{caption}</Caption>
+            <Caption isCompact align="center">
+              {caption}
+            </Caption>
             <DisplayAmount amount={amount} />
             {account ? (
               <>
@@ -64,13 +66,15 @@ export function PaymentCard({
                     backgroundColor={lightColors.paper}
                   />
                 </View>
-                <AppText variant="label" align="center">
+                <AppText isCompact variant="label" align="center">
                   {formatBankAccount(account)}
                 </AppText>
-                <AppText variant="label" align="center">
+                <AppText isCompact variant="label" align="center">
                   {account.holderName}
                 </AppText>
-                <Caption align="center">{t('collection.qr.hint')}</Caption>
+                <Caption isCompact align="center">
+                  {t('collection.qr.hint')}
+                </Caption>
               </>
             ) : null}
           </TotalsBox>

@@ -91,6 +91,7 @@ export function AmountSheet({ initialAmount = 0, ...target }: AmountSheetProps):
         <Column gap={0} aria-live="polite">
           <DisplayAmount amount={amount} color={color} />
           <Caption
+            isCompact
             align="center"
             color={error ? 'danger' : 'textSecondary'}
             role={error ? 'alert' : undefined}

@@ -89,7 +89,7 @@ export function DebtOverviewScreen(): ReactElement {
             {query === '' ? <OverviewCard ledger={ledger} today={today} /> : null}
             {query === '' ? <BackupBanner ledger={ledger} today={today} /> : null}
             {hasCustomers || query !== '' ? filters : null}
-            {lists.due.length > 0 ? (
+            {filter === 'due' || (lists.due.length > 0 && query === '') ? (
               <Notice
                 tone="warning"
                 icon="calendar-clock"

@@ -26,7 +26,9 @@ function TodayFigure({ label, amount, alignItems }: TodayFigureProps): ReactElem
       aria-label={`${label}: ${formatMoney(amount)}`}
       style={{ flexGrow: 1, alignItems }}
     >
-      <Caption color="onSummarySecondary">{label}</Caption>
+      <Caption isCompact color="onSummarySecondary">
+        {label}
+      </Caption>
       <AmountText color="onSummary">{formatMoney(amount)}</AmountText>
     </View>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Caption } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { SplitRow } from '../../../components/layout';
+import { WrapRow } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import { formatCourierSummary } from '../../../domain/orders/formatCourierSummary';
 import type { Order } from '../../../domain/orders/types';
@@ -28,9 +28,10 @@ export function RecipientCard({ order }: { order: Order }): ReactElement {
   ];
   return (
     <Card gap={4}>
-      <SplitRow trailing={<ChannelBadge channel={order.channel} />}>
+      <WrapRow style={{ justifyContent: 'space-between' }}>
         <AppText variant="emphasis">{order.customerName}</AppText>
-      </SplitRow>
+        <ChannelBadge channel={order.channel} />
+      </WrapRow>
       {phone === null ? null : (
         <Touchable
           aria-label={t('common.call', { phone: formatPhone(phone) })}

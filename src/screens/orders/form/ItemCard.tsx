@@ -129,5 +129,5 @@ const styles = StyleSheet.create({
   quantity: { flexGrow: 1, flexBasis: 136 },
   quantityInput: { textAlign: 'center' },
   stepButton: { marginHorizontal: -13 },
-  price: { flexGrow: 2, flexBasis: 164 },
+  price: { flexGrow: 20, flexBasis: 148 },
 });

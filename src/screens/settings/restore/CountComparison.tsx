@@ -25,10 +25,10 @@ export function CountComparison({
   return (
     <TotalsBox>
       <Row aria-hidden gap={4} style={styles.heading}>
-        <Caption align="right" style={styles.count}>
+        <Caption isCompact align="right" style={styles.count}>
           {t('settings.restore.current')}
         </Caption>
-        <Caption align="right" style={styles.count}>
+        <Caption isCompact align="right" style={styles.count}>
           {t('settings.restore.backup')}
         </Caption>
       </Row>
@@ -44,7 +44,9 @@ export function CountComparison({
             role="group"
             aria-label={t('settings.restore.comparison', { label, currentCount, backupCount })}
           >
-            <Caption style={styles.label}>{label}</Caption>
+            <Caption isCompact style={styles.label}>
+              {label}
+            </Caption>
             <AmountText variant="label" style={styles.count}>
               {currentCount}
             </AmountText>
