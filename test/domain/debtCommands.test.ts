@@ -7,6 +7,7 @@ import {
 } from '../../src/domain/debts/customerCommands';
 import { addEntry, deleteEntry, updateEntry } from '../../src/domain/debts/entryCommands';
 import { EMPTY_LEDGER, getEntries } from '../../src/domain/ledger/ledger';
+import { hasChangedSince } from '../../src/domain/ledger/statistics';
 import { createCustomer, createDebt, createLedger, NOW, runCommand } from '../support/records';
 import { getRefusal } from '../support/refusals';
 
@@ -90,6 +91,27 @@ test.each([
   [202_999, '2027-01-15'],
 ])('a payment of %d of 203.000 leaves the due day as %s', (amount, expected) => {
   expect(runAddEntry({ kind: 'payment', amount }).customers.get(customerId).dueDay).toBe(expected);
+});
+
+test('raising a write-off above the balance is refused', () => {
+  const ledger = runAddEntry({ kind: 'writeOff' });
+  const input = {
+    customerId,
+    entryId: getEntries(ledger, customerId)[1].id,
+    amount: 203_001,
+    note: '',
+    day: null,
+  };
+
+  expect(getRefusal(() => runCommand(ledger, updateEntry, input))).toBe(
+    'Không bớt được nhiều hơn số còn nợ',
+  );
+});
+
+test('deleting an entry counts as a change for the backup reminder', () => {
+  const ledger = runCommand(LEDGER, deleteEntry, { customerId, entryId: 'debt1' });
+
+  expect(hasChangedSince(ledger, '2027-01-09T00:00:00.000Z')).toBe(true);
 });
 
 test('deleting the only debt clears the due day', () => {

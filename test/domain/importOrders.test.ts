@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import { importOrders, summarizeImport } from '../../src/domain/marketplace/importOrders';
 import { changeOrderStatuses, correctCompletionDay } from '../../src/domain/orders/orderCommands';
+import { recordOrderAsDebt } from '../../src/domain/orders/recordOrderAsDebt';
 import { calculateOrderTotals } from '../../src/domain/orders/totals';
 import { readBackup, writeBackup } from '../support/backups';
 import { parseShopeeRows } from '../support/exports';
@@ -103,6 +104,28 @@ test("the file's completion time replaces the moment at which the owner tapped c
   expect(importFiles([COMPLETED], completed).orders[0].completedAt).toBe(
     '2026-12-05T03:00:00.000Z',
   );
+});
+
+test('an earlier completion time from an older file does not replace a later one', () => {
+  const delivered = { [STATUS]: 'Đã giao', 'Thời gian hoàn thành đơn hàng': '2026-12-04' };
+
+  expect(importFiles([COMPLETED, delivered]).orders[0].completedAt).toBe(
+    '2026-12-05T03:00:00.000Z',
+  );
+});
+
+test('an order recorded in the debt book keeps its status', () => {
+  const order = createOrder({
+    channel: 'shopee',
+    externalId: '261203AAAA0001',
+    status: 'completed',
+  });
+  const ledger = runCommand(createLedger({ orders: [order] }), recordOrderAsDebt, {
+    orderId: order.id,
+    customerId: null,
+  });
+
+  expect(importFiles([FULLY_RETURNED], ledger).orders[0].status).toBe('completed');
 });
 
 test('the same id on another channel is another order', () => {

@@ -168,6 +168,14 @@ test('markOrderPaid leaves no COD to collect', () => {
   expect(order.prepaid).toBe(180_000);
 });
 
+test('recordOrderAsDebt refuses an order that is not completed', () => {
+  expect(
+    getRefusal(() =>
+      runCommand(createLedgerWithOrder(), recordOrderAsDebt, { orderId, customerId: null }),
+    ),
+  ).toBe('Đơn này chưa hoàn thành.');
+});
+
 describe('an order recorded as a debt', () => {
   const ledger = runCommand(
     createLedgerWithOrder({ status: 'completed', prepaid: 50_000 }),

@@ -136,6 +136,10 @@ test('a TikTok Shop file in which Excel swapped only some dates is refused', () 
   );
 });
 
+test('an order whose rows disagree on the status is skipped', () => {
+  expect(parseShopeeRows({}, { 'Trạng Thái Đơn Hàng': 'Đã hủy' }).orders).toEqual([]);
+});
+
 test('a variation joins the product name', () => {
   expect(
     parseShopeeRows({ 'Tên phân loại hàng': 'Hộp 500 g' }).orders[0].items[0].productName,

@@ -2,8 +2,10 @@ import * as fc from 'fast-check';
 import { array, boolean, number, object, string } from 'yup';
 
 import ruleSets from '../../assets/tax-rule-sets.json';
+import { createEstimateDraft } from '../../src/domain/tax/estimateCommands';
 import { estimateTax } from '../../src/domain/tax/estimateTax';
 import { findYearToReport, formatFilingDeadline } from '../../src/domain/tax/period';
+import { selectRevenueBookContent } from '../../src/domain/tax/revenueBook';
 import { getTaxRuleSet } from '../../src/domain/tax/ruleSets';
 import {
   BLANK_AMOUNT_TEXTS,
@@ -172,7 +174,8 @@ describe('evaluateTaxForm for Q1 2026, with orders of 100 million in Q1 and 500 
       ...BLANK_AMOUNT_TEXTS,
       ...overrides,
     };
-    return evaluateTaxForm(form, summarizePeriodOrders(sales, form), today);
+    const orders = summarizePeriodOrders(sales, form);
+    return { form, orders, ...evaluateTaxForm(form, orders, today) };
   }
 
   test.each([
@@ -206,6 +209,24 @@ describe('evaluateTaxForm for Q1 2026, with orders of 100 million in Q1 and 500 
       evaluateForm({ revenueSource: 'manual', manualRevenue: '5tr', otherRevenue: '9tr' }).figures
         .input.revenue,
     ).toBe(5_000_000);
+  });
+
+  test('saves no costs under the revenue method, where their field is hidden', () => {
+    const { form, figures } = evaluateForm({ costs: '5tr' });
+
+    expect(createEstimateDraft(form, figures).costs).toBe(0);
+  });
+
+  test('gives a manual figure a revenue book without order rows', () => {
+    const { form, orders, figures } = evaluateForm({
+      revenueSource: 'manual',
+      manualRevenue: '5tr',
+    });
+
+    expect(selectRevenueBookContent(form, orders, figures)).toMatchObject({
+      orders: [],
+      otherRevenue: 5_000_000,
+    });
   });
 
   test('compares the methods once costs are entered', () => {

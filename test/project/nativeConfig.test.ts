@@ -1,4 +1,8 @@
 import { execFileSync } from 'node:child_process';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import withDebugInternetPermission from '../../plugins/withDebugInternetPermission';
 
 const config = JSON.parse(
   execFileSync(
@@ -50,4 +54,21 @@ test('iOS asks only for contacts, in Vietnamese', () => {
   expect(descriptions).toEqual([
     ['NSContactsUsageDescription', expect.stringContaining('danh bạ')],
   ]);
+});
+
+test('the debug manifest gets INTERNET back', async () => {
+  const platformProjectRoot = mkdtempSync(path.join(tmpdir(), 'so-tiem-android-'));
+  const manifestPath = path.join(platformProjectRoot, 'app', 'src', 'debug', 'AndroidManifest.xml');
+  mkdirSync(path.dirname(manifestPath), { recursive: true });
+  writeFileSync(manifestPath, '<manifest><application/></manifest>');
+
+  await withDebugInternetPermission({}).mods.android.dangerous({
+    modRequest: { platformProjectRoot },
+  });
+
+  const debugManifest = readFileSync(manifestPath, 'utf8');
+  rmSync(platformProjectRoot, { recursive: true });
+  expect(debugManifest).toContain(
+    'android:name="android.permission.INTERNET" tools:node="replace"',
+  );
 });
