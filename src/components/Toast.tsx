@@ -29,6 +29,7 @@ interface Toast {
 type ShowToast = (toast: Toast) => () => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const HideToastContext = createContext<(() => void) | null>(null);
 
 const SHORT_MILLISECONDS = 2_500;
 const LONG_MILLISECONDS = 6_000;
@@ -79,6 +80,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => setToast((visibleToast) => (visibleToast === nextToast ? null : visibleToast));
   }, []);
 
+  const hideToast = useCallback(() => setToast(null), []);
+
   useEffect(() => {
     if (toast === null) return undefined;
     const duration = toast.action || toast.isError ? LONG_MILLISECONDS : SHORT_MILLISECONDS;
@@ -88,14 +91,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast ? <ToastCard toast={toast} onHide={() => setToast(null)} /> : null}
+      <HideToastContext value={hideToast}>{children}</HideToastContext>
+      {toast ? <ToastCard toast={toast} onHide={hideToast} /> : null}
     </ToastContext>
   );
 }
 
 export function useShowToast(): ShowToast {
   return useRequiredContext(ToastContext);
+}
+
+export function useHideToast(): () => void {
+  return useRequiredContext(HideToastContext);
 }
 
 const useStyles = createStylesHook((colors) => ({

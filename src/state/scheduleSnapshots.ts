@@ -2,7 +2,7 @@ import { hasChangedSince } from '../domain/ledger/statistics';
 import type { LedgerSession } from './LedgerSession';
 import type { SnapshotManager } from './SnapshotManager';
 
-const IDLE_DELAY_MILLISECONDS = 10_000;
+const IDLE_DELAY_MILLISECONDS = 3_000;
 
 /** Saves the day's snapshot once the ledger has been idle after a start or a change. */
 export function scheduleSnapshots(session: LedgerSession, snapshots: SnapshotManager): () => void {

@@ -124,6 +124,13 @@ test.each([
   ],
   ['Khoản thứ 2 gắn sai với một đơn hàng.', (file) => (file.debtEntries[1].orderId = 'o1')],
   [
+    'Khoản thứ 6 gắn sai với một đơn hàng.',
+    (file) =>
+      file.debtEntries.push(
+        ...['e5', 'e6'].map((id) => ({ ...file.debtEntries[2], id, orderId: 'o1' })),
+      ),
+  ],
+  [
     'Khoản thứ 1 là bớt nợ nhưng lại làm tăng nợ.',
     (file) => (file.debtEntries[0].isWriteOff = true),
   ],

@@ -60,7 +60,10 @@ test('the debug manifest gets INTERNET back', async () => {
   const platformProjectRoot = mkdtempSync(path.join(tmpdir(), 'so-tiem-android-'));
   const manifestPath = path.join(platformProjectRoot, 'app', 'src', 'debug', 'AndroidManifest.xml');
   mkdirSync(path.dirname(manifestPath), { recursive: true });
-  writeFileSync(manifestPath, '<manifest><application/></manifest>');
+  writeFileSync(
+    manifestPath,
+    '<manifest xmlns:android="http://schemas.android.com/apk/res/android"/>',
+  );
 
   await withDebugInternetPermission({}).mods.android.dangerous({
     modRequest: { platformProjectRoot },

@@ -190,6 +190,14 @@ test('the undo offer disappears at the next commit', async () => {
   expect(queryControl('Hoàn tác')).toBeNull();
 });
 
+test('the undo offer disappears when a sheet opens', async () => {
+  await openDebtor();
+
+  await press('Thu tiền', '5', 'Thu 5 ₫', 'Ghi nợ');
+
+  expect(queryControl('Hoàn tác')).toBeNull();
+});
+
 test("a screen reader reaches an overview row's swipe action", async () => {
   await renderApp({ ledger: createDebtorLedger() });
 

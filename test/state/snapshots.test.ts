@@ -210,9 +210,9 @@ describe('scheduleSnapshots', () => {
   test('waits until the owner has stopped making changes', async () => {
     const { session, listSnapshots } = await scheduleOnNextDay();
 
-    await jest.advanceTimersByTimeAsync(9_000);
+    await jest.advanceTimersByTimeAsync(2_000);
     await session.execute(updateSettings, { shopName: 'Cô Ba' });
-    await jest.advanceTimersByTimeAsync(9_000);
+    await jest.advanceTimersByTimeAsync(2_000);
 
     expect(await listSnapshots()).toEqual(['daily 2027-01-10']);
   });

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useHideToast } from '../Toast';
 import { useRequiredContext } from '../useRequiredContext';
 
 /** Opens `sheet` above any open ones. The sheet owns its state and closes itself. */
@@ -29,19 +30,25 @@ const CloseSheetContext = createContext<(() => void) | null>(null);
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
   const [stack, setStack] = useState<readonly StackEntry[]>([]);
   const openedCount = useRef(0);
+  const hideToast = useHideToast();
 
-  const openSheet = useCallback<OpenSheet>((sheet) => {
-    const key = ++openedCount.current;
-    const close = (): void => {
+  const openSheet = useCallback<OpenSheet>(
+    (sheet) => {
+      const key = ++openedCount.current;
+      const close = (): void => {
+        Keyboard.dismiss();
+        setStack((entries) => entries.filter((entry) => entry.key !== key));
+      };
       Keyboard.dismiss();
-      setStack((entries) => entries.filter((entry) => entry.key !== key));
-    };
-    Keyboard.dismiss();
-    // A double tap must not open the same sheet twice.
-    setStack((entries) =>
-      entries.at(-1)?.sheet.type === sheet.type ? entries : [...entries, { key, sheet, close }],
-    );
-  }, []);
+      // An earlier undo offer would cover the sheet's close button, and change the data under it.
+      hideToast();
+      // A double tap must not open the same sheet twice.
+      setStack((entries) =>
+        entries.at(-1)?.sheet.type === sheet.type ? entries : [...entries, { key, sheet, close }],
+      );
+    },
+    [hideToast],
+  );
 
   return (
     <OpenSheetContext value={openSheet}>

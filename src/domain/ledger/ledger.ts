@@ -21,7 +21,11 @@ export function getEntries(ledger: Ledger, customerId: string): readonly DebtEnt
 }
 
 export function listAllEntries(ledger: Ledger): DebtEntry[] {
-  return ([] as DebtEntry[]).concat(...ledger.entriesByCustomerId.values());
+  const allEntries: DebtEntry[] = [];
+  ledger.entriesByCustomerId.forEach((entries) =>
+    entries.forEach((entry) => allEntries.push(entry)),
+  );
+  return allEntries;
 }
 
 export function findOrder(ledger: Ledger, orderId: string): Order | undefined {

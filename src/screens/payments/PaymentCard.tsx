@@ -14,12 +14,7 @@ import { useSetting } from '../../hooks/useLedger';
 import { lightColors } from '../../theme/colors';
 import { RADII } from '../../theme/metrics';
 import { lightTheme } from '../../theme/theme';
-
-export interface PaymentRequest {
-  readonly amount: number;
-  readonly caption: string;
-  readonly purpose: string;
-}
+import type { PaymentRequest } from './paymentRequest';
 
 const QR_SIZE = 216;
 /** About four modules of white, which scanners need around the code. */

@@ -7,7 +7,8 @@ import { Sheet } from '../../components/sheets/Sheet';
 import { useCloseSheet, useOpenSheet } from '../../components/sheets/SheetProvider';
 import { useSetting } from '../../hooks/useLedger';
 import { BankAccountSheet } from './BankAccountSheet';
-import { PaymentCard, type PaymentRequest } from './PaymentCard';
+import { PaymentCard } from './PaymentCard';
+import type { PaymentRequest } from './paymentRequest';
 
 interface PaymentQrSheetProps extends PaymentRequest {
   readonly onReceived: () => void;

@@ -8,8 +8,9 @@ import type { Customer, EntryKind } from '../../../domain/debts/types';
 import { MAX_AMOUNT } from '../../../domain/limits';
 import { useToday } from '../../../hooks/useToday';
 import { useOpenPaymentQr } from '../../payments/PaymentQrSheet';
+import { createBalanceRequest } from '../../payments/paymentRequest';
 import { AmountSheet } from '../entry/AmountSheet';
-import { createBalanceRequest, ReminderSheet } from './ReminderSheet';
+import { ReminderSheet } from './ReminderSheet';
 import { StatementSheet } from './StatementSheet';
 
 export function CustomerActions({

@@ -5,27 +5,17 @@ import type { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/fields/TextField';
 import { WrapRow } from '../../../components/layout';
-import { Sheet } from '../../../components/sheets/Sheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
-import type { Day } from '../../../domain/calendar';
-import { formatDate } from '../../../domain/dateFormat';
 import { formatReminderMessage } from '../../../domain/debts/debtFormat';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useSetting } from '../../../hooks/useLedger';
 import { useServices } from '../../../hooks/useServices';
 import { useSharing } from '../../../hooks/useSharing';
 import { useToday } from '../../../hooks/useToday';
-import { translate } from '../../../locales/i18n';
 import { BankAccountSheet } from '../../payments/BankAccountSheet';
-import { PaymentCard, type PaymentRequest } from '../../payments/PaymentCard';
-
-export function createBalanceRequest(name: string, balance: number, today: Day): PaymentRequest {
-  return {
-    amount: balance,
-    caption: translate('collection.reminder.asOf', { name, date: formatDate(today) }),
-    purpose: translate('collection.qr.purpose', { name }),
-  };
-}
+import { PaymentCard } from '../../payments/PaymentCard';
+import { createBalanceRequest } from '../../payments/paymentRequest';
 
 export function ReminderSheet({
   customerName,
@@ -45,6 +35,14 @@ export function ReminderSheet({
   const card = useRef<View>(null);
   const [message, setMessage] = useState(() => formatReminderMessage(shopName, balance));
 
+  // Starts as the default text, so that only an edit which went nowhere counts as unsaved.
+  const [sentMessage, setSentMessage] = useState(message);
+
+  function sendMessage(send: (text: string) => void): void {
+    setSentMessage(message);
+    send(message);
+  }
+
   function shareImage(): void {
     const view = card.current;
     if (view === null) return;
@@ -56,7 +54,8 @@ export function ReminderSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
+      isDirty={message !== sentMessage}
       title={t('collection.reminder.title')}
       footer={
         <Button
@@ -80,14 +79,14 @@ export function ReminderSheet({
           variant="tinted"
           icon="content-copy"
           label={t('collection.reminder.copy')}
-          onPress={() => copyText(message, t('collection.reminder.copied'))}
+          onPress={() => sendMessage((text) => copyText(text, t('collection.reminder.copied')))}
         />
         <Button
           isExpanded
           variant="tinted"
           icon="share-variant"
           label={t('collection.reminder.sendText')}
-          onPress={() => shareText(message)}
+          onPress={() => sendMessage(shareText)}
         />
       </WrapRow>
       <PaymentCard ref={card} {...createBalanceRequest(customerName, balance, today)} />
@@ -99,6 +98,6 @@ export function ReminderSheet({
           onPress={() => openSheet(<BankAccountSheet />)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
