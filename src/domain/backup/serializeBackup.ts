@@ -34,6 +34,25 @@ function omitChildren(order: Order): BackupOrder & Partial<Order> {
   return { ...order, items: undefined, statusChanges: undefined };
 }
 
+// These two name each field, because a spread per record is several times slower on Hermes.
+
+function toBackupItems({ id: orderId, items }: Order): Required<BackupRecords['orderItems']>[] {
+  return items.map(({ id, productName, quantity, unitPrice }) => ({
+    id,
+    orderId,
+    productName,
+    quantity,
+    unitPrice,
+  }));
+}
+
+function toBackupStatusChanges({
+  id: orderId,
+  statusChanges,
+}: Order): Required<BackupRecords['statusChanges']>[] {
+  return statusChanges.map(({ id, from, to, at }) => ({ id, orderId, from, to, at }));
+}
+
 /** Yields the backup file in small parts, so that the whole text is never in memory. */
 export function* serializeBackup(ledger: Ledger, exportedAt: Instant): Generator<string> {
   const { orders, settings } = ledger;
@@ -42,13 +61,9 @@ export function* serializeBackup(ledger: Ledger, exportedAt: Instant): Generator
   yield* serializeCollection('customers', [...ledger.customers.values()], (chunk) => chunk);
   yield* serializeCollection('debtEntries', listAllEntries(ledger), (chunk) => chunk);
   yield* serializeCollection('orders', orders, (chunk) => chunk.map(omitChildren));
-  yield* serializeCollection('orderItems', orders, (chunk) =>
-    chunk.flatMap(({ id, items }) => items.map((item) => ({ ...item, orderId: id }))),
-  );
+  yield* serializeCollection('orderItems', orders, (chunk) => chunk.flatMap(toBackupItems));
   yield* serializeCollection('statusChanges', orders, (chunk) =>
-    chunk.flatMap(({ id, statusChanges }) =>
-      statusChanges.map((change) => ({ ...change, orderId: id })),
-    ),
+    chunk.flatMap(toBackupStatusChanges),
   );
   yield* serializeCollection('taxEstimates', ledger.taxEstimates, (chunk) => chunk);
   yield '}\n';
