@@ -65,7 +65,7 @@ const ENDS_WITH_UNIT = new RegExp(`(?:${UNIT})$`);
 const CURRENCY_AFFIX = /^(?:₫|vnd) ?| ?(?:₫|vnd|dong|d)$/g;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*$/;
 // Spreadsheets append zero decimals. "250.00" is excluded: it can be 250.000 mistyped.
-const ZERO_DECIMALS = /^(\d{4,}|[\d.]+\.\d{3}(?=,)|[\d,]+,\d{3}(?=\.))[.,]00?$/;
+const ZERO_DECIMALS = /^(\d{4,}|[\d.]+\.\d{3}(?=,)|[\d,]+,\d{3}(?=\.)|[\d ]+ \d{3})[.,]00?$/;
 const MAX_AMOUNT_TEXT_LENGTH = 40;
 
 function parseInteger(text: string): DecimalValue | null {

@@ -52,8 +52,8 @@ function formatCell({ SSF }: SheetJs, cell: CellObject | undefined, date1904: bo
   if (cell?.z && SSF.is_date(cell.z)) return SSF.format('yyyy-mm-dd hh:mm:ss', value, { date1904 });
   // A spreadsheet keeps 15 digits. The exponent shows that a longer number has lost some.
   if (Math.abs(value) >= 1e15) return value.toExponential();
-  // Two decimals, because three would read as a group of thousands.
-  return Number.isInteger(value) ? String(value) : value.toFixed(2);
+  // Six decimals keep the seconds of an unformatted date, and never read as a group of thousands.
+  return Number.isInteger(value) ? String(value) : value.toFixed(6);
 }
 
 /** Returns each sheet as text, the one with the most cells first. */

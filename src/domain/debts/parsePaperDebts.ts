@@ -22,7 +22,7 @@ const SPACED_HEADER =
   /^(?:stt )?(?:ho (?:va )?)?ten(?: khach)?\W+(?:(?:sdt|so dien thoai)\W+)?so tien$/;
 const TITLE = /^(?:so no|so ghi no|danh sach|cong no|khach no|bang ke)\b/;
 // Accents are kept here, because "Tống" is a surname.
-const TOTAL_LABEL = /^(?:tổng(?:\s|$)|(?:tong(?: cong)?|cộng|tc)$)/;
+const TOTAL_LABEL = /^(?:tổng(?:\s|$)|(?:tong(?: cong)?|cộng|tc|total)$)/;
 const CELL_SEPARATORS = [/\t/, /;/, /\|/, /,(?=(?:[^"]*"[^"]*")*[^"]*$)/];
 const MAX_TITLE_LINE_COUNT = 5;
 /** Longer text cannot be a row. It is returned unread, and the form then flags it. */

@@ -1,4 +1,4 @@
-import { getStartOfDay, isValidDay, type Instant } from '../calendar';
+import { getStartOfDay, isValidDay, type Day, type Instant } from '../calendar';
 import { UserFacingError } from '../UserFacingError';
 import type { ExportRow } from './readTable';
 import type { MarketplaceChannel } from './types';
@@ -8,6 +8,28 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 const TIME = /(?:[ T,]+(\d{1,2})[:h](\d\d)(?::(\d\d)(?:\.\d+)?)? ?(am|pm|sa|ch)?)?/;
 const YEAR_FIRST = new RegExp(`^(\\d{4})[-/.](\\d\\d?)[-/.](\\d\\d?)${TIME.source}$`, 'i');
 const YEAR_LAST = new RegExp(`^(\\d\\d?)[-/.](\\d\\d?)[-/.](\\d{4}|\\d\\d)${TIME.source}$`, 'i');
+const MONTH_NAMES = [
+  'jan',
+  'feb',
+  'mar',
+  'apr',
+  'may',
+  'jun',
+  'jul',
+  'aug',
+  'sep',
+  'oct',
+  'nov',
+  'dec',
+];
+const NAMED_MONTH = new RegExp(
+  `^(\\d\\d?)[ -]([a-z]{3})[a-z]*[ -](\\d{4}|\\d\\d)${TIME.source}$`,
+  'i',
+);
+/** A date cell that lost its format shows the days since `SERIAL_EPOCH`, here for 2009 to 2064. */
+const SERIAL_NUMBER = /^[45]\d{4}(?:[.,]\d+)?$/;
+const SERIAL_EPOCH = '1899-12-30';
+const SECONDS_PER_DAY = 24 * 60 * 60;
 const DATE_COLUMNS = ['createdAt', 'completedAt', 'deliveredAt'] as const;
 
 function readDayAndMonth(text: string): [first: number, second: number] | null {
@@ -53,6 +75,16 @@ export function detectDateOrder(
 
 /** Returns the year, month and day, followed by the parts of the time. */
 function matchDateTime(text: string, dateOrder: DateOrder): (string | undefined)[] | undefined {
+  const namedMonthMatch = NAMED_MONTH.exec(text);
+  if (namedMonthMatch) {
+    const [, dayOfMonth, monthName = '', year = '', ...time] = namedMonthMatch;
+    return [
+      year.padStart(4, '20'),
+      String(MONTH_NAMES.indexOf(monthName.toLowerCase()) + 1),
+      dayOfMonth,
+      ...time,
+    ];
+  }
   const yearLastMatch = YEAR_LAST.exec(text);
   if (yearLastMatch === null) return YEAR_FIRST.exec(text)?.slice(1);
   const [, first, second, year = '', ...time] = yearLastMatch;
@@ -60,8 +92,14 @@ function matchDateTime(text: string, dateOrder: DateOrder): (string | undefined)
   return [year.padStart(4, '20'), ...monthAndDay, ...time];
 }
 
+function addSeconds(day: Day, secondCount: number): Instant {
+  return new Date(Date.parse(getStartOfDay(day)) + secondCount * 1000).toISOString();
+}
+
 /** Reads a Vietnam date with an optional time. Returns null when `text` is not one. */
 export function parseCellInstant(text: string, dateOrder: DateOrder): Instant | null {
+  if (SERIAL_NUMBER.test(text))
+    return addSeconds(SERIAL_EPOCH, Math.round(Number(text.replace(',', '.')) * SECONDS_PER_DAY));
   const [year, month = '', dayOfMonth = '', hourText = '0', minute = '0', second = '0', meridiem] =
     matchDateTime(text, dateOrder) ?? [];
   const day = `${year}-${month.padStart(2, '0')}-${dayOfMonth.padStart(2, '0')}`;
@@ -70,6 +108,5 @@ export function parseCellInstant(text: string, dateOrder: DateOrder): Instant | 
   }
   const afternoonHours = /pm|ch/i.test(meridiem ?? '') ? 12 : 0;
   const hour = meridiem ? (Number(hourText) % 12) + afternoonHours : Number(hourText);
-  const secondOfDay = (hour * 60 + Number(minute)) * 60 + Number(second);
-  return new Date(Date.parse(getStartOfDay(day)) + secondOfDay * 1000).toISOString();
+  return addSeconds(day, (hour * 60 + Number(minute)) * 60 + Number(second));
 }

@@ -23,7 +23,7 @@ export function OrderReceipt({ order }: { order: Order }): ReactElement {
             value={formatMoney(calculateLineTotal(item))}
           />
           {item.quantity > 1 ? (
-            <Caption>
+            <Caption isCompact>
               {t('orders.detail.unitPrice', { amount: formatMoney(item.unitPrice) })}
             </Caption>
           ) : null}
