@@ -127,6 +127,16 @@ test('swiping an entry offers to delete it', async ({ app }) => {
   await app.expectFigure('Còn nợ: 1.450.000 ₫');
 });
 
+test('tapping the backdrop closes a sheet', async ({ app, page }) => {
+  await app.open('sample');
+  await app.press(MAI, 'Tuỳ chọn khác');
+  await app.waitForText('Xoá khách');
+
+  await page.mouse.click(195, 200);
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('the lists of a large ledger are virtualised', async ({ app, page }) => {
   await app.open('large');
 

@@ -60,21 +60,15 @@ export function Sheet({
       onAccessibilityEscape={dismiss}
       style={styles.fill}
     >
-      <Animated.View
-        aria-hidden
-        entering={BACKDROP_IN}
-        exiting={BACKDROP_OUT}
-        style={styles.backdrop}
-      >
-        <Pressable tabIndex={-1} onPress={dismiss} style={styles.fill} />
-      </Animated.View>
+      <Animated.View entering={BACKDROP_IN} exiting={BACKDROP_OUT} style={styles.backdrop} />
       {/* The animated view fills the screen: Reanimated would freeze a frame that resizes on entry. */}
-      <Animated.View entering={SHEET_IN} exiting={SHEET_OUT} style={styles.container}>
+      <Animated.View entering={SHEET_IN} exiting={SHEET_OUT} style={styles.fill}>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-bottom}
           style={[styles.container, { paddingTop: top + 8 }]}
         >
+          <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
           <View
             style={[styles.sheet, Boolean(list) && styles.fill, { paddingBottom: bottom + 12 }]}
           >
@@ -117,7 +111,7 @@ export function Sheet({
 const useStyles = createStylesHook((colors) => ({
   fill: { flex: 1 },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,

@@ -16,7 +16,8 @@ const THOUSANDS = /\d+(?:[.,]\d+)* ?(?:k\d?|nghin|ngan)/;
 // After a space, a bare number continues the amount only at the end: "1 triệu 2", not "1tr 2 bao".
 const MILLIONS =
   /\d+(?:[.,]\d+)* ?(?:trieu|tr|ty)(?: ?\d{1,3} ?(?:k|nghin|ngan)|\d{1,3}| \d{1,3}(?= *(?:\t|$))| ruoi)?/;
-const GROUPED_DIGITS = /\d{1,3}(?:(?:[.,]\d{3})+(?:[.,]00)?|(?: \d{3})* [05]00)/;
+// One group after a space must be round: "phòng 12 250" is a room and an amount.
+const GROUPED_DIGITS = /\d{1,3}(?:(?:[.,]\d{3})+(?:[.,]00)?|(?: \d{3}){2,}| [05]00)/;
 const BARE_DIGITS = /\d{4,}(?:[.,]00)?/;
 const CURRENCY = /(?: ?(?:₫|vnd|dong|d))?/;
 const AMOUNT = new RegExp(
