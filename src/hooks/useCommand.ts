@@ -21,6 +21,8 @@ interface CommandRunner {
     input: Input,
     options?: CommandOptions,
   ) => Promise<void>;
+  /** Reverts `commit`, unless another commit has followed it. */
+  readonly undo: (commit: Commit, onSuccess?: () => void) => Promise<void>;
 }
 
 export function useCommand(): CommandRunner {
@@ -29,21 +31,27 @@ export function useCommand(): CommandRunner {
   const showToast = useShowToast();
   const { isRunning, run } = useAction('common.errors.writeFailed');
 
+  const undo = useCallback<CommandRunner['undo']>(
+    (commit, onSuccess) =>
+      run(async () => {
+        await session.undo(commit);
+        showToast({ message: t('common.undone') });
+        onSuccess?.();
+      }),
+    [run, session, showToast, t],
+  );
+
   const offerUndo = useCallback(
     (commit: Commit, message: string): void => {
-      const undo = (): Promise<void> =>
-        run(async () => {
-          await session.undo(commit);
-          showToast({ message: t('common.undone') });
-        });
-      const hideToast = showToast({ message, action: { label: t('common.undo'), onPress: undo } });
+      const action = { label: t('common.undo'), onPress: () => undo(commit) };
+      const hideToast = showToast({ message, action });
       // An undo is valid only until the next commit.
       const unsubscribe = session.subscribe(() => {
         unsubscribe();
         hideToast();
       });
     },
-    [run, session, showToast, t],
+    [session, showToast, t, undo],
   );
 
   const execute = useCallback<CommandRunner['execute']>(
@@ -55,5 +63,5 @@ export function useCommand(): CommandRunner {
       }),
     [offerUndo, run, session],
   );
-  return { isSaving: isRunning, execute };
+  return { isSaving: isRunning, execute, undo };
 }

@@ -19,7 +19,7 @@ export class LedgerSession {
   constructor(
     private readonly store: LedgerStore,
     private ledger: Ledger,
-    private readonly createContext: () => CommandContext,
+    readonly createContext: () => CommandContext,
   ) {}
 
   readonly getLedger = (): Ledger => this.ledger;

@@ -92,10 +92,10 @@ export function addEntry(
       : moveAfterSameDayEntries(newEntry, getEntries(ledger, customer.id), context.now);
   const balance = getCustomerBalance(ledger, customer.id) + getSignedAmount(entry);
   if (entry.isWriteOff && balance < 0) throw createWriteOffError();
-  const isPromiseKept = customer.dueDay !== undefined && balance <= 0;
+  const shouldClearDueDay = customer.dueDay !== undefined && balance <= 0;
   return [
     { type: 'putEntry', entry },
-    ...(isPromiseKept ? [touchCustomer(customer, balance, context.now)] : []),
+    ...(shouldClearDueDay ? [touchCustomer(customer, balance, context.now)] : []),
   ];
 }
 

@@ -47,12 +47,12 @@ function cleanName(text: string): string {
     : cleanName(nameWithoutFiller);
 }
 
-function mask(text: string): string {
+function maskText(text: string): string {
   return '_'.repeat(text.length);
 }
 
 function findSoleAmount(text: string): RegExpMatchArray | null {
-  const foldedText = foldCharacters(text.replace(NAME_TY, mask)).replace(RANK_NAME, mask);
+  const foldedText = foldCharacters(text.replace(NAME_TY, maskText)).replace(RANK_NAME, maskText);
   const matches = [...foldedText.matchAll(AMOUNT)];
   const candidates = matches.length > 0 ? matches : [...foldedText.matchAll(TRAILING_SMALL_AMOUNT)];
   const [match] = candidates;

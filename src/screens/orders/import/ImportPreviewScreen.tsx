@@ -11,14 +11,11 @@ import { Notice } from '../../../components/Notice';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { ScreenList } from '../../../components/screen/ScreenList';
-import { useShowToast } from '../../../components/Toast';
 import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
 import { formatDate } from '../../../domain/dateFormat';
 import { importOrders } from '../../../domain/marketplace/importOrders';
 import { formatInteger, formatMoney } from '../../../domain/money';
-import { useAction } from '../../../hooks/useAction';
 import { useCommand } from '../../../hooks/useCommand';
-import { useAppData } from '../../../hooks/useLedger';
 import type { Commit } from '../../../state/LedgerSession';
 import type { ImportPreview } from './useOrderFile';
 
@@ -67,22 +64,11 @@ export function ImportPreviewScreen({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { session } = useAppData();
-  const showToast = useShowToast();
-  const { execute, isSaving } = useCommand();
-  const undoAction = useAction('common.errors.writeFailed');
+  const { execute, undo, isSaving } = useCommand();
   const [commit, setCommit] = useState<Commit | null>(null);
   const { orderExport, summary } = preview;
   const { skippedRows } = orderExport;
   const changedCount = summary.newCount + summary.updatedCount;
-
-  function undo(importCommit: Commit): Promise<void> {
-    return undoAction.run(async () => {
-      await session.undo(importCommit);
-      setCommit(null);
-      showToast({ message: t('common.undone') });
-    });
-  }
 
   const footer = commit ? (
     <>
@@ -90,8 +76,8 @@ export function ImportPreviewScreen({
       <Button
         variant="link"
         label={t('common.undo')}
-        isLoading={undoAction.isRunning}
-        onPress={() => undo(commit)}
+        isLoading={isSaving}
+        onPress={() => undo(commit, () => setCommit(null))}
       />
     </>
   ) : (

@@ -25,7 +25,7 @@ type OrderFileState =
 
 /** Picks and reads an export. Nothing is saved. */
 export function useOrderFile(): { state: OrderFileState; pickFile: () => void } {
-  const { files, clock, ids } = useServices();
+  const { files } = useServices();
   const { session } = useAppData();
   const { run } = useAction('orderImport.errors.unreadable');
   const [state, setState] = useState<OrderFileState>({ stage: 'idle' });
@@ -45,7 +45,7 @@ export function useOrderFile(): { state: OrderFileState; pickFile: () => void } 
     await showProgress(0.75);
     const orderExport = parseOrderExport(rows);
     await showProgress(0.95);
-    const context = { now: clock.getNow(), createId: ids.createId };
+    const context = session.createContext();
     return { orderExport, summary: summarizeImport(session.getLedger(), orderExport, context) };
   }
 
