@@ -39,6 +39,7 @@ test.each([
   ['Cô 7 250k', 'Cô 7', 250_000],
   ['Cô 7 250 000', 'Cô 7', 250_000],
   ['Cô 7', 'Cô 7', null],
+  ['Công nợ chị Mai 30', 'Công nợ chị Mai', 30],
   ['Mai 1 234 567', 'Mai', 1_234_567],
   ['Phòng 12 250k', 'Phòng 12', 250_000],
   ['Anh Tống 1 triệu 2', 'Anh Tống', 1_200_000],
@@ -70,6 +71,14 @@ test.each([
   ['Tên\tSố tiền\nMai\thai trăm', 'Mai hai trăm', null],
 ])('parsePaperDebts reads %j as the name %s and the amount %s', (text, name, amount) => {
   expect(parsePaperDebts(text)).toEqual([{ name, phone: null, amount }]);
+});
+
+test('parsePaperDebts keeps a customer named like a total whose debt equals the other rows', () => {
+  expect(parsePaperDebts('Mai 250k\nTổng kho Minh 250k')[1]).toEqual({
+    name: 'Tổng kho Minh 250000',
+    phone: null,
+    amount: null,
+  });
 });
 
 test('parsePaperDebts never throws', () => {

@@ -22,7 +22,10 @@ const SPACED_HEADER =
   /^(?:stt )?(?:ho (?:va )?)?ten(?: khach)?\W+(?:(?:sdt|so dien thoai)\W+)?so tien$/;
 const TITLE = /^(?:so no|so ghi no|danh sach|cong no|khach no|bang ke)\b/;
 // Accents are kept here, because "Tống" is a surname.
-const TOTAL_LABEL = /^(?:tổng(?:\s|$)|(?:tong(?: cong)?|cộng|tc|total)$)/;
+const TOTAL_LABEL = /^(?:tổng(?: (?:cộng|số|nợ|tiền))*|tong(?: cong)?|cộng|tc|total)$/;
+/** Starts a total such as "Tổng cộng 2 người", but also a customer such as "Tổng kho Minh". */
+const POSSIBLE_TOTAL_LABEL = /^tổng\s/;
+const MONTH_OR_YEAR = /\b(?:thang|quy) \d\d?\b|\b20\d\d\b/g;
 const CELL_SEPARATORS = [/\t/, /;/, /\|/, /,(?=(?:[^"]*"[^"]*")*[^"]*$)/];
 const MAX_TITLE_LINE_COUNT = 5;
 /** Longer text cannot be a row. It is returned unread, and the form then flags it. */
@@ -84,19 +87,24 @@ function isTitle(line: string, isAboveHeader: boolean): boolean {
   if (SPACED_HEADER.test(text)) return true;
   if (!isAboveHeader && !TITLE.test(text)) return false;
   // A year or a month is part of a title, but an amount is somebody's debt.
-  const { phone, amount } = parseLine(line.replace(/\b20\d\d\b/g, ''), null);
-  return phone === null && (amount === null || amount <= 31);
+  const { phone, amount } = parseLine(text.replace(MONTH_OR_YEAR, ''), null);
+  return phone === null && amount === null;
 }
 
-/** Drops a total that adds up. One that does not is kept without its amount, for the owner to see. */
+function isPossibleTotal({ name }: PaperDebt): boolean {
+  return [TOTAL_LABEL, POSSIBLE_TOTAL_LABEL].some((label) => label.test(name.toLowerCase()));
+}
+
+/** Drops a plain total that adds up. Any other possible total loses its amount, which flags it. */
 function removeTotals(debts: PaperDebt[]): PaperDebt[] {
-  const isTotal = ({ name }: PaperDebt): boolean => TOTAL_LABEL.test(name.toLowerCase());
-  const sum = debts.reduce((total, debt) => total + (isTotal(debt) ? 0 : (debt.amount ?? 0)), 0);
+  const sum = debts.reduce(
+    (total, debt) => total + (isPossibleTotal(debt) ? 0 : (debt.amount ?? 0)),
+    0,
+  );
   return debts.flatMap((debt) => {
-    if (!isTotal(debt)) return [debt];
-    return debt.amount === sum
-      ? []
-      : [{ ...debt, name: `${debt.name} ${debt.amount ?? ''}`.trim(), amount: null }];
+    if (!isPossibleTotal(debt)) return [debt];
+    if (TOTAL_LABEL.test(debt.name.toLowerCase()) && debt.amount === sum) return [];
+    return [{ ...debt, name: `${debt.name} ${debt.amount ?? ''}`.trim(), amount: null }];
   });
 }
 
