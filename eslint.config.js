@@ -6,15 +6,18 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const ALLOWED_IMPORTS = {
   locales: [],
   theme: [],
+  // The linter lets domain import only types from locales.
   domain: ['locales'],
+  formatters: ['domain', 'locales'],
   storage: ['domain'],
   files: ['domain'],
   services: ['domain', 'storage'],
   state: ['domain', 'storage', 'services'],
-  components: ['theme', 'domain/money.ts'],
-  hooks: ['domain', 'files', 'services', 'state', 'components', 'theme', 'locales'],
+  components: ['theme', 'domain/money.ts', 'domain/Message.ts', 'formatters/formatMessage.ts'],
+  hooks: ['domain', 'formatters', 'files', 'services', 'state', 'components', 'theme', 'locales'],
   screens: [
     'domain',
+    'formatters',
     'files',
     'services',
     'state',
@@ -161,13 +164,30 @@ module.exports = defineConfig([
   // The headers of marketplace files are input to match, not text to show.
   { files: ['src/domain/marketplace/formats.ts'], rules: restrictSyntax('vietnamese') },
   {
-    files: ['src/{domain,storage,state,files,locales}/**'],
+    files: ['src/{domain,formatters,storage,state,files,locales}/**'],
     rules: {
       'no-restricted-imports': [
         'error',
         {
           patterns: [
             { group: ['react', 'react-*', 'expo*'], message: 'This layer runs under plain Node.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/domain/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/locales/*', 'i18next'],
+              allowTypeImports: true,
+              message: 'Return a Message. Screens and src/formatters translate it.',
+            },
           ],
         },
       ],

@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './scripts/chromium';
 
-const ADDRESS = '127.0.0.1:4173';
+const ADDRESS = `127.0.0.1:${process.env.PREVIEW_PORT ?? 4173}`;
 
 export default defineConfig({
   fullyParallel: true,

@@ -4,8 +4,7 @@ import { Button } from '../../src/components/Button';
 import { TextField } from '../../src/components/fields/TextField';
 import { Sheet } from '../../src/components/sheets/Sheet';
 import { useCloseSheet } from '../../src/components/sheets/SheetProvider';
-import { isValidDay } from '../../src/domain/calendar';
-import { formatDate } from '../../src/domain/dateFormat';
+import { formatDate, isValidDay } from '../../src/domain/calendar';
 import type { DatePickerProps } from '../../src/services/Services';
 
 /** Stands in for the system date picker, which renders nothing in a browser or under Jest. */

@@ -1,18 +1,11 @@
-import { translate, type TranslationKey } from '../locales/i18n';
+import type { Message, MessageValues } from './Message';
 
 /** A refusal whose cause the owner can act on: a broken rule, a limit or a bad file. */
-export class UserFacingError extends Error {
-  readonly messageKey: TranslationKey;
-  readonly userMessage: string;
-
-  constructor(messageKey: TranslationKey, parameters: Record<string, string | number> = {}) {
-    super(`Refused with messageKey ${messageKey} and parameters ${JSON.stringify(parameters)}`);
-    this.messageKey = messageKey;
-    this.userMessage = translate(messageKey, { replace: parameters }) as string;
+export class UserFacingError extends Error implements Message {
+  constructor(
+    readonly key: Message['key'],
+    readonly values: MessageValues = {},
+  ) {
+    super(`Refused with key ${key} and values ${JSON.stringify(values)}`);
   }
-}
-
-/** Returns the cause of a `UserFacingError`, or the text of `fallbackKey` for any other error. */
-export function getUserMessage(error: unknown, fallbackKey: TranslationKey): string {
-  return (error instanceof UserFacingError ? error : new UserFacingError(fallbackKey)).userMessage;
 }

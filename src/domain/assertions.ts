@@ -1,12 +1,16 @@
 import { getDay, type Day, type Instant } from './calendar';
 import { MAX_AMOUNT } from './limits';
+import type { Message } from './Message';
 import { formatMoney } from './money';
 import { UserFacingError } from './UserFacingError';
 
+export const AMOUNT_LIMIT_MESSAGE: Message = {
+  key: 'common.validation.amountTooLarge',
+  values: { limit: formatMoney(MAX_AMOUNT) },
+};
+
 export function createAmountLimitError(): UserFacingError {
-  return new UserFacingError('common.validation.amountTooLarge', {
-    limit: formatMoney(MAX_AMOUNT),
-  });
+  return new UserFacingError(AMOUNT_LIMIT_MESSAGE.key, AMOUNT_LIMIT_MESSAGE.values);
 }
 
 export function assertPositiveAmount(amount: number): void {

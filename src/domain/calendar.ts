@@ -40,6 +40,11 @@ export function getTimeOfDay(instant: Instant): string {
   return toVietnamDateTime(instant).slice(11, 16);
 }
 
+/** Returns 05/01/2027 for a day and 01/2027 for a month. `Intl` differs between phones. */
+export function formatDate(dayOrMonth: Day | Month): string {
+  return dayOrMonth.split('-').reverse().join('/');
+}
+
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekdayIndex(day: Day): number {
   return new Date(day).getUTCDay();

@@ -1,13 +1,14 @@
 import { string, type StringSchema, type ValidationError } from 'yup';
 
-import { translate } from '../locales/i18n';
-import { createAmountLimitError } from './assertions';
+import { AMOUNT_LIMIT_MESSAGE } from './assertions';
 import { MAX_AMOUNT, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from './limits';
+import type { Message } from './Message';
 import { formatInteger, parseAmount } from './money';
 import { isValidPhone } from './phone';
 import { normalizeText } from './text';
 
 // Form values stay text exactly as typed. These schemas validate them without transforming them.
+// Each reports a `Message`, which yup passes through although it types it as a string.
 
 function isBlank(text: string): boolean {
   return text.trim() === '';
@@ -18,22 +19,21 @@ export function createTextSchema(maxLength: number): StringSchema<string> {
     .defined()
     .test(
       'maxLength',
-      translate('common.validation.tooLong', { maxLength }),
+      { key: 'common.validation.tooLong', values: { maxLength } },
       (text) => normalizeText(text).length <= maxLength,
     );
 }
 
 export function createRequiredTextSchema(
   maxLength: number,
-  blankMessage: string,
+  blankMessage: Message,
 ): StringSchema<string> {
   return createTextSchema(maxLength).test('required', blankMessage, (text) => !isBlank(text));
 }
 
-export const customerNameSchema = createRequiredTextSchema(
-  MAX_NAME_LENGTH,
-  translate('common.validation.nameRequired'),
-);
+export const customerNameSchema = createRequiredTextSchema(MAX_NAME_LENGTH, {
+  key: 'common.validation.nameRequired',
+});
 
 export const noteSchema = createTextSchema(MAX_TEXT_LENGTH);
 
@@ -41,18 +41,18 @@ export const optionalPhoneSchema = string()
   .defined()
   .test(
     'phone',
-    translate('common.validation.phoneInvalid'),
+    { key: 'common.validation.phoneInvalid' },
     (text) => isBlank(text) || isValidPhone(text),
   );
 
-function findAmountTextError(text: string, minimum: 0 | 1): string | null {
+function findAmountTextError(text: string, minimum: 0 | 1): Message | null {
   const amount = parseAmount(text);
-  if (amount === null) return translate('common.validation.amountUnreadable');
-  if (amount < minimum) return translate('common.validation.amountNotPositive');
-  return amount > MAX_AMOUNT ? createAmountLimitError().userMessage : null;
+  if (amount === null) return { key: 'common.validation.amountUnreadable' };
+  if (amount < minimum) return { key: 'common.validation.amountNotPositive' };
+  return amount > MAX_AMOUNT ? AMOUNT_LIMIT_MESSAGE : null;
 }
 
-function createAmountSchema(findError: (text: string) => string | null): StringSchema<string> {
+function createAmountSchema(findError: (text: string) => Message | null): StringSchema<string> {
   return string()
     .defined()
     .test('amount', (text, context) => {
@@ -64,7 +64,7 @@ function createAmountSchema(findError: (text: string) => string | null): StringS
 export function createRequiredAmountSchema(minimum: 0 | 1): StringSchema<string> {
   return createAmountSchema((text) =>
     isBlank(text)
-      ? translate('common.validation.amountRequired')
+      ? { key: 'common.validation.amountRequired' }
       : findAmountTextError(text, minimum),
   );
 }
@@ -84,11 +84,11 @@ export function formatAmountField(amount: number): string {
 }
 
 /** Returns the first message of `schema` for `text`, or undefined when `text` is valid. */
-export function findFieldError(schema: StringSchema<string>, text: string): string | undefined {
+export function findFieldError(schema: StringSchema<string>, text: string): Message | undefined {
   try {
     schema.validateSync(text);
     return undefined;
   } catch (error) {
-    return (error as ValidationError).message;
+    return (error as ValidationError).message as unknown as Message;
   }
 }

@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 
 import { useShowToast } from '../components/Toast';
-import { getUserMessage } from '../domain/UserFacingError';
+import { formatError } from '../formatters/formatMessage';
 import type { TranslationKey } from '../locales/i18n';
 
 interface Action {
@@ -25,7 +25,7 @@ export function useAction(failureKey: TranslationKey): Action {
       try {
         await task();
       } catch (error) {
-        showToast({ message: getUserMessage(error, failureKey), isError: true });
+        showToast({ message: formatError(error, failureKey), isError: true });
       } finally {
         isRunningRef.current = false;
         setIsRunning(false);

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { AgeBand } from '../domain/debts/debtAge';
+import type { AgeBand } from '../domain/debts/reports/debtAge';
 
 export type TabParams = {
   Debts: undefined;

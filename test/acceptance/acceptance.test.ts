@@ -12,7 +12,7 @@ import {
 } from '../support/flows';
 import { createLedger, createOrder, createSale } from '../support/records';
 import {
-  expectFigure,
+  expectLabelledAmount,
   expectText,
   fill,
   findControl,
@@ -27,7 +27,7 @@ test('acceptance 1: a fresh install shows the empty state and a total of 0 ₫',
   await renderApp();
 
   await expectText('Chưa có khách nợ');
-  await expectFigure('Tổng tiền khách nợ: 0 ₫');
+  await expectLabelledAmount('Tổng tiền khách nợ: 0 ₫');
 });
 
 test('acceptance 2: a payment of 200.000 on a debt of 500.000 leaves 300.000', async () => {
@@ -35,7 +35,7 @@ test('acceptance 2: a payment of 200.000 on a debt of 500.000 leaves 300.000', a
 
   await press('Thu tiền', '2', '0', '0', '000', 'Thu 200.000 ₫');
 
-  await expectFigure('Còn nợ: 300.000 ₫');
+  await expectLabelledAmount('Còn nợ: 300.000 ₫');
   expect(await findControl('−200.000 ₫')).toHaveTextContent(/Thu tiền.*Còn nợ 300.000 ₫/);
   expect(await findControl('+500.000 ₫')).toHaveTextContent(/Ghi nợ.*Còn nợ 500.000 ₫/);
 });
@@ -66,7 +66,7 @@ test('acceptance 4: a paper row without a name is highlighted and blocks the imp
   expect((await readStoredLedger()).customers.size).toBe(0);
 
   await press('Xoá dòng 4', 'Lưu tất cả');
-  await expectFigure('Tổng tiền khách nợ: 600.000 ₫');
+  await expectLabelledAmount('Tổng tiền khách nợ: 600.000 ₫');
 });
 
 test('acceptance 5: a new order shows goods 350.000, total 380.000 and COD 280.000', async () => {
@@ -81,9 +81,9 @@ test('acceptance 5: a new order shows goods 350.000, total 380.000 and COD 280.0
     'Khách trả trước': '100.000',
   });
 
-  await expectFigure('Tiền hàng: 350.000 ₫');
-  await expectFigure('Tổng cộng: 380.000 ₫');
-  await expectFigure('Thu hộ (COD): 280.000 ₫');
+  await expectLabelledAmount('Tiền hàng: 350.000 ₫');
+  await expectLabelledAmount('Tổng cộng: 380.000 ₫');
+  await expectLabelledAmount('Thu hộ (COD): 280.000 ₫');
 });
 
 test('acceptance 6: a completed order offers only "back to shipping"', async () => {
@@ -124,10 +124,10 @@ test('acceptance 8: 120.000.000 ₫ of completed orders in 2026 is exempt, with 
 
   await press('Thuế', /^Năm:/, 'Năm 2026', 'Từ đơn hàng', 'Cách tính');
 
-  await expectFigure('2 đơn hoàn thành: 120.000.000 ₫');
-  await expectFigure('Thuế GTGT: 0 ₫');
-  await expectFigure('Thuế TNCN: 0 ₫');
-  await expectFigure(/không vượt ngưỡng.*120.000.000 ≤ 1.000.000.000/);
+  await expectLabelledAmount('2 đơn hoàn thành: 120.000.000 ₫');
+  await expectLabelledAmount('Thuế GTGT: 0 ₫');
+  await expectLabelledAmount('Thuế TNCN: 0 ₫');
+  await expectLabelledAmount(/không vượt ngưỡng.*120.000.000 ≤ 1.000.000.000/);
 });
 
 test('acceptance 9: manual revenue above the threshold follows the formulas, step by step', async () => {
@@ -136,8 +136,8 @@ test('acceptance 9: manual revenue above the threshold follows the formulas, ste
   await enterManualRevenue('1.200.000.000');
   await press('Cách tính');
 
-  await expectFigure('Thuế GTGT: 12.000.000 ₫');
-  await expectFigure('Thuế TNCN: 1.000.000 ₫');
+  await expectLabelledAmount('Thuế GTGT: 12.000.000 ₫');
+  await expectLabelledAmount('Thuế TNCN: 1.000.000 ₫');
   expect(
     screen.getAllByLabelText(/ = /).map(({ props }) => props['aria-label'].replace('\u00a0₫', '')),
   ).toEqual([

@@ -66,7 +66,7 @@ class AppDriver {
   }
 
   /** Asserts on a figure that has its label in its accessible name, such as a total. */
-  async expectFigure(name) {
+  async expectLabelledAmount(name) {
     await expect(this.page.getByRole('group', { name, exact: true }).first()).toBeVisible();
   }
 }

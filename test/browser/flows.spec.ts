@@ -24,12 +24,12 @@ test("a grocery's day from an empty app is still there after a reload", async ({
   await page.keyboard.type('Chị Mai\n0900000001\n500000\nChú Tư\n\n1tr2');
   await app.press('Lưu tất cả', /^Chị Mai/, 'Ghi nợ', '4', '5', '000', 'Ghi nợ 45.000 ₫');
   await app.press('Thu tiền', '2', '0', '0', '000', 'Thu 200.000 ₫');
-  await app.expectFigure('Còn nợ: 345.000 ₫');
+  await app.expectLabelledAmount('Còn nợ: 345.000 ₫');
 
   await page.reload();
 
-  await app.expectFigure('Tổng tiền khách nợ: 1.545.000 ₫');
-  await app.expectFigure('Đã thu hôm nay: 200.000 ₫');
+  await app.expectLabelledAmount('Tổng tiền khách nợ: 1.545.000 ₫');
+  await app.expectLabelledAmount('Đã thu hôm nay: 200.000 ₫');
 });
 
 test("an online seller's day from an empty app is still there after a reload", async ({
@@ -51,7 +51,7 @@ test("an online seller's day from an empty app is still there after a reload", a
   await app.press('Đơn hàng');
   await expect(app.getControl(/^DH0009/)).toHaveText(/Zalo.*Đang giao.*Đỗ Lan.*COD 155.000/);
   await app.press('Thuế', 'Xem năm 2026');
-  await app.expectFigure('3 đơn hoàn thành: 730.000 ₫');
+  await app.expectLabelledAmount('3 đơn hoàn thành: 730.000 ₫');
 });
 
 test('acceptance 12: a downloaded backup file restores after delete all', async ({ app }) => {
@@ -63,7 +63,7 @@ test('acceptance 12: a downloaded backup file restores after delete all', async 
   await app.press('Xoá hết');
 
   await app.pickFile('Khôi phục từ tệp', backupPath);
-  await app.expectFigure('Khách: hiện tại 0, bản sao lưu 15');
+  await app.expectLabelledAmount('Khách: hiện tại 0, bản sao lưu 15');
   await app.press('Khôi phục');
   await app.waitForText('Đã khôi phục dữ liệu');
 
@@ -124,7 +124,7 @@ test('swiping an entry offers to delete it', async ({ app }) => {
   await app.swipe(/^Thu tiền .*Chuyển khoản/, -130);
   await app.press('Xoá', 'Xoá khoản');
 
-  await app.expectFigure('Còn nợ: 1.450.000 ₫');
+  await app.expectLabelledAmount('Còn nợ: 1.450.000 ₫');
 });
 
 test('tapping the backdrop closes a sheet', async ({ app, page }) => {

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
 
+import { CRASH_STATE, enterState, STATES, waitForPaint } from './allStates';
 import { test } from './AppDriver';
 import { enlargeText, SMALL_VIEWPORT } from './displays';
-import { CRASH_STATE, enterState, STATES, waitForPaint } from './states';
 
 /** Returns the text that leaves the screen sideways, and the amounts that are cut short or wrapped. */
 function findOverflowingText(page) {

@@ -1,6 +1,6 @@
+import { CRASH_STATE, enterState, STATES, waitForPaint } from './allStates';
 import { test } from './AppDriver';
 import { enlargeText, LARGE_VIEWPORT, SMALL_VIEWPORT } from './displays';
-import { CRASH_STATE, enterState, STATES, waitForPaint } from './states';
 
 async function captureThemes(page, displayName, stateName) {
   for (const colorScheme of ['dark', 'light']) {

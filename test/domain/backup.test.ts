@@ -10,8 +10,8 @@ import { listAllEntries } from '../../src/domain/ledger/ledger';
 import { calculateOrderTotals } from '../../src/domain/orders/totals';
 import { UserFacingError } from '../../src/domain/UserFacingError';
 import { BACKUP_V1_TEXT, mutateBackup, readBackup, writeBackup } from '../support/backups';
+import { getErrorMessage } from '../support/errors';
 import { createCustomer, createDebt, createLedger, NOW } from '../support/records';
-import { getRefusal } from '../support/refusals';
 
 describe('the frozen version 1 backup', () => {
   const ledger = readBackup(BACKUP_V1_TEXT);
@@ -101,7 +101,7 @@ test.each([
   ['{"app":', 'Tệp bị hỏng, bị thiếu một phần hoặc không phải tệp sao lưu.'],
   ['null', 'Tệp này không phải do Sổ Tiệm tạo.'],
 ])('the text "%s" is refused with: %s', (text, message) => {
-  expect(getRefusal(() => readBackup(text))).toBe(message);
+  expect(getErrorMessage(() => readBackup(text))).toBe(message);
 });
 
 test.each([
@@ -150,7 +150,7 @@ test.each([
     (file) => (file.orders[0].completedAt = null),
   ],
 ])('a damaged backup is refused with: %s', (message, mutate) => {
-  expect(getRefusal(() => readBackup(mutateBackup(mutate)))).toContain(message);
+  expect(getErrorMessage(() => readBackup(mutateBackup(mutate)))).toContain(message);
 });
 
 describe('a damaged backup is refused or satisfies every rule', () => {

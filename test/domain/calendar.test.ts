@@ -1,5 +1,5 @@
 import { getDay, getMonthRange, getTimeOfDay, moveToDay } from '../../src/domain/calendar';
-import { formatDayHeading } from '../../src/domain/dateFormat';
+import { formatDayHeading } from '../../src/formatters/dateFormat';
 import { NOW } from '../support/records';
 
 test('getDay returns the day in Vietnam when the UTC day differs', () => {

@@ -8,8 +8,8 @@ import {
 import { addEntry, deleteEntry, updateEntry } from '../../src/domain/debts/entryCommands';
 import { EMPTY_LEDGER, getEntries } from '../../src/domain/ledger/ledger';
 import { hasChangedSince } from '../../src/domain/ledger/statistics';
+import { getErrorMessage } from '../support/errors';
 import { createCustomer, createDebt, createLedger, NOW, runCommand } from '../support/records';
-import { getRefusal } from '../support/refusals';
 
 const customerId = 'customer1';
 const LEDGER = createLedger({
@@ -31,7 +31,7 @@ test.each([
   [0, 'Số tiền phải lớn hơn 0'],
   [10_000_000_001, 'Số tiền tối đa là 10.000.000.000 ₫'],
 ])('addEntry refuses the amount %d', (amount, message) => {
-  expect(getRefusal(() => runAddEntry({ amount }))).toBe(message);
+  expect(getErrorMessage(() => runAddEntry({ amount }))).toBe(message);
 });
 
 test('addEntry accepts the largest amount', () => {
@@ -41,7 +41,7 @@ test('addEntry accepts the largest amount', () => {
 });
 
 test('addEntry refuses tomorrow', () => {
-  expect(getRefusal(() => runAddEntry({ day: '2027-01-11' }))).toBe(
+  expect(getErrorMessage(() => runAddEntry({ day: '2027-01-11' }))).toBe(
     'Không chọn được ngày trong tương lai',
   );
 });
@@ -81,7 +81,7 @@ test('a write-off is stored as a payment with isWriteOff', () => {
 });
 
 test('a write-off above the balance is refused', () => {
-  expect(getRefusal(() => runAddEntry({ kind: 'writeOff', amount: 203_001 }))).toBe(
+  expect(getErrorMessage(() => runAddEntry({ kind: 'writeOff', amount: 203_001 }))).toBe(
     'Không bớt được nhiều hơn số còn nợ',
   );
 });
@@ -103,7 +103,7 @@ test('raising a write-off above the balance is refused', () => {
     day: null,
   };
 
-  expect(getRefusal(() => runCommand(ledger, updateEntry, input))).toBe(
+  expect(getErrorMessage(() => runCommand(ledger, updateEntry, input))).toBe(
     'Không bớt được nhiều hơn số còn nợ',
   );
 });
@@ -137,7 +137,7 @@ test('updateEntry keeps the time when the day is unchanged', () => {
 
 test('setDueDay refuses a past day', () => {
   expect(
-    getRefusal(() => runCommand(LEDGER, setDueDay, { customerId, dueDay: '2027-01-09' })),
+    getErrorMessage(() => runCommand(LEDGER, setDueDay, { customerId, dueDay: '2027-01-09' })),
   ).toBe('Ngày hẹn trả phải từ hôm nay trở đi.');
 });
 

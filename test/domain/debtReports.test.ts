@@ -2,17 +2,14 @@ import * as fc from 'fast-check';
 
 import { ledgerArbitrary } from '../../dev/data/ledgerArbitrary';
 import { getDayRange, getYearRange } from '../../src/domain/calendar';
-import { AGE_BANDS, calculateDebtAges } from '../../src/domain/debts/debtAge';
-import { calculateCreditSales, calculateDebtFlow } from '../../src/domain/debts/debtFlow';
-import { formatDueDay } from '../../src/domain/debts/debtFormat';
-import { createFlowReport } from '../../src/domain/debts/flowReport';
 import { listRecentAmounts } from '../../src/domain/debts/history';
 import { findSimilarCustomers, getDebtOverview } from '../../src/domain/debts/overview';
-import {
-  createStatement,
-  formatStatement,
-  STATEMENT_RANGES,
-} from '../../src/domain/debts/statement';
+import { AGE_BANDS, calculateDebtAges } from '../../src/domain/debts/reports/debtAge';
+import { calculateCreditSales, calculateDebtFlow } from '../../src/domain/debts/reports/debtFlow';
+import { createFlowReport } from '../../src/domain/debts/reports/flowReport';
+import { createStatement, STATEMENT_RANGES } from '../../src/domain/debts/reports/statement';
+import { formatDueDay } from '../../src/formatters/debtFormat';
+import { formatStatement } from '../../src/formatters/formatStatement';
 import { createCustomer, createDebt, createLedger, createPayment } from '../support/records';
 
 const TODAY = '2027-01-10';

@@ -6,6 +6,7 @@ import { changeOrderStatuses, correctCompletionDay } from '../../src/domain/orde
 import { recordOrderAsDebt } from '../../src/domain/orders/recordOrderAsDebt';
 import { calculateOrderTotals } from '../../src/domain/orders/totals';
 import { readBackup, writeBackup } from '../support/backups';
+import { getErrorMessage } from '../support/errors';
 import { parseShopeeRows } from '../support/exports';
 import {
   createContext,
@@ -14,7 +15,6 @@ import {
   createOrderItem,
   runCommand,
 } from '../support/records';
-import { getRefusal } from '../support/refusals';
 
 const STATUS = 'Trạng Thái Đơn Hàng';
 const SHIPPING = { [STATUS]: 'Đang giao', 'Mã vận đơn': 'SPX1' };
@@ -123,6 +123,7 @@ test('an order recorded in the debt book keeps its status', () => {
   const ledger = runCommand(createLedger({ orders: [order] }), recordOrderAsDebt, {
     orderId: order.id,
     customerId: null,
+    note: 'Đơn DH0001',
   });
 
   expect(importFiles([FULLY_RETURNED], ledger).orders[0].status).toBe('completed');
@@ -155,7 +156,7 @@ test('summarizeImport counts new, updated and unchanged orders', () => {
 
 test('a file with an order after today is refused', () => {
   expect(
-    getRefusal(() => importFiles([{ 'Thời gian hoàn thành đơn hàng': '2027-05-01' }])),
+    getErrorMessage(() => importFiles([{ 'Thời gian hoàn thành đơn hàng': '2027-05-01' }])),
   ).toContain('01/05/2027, sau hôm nay');
 });
 
@@ -165,7 +166,7 @@ test('an import that would take the ledger past the backup limit is refused', ()
     orders: Array.from({ length: 900 }, () => createOrder({ items })),
   });
 
-  expect(getRefusal(() => importFiles([COMPLETED], ledger))).toContain(
+  expect(getErrorMessage(() => importFiles([COMPLETED], ledger))).toContain(
     'vượt giới hạn sao lưu 200 MB',
   );
 });

@@ -2,7 +2,6 @@ import { getYearRange } from '../../src/domain/calendar';
 import { deleteCustomer } from '../../src/domain/debts/customerCommands';
 import { findLinkedEntry } from '../../src/domain/debts/lookup';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
-import { formatCourierSummary } from '../../src/domain/orders/formatCourierSummary';
 import {
   addOrder,
   changeOrderStatuses,
@@ -18,6 +17,8 @@ import { calculateRevenue } from '../../src/domain/orders/revenue';
 import { listAllowedStatuses } from '../../src/domain/orders/statusTransitions';
 import { suggestCustomers, suggestProducts } from '../../src/domain/orders/suggestions';
 import { calculateOrderTotals } from '../../src/domain/orders/totals';
+import { formatCourierSummary } from '../../src/formatters/formatCourierSummary';
+import { getErrorMessage } from '../support/errors';
 import {
   createCustomer,
   createLedger,
@@ -28,7 +29,6 @@ import {
   NOW,
   runCommand,
 } from '../support/records';
-import { getRefusal } from '../support/refusals';
 
 const orderId = 'order1';
 
@@ -74,9 +74,9 @@ test.each([
   ],
   ['Trả trước không được lớn hơn tổng đơn 380.000 ₫', { prepaid: 380_001 }],
 ])('addOrder refuses with: %s', (message, overrides) => {
-  expect(getRefusal(() => runCommand(EMPTY_LEDGER, addOrder, createOrderInput(overrides)))).toBe(
-    message,
-  );
+  expect(
+    getErrorMessage(() => runCommand(EMPTY_LEDGER, addOrder, createOrderInput(overrides))),
+  ).toBe(message);
 });
 
 test('addOrder accepts a prepaid amount equal to the total', () => {
@@ -92,7 +92,7 @@ test('the code of a deleted order is not reused', () => {
 });
 
 test('deleteOrder refuses an order that is not cancelled', () => {
-  expect(getRefusal(() => runCommand(createLedgerWithOrder(), deleteOrder, orderId))).toBe(
+  expect(getErrorMessage(() => runCommand(createLedgerWithOrder(), deleteOrder, orderId))).toBe(
     'Chỉ xoá được đơn đã huỷ.',
   );
 });
@@ -121,7 +121,7 @@ test.each([
 
 test('changeOrderStatuses refuses a transition that is not allowed', () => {
   expect(
-    getRefusal(() => changeStatus(createLedgerWithOrder({ status: 'completed' }), 'pending')),
+    getErrorMessage(() => changeStatus(createLedgerWithOrder({ status: 'completed' }), 'pending')),
   ).toBe('Đơn DH0001 không chuyển sang trạng thái này được.');
 });
 
@@ -154,7 +154,7 @@ test('correctCompletionDay refuses a future day', () => {
   const ledger = createLedgerWithOrder({ status: 'completed' });
 
   expect(
-    getRefusal(() => runCommand(ledger, correctCompletionDay, { orderId, day: '2027-01-11' })),
+    getErrorMessage(() => runCommand(ledger, correctCompletionDay, { orderId, day: '2027-01-11' })),
   ).toBe('Không chọn được ngày trong tương lai');
 });
 
@@ -170,8 +170,12 @@ test('markOrderPaid leaves no COD to collect', () => {
 
 test('recordOrderAsDebt refuses an order that is not completed', () => {
   expect(
-    getRefusal(() =>
-      runCommand(createLedgerWithOrder(), recordOrderAsDebt, { orderId, customerId: null }),
+    getErrorMessage(() =>
+      runCommand(createLedgerWithOrder(), recordOrderAsDebt, {
+        orderId,
+        customerId: null,
+        note: 'Đơn DH0001',
+      }),
     ),
   ).toBe('Đơn này chưa hoàn thành.');
 });
@@ -180,7 +184,7 @@ describe('an order recorded as a debt', () => {
   const ledger = runCommand(
     createLedgerWithOrder({ status: 'completed', prepaid: 50_000 }),
     recordOrderAsDebt,
-    { orderId, customerId: 'customer1' },
+    { orderId, customerId: 'customer1', note: 'Đơn DH0001' },
   );
   const unchangedAmounts = { items: [createOrderItem()], shippingFee: 0, prepaid: 50_000 };
 
@@ -193,12 +197,12 @@ describe('an order recorded as a debt', () => {
   });
 
   test.each([
-    ['a second recording', recordOrderAsDebt, { orderId, customerId: null }],
+    ['a second recording', recordOrderAsDebt, { orderId, customerId: null, note: 'Đơn DH0001' }],
     ['a status change', changeOrderStatuses, { orderIds: [orderId], status: 'shipping' }],
     ['an edit of its amounts', updateOrder, createOrderInput({ orderId })],
     ['a payment', markOrderPaid, orderId],
   ])('refuses %s', (_name, command, input) => {
-    expect(getRefusal(() => runCommand(ledger, command, input))).toContain('đã ghi vào sổ nợ');
+    expect(getErrorMessage(() => runCommand(ledger, command, input))).toContain('đã ghi vào sổ nợ');
   });
 
   test('accepts an edit of its note', () => {

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import { parseOrderExport } from '../../src/domain/marketplace/parseOrderExport';
 import { UserFacingError } from '../../src/domain/UserFacingError';
+import { getErrorMessage, matchMessage } from '../support/errors';
 import { createShopeeRows, parseShopeeRows } from '../support/exports';
-import { getRefusal } from '../support/refusals';
 
 test.each([
   ['a title and an empty row above the header', (rows) => [['Đơn tháng 12'], [], ...rows]],
@@ -44,20 +44,22 @@ test.each([
 
 test('dates whose day and month cannot be told apart are refused', () => {
   expect(
-    getRefusal(() => parseShopeeRows({ 'Mã đơn hàng': 'ABCDEF', 'Ngày đặt hàng': '03/12/2026' })),
+    getErrorMessage(() =>
+      parseShopeeRows({ 'Mã đơn hàng': 'ABCDEF', 'Ngày đặt hàng': '03/12/2026' }),
+    ),
   ).toContain('ngày trước hay tháng trước');
 });
 
 test('a missing column is named', () => {
   const rows = createShopeeRows({}).map((row) => row.filter((_cell, index) => index !== 5));
 
-  expect(getRefusal(() => parseOrderExport(rows))).toBe(
+  expect(getErrorMessage(() => parseOrderExport(rows))).toBe(
     'Tệp thiếu cột “Giá gốc”. Hãy tải lại tệp từ sàn.',
   );
 });
 
 test('a table of another kind is refused', () => {
-  expect(getRefusal(() => parseOrderExport([['Tên', 'Số tiền']]))).toContain(
+  expect(getErrorMessage(() => parseOrderExport([['Tên', 'Số tiền']]))).toContain(
     'không phải tệp đơn hàng',
   );
 });
@@ -77,7 +79,7 @@ test.each([
 ])('a row whose %s is %s is skipped with its reason', (column, text, reason) => {
   expect(parseShopeeRows({ [column]: text })).toMatchObject({
     orders: [],
-    skippedRows: [{ rowNumber: 2, reason: expect.stringContaining(reason) }],
+    skippedRows: [{ rowNumber: 2, reason: matchMessage(reason) }],
   });
 });
 
@@ -85,7 +87,7 @@ test('one bad row skips its whole order, also when the rows are not adjacent', (
   const { skippedRows } = parseShopeeRows({}, { 'Mã đơn hàng': 'OTHER' }, { 'Số lượng': 'x' });
 
   expect(skippedRows).toMatchObject([
-    { rowNumber: 2, reason: 'Cùng đơn với dòng 4 bị lỗi' },
+    { rowNumber: 2, reason: matchMessage('Cùng đơn với dòng 4 bị lỗi') },
     { rowNumber: 4 },
   ]);
 });
@@ -109,7 +111,7 @@ test('an id that is only a text marker is skipped', () => {
 });
 
 test('a file whose ids were rounded to 15 digits is refused', () => {
-  expect(getRefusal(() => parseShopeeRows({ 'Mã đơn hàng': '580123456789012000' }))).toContain(
+  expect(getErrorMessage(() => parseShopeeRows({ 'Mã đơn hàng': '580123456789012000' }))).toContain(
     'bị bảng tính làm tròn',
   );
 });
@@ -134,7 +136,7 @@ test('a TikTok Shop file in which Excel swapped only some dates is refused', () 
     date,
   ]);
 
-  expect(getRefusal(() => parseOrderExport([header, ...rows]))).toContain(
+  expect(getErrorMessage(() => parseOrderExport([header, ...rows]))).toContain(
     'ngày trước hay tháng trước',
   );
 });

@@ -2,10 +2,8 @@ import * as fc from 'fast-check';
 import { array, boolean, number, object, string } from 'yup';
 
 import ruleSets from '../../assets/tax-rule-sets.json';
-import { createEstimateDraft } from '../../src/domain/tax/estimateCommands';
 import { estimateTax } from '../../src/domain/tax/estimateTax';
-import { findYearToReport, formatFilingDeadline } from '../../src/domain/tax/period';
-import { selectRevenueBookContent } from '../../src/domain/tax/revenueBook';
+import { findYearToReport } from '../../src/domain/tax/period';
 import { getTaxRuleSet } from '../../src/domain/tax/ruleSets';
 import {
   BLANK_AMOUNT_TEXTS,
@@ -13,7 +11,12 @@ import {
   summarizePeriodOrders,
 } from '../../src/domain/tax/taxForm';
 import { SECTOR_KEYS } from '../../src/domain/tax/types';
+import { createEstimateDraft } from '../../src/formatters/createEstimateDraft';
+import { formatMessage } from '../../src/formatters/formatMessage';
+import { selectRevenueBookContent } from '../../src/formatters/revenueBook';
+import { formatFilingDeadline } from '../../src/formatters/taxFormat';
 import cases from '../fixtures/tax.json';
+import { matchMessage } from '../support/errors';
 import { createSale } from '../support/records';
 
 describe.each(ruleSets)('rule set $version', (ruleSet) => {
@@ -94,7 +97,9 @@ describe.each(cases)(
     });
 
     test('a calculator reproduces each step, and the last step is the total', () => {
-      const arithmeticSteps = result.steps.filter(({ formula }) => !/[a-z≤]/.test(formula));
+      const arithmeticSteps = result.steps.filter(
+        ({ formula }) => !/[a-z≤]/.test(formatMessage(formula)),
+      );
 
       expect(arithmeticSteps.map(({ formula }) => evaluateFormula(formula))).toEqual(
         arithmeticSteps.map(({ value }) => value),
@@ -200,7 +205,7 @@ describe('evaluateTaxForm for Q1 2026, with orders of 100 million in Q1 and 500 
   ])('gives no result when %s is %s', (field, text, message) => {
     expect(evaluateForm({ [field]: text })).toMatchObject({
       figures: null,
-      errors: { [field]: expect.stringContaining(message) },
+      errors: { [field]: matchMessage(message) },
     });
   });
 

@@ -1,6 +1,6 @@
 import { QRPay } from 'vietnam-qr-pay';
 
-import { searchBanks } from '../../src/domain/debts/banks';
+import { searchBanks } from '../../src/domain/debts/bank/banks';
 import { createVietQrPayload } from '../../src/domain/debts/createVietQrPayload';
 import cases from '../fixtures/text-input.json';
 

@@ -3,13 +3,14 @@ import { readFileSync } from 'node:fs';
 import { read, utils, write } from '@e965/xlsx';
 import { zipSync } from 'fflate';
 
-import { createDebtBook } from '../../src/domain/debts/createDebtBook';
 import { parseOrderExport } from '../../src/domain/marketplace/parseOrderExport';
 import { calculateGoodsValue } from '../../src/domain/orders/totals';
-import { createRevenueBook } from '../../src/domain/tax/revenueBook';
 import { readSpreadsheetRows } from '../../src/files/spreadsheet';
 import { writeSpreadsheet } from '../../src/files/writeSpreadsheet';
+import { createDebtBook } from '../../src/formatters/createDebtBook';
+import { createRevenueBook } from '../../src/formatters/revenueBook';
 import expected from '../fixtures/marketplace/expected.json';
+import { matchMessage } from '../support/errors';
 import {
   createCustomer,
   createDebt,
@@ -120,7 +121,7 @@ test.each([
     'nhiều trang tính',
   ],
 ])('%s is refused', async (_name, readFile, message) => {
-  await expect(readFile()).rejects.toMatchObject({ userMessage: expect.stringContaining(message) });
+  await expect(readFile()).rejects.toEqual(matchMessage(message));
 });
 
 describe('the revenue book', () => {

@@ -4,7 +4,7 @@ import { readSpreadsheetRows } from '../../src/files/spreadsheet';
 import { BANK_ACCOUNT, createDebtorLedger, openDebtor } from '../support/flows';
 import { createDebt } from '../support/records';
 import {
-  expectFigure,
+  expectLabelledAmount,
   expectText,
   fill,
   findControl,
@@ -72,7 +72,7 @@ test('without an account, the QR button leads to the form, a test code and then 
   await expectText('Quét thử trước khi dùng');
   await press('Xong');
 
-  await expectFigure('Mã QR chuyển khoản 500.000 ₫');
+  await expectLabelledAmount('Mã QR chuyển khoản 500.000 ₫');
   await expectText('Sacombank · 0011012345678');
   await expectText('LE THI BA');
 });
@@ -127,7 +127,7 @@ describe('the debt report', () => {
 
     await press('Theo tháng');
 
-    await expectFigure('01/2027, Nợ mới 500.000 ₫, Đã thu 0 ₫');
+    await expectLabelledAmount('01/2027, Nợ mới 500.000 ₫, Đã thu 0 ₫');
   });
 
   test('leads from an age band to its customers', async () => {
@@ -135,7 +135,7 @@ describe('the debt report', () => {
 
     await press('Dưới 30 ngày', 'Nguyễn Thị Mai');
 
-    await expectFigure('Còn nợ: 500.000 ₫');
+    await expectLabelledAmount('Còn nợ: 500.000 ₫');
   });
 
   test('shares the debt book as a spreadsheet', async () => {

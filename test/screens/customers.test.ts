@@ -4,7 +4,7 @@ import { createContactStandIn } from '../../dev/standIns/contacts';
 import { createDebtorLedger, openDebtor } from '../support/flows';
 import { createCustomer, createDebt, createLedger } from '../support/records';
 import {
-  expectFigure,
+  expectLabelledAmount,
   expectText,
   fill,
   findControl,
@@ -25,7 +25,7 @@ test('saving a customer with an opening balance leads to the detail', async () =
 
   await press('Lưu khách');
 
-  await expectFigure('Còn nợ: 645.000 ₫');
+  await expectLabelledAmount('Còn nợ: 645.000 ₫');
   await expectText('Thứ Ba, 01/12/2026');
 });
 
@@ -100,7 +100,7 @@ describe('adding a customer whose name exists', () => {
 
     await press('0900 000 001 · Còn nợ 500.000 ₫');
 
-    await expectFigure('Còn nợ: 500.000 ₫');
+    await expectLabelledAmount('Còn nợ: 500.000 ₫');
   });
 
   test('still allows a namesake', async () => {
@@ -138,10 +138,10 @@ test('deleting a customer returns to the overview, and undo brings the debt back
   await openDebtor();
 
   await press('Tuỳ chọn khác', 'Xoá khách', 'Xoá khách');
-  await expectFigure('Tổng tiền khách nợ: 0 ₫');
+  await expectLabelledAmount('Tổng tiền khách nợ: 0 ₫');
   await press('Hoàn tác');
 
-  await expectFigure('Tổng tiền khách nợ: 500.000 ₫');
+  await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
 });
 
 test('tapping the phone number dials its digits only', async () => {

@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { getEntries } from '../../src/domain/ledger/ledger';
 import { createDebtorLedger, openDebtor } from '../support/flows';
 import {
-  expectFigure,
+  expectLabelledAmount,
   expectText,
   fill,
   findControl,
@@ -26,7 +26,7 @@ test('a payment in full takes four taps from the overview', async () => {
 
   await press('Nguyễn Thị Mai', 'Thu tiền', 'Trả hết 500.000', 'Thu 500.000 ₫');
 
-  await expectFigure('Còn nợ: 0 ₫');
+  await expectLabelledAmount('Còn nợ: 0 ₫');
 });
 
 test('a repeated debt takes four taps from the overview', async () => {
@@ -34,7 +34,7 @@ test('a repeated debt takes four taps from the overview', async () => {
 
   await press('Nguyễn Thị Mai', 'Ghi nợ', '500.000', 'Ghi nợ 500.000 ₫');
 
-  await expectFigure('Còn nợ: 1.000.000 ₫');
+  await expectLabelledAmount('Còn nợ: 1.000.000 ₫');
 });
 
 test('the sheet previews the balance after the entry', async () => {
@@ -126,7 +126,7 @@ test('an overpayment is saved only after a warning, and is labelled', async () =
   expect(await readAmounts(app)).toEqual([500_000]);
   await press('Vẫn thu');
 
-  await expectFigure('Khách trả dư: −100.000 ₫');
+  await expectLabelledAmount('Khách trả dư: −100.000 ₫');
 });
 
 test('an entry at 06:30 in Vietnam is grouped under today on a device in UTC', async () => {
@@ -155,7 +155,7 @@ test('an entry is edited after confirmation', async () => {
 
   await press('+500.000 ₫', 'Sửa', 'Xoá một số', 'Lưu 50.000 ₫', 'Lưu thay đổi');
 
-  await expectFigure('Còn nợ: 50.000 ₫');
+  await expectLabelledAmount('Còn nợ: 50.000 ₫');
 });
 
 test('an entry is deleted after confirmation', async () => {
@@ -230,8 +230,8 @@ test("a write-off lowers the balance but not the day's collections", async () =>
 
   await press('Tuỳ chọn khác', 'Bớt nợ', '3', '000', 'Bớt 3.000 ₫', 'Quay lại');
 
-  await expectFigure('Tổng tiền khách nợ: 497.000 ₫');
-  await expectFigure('Đã thu hôm nay: 0 ₫');
+  await expectLabelledAmount('Tổng tiền khách nợ: 497.000 ₫');
+  await expectLabelledAmount('Đã thu hôm nay: 0 ₫');
 });
 
 if (Platform.OS === 'android') {

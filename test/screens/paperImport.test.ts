@@ -3,7 +3,7 @@ import { TextInput } from 'react-native';
 
 import { fillPaperRows } from '../support/flows';
 import {
-  expectFigure,
+  expectLabelledAmount,
   expectText,
   fill,
   fireAndSettle,
@@ -56,7 +56,7 @@ test('pasted lines become rows that can be saved', async () => {
   await pasteLines('Chị Mai 0900000001 250k\nChú Tư: 1tr2');
   await press('Lưu tất cả');
 
-  await expectFigure('Tổng tiền khách nợ: 1.450.000 ₫');
+  await expectLabelledAmount('Tổng tiền khách nợ: 1.450.000 ₫');
 });
 
 test('a pasted line without an amount is kept and highlighted', async () => {
@@ -74,7 +74,7 @@ test('amounts under 1.000 can be read as thousands', async () => {
 
   await press('Đọc là nghìn đồng');
 
-  await expectFigure('2 khách: 255.000 ₫');
+  await expectLabelledAmount('2 khách: 255.000 ₫');
 });
 
 test('saving an amount under 1.000 asks first', async () => {

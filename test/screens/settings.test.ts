@@ -7,7 +7,7 @@ import { createDebtorLedger, deleteAllData } from '../support/flows';
 import { NOW } from '../support/records';
 import {
   createDeferred,
-  expectFigure,
+  expectLabelledAmount,
   expectText,
   fill,
   findControl,
@@ -92,7 +92,7 @@ test("the restore confirmation shows the file's date and counts beside the curre
   await pickBackup(BACKUP_V1_TEXT);
 
   await expectText('Sao lưu lúc 17:00 ngày 05/01/2027');
-  await expectFigure('Khách: hiện tại 1, bản sao lưu 2');
+  await expectLabelledAmount('Khách: hiện tại 1, bản sao lưu 2');
 });
 
 test('an invalid backup names its cause and changes nothing', async () => {
@@ -139,7 +139,7 @@ test('a mistaken restore is undone from the snapshot list', async () => {
 
   await press(/^Bản lưu tự động/, /Trước lần khôi phục/, 'Khôi phục', 'Sổ nợ');
 
-  await expectFigure('Tổng tiền khách nợ: 500.000 ₫');
+  await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
   expect((await readStoredLedger()).settings.nextOrderNumber).toBe(43);
 });
 
@@ -208,7 +208,7 @@ describe('at start', () => {
 
     await press('Thử lại');
 
-    await expectFigure('Tổng tiền khách nợ: 500.000 ₫');
+    await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
   });
 
   test('an unreadable store is recovered from a backup file', async () => {
@@ -217,7 +217,7 @@ describe('at start', () => {
 
     await press('Khôi phục từ tệp', 'Khôi phục');
 
-    await expectFigure('Tổng tiền khách nợ: 300.000 ₫');
+    await expectLabelledAmount('Tổng tiền khách nợ: 300.000 ₫');
   });
 
   test('a store in a newer format offers no way to overwrite it', async () => {
@@ -233,7 +233,7 @@ describe('at start', () => {
 
     await press('Lấy lại bản 10/01/2027', 'Khôi phục');
 
-    await expectFigure('Tổng tiền khách nợ: 500.000 ₫');
+    await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
   });
 
   test('a declined snapshot is kept out of the rotation', async () => {

@@ -4,7 +4,7 @@ import { readSpreadsheetRows } from '../../src/files/spreadsheet';
 import { createDebtorLedger, enterManualRevenue } from '../support/flows';
 import { createSale } from '../support/records';
 import {
-  expectFigure,
+  expectLabelledAmount,
   expectText,
   fill,
   fireAndSettle,
@@ -36,7 +36,7 @@ test('the result follows the sector', async () => {
 
   await press(/^Ngành nghề/, /Quán ăn, quán nước/);
 
-  await expectFigure('Thuế GTGT: 36.000.000 ₫');
+  await expectLabelledAmount('Thuế GTGT: 36.000.000 ₫');
 });
 
 test('the sector and the method are remembered', async () => {
@@ -61,7 +61,7 @@ test('credit sales are offered as other revenue', async () => {
 
   await press('Doanh thu khác', 'Điền số này');
 
-  await expectFigure('Thuế GTGT: 12.005.000 ₫');
+  await expectLabelledAmount('Thuế GTGT: 12.005.000 ₫');
 });
 
 test('with costs entered, a line names the cheaper method', async () => {
@@ -82,7 +82,7 @@ test.each([
 
   await fill({ 'Thuế sàn đã khấu trừ': text });
 
-  await expectFigure(expected);
+  await expectLabelledAmount(expected);
 });
 
 test('the VAT switch lowers the VAT of 2026', async () => {
@@ -92,7 +92,7 @@ test('the VAT switch lowers the VAT of 2026', async () => {
 
   await fireAndSettle(screen.getByLabelText(VAT_SWITCH), 'valueChange', true);
 
-  await expectFigure('Thuế GTGT: 9.600.000 ₫');
+  await expectLabelledAmount('Thuế GTGT: 9.600.000 ₫');
 });
 
 test('2027 has no VAT switch', async () => {
@@ -135,8 +135,8 @@ test('a saved estimate keeps its figures after the orders change', async () => {
 
   await press('Thuế', 'Cả năm 2027');
 
-  await expectFigure('Thuế ước tính: 12.700.000 ₫');
-  await expectFigure('Bảng quy định: 2027.1');
+  await expectLabelledAmount('Thuế ước tính: 12.700.000 ₫');
+  await expectLabelledAmount('Bảng quy định: 2027.1');
 });
 
 test('a saved estimate can be deleted', async () => {

@@ -113,7 +113,7 @@ export async function expectText(text) {
 }
 
 /** Asserts on a figure that has its label in its accessible name, such as a total. */
-export async function expectFigure(name) {
+export async function expectLabelledAmount(name) {
   expect(await screen.findAllByLabelText(name)).not.toHaveLength(0);
 }
 

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import type { Localizable } from '../../domain/Message';
+import { formatMessage } from '../../formatters/formatMessage';
 import { FIELD_HEIGHT, RADII } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { AppText, Caption } from '../AppText';
@@ -10,14 +12,14 @@ export interface FieldProps {
   readonly label: string;
   readonly isRequired?: boolean;
   readonly hint?: string;
-  readonly error?: string;
+  readonly error?: Localizable;
 }
 
-export function FieldError({ message }: { message: string }): ReactElement {
+export function FieldError({ message }: { message: Localizable }): ReactElement {
   return (
     <Row gap={4} role="alert" aria-live="polite" style={{ alignItems: 'flex-start' }}>
       <Icon name="alert-circle-outline" color="danger" size={17} />
-      <Caption color="danger">{message}</Caption>
+      <Caption color="danger">{formatMessage(message)}</Caption>
     </Row>
   );
 }

@@ -1,4 +1,3 @@
-import { translate } from '../../locales/i18n';
 import type vi from '../../locales/vi.json';
 import { formatInteger } from '../money';
 import { UserFacingError } from '../UserFacingError';
@@ -10,7 +9,10 @@ export type RecordFault = keyof typeof vi.backup.recordFaults;
 export class InvalidRecordError extends UserFacingError {
   constructor(collectionName: CollectionName, index: number, fault: RecordFault, field = '') {
     super(`backup.recordFaults.${fault}`, {
-      record: translate(`backup.records.${collectionName}`, { number: formatInteger(index + 1) }),
+      record: {
+        key: `backup.records.${collectionName}`,
+        values: { number: formatInteger(index + 1) },
+      },
       field,
     });
   }

@@ -1,7 +1,7 @@
 import { object, type AnyObjectSchema } from 'yup';
 
 import { isValidDay } from '../calendar';
-import { ACCOUNT_NUMBER_PATTERN, BANK_BIN_PATTERN } from '../debts/bankAccount';
+import { ACCOUNT_NUMBER_PATTERN, BANK_BIN_PATTERN } from '../debts/bank/bankAccount';
 import { ENTRY_TYPES } from '../debts/types';
 import { THEME_PREFERENCES, type BankAccount, type Settings } from '../ledger/settings';
 import {

@@ -2,7 +2,11 @@ import { QRPay } from 'vietnam-qr-pay';
 
 import { removeDiacritics } from '../search';
 import { truncateText } from '../text';
-import { ACCOUNT_NUMBER_PATTERN, BANK_BIN_PATTERN, normalizeAccountNumber } from './bankAccount';
+import {
+  ACCOUNT_NUMBER_PATTERN,
+  BANK_BIN_PATTERN,
+  normalizeAccountNumber,
+} from './bank/bankAccount';
 
 interface VietQrInput {
   readonly bankBin: string;

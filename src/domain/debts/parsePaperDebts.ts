@@ -1,7 +1,7 @@
 import { parseAmount } from '../money';
 import { findPhone, isValidPhone, normalizePhone } from '../phone';
 import { foldText } from '../search';
-import { parsePaperLine, removeListMarker, type PaperDebt } from './parsePaperLine';
+import { parsePaperLine, removeListMarker, type PaperDebt } from './paper/parsePaperLine';
 
 interface Columns {
   readonly separator: RegExp;

@@ -1,4 +1,3 @@
-import { translate } from '../../locales/i18n';
 import { createAmountLimitError } from '../assertions';
 import { MAX_AMOUNT, MAX_NAME_LENGTH, MAX_REFERENCE_LENGTH, MAX_TEXT_LENGTH } from '../limits';
 import { Decimal, roundAmount, sumAmounts } from '../money';
@@ -6,6 +5,7 @@ import { findAmountsError } from '../orders/orderRules';
 import { isValidPhone, normalizePhone } from '../phone';
 import { normalizeText, truncateText } from '../text';
 import { UserFacingError } from '../UserFacingError';
+import { DEFAULT_CUSTOMER_NAMES } from './formats';
 import { SCIENTIFIC_NOTATION, type OrderLine } from './readOrderLine';
 import type { ExportRow } from './readTable';
 import type { ExportedOrder, MarketplaceChannel } from './types';
@@ -24,8 +24,7 @@ function readCustomer(
   { getCell }: ExportRow,
   channel: MarketplaceChannel,
 ): Pick<ExportedOrder, 'customerName' | 'phone' | 'address'> {
-  const name =
-    getCell('recipient') || getCell('username') || translate(`orderImport.defaultNames.${channel}`);
+  const name = getCell('recipient') || getCell('username') || DEFAULT_CUSTOMER_NAMES[channel];
   const address = [getCell('address'), getCell('province')].filter(Boolean).join(', ');
   return {
     customerName: truncateText(normalizeText(name), MAX_NAME_LENGTH),

@@ -116,3 +116,9 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
     },
   },
 ];
+
+/** Stored as the customer of an order whose recipient and username are both masked. */
+export const DEFAULT_CUSTOMER_NAMES: Record<MarketplaceChannel, string> = {
+  shopee: 'Khách Shopee',
+  tiktok: 'Khách TikTok Shop',
+};

@@ -1,6 +1,5 @@
 import { estimateBackupBytes } from '../backup/estimateBackupBytes';
-import { getDay, getDayRange, type Day, type Instant } from '../calendar';
-import { formatDate } from '../dateFormat';
+import { formatDate, getDay, getDayRange, type Day, type Instant } from '../calendar';
 import { findLinkedEntry } from '../debts/lookup';
 import { applyChanges } from '../ledger/applyChanges';
 import { updateSettings } from '../ledger/settings';

@@ -1,4 +1,4 @@
-import { translate } from '../../locales/i18n';
+import type { Message } from '../Message';
 import { UserFacingError } from '../UserFacingError';
 import { assembleOrder } from './assembleOrder';
 import { detectDateOrder, type DateOrder } from './cellDates';
@@ -37,20 +37,23 @@ function readOrder(
   if (rows.some(({ blockIndex }) => blockIndex !== rows[0]?.blockIndex)) {
     return rows.map(({ rowNumber }) => ({
       rowNumber,
-      reason: translate('orderImport.skip.repeated'),
+      reason: { key: 'orderImport.skip.repeated' },
     }));
   }
   const results = rows.map((row) => catchRefusal(() => readOrderLine(row, format, dateOrder)));
   const invalidRow = rows.find((_row, index) => results[index] instanceof UserFacingError);
   if (invalidRow) {
-    const siblingReason = translate('orderImport.skip.sibling', {
-      rowNumber: invalidRow.rowNumber,
-    });
+    const siblingReason: Message = {
+      key: 'orderImport.skip.sibling',
+      values: {
+        rowNumber: invalidRow.rowNumber,
+      },
+    };
     return rows.map(({ rowNumber }, index) => {
       const result = results[index];
       return {
         rowNumber,
-        reason: result instanceof UserFacingError ? result.userMessage : siblingReason,
+        reason: result instanceof UserFacingError ? result : siblingReason,
       };
     });
   }
@@ -58,7 +61,7 @@ function readOrder(
     assembleOrder(rows[0] as ExportRow, results as OrderLine[], format.channel),
   );
   if (!(order instanceof UserFacingError)) return order;
-  return rows.map(({ rowNumber }) => ({ rowNumber, reason: order.userMessage }));
+  return rows.map(({ rowNumber }) => ({ rowNumber, reason: order }));
 }
 
 /** Reads a Shopee or TikTok Shop export. Throws `UserFacingError` when `rows` is neither. */

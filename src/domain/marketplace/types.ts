@@ -1,4 +1,5 @@
 import type { Instant } from '../calendar';
+import type { Message } from '../Message';
 import type { OrderItem, OrderStatus } from '../orders/types';
 
 export type MarketplaceChannel = 'shopee' | 'tiktok';
@@ -19,8 +20,7 @@ export interface ExportedOrder {
 export interface SkippedRow {
   /** The row's number in the file, from 1. */
   readonly rowNumber: number;
-  /** In Vietnamese. */
-  readonly reason: string;
+  readonly reason: Message;
 }
 
 export interface OrderExport {

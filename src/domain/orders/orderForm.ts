@@ -1,6 +1,5 @@
 import { array, object, string, type ObjectSchema } from 'yup';
 
-import { translate } from '../../locales/i18n';
 import {
   createRequiredAmountSchema,
   createRequiredTextSchema,
@@ -100,15 +99,14 @@ export function copyOrderFormValues(order: Order): OrderFormValues {
 }
 
 const itemSchema = object({
-  productName: createRequiredTextSchema(
-    MAX_PRODUCT_NAME_LENGTH,
-    translate('orders.errors.productRequired'),
-  ),
+  productName: createRequiredTextSchema(MAX_PRODUCT_NAME_LENGTH, {
+    key: 'orders.errors.productRequired',
+  }),
   quantity: string()
     .defined()
     .test(
       'quantity',
-      translate('orders.errors.quantity', { limit: formatInteger(MAX_QUANTITY) }),
+      { key: 'orders.errors.quantity', values: { limit: formatInteger(MAX_QUANTITY) } },
       (text) => readAmountField(text) >= 1 && readAmountField(text) <= MAX_QUANTITY,
     ),
   unitPrice: createRequiredAmountSchema(0),
@@ -125,8 +123,8 @@ export const orderFormSchema: ObjectSchema<OrderFormValues> = object({
   shippingPaidBy: string().defined().oneOf(SHIPPING_PAYERS),
   prepaid: optionalAmountSchema.test('withinTotal', (_text, context) => {
     const error = findAmountsError(readOrderForm(context.parent as OrderFormValues));
-    if (error?.messageKey !== 'orders.errors.prepaidAboveTotal') return true;
-    return context.createError({ message: error.userMessage });
+    if (error?.key !== 'orders.errors.prepaidAboveTotal') return true;
+    return context.createError({ message: { key: error.key, values: error.values } });
   }),
   trackingNumber: createTextSchema(MAX_REFERENCE_LENGTH),
   note: noteSchema,

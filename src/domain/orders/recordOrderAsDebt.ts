@@ -1,4 +1,3 @@
-import { translate } from '../../locales/i18n';
 import { buildCustomer } from '../debts/customerCommands';
 import { buildEntry } from '../debts/entryCommands';
 import { requireCustomer } from '../debts/lookup';
@@ -7,10 +6,17 @@ import { UserFacingError } from '../UserFacingError';
 import { assertUnlinked, requireOrder } from './orderCommands';
 import { calculateOrderTotals } from './totals';
 
-/** Records a completed order's COD amount as a debt. A null `customerId` adds the order's customer. */
+interface OrderDebtInput {
+  readonly orderId: string;
+  /** Null adds the order's customer to the debt book. */
+  readonly customerId: string | null;
+  readonly note: string;
+}
+
+/** Records a completed order's COD amount as a debt. */
 export function recordOrderAsDebt(
   ledger: Ledger,
-  { orderId, customerId }: { readonly orderId: string; readonly customerId: string | null },
+  { orderId, customerId, note }: OrderDebtInput,
   context: CommandContext,
 ): LedgerChange[] {
   const order = requireOrder(ledger, orderId);
@@ -25,7 +31,7 @@ export function recordOrderAsDebt(
       customerId: customer.id,
       kind: 'debt',
       amount: calculateOrderTotals(order).cod,
-      note: translate('orders.debt.entryNote', { code: order.code }),
+      note,
       day: null,
     },
     context,

@@ -1,7 +1,7 @@
-import { translate } from '../../locales/i18n';
+import type { Localizable, Message } from '../Message';
 import { Decimal, formatInteger, formatPercent, roundAmount, type DecimalValue } from '../money';
 import { getSector, type TaxRuleSet } from './ruleSets';
-import type { SectorKey, TaxMethod, TaxStep } from './types';
+import type { SectorKey, TaxMethod } from './types';
 
 export interface TaxInput {
   readonly sector: SectorKey;
@@ -21,9 +21,16 @@ export interface TaxAmounts {
   readonly pitReduction: number;
 }
 
+/** A `TaxStep` before translation. */
+export interface ResultStep {
+  readonly label: Localizable;
+  readonly formula: Localizable;
+  readonly value: number;
+}
+
 export interface TaxResult extends TaxAmounts {
   readonly total: number;
-  readonly steps: readonly TaxStep[];
+  readonly steps: readonly ResultStep[];
 }
 
 export function calculateTaxTotal({ vat, pit, pitReduction }: TaxAmounts): number {
@@ -44,31 +51,31 @@ function formatProration({ revenue, annualRevenue }: TaxInput): string {
   return ` × ${formatInteger(revenue)} ÷ ${formatInteger(annualRevenue)}`;
 }
 
-function createVatStep(input: TaxInput, ruleSet: TaxRuleSet): TaxStep {
+function createVatStep(input: TaxInput, ruleSet: TaxRuleSet): ResultStep {
   const { vatRate } = getSector(ruleSet, input.sector);
   const reductionRate = input.isVatReduced ? ruleSet.vatReductionRate : 0;
   const payableShare = new Decimal(1).minus(reductionRate);
   const reduction = reductionRate === 0 ? '' : ` × (100% − ${formatPercent(reductionRate)})`;
   return {
-    label: translate('tax.vat'),
+    label: { key: 'tax.vat' },
     formula: `${formatInteger(input.revenue)} × ${formatPercent(vatRate)}${reduction}`,
     value: roundAmount(new Decimal(input.revenue).times(vatRate).times(payableShare)),
   };
 }
 
-type PitSteps = [base: TaxStep, pit: TaxStep];
+type PitSteps = [base: ResultStep, pit: ResultStep];
 
 function createRevenueMethodSteps(input: TaxInput, ruleSet: TaxRuleSet): PitSteps {
   const { pitRevenueRate } = getSector(ruleSet, input.sector);
   const excess = input.annualRevenue - ruleSet.annualExemptRevenue;
   return [
     {
-      label: translate('tax.steps.excess'),
+      label: { key: 'tax.steps.excess' },
       formula: `${formatInteger(input.annualRevenue)} − ${formatInteger(ruleSet.annualExemptRevenue)}`,
       value: excess,
     },
     {
-      label: translate('tax.pit'),
+      label: { key: 'tax.pit' },
       formula: `${formatInteger(excess)} × ${formatPercent(pitRevenueRate)}${formatProration(input)}`,
       value: roundAmount(prorate(new Decimal(excess).times(pitRevenueRate), input)),
     },
@@ -96,39 +103,46 @@ function createIncomeMethodSteps(input: TaxInput, ruleSet: TaxRuleSet): PitSteps
   const formula = `${formatInteger(revenue)} − ${formatInteger(costs)}${deductionText}`;
   return [
     {
-      label: translate('tax.steps.income'),
-      formula: income.isNegative() ? translate('tax.steps.loss', { formula }) : formula,
+      label: { key: 'tax.steps.income' },
+      formula: income.isNegative() ? { key: 'tax.steps.loss', values: { formula } } : formula,
       value: roundAmount(taxableIncome),
     },
     {
-      label: translate('tax.pit'),
+      label: { key: 'tax.pit' },
       formula: `${formatInteger(roundAmount(taxableIncome))} × ${formatPercent(rate)}`,
       value: roundAmount(taxableIncome.times(rate)),
     },
   ];
 }
 
-function createReductionSteps(pit: number, annualRevenue: number, ruleSet: TaxRuleSet): TaxStep[] {
+function createReductionSteps(
+  pit: number,
+  annualRevenue: number,
+  ruleSet: TaxRuleSet,
+): ResultStep[] {
   const { pitReductionRate, pitReductionMaxRevenue } = ruleSet;
   if (pitReductionRate === 0 || annualRevenue > pitReductionMaxRevenue) return [];
   const rate = formatPercent(pitReductionRate);
   const value = roundAmount(new Decimal(pit).times(pitReductionRate));
-  const label = translate('tax.pitReductionWithRate', { rate });
+  const label: Message = { key: 'tax.pitReductionWithRate', values: { rate } };
   return [{ label, formula: `${formatInteger(pit)} × ${rate}`, value }];
 }
 
-function createQuarterSteps({ revenue, annualRevenue }: TaxInput): TaxStep[] {
+function createQuarterSteps({ revenue, annualRevenue }: TaxInput): ResultStep[] {
   if (revenue === annualRevenue) return [];
-  const formula = translate('tax.steps.quarterShare', { revenue: formatInteger(revenue) });
-  return [{ label: translate('tax.annualRevenue'), formula, value: annualRevenue }];
+  const formula: Message = {
+    key: 'tax.steps.quarterShare',
+    values: { revenue: formatInteger(revenue) },
+  };
+  return [{ label: { key: 'tax.annualRevenue' }, formula, value: annualRevenue }];
 }
 
 /** Each amount is rounded half-up once, and equals the value of its step. */
 export function estimateTax(input: TaxInput, ruleSet: TaxRuleSet): TaxResult {
   const { annualRevenue } = input;
   if (isExempt(annualRevenue, ruleSet)) {
-    const exemptStep = {
-      label: translate('tax.steps.exempt'),
+    const exemptStep: ResultStep = {
+      label: { key: 'tax.steps.exempt' },
       formula: `${formatInteger(annualRevenue)} ≤ ${formatInteger(ruleSet.annualExemptRevenue)}`,
       value: 0,
     };
@@ -149,8 +163,8 @@ export function estimateTax(input: TaxInput, ruleSet: TaxRuleSet): TaxResult {
   };
   const total = calculateTaxTotal(amounts);
   const sum = `${formatInteger(amounts.vat)} + ${formatInteger(amounts.pit)}`;
-  const totalStep = {
-    label: translate('tax.steps.total'),
+  const totalStep: ResultStep = {
+    label: { key: 'tax.steps.total' },
     formula: [sum, ...reductionSteps.map(({ value }) => formatInteger(value))].join(' − '),
     value: total,
   };

@@ -1,4 +1,3 @@
-import { translate } from '../../locales/i18n';
 import {
   addMonths,
   createDay,
@@ -8,15 +7,14 @@ import {
   type Day,
   type InstantRange,
 } from '../calendar';
-import { formatDate } from '../dateFormat';
-import { FIRST_TAX_YEAR, type TaxMethod, type TaxPeriod } from './types';
+import { FIRST_TAX_YEAR, type TaxPeriod } from './types';
 
 export interface YearPeriod {
   readonly year: number;
   readonly period: TaxPeriod;
 }
 
-function getQuarterNumber(period: TaxPeriod): number {
+export function getQuarterNumber(period: TaxPeriod): number {
   return Number(period.slice(1));
 }
 
@@ -36,10 +34,6 @@ export function getPeriodRange({ year, period }: YearPeriod): InstantRange {
   return getMonthRange(addMonths(`${year}-01`, (getQuarterNumber(period) - 1) * 3), 3);
 }
 
-export function formatPeriod({ year, period }: YearPeriod): string {
-  return translate('tax.periodOfYear', { period: translate(`tax.periods.${period}`), year });
-}
-
 /** In January, last year's revenue is due to be reported. */
 export function findYearToReport(today: Day): number | null {
   const lastYear = getYear(today) - 1;
@@ -48,22 +42,4 @@ export function findYearToReport(today: Day): number | null {
 
 export function getAnnualReportDeadline(year: number): Day {
   return createDay(year + 1, 1, 31);
-}
-
-/** Gives the statutory day. Days off are announced yearly, so the text states that rule. */
-export function formatFilingDeadline(
-  { year, period }: YearPeriod,
-  method: TaxMethod,
-  isExempt: boolean,
-): string {
-  const annualDate = formatDate(getAnnualReportDeadline(year));
-  if (isExempt) return translate('tax.deadline.exempt', { year, date: annualDate });
-  if (period !== 'year') {
-    // Day 0 of a month is the last day of the month before it.
-    const date = formatDate(createDay(year, getQuarterNumber(period) * 3 + 2, 0));
-    return translate('tax.deadline.quarter', { date });
-  }
-  if (method === 'revenue') return translate('tax.deadline.yearByRevenue', { date: annualDate });
-  const settlementDate = formatDate(createDay(year + 1, 3, 31));
-  return translate('tax.deadline.yearByIncome', { date: annualDate, settlementDate });
 }

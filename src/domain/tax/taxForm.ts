@@ -1,6 +1,6 @@
-import { translate } from '../../locales/i18n';
 import { getYear, getYearRange, type Day } from '../calendar';
 import { findFieldError, optionalAmountSchema, readAmountField } from '../fieldSchemas';
+import type { Message } from '../Message';
 import { formatMoney } from '../money';
 import { calculateRevenue, type OrderRevenue } from '../orders/revenue';
 import type { Order } from '../orders/types';
@@ -33,7 +33,7 @@ export interface TaxForm extends YearPeriod, TaxAmountTexts {
   readonly isVatReduced: boolean;
 }
 
-export type TaxFormErrors = Partial<Record<keyof TaxAmountTexts, string>>;
+export type TaxFormErrors = Partial<Record<keyof TaxAmountTexts, Message>>;
 
 export interface PeriodOrders extends OrderRevenue {
   readonly yearRevenue: number;
@@ -115,9 +115,12 @@ export function evaluateTaxForm(form: TaxForm, orders: PeriodOrders, today: Day)
   const annualRevenue =
     form.period === 'year' ? revenue : readAmount(form.annualRevenue, defaultAnnualRevenue);
   if (annualRevenue < revenue) {
-    errors.annualRevenue = translate('tax.errors.annualBelowQuarter', {
-      revenue: formatMoney(revenue),
-    });
+    errors.annualRevenue = {
+      key: 'tax.errors.annualBelowQuarter',
+      values: {
+        revenue: formatMoney(revenue),
+      },
+    };
   }
 
   const { sector, method, isVatReduced } = form;

@@ -5,7 +5,7 @@ import { NoSearchResult } from '../../components/EmptyState';
 import { MenuRow } from '../../components/MenuRow';
 import { SearchSheet } from '../../components/sheets/SearchSheet';
 import { useCloseSheet } from '../../components/sheets/SheetProvider';
-import { searchBanks } from '../../domain/debts/banks';
+import { searchBanks } from '../../domain/debts/bank/banks';
 
 export function BankPickerSheet({ onPick }: { onPick: (bankBin: string) => void }): ReactElement {
   const { t } = useTranslation();

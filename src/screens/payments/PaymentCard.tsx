@@ -7,7 +7,7 @@ import { ThemeProvider } from 'styled-components/native';
 import { DisplayAmount } from '../../components/AmountText';
 import { AppText, Caption } from '../../components/AppText';
 import { TotalsBox } from '../../components/TotalsBox';
-import { formatBankAccount } from '../../domain/debts/banks';
+import { formatBankAccount } from '../../domain/debts/bank/banks';
 import { createVietQrPayload } from '../../domain/debts/createVietQrPayload';
 import { formatMoney } from '../../domain/money';
 import { useSetting } from '../../hooks/useLedger';

@@ -1,5 +1,4 @@
-import type { Day } from '../../domain/calendar';
-import { formatDate } from '../../domain/dateFormat';
+import { formatDate, type Day } from '../../domain/calendar';
 import { translate } from '../../locales/i18n';
 
 export interface PaymentRequest {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PickerField } from '../../components/fields/PickerField';
 import type { Day } from '../../domain/calendar';
-import { formatRelativeDay } from '../../domain/dateFormat';
+import { formatRelativeDay } from '../../formatters/dateFormat';
 import { usePickDay } from '../../hooks/usePickDay';
 import { useToday } from '../../hooks/useToday';
 

@@ -1,10 +1,10 @@
 import { Avatar } from '../../components/Avatar';
 import type { MenuRowProps } from '../../components/MenuRow';
 import { getCustomerBalance } from '../../domain/debts/balance';
-import { formatBalance } from '../../domain/debts/debtFormat';
 import type { Customer } from '../../domain/debts/types';
 import type { Ledger } from '../../domain/ledger/types';
 import { formatPhone } from '../../domain/phone';
+import { formatBalance } from '../../formatters/debtFormat';
 
 /** Returns the content of a picker row, with enough to tell namesakes apart. */
 export function describeCustomer(ledger: Ledger, { id, name, phone }: Customer): MenuRowProps {

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { formatMoney, formatPercent } from '../../domain/money';
-import { createEstimateDraft, saveTaxEstimate } from '../../domain/tax/estimateCommands';
+import { saveTaxEstimate } from '../../domain/tax/estimateCommands';
 import { isExempt } from '../../domain/tax/estimateTax';
-import { formatFilingDeadline } from '../../domain/tax/period';
 import { getTaxRuleSet } from '../../domain/tax/ruleSets';
 import type { TaxFigures, TaxForm } from '../../domain/tax/taxForm';
+import { createEstimateDraft } from '../../formatters/createEstimateDraft';
+import { formatFilingDeadline } from '../../formatters/taxFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { TaxResult } from './TaxResult';
 

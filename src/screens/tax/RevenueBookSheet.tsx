@@ -11,15 +11,15 @@ import { useCloseSheet } from '../../components/sheets/SheetProvider';
 import { TotalsBox, TotalsLine } from '../../components/TotalsBox';
 import { updateSettings } from '../../domain/ledger/settings';
 import { formatMoney } from '../../domain/money';
-import { formatPeriod } from '../../domain/tax/period';
+import type { RevenueBookHeader } from '../../domain/tax/types';
 import {
   calculateRevenueBookTotal,
   createRevenueBook,
   normalizeRevenueBookHeader,
   revenueBookHeaderSchema,
   type RevenueBookContent,
-} from '../../domain/tax/revenueBook';
-import type { RevenueBookHeader } from '../../domain/tax/types';
+} from '../../formatters/revenueBook';
+import { formatPeriod } from '../../formatters/taxFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useSetting } from '../../hooks/useLedger';
 import { useSharing } from '../../hooks/useSharing';

@@ -9,7 +9,7 @@ import { Column } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { TotalsLine } from '../../components/TotalsBox';
-import { calculateCreditSales } from '../../domain/debts/debtFlow';
+import { calculateCreditSales } from '../../domain/debts/reports/debtFlow';
 import { formatAmountField } from '../../domain/fieldSchemas';
 import type { Ledger } from '../../domain/ledger/types';
 import { formatInteger, formatMoney } from '../../domain/money';

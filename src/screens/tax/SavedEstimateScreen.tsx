@@ -8,12 +8,11 @@ import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen
 import { BackHeader } from '../../components/screen/ScreenHeader';
 import { useConfirm } from '../../components/sheets/ConfirmSheet';
 import { TotalsBox, TotalsLine } from '../../components/TotalsBox';
-import { getDay } from '../../domain/calendar';
-import { formatDate } from '../../domain/dateFormat';
+import { formatDate, getDay } from '../../domain/calendar';
 import { formatMoney } from '../../domain/money';
 import { deleteTaxEstimate } from '../../domain/tax/estimateCommands';
-import { formatPeriod } from '../../domain/tax/period';
 import { getSector, getTaxRuleSet } from '../../domain/tax/ruleSets';
+import { formatPeriod } from '../../formatters/taxFormat';
 import { useCommand } from '../../hooks/useCommand';
 import { useLedgerValue } from '../../hooks/useLedger';
 import type { ScreenProps } from '../../navigation/routes';

@@ -12,8 +12,8 @@ import { SummaryCard, SummaryLine } from '../../components/SummaryCard';
 import { formatMoney } from '../../domain/money';
 import type { TaxEstimateDraft } from '../../domain/tax/estimateCommands';
 import { calculateTaxTotal } from '../../domain/tax/estimateTax';
-import { formatPeriod } from '../../domain/tax/period';
 import type { TaxStep } from '../../domain/tax/types';
+import { formatPeriod } from '../../formatters/taxFormat';
 
 function StepRow({ step, stepNumber }: { step: TaxStep; stepNumber: number }): ReactElement {
   return (

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AmountText } from '../../../components/AmountText';
 import { AppText, Caption } from '../../../components/AppText';
 import { SplitRow } from '../../../components/layout';
-import { formatBalance, formatSignedAmount } from '../../../domain/debts/debtFormat';
 import type { HistoryLine } from '../../../domain/debts/history';
 import { getEntryKind } from '../../../domain/debts/types';
+import { formatBalance, formatSignedAmount } from '../../../formatters/debtFormat';
 import { ENTRY_APPEARANCES } from '../entryAppearance';
 
 /** `caption` precedes the entry's note, and is usually its time or date. */

@@ -7,7 +7,7 @@ import { TextField } from '../../../components/fields/TextField';
 import { WrapRow } from '../../../components/layout';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
-import { formatReminderMessage } from '../../../domain/debts/debtFormat';
+import { formatReminderMessage } from '../../../formatters/debtFormat';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useSetting } from '../../../hooks/useLedger';
 import { useServices } from '../../../hooks/useServices';

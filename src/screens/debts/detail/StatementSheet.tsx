@@ -10,16 +10,15 @@ import { ScreenList } from '../../../components/screen/ScreenList';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
-import { getDay } from '../../../domain/calendar';
-import { formatDate } from '../../../domain/dateFormat';
+import { formatDate, getDay } from '../../../domain/calendar';
 import {
   createStatement,
-  formatStatement,
   STATEMENT_RANGES,
   type StatementRange,
-} from '../../../domain/debts/statement';
+} from '../../../domain/debts/reports/statement';
 import { getEntries } from '../../../domain/ledger/ledger';
 import { formatMoney } from '../../../domain/money';
+import { formatStatement } from '../../../formatters/formatStatement';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useLedgerValue, useSetting } from '../../../hooks/useLedger';
 import { useSharing } from '../../../hooks/useSharing';

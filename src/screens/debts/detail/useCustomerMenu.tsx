@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../components/sheets/ConfirmSheet';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
-import { formatDate } from '../../../domain/dateFormat';
+import { formatDate } from '../../../domain/calendar';
 import { calculateBalance } from '../../../domain/debts/balance';
 import { deleteCustomer, setDueDay } from '../../../domain/debts/customerCommands';
 import type { Customer, DebtEntry } from '../../../domain/debts/types';

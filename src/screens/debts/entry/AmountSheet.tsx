@@ -8,14 +8,16 @@ import { Caption } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/layout';
 import { FormSheet } from '../../../components/sheets/FormSheet';
-import { createAmountLimitError } from '../../../domain/assertions';
+import { AMOUNT_LIMIT_MESSAGE } from '../../../domain/assertions';
 import { getDay } from '../../../domain/calendar';
 import { calculateBalance, getSignedAmount } from '../../../domain/debts/balance';
-import { formatBalance } from '../../../domain/debts/debtFormat';
 import { getEntryType } from '../../../domain/debts/types';
 import { findFieldError, noteSchema } from '../../../domain/fieldSchemas';
 import { getEntries } from '../../../domain/ledger/ledger';
+import type { Localizable } from '../../../domain/Message';
 import { formatMoney } from '../../../domain/money';
+import { formatBalance } from '../../../formatters/debtFormat';
+import { formatMessage } from '../../../formatters/formatMessage';
 import { useAppData } from '../../../hooks/useLedger';
 import { ENTRY_APPEARANCES } from '../entryAppearance';
 import { AmountChips } from './AmountChips';
@@ -52,7 +54,7 @@ export function AmountSheet({ initialAmount = 0, ...target }: AmountSheetProps):
   const balanceBefore = calculateBalance(entries) - (entry ? getSignedAmount(entry) : 0);
   const balanceAfter = balanceBefore + getSignedAmount({ type: getEntryType(kind), amount });
 
-  function findError(): string | undefined {
+  function findError(): Localizable | undefined {
     const isWriteOffRaised = kind === 'writeOff' && amount > (entry?.amount ?? 0);
     if (isWriteOffRaised && balanceAfter < 0) return t('debts.errors.writeOffAboveBalance');
     if (amount === 0) return t('common.validation.amountRequired');
@@ -65,7 +67,7 @@ export function AmountSheet({ initialAmount = 0, ...target }: AmountSheetProps):
   }
 
   const fieldError = amount > 0 || hasSubmitted ? findError() : undefined;
-  const error = isKeyRefused ? createAmountLimitError().userMessage : fieldError;
+  const error = isKeyRefused ? AMOUNT_LIMIT_MESSAGE : fieldError;
   const preview = t(amount === 0 ? 'debts.entry.current' : 'debts.entry.preview', {
     balance: formatBalance(balanceAfter),
   });
@@ -96,7 +98,7 @@ export function AmountSheet({ initialAmount = 0, ...target }: AmountSheetProps):
             color={error ? 'danger' : 'textSecondary'}
             role={error ? 'alert' : undefined}
           >
-            {error ?? preview}
+            {formatMessage(error ?? preview)}
           </Caption>
         </Column>
         <AmountChips

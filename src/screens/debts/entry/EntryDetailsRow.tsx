@@ -8,7 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { Fill, Row } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import type { Day } from '../../../domain/calendar';
-import { formatRelativeDay } from '../../../domain/dateFormat';
+import { formatRelativeDay } from '../../../formatters/dateFormat';
 import { usePickDay } from '../../../hooks/usePickDay';
 import { useToday } from '../../../hooks/useToday';
 

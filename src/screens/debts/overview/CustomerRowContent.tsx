@@ -6,11 +6,11 @@ import { AppText, Caption } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Column, SplitRow } from '../../../components/layout';
 import { getDay, type Day } from '../../../domain/calendar';
-import { formatRelativeDay } from '../../../domain/dateFormat';
-import { formatDueDay } from '../../../domain/debts/debtFormat';
 import type { CustomerSummary } from '../../../domain/debts/types';
 import { formatMoney } from '../../../domain/money';
 import { formatPhone } from '../../../domain/phone';
+import { formatRelativeDay } from '../../../formatters/dateFormat';
+import { formatDueDay } from '../../../formatters/debtFormat';
 
 function DueBadge({ dueDay, today }: { dueDay: Day; today: Day }): ReactElement {
   return (

@@ -7,8 +7,8 @@ import { Caption } from '../../../components/AppText';
 import { WrapRow } from '../../../components/layout';
 import { SummaryCard } from '../../../components/SummaryCard';
 import { getDayRange, type Day } from '../../../domain/calendar';
-import { calculateDebtFlow } from '../../../domain/debts/debtFlow';
 import { getDebtOverview } from '../../../domain/debts/overview';
+import { calculateDebtFlow } from '../../../domain/debts/reports/debtFlow';
 import type { Ledger } from '../../../domain/ledger/types';
 import { formatInteger, formatMoney } from '../../../domain/money';
 

@@ -17,7 +17,7 @@ import {
   hasSmallAmount,
   isBlankRow,
   PAPER_FIELDS,
-} from '../../../domain/debts/paperRows';
+} from '../../../domain/debts/paper/paperRows';
 import { MAX_PAPER_ROW_COUNT } from '../../../domain/limits';
 import { formatInteger, formatMoney, sumAmounts } from '../../../domain/money';
 import { SCREEN_MARGIN } from '../../../theme/metrics';

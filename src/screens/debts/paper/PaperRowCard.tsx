@@ -14,8 +14,9 @@ import {
   getPaperAmount,
   hasSmallAmount,
   type PaperField,
-} from '../../../domain/debts/paperRows';
+} from '../../../domain/debts/paper/paperRows';
 import { formatMoney } from '../../../domain/money';
+import { formatMessage } from '../../../formatters/formatMessage';
 import { useAppData } from '../../../hooks/useLedger';
 import type { KeyedPaperRow } from './usePaperRows';
 
@@ -65,7 +66,7 @@ export const PaperRowCard = memo(function PaperRowCard({
   }, [focusRequest, onFocusHandled]);
 
   const errors = areErrorsShown || row.isPasted ? findPaperRowErrors(row) : {};
-  const messages = Object.values(errors);
+  const messages = Object.values(errors).map(formatMessage);
   const isAmountSmall = hasSmallAmount(row);
   const isSimilar = findSimilarCustomers(session.getLedger(), row.name, row.phone).length > 0;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toPaperRow, type PaperRow } from '../../../domain/debts/paperRows';
+import { toPaperRow, type PaperRow } from '../../../domain/debts/paper/paperRows';
 import { parsePaperDebts, splitPaperLines } from '../../../domain/debts/parsePaperDebts';
 import { MAX_PAPER_ROW_COUNT } from '../../../domain/limits';
 import { formatInteger } from '../../../domain/money';

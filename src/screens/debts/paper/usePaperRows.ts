@@ -5,7 +5,7 @@ import {
   readAsThousands,
   type PaperField,
   type PaperRow,
-} from '../../../domain/debts/paperRows';
+} from '../../../domain/debts/paper/paperRows';
 
 export interface KeyedPaperRow extends PaperRow {
   readonly key: number;

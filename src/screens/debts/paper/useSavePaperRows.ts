@@ -8,7 +8,7 @@ import {
   findPaperRowErrors,
   hasSmallAmount,
   toCustomerInput,
-} from '../../../domain/debts/paperRows';
+} from '../../../domain/debts/paper/paperRows';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import type { KeyedPaperRow } from './usePaperRows';

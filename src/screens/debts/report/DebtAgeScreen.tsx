@@ -8,7 +8,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { SummaryCard } from '../../../components/SummaryCard';
-import { calculateDebtAges } from '../../../domain/debts/debtAge';
+import { calculateDebtAges } from '../../../domain/debts/reports/debtAge';
 import { useDeferredLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
 import type { ScreenProps } from '../../../navigation/routes';

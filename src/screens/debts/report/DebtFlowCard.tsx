@@ -8,13 +8,12 @@ import { DashedLine } from '../../../components/DashedLine';
 import { PeriodStepper } from '../../../components/PeriodStepper';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TotalsLine } from '../../../components/TotalsBox';
-import type { Day } from '../../../domain/calendar';
-import { formatDate } from '../../../domain/dateFormat';
+import { formatDate, type Day } from '../../../domain/calendar';
 import {
   createFlowReport,
   FLOW_GROUPINGS,
   type FlowGrouping,
-} from '../../../domain/debts/flowReport';
+} from '../../../domain/debts/reports/flowReport';
 import type { Ledger } from '../../../domain/ledger/types';
 import { formatMoney, sumAmounts } from '../../../domain/money';
 

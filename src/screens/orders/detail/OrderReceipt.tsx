@@ -6,9 +6,9 @@ import { Caption } from '../../../components/AppText';
 import { DashedLine } from '../../../components/DashedLine';
 import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
 import { formatMoney } from '../../../domain/money';
-import { formatItem } from '../../../domain/orders/formatCourierSummary';
 import { calculateLineTotal } from '../../../domain/orders/totals';
 import type { Order } from '../../../domain/orders/types';
+import { formatItem } from '../../../formatters/formatCourierSummary';
 import { CodLine, OrderTotalLines } from '../OrderTotalLines';
 
 export function OrderReceipt({ order }: { order: Order }): ReactElement {

@@ -38,7 +38,7 @@ export function RecordDebtSheet({ order }: { order: Order }): ReactElement {
   function recordDebt(customerId: string | null): void {
     void execute(
       recordOrderAsDebt,
-      { orderId: order.id, customerId },
+      { orderId: order.id, customerId, note: t('orders.debt.entryNote', { code: order.code }) },
       { undoMessage: t('orders.debt.recorded', { amount }), onSuccess: close },
     );
   }

@@ -13,8 +13,7 @@ import { CodLine, OrderTotalLines } from '../OrderTotalLines';
 export function LiveTotals({ control }: { control: Control<OrderFormValues> }): ReactElement {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const order = readOrderForm(useWatch({ control }) as OrderFormValues);
-  if (!isTotalWithinLimit(order))
-    return <FieldError message={createTotalLimitError().userMessage} />;
+  if (!isTotalWithinLimit(order)) return <FieldError message={createTotalLimitError()} />;
   return (
     <Column gap={2}>
       {isKeyboardVisible ? null : <OrderTotalLines order={order} />}

@@ -12,9 +12,10 @@ import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
-import { formatDate } from '../../../domain/dateFormat';
+import { formatDate } from '../../../domain/calendar';
 import { importOrders } from '../../../domain/marketplace/importOrders';
 import { formatInteger, formatMoney } from '../../../domain/money';
+import { formatMessage } from '../../../formatters/formatMessage';
 import { useCommand } from '../../../hooks/useCommand';
 import type { Commit } from '../../../state/LedgerSession';
 import type { ImportPreview } from './useOrderFile';
@@ -124,7 +125,7 @@ export function ImportPreviewScreen({
           renderItem={({ item: { rowNumber, reason } }) => (
             <Column gap={0} style={{ marginTop: 10 }}>
               <AppText variant="label">{t('orderImport.skippedRow', { rowNumber })}</AppText>
-              <Caption>{reason}</Caption>
+              <Caption>{formatMessage(reason)}</Caption>
             </Column>
           )}
         />

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { summarizeImport, type ImportSummary } from '../../../domain/marketplace/importOrders';
 import { parseOrderExport } from '../../../domain/marketplace/parseOrderExport';
 import type { OrderExport } from '../../../domain/marketplace/types';
-import { getUserMessage } from '../../../domain/UserFacingError';
 import { readSpreadsheetRows } from '../../../files/spreadsheet';
 import { assertSpreadsheetSize } from '../../../files/spreadsheetChecks';
+import { formatError } from '../../../formatters/formatMessage';
 import { useAction } from '../../../hooks/useAction';
 import { useAppData } from '../../../hooks/useLedger';
 import { useServices } from '../../../hooks/useServices';
@@ -57,7 +57,7 @@ export function useOrderFile(): { state: OrderFileState; pickFile: () => void } 
     } catch (error) {
       setState({
         stage: 'failed',
-        message: getUserMessage(error, 'orderImport.errors.unreadable'),
+        message: formatError(error, 'orderImport.errors.unreadable'),
       });
     }
   }

@@ -8,9 +8,9 @@ import { Icon } from '../../../components/Icon';
 import { SplitRow, WrapRow } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import { formatMoney } from '../../../domain/money';
-import { formatItem } from '../../../domain/orders/formatCourierSummary';
 import { calculateOrderTotals } from '../../../domain/orders/totals';
 import type { Order, OrderItem } from '../../../domain/orders/types';
+import { formatItem } from '../../../formatters/formatCourierSummary';
 import { ChannelBadge, StatusBadge } from '../badges';
 
 interface OrderCardProps {

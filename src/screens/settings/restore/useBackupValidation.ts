@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { parseBackup, type Backup } from '../../../domain/backup/parseBackup';
-import { getUserMessage, UserFacingError } from '../../../domain/UserFacingError';
+import { UserFacingError } from '../../../domain/UserFacingError';
+import { formatError } from '../../../formatters/formatMessage';
 import { runInSlices, yieldToEventLoop } from '../../../state/runInSlices';
 
 type Validation =
@@ -29,10 +30,10 @@ export function useBackupValidation(readText: () => Promise<string>): Validation
         };
       } catch (error) {
         const isNewerFormat =
-          error instanceof UserFacingError && error.messageKey === 'backup.faults.newerFormat';
+          error instanceof UserFacingError && error.key === 'backup.faults.newerFormat';
         return {
           stage: 'invalid',
-          message: getUserMessage(error, 'backup.faults.unreadable'),
+          message: formatError(error, 'backup.faults.unreadable'),
           isNewerFormat,
         };
       }

@@ -4,7 +4,7 @@ import { Caption } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
-import { formatRelativeInstant } from '../../../domain/dateFormat';
+import { formatRelativeInstant } from '../../../formatters/dateFormat';
 import { useAction } from '../../../hooks/useAction';
 import { useAppData } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';

@@ -1,7 +1,7 @@
-import { isInRange, type InstantRange } from '../calendar';
-import type { Ledger } from '../ledger/types';
-import { sumAmounts } from '../money';
-import { getEntryKind, type DebtEntry, type EntryKind } from './types';
+import { isInRange, type InstantRange } from '../../calendar';
+import type { Ledger } from '../../ledger/types';
+import { sumAmounts } from '../../money';
+import { getEntryKind, type DebtEntry, type EntryKind } from '../types';
 
 export interface DebtFlow {
   /** Excludes opening balances. */

@@ -1,9 +1,8 @@
-import { translate } from '../../locales/i18n';
-import { countDaysBetween, type Day } from '../calendar';
-import { formatDate } from '../dateFormat';
-import { formatInteger, formatMoney } from '../money';
-import { getSignedAmount } from './balance';
-import type { DebtEntry } from './types';
+import { countDaysBetween, formatDate, type Day } from '../domain/calendar';
+import { getSignedAmount } from '../domain/debts/balance';
+import type { DebtEntry } from '../domain/debts/types';
+import { formatInteger, formatMoney } from '../domain/money';
+import { translate } from '../locales/i18n';
 
 export function formatSignedAmount(entry: DebtEntry): string {
   const signedAmount = getSignedAmount(entry);

@@ -1,6 +1,6 @@
-import { parseAmount } from '../money';
-import { findPhone } from '../phone';
-import { foldCharacters, foldText } from '../search';
+import { parseAmount } from '../../money';
+import { findPhone } from '../../phone';
+import { foldCharacters, foldText } from '../../search';
 
 export interface PaperDebt {
   readonly name: string;

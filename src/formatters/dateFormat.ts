@@ -1,18 +1,13 @@
-import { translate } from '../locales/i18n';
 import {
   countDaysBetween,
+  formatDate,
   getDay,
   getTimeOfDay,
   getWeekdayIndex,
   type Day,
   type Instant,
-  type Month,
-} from './calendar';
-
-/** Returns 05/01/2027 for a day and 01/2027 for a month. `Intl` differs between phones. */
-export function formatDate(dayOrMonth: Day | Month): string {
-  return dayOrMonth.split('-').reverse().join('/');
-}
+} from '../domain/calendar';
+import { translate } from '../locales/i18n';
 
 function findRelativeName(day: Day, today: Day): string | null {
   const elapsedDayCount = countDaysBetween(day, today);

@@ -1,7 +1,7 @@
 import { Banks, VietQRStatus } from 'vietnam-qr-pay';
 
-import type { BankAccount } from '../ledger/settings';
-import { createSearchKey, createSearchMatcher } from '../search';
+import type { BankAccount } from '../../ledger/settings';
+import { createSearchKey, createSearchMatcher } from '../../search';
 
 export interface Bank {
   readonly bin: string;

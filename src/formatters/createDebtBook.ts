@@ -1,13 +1,12 @@
-import { translate } from '../../locales/i18n';
-import { getDay, getTimeOfDay, type Day } from '../calendar';
-import { formatDate } from '../dateFormat';
-import { getEntries } from '../ledger/ledger';
-import type { Ledger } from '../ledger/types';
-import type { Worksheet } from '../Worksheet';
-import { getSignedAmount } from './balance';
-import { calculateHistory } from './history';
-import { getDebtOverview } from './overview';
-import { getEntryKind } from './types';
+import { formatDate, getDay, getTimeOfDay, type Day } from '../domain/calendar';
+import { getSignedAmount } from '../domain/debts/balance';
+import { calculateHistory } from '../domain/debts/history';
+import { getDebtOverview } from '../domain/debts/overview';
+import { getEntryKind } from '../domain/debts/types';
+import { getEntries } from '../domain/ledger/ledger';
+import type { Ledger } from '../domain/ledger/types';
+import type { Worksheet } from '../domain/Worksheet';
+import { translate } from '../locales/i18n';
 
 /** Returns one worksheet of balances and one of every entry. */
 export function createDebtBook(ledger: Ledger, today: Day): Worksheet[] {

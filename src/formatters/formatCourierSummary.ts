@@ -1,7 +1,7 @@
-import { translate } from '../../locales/i18n';
-import { formatInteger, formatMoney } from '../money';
-import { calculateOrderTotals } from './totals';
-import type { Order, OrderItem } from './types';
+import { formatInteger, formatMoney } from '../domain/money';
+import { calculateOrderTotals } from '../domain/orders/totals';
+import type { Order, OrderItem } from '../domain/orders/types';
+import { translate } from '../locales/i18n';
 
 export function formatItem({ quantity, productName }: OrderItem): string {
   return `${formatInteger(quantity)} × ${productName}`;

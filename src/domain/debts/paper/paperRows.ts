@@ -6,18 +6,19 @@ import {
   findFieldError,
   optionalPhoneSchema,
   readAmountField,
-} from '../fieldSchemas';
-import { MAX_AMOUNT } from '../limits';
-import { memoizeByReference } from '../memoizeByReference';
-import { formatInteger } from '../money';
-import { formatPhone } from '../phone';
-import type { CustomerInput } from './customerCommands';
+} from '../../fieldSchemas';
+import { MAX_AMOUNT } from '../../limits';
+import { memoizeByReference } from '../../memoizeByReference';
+import type { Message } from '../../Message';
+import { formatInteger } from '../../money';
+import { formatPhone } from '../../phone';
+import type { CustomerInput } from '../customerCommands';
 import type { PaperDebt } from './parsePaperLine';
 
 export const PAPER_FIELDS = ['name', 'phone', 'amount'] as const;
 export type PaperField = (typeof PAPER_FIELDS)[number];
 export type PaperRow = Readonly<Record<PaperField, string>>;
-export type PaperRowErrors = Partial<Record<PaperField, string>>;
+export type PaperRowErrors = Partial<Record<PaperField, Message>>;
 
 const THOUSAND = 1_000;
 

@@ -1,11 +1,10 @@
 import { object, string } from 'yup';
 
-import { translate } from '../../locales/i18n';
-import { createRequiredTextSchema } from '../fieldSchemas';
-import type { BankAccount } from '../ledger/settings';
-import { MAX_NAME_LENGTH } from '../limits';
-import { foldText } from '../search';
-import { truncateText } from '../text';
+import { createRequiredTextSchema } from '../../fieldSchemas';
+import type { BankAccount } from '../../ledger/settings';
+import { MAX_NAME_LENGTH } from '../../limits';
+import { foldText } from '../../search';
+import { truncateText } from '../../text';
 
 export const BANK_BIN_PATTERN = /^\d{6}$/;
 /** VietQR holds at most 19 characters. */
@@ -18,16 +17,15 @@ export function normalizeAccountNumber(text: string): string {
 export const bankAccountSchema = object({
   bankBin: string()
     .defined()
-    .matches(BANK_BIN_PATTERN, translate('collection.bank.errors.bankRequired')),
+    .matches(BANK_BIN_PATTERN, { key: 'collection.bank.errors.bankRequired' }),
   accountNumber: string()
     .defined()
-    .test('digits', translate('collection.bank.errors.accountNumber'), (text) =>
+    .test('digits', { key: 'collection.bank.errors.accountNumber' }, (text) =>
       ACCOUNT_NUMBER_PATTERN.test(normalizeAccountNumber(text)),
     ),
-  holderName: createRequiredTextSchema(
-    MAX_NAME_LENGTH,
-    translate('collection.bank.errors.holderRequired'),
-  ),
+  holderName: createRequiredTextSchema(MAX_NAME_LENGTH, {
+    key: 'collection.bank.errors.holderRequired',
+  }),
 });
 
 /** Writes the holder as bank apps show it: upper case without diacritics. */

@@ -1,9 +1,9 @@
-import { addDays, getStartOfDay, type Day } from '../calendar';
-import { getEntries } from '../ledger/ledger';
-import type { Ledger } from '../ledger/types';
-import { sumAmounts } from '../money';
-import { getDebtOverview } from './overview';
-import type { CustomerSummary, DebtEntry } from './types';
+import { addDays, getStartOfDay, type Day } from '../../calendar';
+import { getEntries } from '../../ledger/ledger';
+import type { Ledger } from '../../ledger/types';
+import { sumAmounts } from '../../money';
+import { getDebtOverview } from '../overview';
+import type { CustomerSummary, DebtEntry } from '../types';
 
 export const AGE_BANDS = ['under30', 'from30To90', 'over90'] as const;
 export type AgeBand = (typeof AGE_BANDS)[number];

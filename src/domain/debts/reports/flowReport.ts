@@ -6,8 +6,8 @@ import {
   getMonthRange,
   type Day,
   type Month,
-} from '../calendar';
-import type { Ledger } from '../ledger/types';
+} from '../../calendar';
+import type { Ledger } from '../../ledger/types';
 import { calculateDebtFlows, type DebtFlow } from './debtFlow';
 
 export const FLOW_GROUPINGS = ['day', 'month'] as const;

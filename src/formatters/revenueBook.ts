@@ -1,17 +1,17 @@
 import { object, type ObjectSchema } from 'yup';
 
-import { translate } from '../../locales/i18n';
-import { addDays, getDay, type Day } from '../calendar';
-import { formatDate } from '../dateFormat';
-import { createTextSchema } from '../fieldSchemas';
-import { MAX_NAME_LENGTH, MAX_REFERENCE_LENGTH, MAX_TEXT_LENGTH } from '../limits';
-import { sumAmounts } from '../money';
-import { getOrderRevenue, type CompletedOrder } from '../orders/revenue';
-import { compareText, normalizeText } from '../text';
-import type { Worksheet } from '../Worksheet';
-import { formatPeriod, getPeriodRange, type YearPeriod } from './period';
-import type { PeriodOrders, TaxFigures, TaxForm } from './taxForm';
-import type { RevenueBookHeader } from './types';
+import { addDays, formatDate, getDay, type Day } from '../domain/calendar';
+import { createTextSchema } from '../domain/fieldSchemas';
+import { MAX_NAME_LENGTH, MAX_REFERENCE_LENGTH, MAX_TEXT_LENGTH } from '../domain/limits';
+import { sumAmounts } from '../domain/money';
+import { getOrderRevenue, type CompletedOrder } from '../domain/orders/revenue';
+import { getPeriodRange, type YearPeriod } from '../domain/tax/period';
+import type { PeriodOrders, TaxFigures, TaxForm } from '../domain/tax/taxForm';
+import type { RevenueBookHeader } from '../domain/tax/types';
+import { compareText, normalizeText } from '../domain/text';
+import type { Worksheet } from '../domain/Worksheet';
+import { translate } from '../locales/i18n';
+import { formatPeriod } from './taxFormat';
 
 export interface RevenueBookContent extends YearPeriod {
   readonly orders: readonly CompletedOrder[];

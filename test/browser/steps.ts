@@ -1,0 +1,25 @@
+const MAI = /^Nguyễn Thị Mai 0900 000 001/;
+export const LONG_NAME = /^Công Tằng/;
+export const NEWEST_ORDER = /^DH0128/;
+export const COMPLETED_ORDER = /^DH\d+.*Hoàn thành/;
+export function createFile(text) {
+  return { name: 'file.txt', mimeType: 'text/plain', buffer: Buffer.from(text) };
+}
+
+export const press =
+  (...names) =>
+  (app) =>
+    app.press(...names);
+export const fill = (textsByLabel) => (app) => app.fill(textsByLabel);
+export const waitForText = (text) => (app) => app.waitForText(text);
+export const pickFile = (buttonName, file) => (app) => app.pickFile(buttonName, file);
+
+/** Searches first, because a small screen does not mount the rows further down. */
+export const openMai = [fill({ 'Tìm tên hoặc số điện thoại': '0900000001' }), press(MAI)];
+export const openOrder = [press('Đơn hàng', NEWEST_ORDER)];
+export const openCompletedOrder = [press('Đơn hàng', /^Hoàn thành \(/, COMPLETED_ORDER)];
+/** Browsers have no on-screen keyboard. A viewport shortened by its height stands in for it. */
+export async function shortenViewport({ page }) {
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width, height: height - 290 });
+}
