@@ -1,8 +1,10 @@
 import type { Instant } from '../../src/domain/calendar';
 import type { Customer, DebtEntry } from '../../src/domain/debts/types';
 import { applyChanges } from '../../src/domain/ledger/applyChanges';
+import { putRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
-import type { Ledger, LedgerChange } from '../../src/domain/ledger/types';
+import { putSettings } from '../../src/domain/ledger/settings';
+import type { Ledger } from '../../src/domain/ledger/types';
 import { formatOrderCode } from '../../src/domain/orders/orderCode';
 import { CHANNELS, type Order, type OrderStatus } from '../../src/domain/orders/types';
 import { Random } from './random';
@@ -163,17 +165,14 @@ export function generateLedger(size: LedgerSize, seed: number, now: Instant): Le
     generateOrder(random, index + 1, index >= size.orderCount - OPEN_ORDER_COUNT, at),
   );
   return applyChanges(EMPTY_LEDGER, [
-    {
-      type: 'putSettings',
-      settings: {
-        shopName: 'Tạp hoá Cô Ba',
-        theme: 'system',
-        nextOrderNumber: orders.length + 1,
-        lastBackupAt: now,
-      },
-    },
-    ...customers.map((customer): LedgerChange => ({ type: 'putCustomer', customer })),
-    ...entries.map((entry): LedgerChange => ({ type: 'putEntry', entry })),
-    ...orders.map((order): LedgerChange => ({ type: 'putOrder', order })),
+    putSettings({
+      shopName: 'Tạp hoá Cô Ba',
+      theme: 'system',
+      nextOrderNumber: orders.length + 1,
+      lastBackupAt: now,
+    }),
+    ...customers.map((customer) => putRecord('customers', customer)),
+    ...entries.map((entry) => putRecord('debtEntries', entry)),
+    ...orders.map((order) => putRecord('orders', order)),
   ]);
 }

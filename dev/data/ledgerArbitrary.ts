@@ -3,8 +3,10 @@ import * as fc from 'fast-check';
 import { getDay } from '../../src/domain/calendar';
 import { ENTRY_TYPES, type Customer, type DebtEntry } from '../../src/domain/debts/types';
 import { applyChanges } from '../../src/domain/ledger/applyChanges';
+import { putRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import {
+  putSettings,
   THEME_PREFERENCES,
   type BankAccount,
   type Settings,
@@ -196,24 +198,28 @@ function assembleLedger(
 ): Ledger {
   const orders = orderDrafts.map(assembleOrder);
   const linkableIds = orders.filter(({ completedAt }) => completedAt !== null).map(({ id }) => id);
-  const changes: LedgerChange[] = [{ type: 'putSettings', settings: ledgerSettings }];
-  orders.forEach((item) => changes.push({ type: 'putOrder', order: item }));
+  const changes: LedgerChange[] = [putSettings(ledgerSettings)];
+  orders.forEach((item) => changes.push(putRecord('orders', item)));
   taxEstimates.forEach((item, index) =>
-    changes.push({ type: 'putTaxEstimate', taxEstimate: { ...item, id: `t${index}` } }),
+    changes.push(putRecord('taxEstimates', { ...item, id: `t${index}` })),
   );
   accounts.forEach(([account, entries], index) => {
     const customerId = `c${index}`;
-    changes.push({ type: 'putCustomer', customer: { ...account, id: customerId } });
+    changes.push(putRecord('customers', { ...account, id: customerId }));
     entries.forEach(({ isWriteOff, orderId, ...fields }, entryIndex) => {
       const linkedId = fields.type === 'debt' && orderId !== undefined && linkableIds.pop();
       const optionalFields = {
         ...(isWriteOff && fields.type === 'payment' && { isWriteOff }),
         ...(linkedId && { orderId: linkedId }),
       };
-      changes.push({
-        type: 'putEntry',
-        entry: { ...fields, ...optionalFields, id: `${customerId}e${entryIndex}`, customerId },
-      });
+      changes.push(
+        putRecord('debtEntries', {
+          ...fields,
+          ...optionalFields,
+          id: `${customerId}e${entryIndex}`,
+          customerId,
+        }),
+      );
     });
   });
   return applyChanges(EMPTY_LEDGER, changes);

@@ -4,6 +4,7 @@ import { addEntry } from '../../src/domain/debts/entryCommands';
 import type { EntryKind } from '../../src/domain/debts/types';
 import { applyChanges } from '../../src/domain/ledger/applyChanges';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { listRecords } from '../../src/domain/ledger/records';
 import { updateSettings } from '../../src/domain/ledger/settings';
 import type { Command, Ledger } from '../../src/domain/ledger/types';
 import { MAX_AMOUNT } from '../../src/domain/limits';
@@ -50,7 +51,9 @@ class LedgerBuilder {
   /** Returns the new customer's id. */
   addCustomer(hoursAgo: number, name: string, phone: string, openingAmount: number): string {
     this.run(hoursAgo, addCustomers, [{ name, phone, note: '', openingAmount, openingDay: null }]);
-    return [...this.ledger.customers.keys()].at(-1) as string;
+    return listRecords(this.ledger.customers)
+      .map(({ id }) => id)
+      .at(-1) as string;
   }
 
   addEntry(hoursAgo: number, customerId: string, kind: EntryKind, amount: number, note = ''): void {

@@ -1,3 +1,7 @@
+import { strToU8 } from 'fflate';
+
+import { createByteSource, type ByteSource } from '../../src/domain/ByteSource';
+import { requireText } from '../../src/domain/ledger/fieldRules';
 import type { SnapshotDirectory } from '../../src/storage/SnapshotDirectory';
 
 export class MemorySnapshotDirectory implements SnapshotDirectory {
@@ -7,8 +11,8 @@ export class MemorySnapshotDirectory implements SnapshotDirectory {
     return [...this.texts.keys()];
   }
 
-  async readFile(fileName: string): Promise<string> {
-    return this.requireText(fileName);
+  async openFile(fileName: string): Promise<ByteSource> {
+    return createByteSource(strToU8(this.requireText(fileName)));
   }
 
   appendToFile(fileName: string, text: string): void {

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { captureRef } from 'react-native-view-shot';
 
 import { clipboard } from '../../src/adapters/clipboard';
+import { createByteSource } from '../../src/domain/ByteSource';
 import type { Services } from '../../src/services/Services';
 import { MemoryCache } from './MemoryCache';
 
@@ -18,7 +19,7 @@ export function createBrowserFileServices(): Pick<Services, 'files' | 'sharing'>
         return {
           byteCount: file.size,
           readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-          readText: () => file.text(),
+          open: async () => createByteSource(new Uint8Array(await file.arrayBuffer())),
         };
       },
     },

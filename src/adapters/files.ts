@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileService } from '../services/FileService';
 import { appendToFile } from './appendToFile';
+import { openFile } from './openFile';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 /** Where expo-document-picker copies a file, and where expo-contacts saves a photo on iOS. */
@@ -15,7 +16,7 @@ export const files: FileService = {
     const asset = assets?.[0];
     if (asset === undefined) return null;
     const file = new File(asset.uri);
-    return { byteCount: file.size, readBytes: () => file.bytes(), readText: () => file.text() };
+    return { byteCount: file.size, readBytes: () => file.bytes(), open: () => openFile(file) };
   },
 
   createCacheFile(fileName) {

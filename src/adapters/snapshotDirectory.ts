@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { SnapshotDirectory } from '../storage/SnapshotDirectory';
 import { appendToFile } from './appendToFile';
+import { openFile } from './openFile';
 
 function getDirectory(): Directory {
   // iCloud copies the documents directory off the phone, but skips the cache.
@@ -18,7 +19,7 @@ export const snapshotDirectory: SnapshotDirectory = {
     const directory = getDirectory();
     return directory.exists ? directory.list().map(({ name }) => name) : [];
   },
-  readFile: (fileName) => getFile(fileName).text(),
+  openFile: (fileName) => openFile(getFile(fileName)),
   appendToFile(fileName, text) {
     const file = getFile(fileName);
     if (!file.exists) file.create({ intermediates: true });

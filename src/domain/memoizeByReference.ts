@@ -14,3 +14,17 @@ export function memoizeByReference<Key extends object, Value extends {}>(
     return value;
   };
 }
+
+/** Like `memoizeByReference`, but keeps only the result for the latest `second` of each `first`. */
+export function memoizeByReferences<First extends object, Second, Value>(
+  compute: (first: First, second: Second) => Value,
+): (first: First, second: Second) => Value {
+  const cache = new WeakMap<First, { second: Second; value: Value }>();
+  return (first, second) => {
+    const cached = cache.get(first);
+    if (cached !== undefined && cached.second === second) return cached.value;
+    const value = compute(first, second);
+    cache.set(first, { second, value });
+    return value;
+  };
+}

@@ -25,6 +25,11 @@ export function addAmounts(left: number, right: number): number {
   return assertSafeInteger(left + right);
 }
 
+/** Multiplies integers without decimal.js, which is exact while the result is a safe integer. */
+export function multiplyAmount(amount: number, factor: number): number {
+  return assertSafeInteger(amount * factor);
+}
+
 export function sumAmounts<Item>(
   items: readonly Item[],
   getAmount: (item: Item) => number,

@@ -1,9 +1,9 @@
 import { formatDate, getDay, getTimeOfDay, type Day } from '../domain/calendar';
 import { getSignedAmount } from '../domain/debts/balance';
 import { calculateHistory } from '../domain/debts/history';
+import { getEntries } from '../domain/debts/lookup';
 import { getDebtOverview } from '../domain/debts/overview';
 import { getEntryKind } from '../domain/debts/types';
-import { getEntries } from '../domain/ledger/ledger';
 import type { Ledger } from '../domain/ledger/types';
 import type { Worksheet } from '../domain/Worksheet';
 import { translate } from '../locales/i18n';

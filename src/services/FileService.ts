@@ -1,8 +1,10 @@
+import type { ByteSource } from '../domain/ByteSource';
+
 export interface PickedFile {
   /** Known without reading the file, so a file past a limit is refused quickly. */
   readonly byteCount: number;
   readBytes(): Promise<Uint8Array>;
-  readText(): Promise<string>;
+  open(): Promise<ByteSource>;
 }
 
 export interface CacheFile {

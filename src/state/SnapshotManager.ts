@@ -1,6 +1,7 @@
 import { serializeBackup } from '../domain/backup/serializeBackup';
+import type { ByteSource } from '../domain/ByteSource';
 import { getDay, type Instant } from '../domain/calendar';
-import { countRecords } from '../domain/ledger/statistics';
+import { countAllRecords } from '../domain/ledger/statistics';
 import type { Ledger } from '../domain/ledger/types';
 import { compareText } from '../domain/text';
 import type { SnapshotDirectory } from '../storage/SnapshotDirectory';
@@ -52,8 +53,8 @@ export class SnapshotManager {
     ];
   }
 
-  readSnapshot(snapshot: Snapshot): Promise<string> {
-    return this.directory.readFile(snapshot.fileName);
+  openSnapshot(snapshot: Snapshot): Promise<ByteSource> {
+    return this.directory.openFile(snapshot.fileName);
   }
 
   /** Does nothing when today has its snapshot. `getLedger` runs after any pending removal. */
@@ -95,7 +96,7 @@ export class SnapshotManager {
     ledger: Ledger,
     beforeRotation?: () => Promise<void>,
   ): Promise<void> {
-    if (countRecords(ledger) === 0) return beforeRotation?.();
+    if (countAllRecords(ledger) === 0) return beforeRotation?.();
     const createdAt = this.getNow();
     const fileName = getFileName(kind, createdAt);
     await this.writeAtomically(fileName, serializeBackup(ledger, createdAt));

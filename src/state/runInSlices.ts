@@ -12,13 +12,18 @@ export async function forEachInSlices<Item, Result>(
   visit: (item: Item) => void,
 ): Promise<Result> {
   let sliceStart = Date.now();
-  for (let step = items.next(); ; step = items.next()) {
-    if (step.done) return step.value;
-    visit(step.value);
-    if (Date.now() - sliceStart >= SLICE_MILLISECONDS) {
-      await yieldToEventLoop();
-      sliceStart = Date.now();
+  try {
+    for (let step = items.next(); ; step = items.next()) {
+      if (step.done) return step.value;
+      visit(step.value);
+      if (Date.now() - sliceStart >= SLICE_MILLISECONDS) {
+        await yieldToEventLoop();
+        sliceStart = Date.now();
+      }
     }
+  } finally {
+    // Lets an abandoned generator close its file.
+    items.return?.();
   }
 }
 

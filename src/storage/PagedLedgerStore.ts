@@ -1,6 +1,7 @@
-import { listRecordsAsChanges } from '../domain/ledger/ledger';
-import { countRecords } from '../domain/ledger/statistics';
+import { iterateRecordsAsChanges } from '../domain/ledger/ledger';
+import { countAllRecords } from '../domain/ledger/statistics';
 import type { Ledger, LedgerChange } from '../domain/ledger/types';
+import { NewerFormatError } from './changeCodec';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LedgerStore, OpenResult } from './LedgerStore';
 import {
@@ -14,17 +15,26 @@ import {
   serializeHead,
   serializePage,
   splitIntoPages,
+  STORE_FORMAT_VERSION,
 } from './pageFormat';
 import { readLog, type LogPosition } from './readLog';
 
 /** 1 MB as UTF-16, and at most 1.5 MB as UTF-8: Android cannot read a value above 2 MB. */
 const MAX_COMMIT_LENGTH = 512 * 1024;
 
+/** The settings are one more record. */
+function countLiveChanges(ledger: Ledger): number {
+  return countAllRecords(ledger) + 1;
+}
+
 /** An append-only log in pages. docs/storage.md gives the format and the reason for each rule. */
 export class PagedLedgerStore implements LedgerStore {
   /** Null until `open` succeeds or a recovery replaces the data. */
   private position: LogPosition | null = null;
-  /** False in an empty store, and after a rejected write that the backend may have kept in part. */
+  /**
+   * False in an empty store, under a head of format 1, and after a rejected write that the backend
+   * may have kept in part.
+   */
   private isHeadDurable = false;
   private hasCompactionFailed = false;
 
@@ -32,11 +42,17 @@ export class PagedLedgerStore implements LedgerStore {
 
   async open(): Promise<OpenResult> {
     this.position = null;
-    const reading = await readLog(this.storage).catch(() => ({ status: 'unreadable' as const }));
-    if (reading.status === 'unreadable' || reading.status === 'newerFormat') return reading;
+    const reading = await readLog(this.storage).catch((error: unknown) => ({
+      status: 'failed' as const,
+      error,
+    }));
+    if (reading.status === 'failed') {
+      return { status: reading.error instanceof NewerFormatError ? 'newerFormat' : 'unreadable' };
+    }
 
     this.position = reading.position;
-    this.isHeadDurable = reading.status === 'opened';
+    this.isHeadDurable =
+      reading.status === 'opened' && reading.formatVersion === STORE_FORMAT_VERSION;
     await this.tryRemoveOtherGenerations(reading.position.generation);
     if (reading.status === 'empty') return { status: 'empty' };
     return { status: 'opened', ledger: reading.ledger };
@@ -69,7 +85,7 @@ export class PagedLedgerStore implements LedgerStore {
 
   async compact(ledger: Ledger): Promise<void> {
     if (this.position === null || this.hasCompactionFailed) return;
-    const liveCount = countRecords(ledger) + 1; // The settings are one more record.
+    const liveCount = countLiveChanges(ledger);
     const obsoleteCount = this.position.changeCount - liveCount;
     if (obsoleteCount <= liveCount) return;
     await this.replaceAll(ledger).catch(() => {
@@ -91,13 +107,12 @@ export class PagedLedgerStore implements LedgerStore {
   }
 
   private async writePages(generation: number, ledger: Ledger): Promise<LogPosition> {
-    const changes = listRecordsAsChanges(ledger);
     let lastPage = FIRST_PAGE;
-    for (const page of splitIntoPages(changes)) {
+    for (const page of splitIntoPages(iterateRecordsAsChanges(ledger))) {
       await this.setItem(getPageKey(generation, page.index), serializePage(page));
       lastPage = page;
     }
-    return { generation, lastPage, changeCount: changes.length };
+    return { generation, lastPage, changeCount: countLiveChanges(ledger) };
   }
 
   private async findUnusedGeneration(): Promise<number> {

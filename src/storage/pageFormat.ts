@@ -1,7 +1,7 @@
 import type { LedgerChange } from '../domain/ledger/types';
-import { decodeChange, encodeChange, type StoredChange } from './changeCodec';
+import { encodeChange, type StoredChange } from './changeCodec';
 
-export const STORE_FORMAT_VERSION = 1;
+export const STORE_FORMAT_VERSION = 2;
 export const HEAD_KEY = 'head';
 
 /** A page is full once its stored content has reached this many characters. */
@@ -32,9 +32,8 @@ export function parseHead(text: string): Head | null {
   try {
     const head = JSON.parse(text) as Head;
     const isNewerFormat = head.formatVersion > STORE_FORMAT_VERSION;
-    const isCurrentFormat =
-      head.formatVersion === STORE_FORMAT_VERSION && Number.isInteger(head.generation);
-    return isNewerFormat || isCurrentFormat ? head : null;
+    const isKnownFormat = head.formatVersion >= 1 && Number.isInteger(head.generation);
+    return isNewerFormat || isKnownFormat ? head : null;
   } catch {
     return null;
   }
@@ -69,7 +68,7 @@ export function appendToPage(lastPage: Page, content: string): Page {
 }
 
 /** Lazy, so that a large ledger is serialized between writes and not all at once. */
-export function* splitIntoPages(changes: readonly LedgerChange[]): Generator<Page> {
+export function* splitIntoPages(changes: Iterable<LedgerChange>): Generator<Page> {
   let page = FIRST_PAGE;
   for (const change of changes) {
     if (isPageFull(page)) yield page;
@@ -86,6 +85,6 @@ export function getPageContent(pageText: string): string {
   return pageText.trim().slice(1, -1);
 }
 
-export function parsePageChanges(pageText: string): LedgerChange[] {
-  return (JSON.parse(pageText) as StoredChange[]).map(decodeChange);
+export function parsePage(pageText: string): StoredChange[] {
+  return JSON.parse(pageText) as StoredChange[];
 }

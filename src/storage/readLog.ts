@@ -1,6 +1,7 @@
-import { applyChanges } from '../domain/ledger/applyChanges';
+import { LedgerBuilder } from '../domain/ledger/applyChanges';
 import { EMPTY_LEDGER } from '../domain/ledger/ledger';
-import type { Ledger, LedgerChange } from '../domain/ledger/types';
+import type { Ledger } from '../domain/ledger/types';
+import { createChangeDecoder, NewerFormatError } from './changeCodec';
 import type { KeyValueStorage } from './KeyValueStorage';
 import {
   FIRST_PAGE,
@@ -9,7 +10,7 @@ import {
   getPageKey,
   HEAD_KEY,
   parseHead,
-  parsePageChanges,
+  parsePage,
   STORE_FORMAT_VERSION,
   type Page,
 } from './pageFormat';
@@ -23,9 +24,13 @@ export interface LogPosition {
 }
 
 export type LogReading =
-  | { readonly status: 'opened'; readonly ledger: Ledger; readonly position: LogPosition }
-  | { readonly status: 'empty'; readonly position: LogPosition }
-  | { readonly status: 'newerFormat' };
+  | {
+      readonly status: 'opened';
+      readonly ledger: Ledger;
+      readonly position: LogPosition;
+      readonly formatVersion: number;
+    }
+  | { readonly status: 'empty'; readonly position: LogPosition };
 
 const EMPTY_LOG: LogReading = {
   status: 'empty',
@@ -46,7 +51,7 @@ async function readPages(
   });
 }
 
-/** Reads the current generation without writing. Throws when any part of it is damaged. */
+/** Reads the current generation without writing. Throws when any part of it is damaged or newer. */
 export async function readLog(storage: KeyValueStorage): Promise<LogReading> {
   const headText = await storage.getItem(HEAD_KEY);
   const pageGenerations = (await storage.getAllKeys()).map(getPageGeneration);
@@ -57,7 +62,11 @@ export async function readLog(storage: KeyValueStorage): Promise<LogReading> {
 
   const head = parseHead(headText);
   if (head === null) throw new SyntaxError(`Head ${headText} is not valid`);
-  if (head.formatVersion > STORE_FORMAT_VERSION) return { status: 'newerFormat' };
+  if (head.formatVersion > STORE_FORMAT_VERSION) {
+    throw new NewerFormatError(
+      `formatVersion ${head.formatVersion} is above ${STORE_FORMAT_VERSION}`,
+    );
+  }
 
   const { generation } = head;
   const pageCount = pageGenerations.filter((candidate) => candidate === generation).length;
@@ -68,12 +77,20 @@ export async function readLog(storage: KeyValueStorage): Promise<LogReading> {
   }
 
   const pageTexts = await readPages(storage, generation, pageCount);
-  const changes = ([] as LedgerChange[]).concat(...pageTexts.map(parsePageChanges));
+  const builder = new LedgerBuilder(EMPTY_LEDGER);
+  const decodeChange = createChangeDecoder();
+  let changeCount = 0;
+  for (const pageText of pageTexts) {
+    const changes = parsePage(pageText);
+    changes.forEach((change) => builder.applyChange(decodeChange(change)));
+    changeCount += changes.length;
+  }
   const lastIndex = pageCount - 1;
   const lastPage = { index: lastIndex, content: getPageContent(pageTexts[lastIndex] as string) };
   return {
     status: 'opened',
-    ledger: applyChanges(EMPTY_LEDGER, changes),
-    position: { generation, lastPage, changeCount: changes.length },
+    ledger: builder.buildLedger(),
+    formatVersion: head.formatVersion,
+    position: { generation, lastPage, changeCount },
   };
 }

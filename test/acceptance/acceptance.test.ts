@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
 
 import { createContactStandIn } from '../../dev/standIns/contacts';
+import { countRecords } from '../../src/domain/ledger/records';
 import { BACKUP_V1_TEXT, readBackup } from '../support/backups';
 import {
   deleteAllData,
@@ -63,7 +64,7 @@ test('acceptance 4: a paper row without a name is highlighted and blocks the imp
 
   await press('Lưu tất cả');
   await expectText('Dòng 4: Chưa có tên khách');
-  expect((await readStoredLedger()).customers.size).toBe(0);
+  expect(countRecords((await readStoredLedger()).customers)).toBe(0);
 
   await press('Xoá dòng 4', 'Lưu tất cả');
   await expectLabelledAmount('Tổng tiền khách nợ: 600.000 ₫');
@@ -188,7 +189,7 @@ test('acceptance 12: all data returns after backup, delete all and restore', asy
   await expectText(/Đã tạo tệp sao lưu/);
   setPickedFile(getSharedFile().bytes);
   await deleteAllData();
-  expect((await readStoredLedger()).customers.size).toBe(0);
+  expect(countRecords((await readStoredLedger()).customers)).toBe(0);
 
   await press('Khôi phục từ tệp', 'Khôi phục');
 

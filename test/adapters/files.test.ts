@@ -14,6 +14,10 @@ afterEach(async () => {
   (await snapshotDirectory.listFileNames()).forEach(snapshotDirectory.removeFile);
 });
 
+function readText({ chunks }) {
+  return Buffer.concat([...chunks]).toString();
+}
+
 function createPickerCopy(text) {
   const file = new File(Paths.cache, 'DocumentPicker', 'copy.json');
   file.create({ intermediates: true });
@@ -36,7 +40,7 @@ test('pickFile measures the file itself, because the picker can leave its size o
 
   const file = await files.pickFile();
 
-  expect([file.byteCount, await file.readText()]).toEqual([3, 'abc']);
+  expect([file.byteCount, readText(await file.open())]).toEqual([3, 'abc']);
 });
 
 test('createCacheFile replaces an earlier file and appends each part', async () => {
@@ -65,7 +69,7 @@ test('a snapshot is appended to, renamed and read back', async () => {
 
   expect([
     await snapshotDirectory.listFileNames(),
-    await snapshotDirectory.readFile('daily-1.json'),
+    readText(await snapshotDirectory.openFile('daily-1.json')),
   ]).toEqual([['daily-1.json'], 'ab']);
 });
 

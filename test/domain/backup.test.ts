@@ -1,13 +1,15 @@
 import * as fc from 'fast-check';
 
 import { ledgerArbitrary } from '../../dev/data/ledgerArbitrary';
-import { isBackupReminderDue } from '../../src/domain/backup/backupReminder';
 import { estimateBackupBytes } from '../../src/domain/backup/estimateBackupBytes';
 import { getBackupFileName } from '../../src/domain/backup/serializeBackup';
 import { getCustomerBalance } from '../../src/domain/debts/balance';
+import { findCustomer } from '../../src/domain/debts/lookup';
 import { getDebtOverview } from '../../src/domain/debts/overview';
-import { listAllEntries } from '../../src/domain/ledger/ledger';
+import { listRecords } from '../../src/domain/ledger/records';
+import { listOrders } from '../../src/domain/orders/lookup';
 import { calculateOrderTotals } from '../../src/domain/orders/totals';
+import { listTaxEstimates } from '../../src/domain/tax/savedEstimates';
 import { UserFacingError } from '../../src/domain/UserFacingError';
 import { BACKUP_V1_TEXT, mutateBackup, readBackup, writeBackup } from '../support/backups';
 import { getErrorMessage } from '../support/errors';
@@ -29,7 +31,7 @@ describe('the frozen version 1 backup', () => {
   });
 
   test('gives its estimate the defaults of the fields beyond the spec', () => {
-    expect(ledger.taxEstimates[0]).toMatchObject({
+    expect(listTaxEstimates(ledger)[0]).toMatchObject({
       annualRevenue: 120_000_000,
       pitReduction: 0,
       withheldTax: 0,
@@ -105,48 +107,66 @@ test.each([
 });
 
 test.each([
-  ['Tệp này do bản Sổ Tiệm mới hơn tạo.', (file) => (file.formatVersion = 2)],
+  ['Tệp này do bản Sổ Tiệm mới hơn tạo.', (file) => (file.formatVersion = 3)],
   ['Tệp thiếu phiên bản hoặc ngày sao lưu.', (file) => delete file.exportedAt],
   ['Phần cài đặt trong tệp bị thiếu hoặc sai.', (file) => (file.settings.theme = 'blue')],
-  ['Tệp thiếu danh sách đơn hàng.', (file) => delete file.orders],
-  ['Khách thứ 2 bị hỏng.', (file) => (file.customers[1] = null)],
-  ['Khoản thứ 1 thiếu hoặc sai mục “amount”.', (file) => (file.debtEntries[0].amount = '500000')],
-  ['Khoản thứ 2 thiếu hoặc sai mục “amount”.', (file) => (file.debtEntries[1].amount = 0)],
+  ['Tệp thiếu phần “Đơn hàng”.', (file) => delete file.orders],
+  ['Khách thứ 2 không hợp lệ. Nội dung bị hỏng.', (file) => (file.customers[1] = null)],
   [
-    'Khoản thứ 1 thiếu hoặc sai mục “occurredAt”.',
+    'Khoản thứ 1 không hợp lệ. Thiếu hoặc sai mục “số tiền”.',
+    (file) => (file.debtEntries[0].amount = '500000'),
+  ],
+  [
+    'Khoản thứ 2 không hợp lệ. Thiếu hoặc sai mục “số tiền”.',
+    (file) => (file.debtEntries[1].amount = 0),
+  ],
+  [
+    'Khoản thứ 1 không hợp lệ. Thiếu hoặc sai mục “ngày ghi”.',
     (file) => (file.debtEntries[0].occurredAt = '2027-02-30T00:00:00.000Z'),
   ],
-  ['Khoản thứ 2 bị lặp lại.', (file) => (file.debtEntries[1].id = 'e1')],
-  ['Khoản thứ 3 thuộc về một khách không có trong tệp.', (file) => file.customers.pop()],
+  ['Khoản thứ 2 không hợp lệ. Mục này bị lặp lại.', (file) => (file.debtEntries[1].id = 'e1')],
   [
-    'Khoản thứ 3 thuộc về một đơn không có trong tệp.',
+    'Khoản thứ 3 không hợp lệ. Mục này thuộc về một mục không có trong phần “Khách”.',
+    (file) => file.customers.pop(),
+  ],
+  [
+    'Khoản thứ 3 không hợp lệ. Mục này thuộc về một mục không có trong phần “Đơn hàng”.',
     (file) => (file.debtEntries[2].orderId = 'o9'),
   ],
-  ['Khoản thứ 2 gắn sai với một đơn hàng.', (file) => (file.debtEntries[1].orderId = 'o1')],
   [
-    'Khoản thứ 6 gắn sai với một đơn hàng.',
+    'Khoản thứ 2 không hợp lệ. Khoản này gắn sai với một đơn hàng.',
+    (file) => (file.debtEntries[1].orderId = 'o1'),
+  ],
+  [
+    'Khoản thứ 6 không hợp lệ. Mục này trùng mã với một mục khác.',
     (file) =>
       file.debtEntries.push(
         ...['e5', 'e6'].map((id) => ({ ...file.debtEntries[2], id, orderId: 'o1' })),
       ),
   ],
   [
-    'Khoản thứ 1 là bớt nợ nhưng lại làm tăng nợ.',
+    'Khoản thứ 1 không hợp lệ. Khoản bớt nợ lại làm tăng nợ.',
     (file) => (file.debtEntries[0].isWriteOff = true),
   ],
   [
-    'Đơn thứ 2 trùng mã với một đơn khác.',
+    'Đơn thứ 2 không hợp lệ. Mục này trùng mã với một mục khác.',
     (file) => file.orders.push({ ...file.orders[0], id: 'o2' }),
   ],
-  ['Món thứ 1 thuộc về một đơn không có trong tệp.', (file) => (file.orderItems[0].orderId = 'o9')],
-  ['Đơn thứ 1 không có món nào.', (file) => (file.orderItems = [])],
   [
-    'Đơn thứ 1 vượt giới hạn về số món hoặc số tiền.',
+    'Món thứ 1 không hợp lệ. Mục này thuộc về một mục không có trong phần “Đơn hàng”.',
+    (file) => (file.orderItems[0].orderId = 'o9'),
+  ],
+  ['Đơn thứ 1 không hợp lệ. Đơn cần có ít nhất một món.', (file) => (file.orderItems = [])],
+  [
+    'Đơn thứ 1 không hợp lệ. Tổng đơn tối đa là 10.000.000.000 ₫.',
     (file) => (file.orderItems[0].unitPrice = 10_000_000_000),
   ],
-  ['Đơn thứ 1 có tiền trả trước lớn hơn tổng đơn.', (file) => (file.orders[0].prepaid = 380_001)],
   [
-    'Đơn thứ 1 có ngày hoàn thành không khớp với trạng thái.',
+    'Đơn thứ 1 không hợp lệ. Trả trước không được lớn hơn tổng đơn 380.000 ₫.',
+    (file) => (file.orders[0].prepaid = 380_001),
+  ],
+  [
+    'Đơn thứ 1 không hợp lệ. Ngày hoàn thành không khớp với trạng thái.',
     (file) => (file.orders[0].completedAt = null),
   ],
 ])('a damaged backup is refused with: %s', (message, mutate) => {
@@ -155,13 +175,13 @@ test.each([
 
 describe('a damaged backup is refused or satisfies every rule', () => {
   function expectValidLedger(ledger) {
-    for (const entry of listAllEntries(ledger)) {
-      expect(ledger.customers.has(entry.customerId)).toBe(true);
+    for (const entry of listRecords(ledger.debtEntries)) {
+      expect(findCustomer(ledger, entry.customerId)).toBeDefined();
       expect(Number.isInteger(entry.amount) && entry.amount >= 1 && entry.amount <= 1e10).toBe(
         true,
       );
     }
-    for (const order of ledger.orders) {
+    for (const order of listOrders(ledger.orders)) {
       expect(order.items.length).toBeGreaterThan(0);
       expect(order.prepaid).toBeLessThanOrEqual(calculateOrderTotals(order).total);
       expect(order.completedAt !== null).toBe(order.status === 'completed');
@@ -212,29 +232,4 @@ describe('a damaged backup is refused or satisfies every rule', () => {
       { numRuns: 2_000 },
     );
   });
-});
-
-describe('isBackupReminderDue on 2027-01-20 for a customer added on 2027-01-05', () => {
-  test.each([
-    ['no backup', {}, true],
-    ['a backup from before the change', { lastBackupAt: '2027-01-04T03:00:00.000Z' }, true],
-    ['an old backup with no change since', { lastBackupAt: '2027-01-06T03:00:00.000Z' }, false],
-    ['a dismissal 6 days ago', { backupReminderDismissedAt: '2027-01-14T03:00:00.000Z' }, false],
-    ['a dismissal 7 days ago', { backupReminderDismissedAt: '2027-01-13T03:00:00.000Z' }, true],
-    [
-      'a backup dated by a clock that was ahead',
-      { lastBackupAt: '2099-01-01T03:00:00.000Z' },
-      true,
-    ],
-  ])('with %s', (_name, settings, expected) => {
-    expect(
-      isBackupReminderDue(createLedger({ customers: [createCustomer()], settings }), '2027-01-20'),
-    ).toBe(expected);
-  });
-});
-
-test('isBackupReminderDue is false in the first week of use', () => {
-  expect(isBackupReminderDue(createLedger({ customers: [createCustomer()] }), '2027-01-11')).toBe(
-    false,
-  );
 });

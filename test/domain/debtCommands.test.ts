@@ -6,7 +6,9 @@ import {
   updateCustomer,
 } from '../../src/domain/debts/customerCommands';
 import { addEntry, deleteEntry, updateEntry } from '../../src/domain/debts/entryCommands';
-import { EMPTY_LEDGER, getEntries } from '../../src/domain/ledger/ledger';
+import { findCustomer, getEntries } from '../../src/domain/debts/lookup';
+import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { listRecords } from '../../src/domain/ledger/records';
 import { hasChangedSince } from '../../src/domain/ledger/statistics';
 import { getErrorMessage } from '../support/errors';
 import { createCustomer, createDebt, createLedger, NOW, runCommand } from '../support/records';
@@ -90,7 +92,7 @@ test.each([
   [203_000, undefined],
   [202_999, '2027-01-15'],
 ])('a payment of %d of 203.000 leaves the due day as %s', (amount, expected) => {
-  expect(runAddEntry({ kind: 'payment', amount }).customers.get(customerId).dueDay).toBe(expected);
+  expect(findCustomer(runAddEntry({ kind: 'payment', amount }), customerId).dueDay).toBe(expected);
 });
 
 test('raising a write-off above the balance is refused', () => {
@@ -116,7 +118,7 @@ test('deleting an entry counts as a change for the backup reminder', () => {
 
 test('deleting the only debt clears the due day', () => {
   expect(
-    runCommand(LEDGER, deleteEntry, { customerId, entryId: 'debt1' }).customers.get(customerId)
+    findCustomer(runCommand(LEDGER, deleteEntry, { customerId, entryId: 'debt1' }), customerId)
       .dueDay,
   ).toBeUndefined();
 });
@@ -146,7 +148,7 @@ test('addCustomers stores trimmed NFC text and a normalized phone', () => {
     { ...CUSTOMER_INPUT, name: ' Nguyễn '.normalize('NFD'), phone: '+84 900 000 001' },
   ]);
 
-  expect([...ledger.customers.values()]).toMatchObject([{ name: 'Nguyễn', phone: '0900000001' }]);
+  expect(listRecords(ledger.customers)).toMatchObject([{ name: 'Nguyễn', phone: '0900000001' }]);
 });
 
 test('updateCustomer edits the opening entry and adds no second one', () => {

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { ledgerArbitrary } from '../../dev/data/ledgerArbitrary';
 import { getDayRange, getYearRange } from '../../src/domain/calendar';
 import { listRecentAmounts } from '../../src/domain/debts/history';
+import { getEntries } from '../../src/domain/debts/lookup';
 import { findSimilarCustomers, getDebtOverview } from '../../src/domain/debts/overview';
 import { AGE_BANDS, calculateDebtAges } from '../../src/domain/debts/reports/debtAge';
 import { calculateCreditSales, calculateDebtFlow } from '../../src/domain/debts/reports/debtFlow';
@@ -175,7 +176,9 @@ describe('createStatement', () => {
   test('always reconciles', () => {
     fc.assert(
       fc.property(ledgerArbitrary, fc.constantFrom(...STATEMENT_RANGES), (ledger, range) => {
-        for (const customerEntries of ledger.entriesByCustomerId.values()) {
+        for (const customerEntries of [...ledger.debtEntries.keys()].map((id) =>
+          getEntries(ledger, id),
+        )) {
           const { openingBalance, lines, closingBalance } = createStatement(
             customerEntries,
             range,

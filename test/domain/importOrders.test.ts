@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import { importOrders, summarizeImport } from '../../src/domain/marketplace/importOrders';
+import { listOrders } from '../../src/domain/orders/lookup';
 import { changeOrderStatuses, correctCompletionDay } from '../../src/domain/orders/orderCommands';
 import { recordOrderAsDebt } from '../../src/domain/orders/recordOrderAsDebt';
 import { calculateOrderTotals } from '../../src/domain/orders/totals';
@@ -31,7 +32,7 @@ function importFiles(rows, ledger = EMPTY_LEDGER) {
 }
 
 test('an imported order has no shipping fee and no COD', () => {
-  expect(calculateOrderTotals(importFiles([COMPLETED]).orders[0])).toEqual({
+  expect(calculateOrderTotals(listOrders(importFiles([COMPLETED]).orders)[0])).toEqual({
     goodsValue: 300_000,
     total: 300_000,
     cod: 0,
@@ -39,7 +40,7 @@ test('an imported order has no shipping fee and no COD', () => {
 });
 
 test('a later file advances the status and records the change', () => {
-  const [order] = importFiles([SHIPPING, COMPLETED]).orders;
+  const [order] = listOrders(importFiles([SHIPPING, COMPLETED]).orders);
 
   expect(order).toMatchObject({
     code: 'DH0001',
@@ -49,11 +50,11 @@ test('a later file advances the status and records the change', () => {
 });
 
 test('an older file does not move the status back', () => {
-  expect(importFiles([COMPLETED, SHIPPING]).orders[0].status).toBe('completed');
+  expect(listOrders(importFiles([COMPLETED, SHIPPING]).orders)[0].status).toBe('completed');
 });
 
 test('a full return cancels a completed order and keeps its quantities', () => {
-  expect(importFiles([COMPLETED, FULLY_RETURNED]).orders[0]).toMatchObject({
+  expect(listOrders(importFiles([COMPLETED, FULLY_RETURNED]).orders)[0]).toMatchObject({
     status: 'cancelled',
     completedAt: null,
     items: [{ quantity: 2 }],
@@ -64,32 +65,34 @@ test.each([
   ['after', [COMPLETED, PARTLY_RETURNED]],
   ['before', [PARTLY_RETURNED, COMPLETED]],
 ])('a partial return imported %s the earlier file lowers the quantity', (_name, rows) => {
-  expect(importFiles(rows).orders[0]).toMatchObject({ items: [{ quantity: 1 }], prepaid: 150_000 });
+  expect(listOrders(importFiles(rows).orders)[0]).toMatchObject({
+    items: [{ quantity: 1 }],
+    prepaid: 150_000,
+  });
 });
 
 test('a value that the file leaves empty stays', () => {
-  const [order] = importFiles([
-    { ...SHIPPING, 'Người bán trợ giá': '5000' },
-    { 'Người bán trợ giá': '' },
-  ]).orders;
+  const [order] = listOrders(
+    importFiles([{ ...SHIPPING, 'Người bán trợ giá': '5000' }, { 'Người bán trợ giá': '' }]).orders,
+  );
 
   expect(order).toMatchObject({ trackingNumber: 'SPX1', discount: 5_000 });
 });
 
 test('the customer fields stay', () => {
-  expect(importFiles([SHIPPING, { 'Tên Người nhận': 'Khác' }]).orders[0].customerName).toBe(
-    'N*****A',
-  );
+  expect(
+    listOrders(importFiles([SHIPPING, { 'Tên Người nhận': 'Khác' }]).orders)[0].customerName,
+  ).toBe('N*****A');
 });
 
 test('a completion day that the owner corrected stays', () => {
   const ledger = importFiles([COMPLETED]);
   const corrected = runCommand(ledger, correctCompletionDay, {
-    orderId: ledger.orders[0].id,
+    orderId: listOrders(ledger.orders)[0].id,
     day: '2026-12-04',
   });
 
-  expect(importFiles([COMPLETED], corrected).orders[0].completedAt).toBe(
+  expect(listOrders(importFiles([COMPLETED], corrected).orders)[0].completedAt).toBe(
     '2026-12-04T03:00:00.000Z',
   );
 });
@@ -97,11 +100,11 @@ test('a completion day that the owner corrected stays', () => {
 test("the file's completion time replaces the moment at which the owner tapped completed", () => {
   const ledger = importFiles([SHIPPING]);
   const completed = runCommand(ledger, changeOrderStatuses, {
-    orderIds: [ledger.orders[0].id],
+    orderIds: [listOrders(ledger.orders)[0].id],
     status: 'completed',
   });
 
-  expect(importFiles([COMPLETED], completed).orders[0].completedAt).toBe(
+  expect(listOrders(importFiles([COMPLETED], completed).orders)[0].completedAt).toBe(
     '2026-12-05T03:00:00.000Z',
   );
 });
@@ -109,7 +112,7 @@ test("the file's completion time replaces the moment at which the owner tapped c
 test('an earlier completion time from an older file does not replace a later one', () => {
   const delivered = { [STATUS]: 'Đã giao', 'Thời gian hoàn thành đơn hàng': '2026-12-04' };
 
-  expect(importFiles([COMPLETED, delivered]).orders[0].completedAt).toBe(
+  expect(listOrders(importFiles([COMPLETED, delivered]).orders)[0].completedAt).toBe(
     '2026-12-05T03:00:00.000Z',
   );
 });
@@ -126,7 +129,7 @@ test('an order recorded in the debt book keeps its status', () => {
     note: 'Đơn DH0001',
   });
 
-  expect(importFiles([FULLY_RETURNED], ledger).orders[0].status).toBe('completed');
+  expect(listOrders(importFiles([FULLY_RETURNED], ledger).orders)[0].status).toBe('completed');
 });
 
 test('the same id on another channel is another order', () => {
@@ -134,7 +137,7 @@ test('the same id on another channel is another order', () => {
     orders: [createOrder({ channel: 'tiktok', externalId: '261203AAAA0001' })],
   });
 
-  expect(importFiles([COMPLETED], ledger).orders).toHaveLength(2);
+  expect(listOrders(importFiles([COMPLETED], ledger).orders)).toHaveLength(2);
 });
 
 test('summarizeImport counts new, updated and unchanged orders', () => {
@@ -207,7 +210,9 @@ describe('for any two files', () => {
 
   test('the order of the files does not change the statuses', () => {
     const getStatuses = (ledger) =>
-      Object.fromEntries(ledger.orders.map(({ externalId, status }) => [externalId, status]));
+      Object.fromEntries(
+        listOrders(ledger.orders).map(({ externalId, status }) => [externalId, status]),
+      );
     fc.assert(
       fc.property(file, file, (first, second) => {
         expect(getStatuses(importBoth(first, second))).toEqual(

@@ -2,6 +2,7 @@ import { getYearRange } from '../../src/domain/calendar';
 import { deleteCustomer } from '../../src/domain/debts/customerCommands';
 import { findLinkedEntry } from '../../src/domain/debts/lookup';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { listOrders } from '../../src/domain/orders/lookup';
 import {
   addOrder,
   changeOrderStatuses,
@@ -132,7 +133,10 @@ test('a status change is recorded', () => {
 });
 
 test('a status change moves one order between the counts', () => {
-  expect(changeStatus(createLedgerWithOrder(), 'shipping').orderCountsByStatus).toEqual({
+  const { orders } = changeStatus(createLedgerWithOrder(), 'shipping');
+
+  expect(filterOrders(orders, NO_ORDER_FILTER).countsByStatus).toEqual({
+    all: 1,
     pending: 0,
     shipping: 1,
     completed: 0,
@@ -318,7 +322,7 @@ describe('suggestions', () => {
   });
 
   test('suggestProducts gives the latest price', () => {
-    expect(suggestProducts(ledger.orders, 'ca phe')).toEqual([
+    expect(suggestProducts(listOrders(ledger.orders), 'ca phe')).toEqual([
       { productName: 'Cà phê rang xay', unitPrice: 150_000 },
     ]);
   });

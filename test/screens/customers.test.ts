@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createContactStandIn } from '../../dev/standIns/contacts';
+import { countRecords } from '../../src/domain/ledger/records';
 import { createDebtorLedger, openDebtor } from '../support/flows';
 import { createCustomer, createDebt, createLedger } from '../support/records';
 import {
@@ -108,7 +109,7 @@ describe('adding a customer whose name exists', () => {
 
     await press('Vẫn thêm khách mới');
 
-    expect((await readStoredLedger()).customers.size).toBe(2);
+    expect(countRecords((await readStoredLedger()).customers)).toBe(2);
   });
 });
 

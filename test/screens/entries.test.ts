@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { getEntries } from '../../src/domain/ledger/ledger';
+import { getEntries } from '../../src/domain/debts/lookup';
 import { createDebtorLedger, openDebtor } from '../support/flows';
 import {
   expectLabelledAmount,

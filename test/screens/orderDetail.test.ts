@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { listOrders } from '../../src/domain/orders/lookup';
 import { BANK_ACCOUNT } from '../support/flows';
 import { openOrder } from '../support/orderFlows';
 import { createCustomer } from '../support/records';
@@ -30,10 +31,10 @@ describe('the order detail', () => {
     const { readStoredLedger } = await openOrder({ status: 'completed' });
 
     await press('Về Đang giao');
-    expect((await readStoredLedger()).orders[0].status).toBe('completed');
+    expect(listOrders((await readStoredLedger()).orders)[0].status).toBe('completed');
     await press('Chuyển về Đang giao');
 
-    expect((await readStoredLedger()).orders[0].status).toBe('shipping');
+    expect(listOrders((await readStoredLedger()).orders)[0].status).toBe('shipping');
   });
 
   test('moves revenue to last year when the completion day is corrected', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { listOrders } from '../../src/domain/orders/lookup';
 import { fillNewOrder } from '../support/flows';
 import { openOrder, openOrderList } from '../support/orderFlows';
 import { createOrder } from '../support/records';
@@ -33,7 +34,7 @@ describe('the order form', () => {
     await finishWrite();
 
     await expectText('Đã lưu đơn DH0001');
-    expect((await readStoredLedger()).orders).toHaveLength(1);
+    expect(listOrders((await readStoredLedger()).orders)).toHaveLength(1);
   });
 
   test.each([
@@ -92,7 +93,7 @@ describe('the order form', () => {
     await press('Tuỳ chọn khác', 'Tạo đơn tương tự', 'Lưu đơn');
 
     expect(screen.getByRole('heading', { name: 'DH0002' })).toBeOnTheScreen();
-    expect((await readStoredLedger()).orders[0]).toMatchObject({
+    expect(listOrders((await readStoredLedger()).orders)[0]).toMatchObject({
       status: 'pending',
       prepaid: 0,
       address: '12 Lê Lợi',

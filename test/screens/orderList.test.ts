@@ -1,3 +1,4 @@
+import { listOrders } from '../../src/domain/orders/lookup';
 import { openOrderList } from '../support/orderFlows';
 import { createOrder } from '../support/records';
 import {
@@ -50,7 +51,7 @@ describe('the order list', () => {
     await press('Huỷ đơn');
 
     expect(setItem).toHaveBeenCalledTimes(1);
-    expect((await readStoredLedger()).orders.map(({ status }) => status)).toEqual([
+    expect(listOrders((await readStoredLedger()).orders).map(({ status }) => status)).toEqual([
       'completed',
       'cancelled',
       'cancelled',

@@ -32,7 +32,8 @@ test('fully blank rows are ignored', async () => {
 
   await press('Lưu tất cả');
 
-  expect([...(await readStoredLedger()).entriesByCustomerId.values()]).toMatchObject([
+  const { debtEntries } = await readStoredLedger();
+  expect([...debtEntries.values()].map((group) => [...group.values()])).toMatchObject([
     [{ type: 'opening', amount: 250_000 }],
   ]);
 });

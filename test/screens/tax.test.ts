@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { listTaxEstimates } from '../../src/domain/tax/savedEstimates';
 import { readSpreadsheetRows } from '../../src/files/spreadsheet';
 import { createDebtorLedger, enterManualRevenue } from '../support/flows';
 import { createSale } from '../support/records';
@@ -144,7 +145,7 @@ test('a saved estimate can be deleted', async () => {
 
   await press('Lưu ước tính', 'Cả năm 2027', 'Xoá ước tính', 'Xoá ước tính');
 
-  expect((await readStoredLedger()).taxEstimates).toEqual([]);
+  expect(listTaxEstimates(await readStoredLedger())).toEqual([]);
 });
 
 test('the revenue book totals the figure on screen', async () => {

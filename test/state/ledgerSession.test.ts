@@ -5,7 +5,9 @@ import { MemoryLedgerStore } from '../../dev/standIns/MemoryLedgerStore';
 import { getCustomerBalance } from '../../src/domain/debts/balance';
 import { addCustomers, deleteCustomer } from '../../src/domain/debts/customerCommands';
 import { addEntry, deleteEntry, updateEntry } from '../../src/domain/debts/entryCommands';
-import { EMPTY_LEDGER, listAllEntries } from '../../src/domain/ledger/ledger';
+import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { listRecords } from '../../src/domain/ledger/records';
+import { listOrders } from '../../src/domain/orders/lookup';
 import { addOrder, changeOrderStatuses, deleteOrder } from '../../src/domain/orders/orderCommands';
 import { ORDER_STATUSES } from '../../src/domain/orders/types';
 import { UserFacingError } from '../../src/domain/UserFacingError';
@@ -45,7 +47,10 @@ test('overlapping commands each see the result of the one before', async () => {
     session.execute(addOrder, createOrderInput()),
   ]);
 
-  expect(session.getLedger().orders.map(({ code }) => code)).toEqual(['DH0002', 'DH0001']);
+  expect(listOrders(session.getLedger().orders).map(({ code }) => code)).toEqual([
+    'DH0002',
+    'DH0001',
+  ]);
 });
 
 test('undo brings back a deleted customer with every entry', async () => {
@@ -102,11 +107,12 @@ describe('after any sequence of commands', () => {
   /** Returns the command, its input, and its effect on one customer's balance in a naive model. */
   function planStep(ledger, { action, index, amount, day }) {
     const pickItem = (items) => items[index % items.length];
-    const customerId = pickItem([...ledger.customers.keys()]) ?? 'missing';
-    const entry = pickItem(listAllEntries(ledger)) ?? createDebt({ customerId: 'missing' });
+    const customerId = pickItem(listRecords(ledger.customers).map(({ id }) => id)) ?? 'missing';
+    const entry =
+      pickItem(listRecords(ledger.debtEntries)) ?? createDebt({ customerId: 'missing' });
     const entryInput = { customerId: entry.customerId, entryId: entry.id, amount, note: '', day };
     const sign = entry.type === 'payment' ? -1 : 1;
-    const orderId = pickItem(ledger.orders)?.id ?? 'missing';
+    const orderId = pickItem(listOrders(ledger.orders))?.id ?? 'missing';
     return {
       addCustomer: [
         addCustomers,
@@ -153,7 +159,7 @@ describe('after any sequence of commands', () => {
 
   test('balances equal those of a naive model', () =>
     assertAfterSteps(({ ledger, modelBalances }) => {
-      for (const id of ledger.customers.keys())
+      for (const { id } of listRecords(ledger.customers))
         expect(getCustomerBalance(ledger, id)).toBe(modelBalances.get(id) ?? 0);
     }));
 

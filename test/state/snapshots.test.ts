@@ -1,6 +1,7 @@
 import { MemoryLedgerStore } from '../../dev/standIns/MemoryLedgerStore';
 import { MemorySnapshotDirectory } from '../../dev/standIns/MemorySnapshotDirectory';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { listRecords } from '../../src/domain/ledger/records';
 import { updateSettings } from '../../src/domain/ledger/settings';
 import { openLedger } from '../../src/state/openLedger';
 import { deleteAllData, restoreLedger } from '../../src/state/replaceData';
@@ -129,7 +130,9 @@ test('a restore keeps one snapshot, of the data before the latest restore', asyn
   await restoreLedger(data, LEDGER);
 
   expect(
-    [...directory.texts.values()].map((text) => [...readBackup(text).customers.keys()]),
+    [...directory.texts.values()].map((text) =>
+      listRecords(readBackup(text).customers).map(({ id }) => id),
+    ),
   ).toEqual([['other']]);
 });
 

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { ledgerArbitrary } from '../../dev/data/ledgerArbitrary';
 import { MemoryLedgerStore } from '../../dev/standIns/MemoryLedgerStore';
+import { deleteRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import { PagedLedgerStore } from '../../src/storage/PagedLedgerStore';
 import { BACKENDS } from '../support/backends';
@@ -55,7 +56,7 @@ describe.each([
     const { store, reopen } = await openSubject();
     const ledger = await commitChanges(store, EMPTY_LEDGER, [putCustomer('a')]);
 
-    await commitChanges(store, ledger, [{ type: 'deleteCustomer', id: 'a' }]);
+    await commitChanges(store, ledger, [deleteRecord('customers', { id: 'a' })]);
 
     expect((await reopen()).ledger).toEqual(EMPTY_LEDGER);
   });

@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 
 import { addCustomers } from '../../src/domain/debts/customerCommands';
 import { applyChanges } from '../../src/domain/ledger/applyChanges';
+import { deleteRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import { BACKENDS } from '../support/backends';
 import { createContext } from '../support/records';
@@ -96,7 +97,7 @@ describe.each(BACKENDS)('on %s', (_name, Backend) => {
 
   function planAction({ kind, id, noteLength }, ledger) {
     if (kind === 'put') return createCommit(ledger, [putCustomer(id, noteLength)]);
-    if (kind === 'delete') return createCommit(ledger, [{ type: 'deleteCustomer', id }]);
+    if (kind === 'delete') return createCommit(ledger, [deleteRecord('customers', { id })]);
     if (kind === 'compact') return { nextLedger: ledger, write: (store) => store.compact(ledger) };
     return createReplacement(
       applyChanges(EMPTY_LEDGER, [putCustomer(id, noteLength), putCustomer('d')]),

@@ -1,5 +1,7 @@
 import { MemoryKeyValueStorage } from '../../dev/standIns/MemoryKeyValueStorage';
+import { deleteRecord, putRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { countRecords } from '../../src/domain/ledger/records';
 import { PagedLedgerStore } from '../../src/storage/PagedLedgerStore';
 import { AndroidBackend } from '../support/backends';
 import { createCustomer, createDebt, createLedger } from '../support/records';
@@ -17,26 +19,24 @@ test('20,000 entries reopen whole on storage that refuses to read a value above 
   const store = await createStore(backend, ledger);
 
   for (let batch = 0; batch < 200; batch++) {
-    const changes = Array.from({ length: 100 }, () => ({
-      type: 'putEntry',
-      entry: createDebt({ note: 'Gạo, dầu ăn, nước mắm, đường' }),
-    }));
+    const changes = Array.from({ length: 100 }, () =>
+      putRecord('debtEntries', createDebt({ note: 'Gạo, dầu ăn, nước mắm, đường' })),
+    );
     ledger = await commitChanges(store, ledger, changes);
   }
 
-  expect((await reopenLedger(backend)).entriesByCustomerId.get('customer1')).toHaveLength(20_000);
+  expect((await reopenLedger(backend)).debtEntries.get('customer1').size).toBe(20_000);
 });
 
 test('one commit of more than 2 MB reopens on Android', async () => {
   const backend = new AndroidBackend();
-  const changes = Array.from({ length: 2_000 }, (_, index) => ({
-    type: 'putCustomer',
-    customer: createCustomer({ id: `c${index}`, note: 'ệ'.repeat(300) }),
-  }));
+  const changes = Array.from({ length: 2_000 }, (_, index) =>
+    putRecord('customers', createCustomer({ id: `c${index}`, note: 'ệ'.repeat(300) })),
+  );
 
   await commitChanges(await createStore(backend), EMPTY_LEDGER, changes);
 
-  expect((await reopenLedger(backend)).customers.size).toBe(2_000);
+  expect(countRecords((await reopenLedger(backend)).customers)).toBe(2_000);
 });
 
 test('a commit on a large ledger writes one page', async () => {
@@ -56,21 +56,35 @@ test('compaction removes a deleted customer from the disk', async () => {
   const store = await createStore(storage, ledger);
 
   await store.compact(
-    await commitChanges(store, ledger, [{ type: 'deleteCustomer', id: 'customer1' }]),
+    await commitChanges(store, ledger, [deleteRecord('customers', { id: 'customer1' })]),
   );
 
   expect([...storage.values.values()].join()).not.toContain('Đỗ Lan');
 });
 
-test('compaction writes nothing while live records outnumber obsolete changes', async () => {
-  const storage = new MemoryKeyValueStorage();
-  const store = await createStore(storage, createLedgerOfPages(2));
-  const setItem = jest.spyOn(storage, 'setItem');
+test.each([
+  [3, 0],
+  [4, 2],
+])(
+  'with 3 live and %i obsolete changes, compaction makes %i writes',
+  async (obsoleteCount, writeCount) => {
+    const storage = new MemoryKeyValueStorage();
+    const ledger = createLedger({
+      customers: [createCustomer({ id: 'a' }), createCustomer({ id: 'b' })],
+    });
+    const store = await createStore(storage, ledger);
+    const nextLedger = await commitChanges(
+      store,
+      ledger,
+      Array(obsoleteCount).fill(putCustomer('a')),
+    );
+    const setItem = jest.spyOn(storage, 'setItem');
 
-  await store.compact(createLedgerOfPages(2));
+    await store.compact(nextLedger);
 
-  expect(setItem).not.toHaveBeenCalled();
-});
+    expect(setItem).toHaveBeenCalledTimes(writeCount);
+  },
+);
 
 test('a replace-all that fills the disk frees its pages, so that a commit still fits', async () => {
   const backend = new AndroidBackend();
@@ -87,7 +101,7 @@ test('a replace-all that fills the disk frees its pages, so that a commit still 
 describe.each([
   ['a gap in the pages', 'unreadable', (values) => values.delete('page/2/1')],
   ['an unparsable page', 'unreadable', (values) => values.set('page/2/1', '[{"type"')],
-  ['a change of an unknown type', 'unreadable', (values) => values.set('page/2/1', '[{}]')],
+  ['a change without a tag', 'unreadable', (values) => values.set('page/2/1', '[{}]')],
   ['pages without a head', 'unreadable', (values) => values.delete('head')],
   ['an unparsable head', 'unreadable', (values) => values.set('head', 'null')],
   [
@@ -95,7 +109,18 @@ describe.each([
     'unreadable',
     (values) => values.set('head', '{"formatVersion":1,"generation":7}'),
   ],
-  ['a newer format version', 'newerFormat', (values) => values.set('head', '{"formatVersion":2}')],
+  ['a newer format version', 'newerFormat', (values) => values.set('head', '{"formatVersion":3}')],
+  [
+    'an unknown collection',
+    'newerFormat',
+    (values) => values.set('page/2/1', '[["pets",{"id":"p"}]]'),
+  ],
+  ['an unknown tuple tag', 'newerFormat', (values) => values.set('page/2/1', '[["x","id"]]')],
+  [
+    'an unknown change type',
+    'newerFormat',
+    (values) => values.set('page/2/1', '[{"type":"putPet"}]'),
+  ],
 ])('a store with %s', (_name, status, damage) => {
   async function createDamagedStorage() {
     const storage = new MemoryKeyValueStorage();

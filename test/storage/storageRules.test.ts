@@ -1,4 +1,5 @@
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { listRecords } from '../../src/domain/ledger/records';
 import { IosBackend } from '../support/backends';
 import {
   commitChanges,
@@ -44,7 +45,10 @@ test('rule 2: a short page that replaces a long rejected one cannot lose its fil
   backend.faults.schedule(2, 'crash');
   await commitChanges(store, ledger, [putCustomer('short')]).catch(() => undefined);
 
-  expect([...(await reopenLedger(backend)).customers.keys()]).toEqual(['customer0', 'short']);
+  expect(listRecords((await reopenLedger(backend)).customers).map(({ id }) => id)).toEqual([
+    'customer0',
+    'short',
+  ]);
 });
 
 test('rule 3: a commit after a failed manifest write survives a restart', async () => {

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { parseBackup } from '../../src/domain/backup/parseBackup';
 import { serializeBackup } from '../../src/domain/backup/serializeBackup';
+import { createByteSource } from '../../src/domain/ByteSource';
 import { NOW } from './records';
 
 export const BACKUP_V1_TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8');
@@ -11,7 +12,7 @@ export function writeBackup(ledger) {
 }
 
 export function readBackup(text) {
-  const task = parseBackup(text);
+  const task = parseBackup(createByteSource(Buffer.from(text)));
   let step = task.next();
   while (!step.done) step = task.next();
   return step.value.ledger;

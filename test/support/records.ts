@@ -1,5 +1,7 @@
 import { applyChanges } from '../../src/domain/ledger/applyChanges';
+import { putRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { putSettings } from '../../src/domain/ledger/settings';
 
 /** 10:00 on Sunday 10 January 2027 in Vietnam. */
 export const NOW = '2027-01-10T03:00:00.000Z';
@@ -87,14 +89,11 @@ export function createLedger({
   settings = {},
 } = {}) {
   return applyChanges(EMPTY_LEDGER, [
-    ...customers.map((customer) => ({ type: 'putCustomer', customer })),
-    ...entries.map((entry) => ({ type: 'putEntry', entry })),
-    ...orders.map((order) => ({ type: 'putOrder', order })),
-    ...taxEstimates.map((taxEstimate) => ({ type: 'putTaxEstimate', taxEstimate })),
-    {
-      type: 'putSettings',
-      settings: { ...EMPTY_LEDGER.settings, nextOrderNumber: orders.length + 1, ...settings },
-    },
+    ...customers.map((customer) => putRecord('customers', customer)),
+    ...entries.map((entry) => putRecord('debtEntries', entry)),
+    ...orders.map((order) => putRecord('orders', order)),
+    ...taxEstimates.map((taxEstimate) => putRecord('taxEstimates', taxEstimate)),
+    putSettings({ ...EMPTY_LEDGER.settings, nextOrderNumber: orders.length + 1, ...settings }),
   ]);
 }
 

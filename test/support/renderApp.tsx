@@ -5,6 +5,7 @@ import { MemoryCache } from '../../dev/standIns/MemoryCache';
 import { MemorySnapshotDirectory } from '../../dev/standIns/MemorySnapshotDirectory';
 import { TypedDatePicker } from '../../dev/standIns/TypedDatePicker';
 import { App } from '../../src/App';
+import { createByteSource } from '../../src/domain/ByteSource';
 import { PagedLedgerStore } from '../../src/storage/PagedLedgerStore';
 import { AndroidBackend } from './backends';
 import { createId, NOW } from './records';
@@ -15,7 +16,7 @@ function createPickedFile(content) {
   return {
     byteCount: bytes.length,
     readBytes: async () => new Uint8Array(bytes),
-    readText: async () => bytes.toString(),
+    open: async () => createByteSource(bytes),
   };
 }
 

@@ -1,4 +1,5 @@
 import { applyChanges } from '../../src/domain/ledger/applyChanges';
+import { putRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import { PagedLedgerStore } from '../../src/storage/PagedLedgerStore';
 import { createCustomer, createLedger } from './records';
@@ -29,7 +30,7 @@ export async function commitChanges(store, ledger, changes) {
 
 /** The length of `note` sets how much of a page the change takes. */
 export function putCustomer(id, noteLength = 0) {
-  return { type: 'putCustomer', customer: createCustomer({ id, note: 'x'.repeat(noteLength) }) };
+  return putRecord('customers', createCustomer({ id, note: 'x'.repeat(noteLength) }));
 }
 
 export const FULL_PAGE_LENGTH = 33_000;

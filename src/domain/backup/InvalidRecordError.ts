@@ -1,19 +1,34 @@
-import type vi from '../../locales/vi.json';
+import type { CollectionName, RecordOf } from '../ledger/collections';
+import type { Message } from '../Message';
 import { formatInteger } from '../money';
+import type { OrderItem, StatusChange } from '../orders/types';
 import { UserFacingError } from '../UserFacingError';
-import type { CollectionName } from './format';
+import type { ListName } from './backupLists';
 
-export type RecordFault = keyof typeof vi.backup.recordFaults;
+/** The fields of every list. The compiler rejects one that vi.json does not name. */
+export type FieldName =
+  | { [Name in CollectionName]: keyof RecordOf<Name> }[CollectionName]
+  | keyof OrderItem
+  | keyof StatusChange;
 
-/** Names the record at `index` of a collection and what is wrong with it. */
+export function createFieldFault(field: FieldName): Message {
+  return { key: 'backup.recordFaults.field', values: { field: { key: `fields.${field}` } } };
+}
+
+export function createParentFault(parentName: CollectionName): Message {
+  return {
+    key: 'backup.recordFaults.missingParent',
+    values: { parent: { key: `collections.${parentName}.label` } },
+  };
+}
+
+/** Names the record at `index` of a list and what is wrong with it. */
 export class InvalidRecordError extends UserFacingError {
-  constructor(collectionName: CollectionName, index: number, fault: RecordFault, field = '') {
-    super(`backup.recordFaults.${fault}`, {
-      record: {
-        key: `backup.records.${collectionName}`,
-        values: { number: formatInteger(index + 1) },
-      },
-      field,
+  constructor(listName: ListName, index: number, fault: Message) {
+    super('backup.faults.record', {
+      record: { key: `collections.${listName}.record` },
+      number: formatInteger(index + 1),
+      fault,
     });
   }
 }

@@ -1,12 +1,14 @@
 import { countDaysBetween, getDay, type Day, type Instant } from '../calendar';
+import { listRecords } from '../ledger/records';
 import { hasChangedSince } from '../ledger/statistics';
 import type { Ledger } from '../ledger/types';
+import { listOrders } from '../orders/lookup';
 
 const REMINDER_INTERVAL_DAYS = 7;
 
 function findFirstUse(ledger: Ledger): Instant | undefined {
-  const oldestOrder = ledger.orders.at(-1);
-  const records = [...ledger.customers.values(), ...(oldestOrder ? [oldestOrder] : [])];
+  const oldestOrder = listOrders(ledger.orders).at(-1);
+  const records = [...listRecords(ledger.customers), ...(oldestOrder ? [oldestOrder] : [])];
   return records.reduce<Instant | undefined>(
     (first, { createdAt }) => (first === undefined || createdAt < first ? createdAt : first),
     undefined,

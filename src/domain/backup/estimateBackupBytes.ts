@@ -1,41 +1,28 @@
-import { listAllEntries } from '../ledger/ledger';
-import type { Ledger } from '../ledger/types';
+import type { LedgerRecord } from '../ledger/CollectionDefinition';
+import type { Collection, Ledger, RecordGroup } from '../ledger/types';
+import { memoizeByReference } from '../memoizeByReference';
 import { sumAmounts } from '../money';
-import type { Order } from '../orders/types';
+import { BACKUP_LISTS } from './backupLists';
 
-// Upper bounds of a record's keys, ids, numbers and instants.
-const CUSTOMER_BYTES = 200;
-const ENTRY_BYTES = 230;
-const ORDER_BYTES = 520;
-const ITEM_BYTES = 120;
-const STATUS_CHANGE_BYTES = 130;
-const TAX_ESTIMATE_BYTES = 2_500;
-const SETTINGS_BYTES = 8_000;
-const MAX_BYTES_PER_CHARACTER = 3;
+/** The header, the settings and the totals. */
+const FIXED_BYTES = 20_000;
 
-function estimateRecordBytes(fixedBytes: number, textLength: number): number {
-  return fixedBytes + MAX_BYTES_PER_CHARACTER * textLength;
-}
+const MEASURED_LISTS = BACKUP_LISTS.map((list) => ({
+  collection: list.collection,
+  measureGroup: memoizeByReference((group: RecordGroup<LedgerRecord>): number => {
+    const text = JSON.stringify(list.selectRecords([...group.values()]));
+    // A character outside ASCII takes at most three bytes.
+    return text.length + 2 * (text.match(/[^ -~]/g)?.length ?? 0);
+  }),
+}));
 
-function estimateOrderBytes({ customerName, address, note, items, statusChanges }: Order): number {
-  return (
-    estimateRecordBytes(ORDER_BYTES, customerName.length + address.length + note.length) +
-    sumAmounts(items, (item) => estimateRecordBytes(ITEM_BYTES, item.productName.length)) +
-    statusChanges.length * STATUS_CHANGE_BYTES
-  );
-}
-
-/** Returns a size that the ledger's backup does not exceed, without serializing it. */
+/** Returns a size that the ledger's backup does not exceed. Each group is measured once. */
 export function estimateBackupBytes(ledger: Ledger): number {
   return (
-    SETTINGS_BYTES +
-    sumAmounts([...ledger.customers.values()], ({ name, note }) =>
-      estimateRecordBytes(CUSTOMER_BYTES, name.length + note.length),
-    ) +
-    sumAmounts(listAllEntries(ledger), ({ note }) =>
-      estimateRecordBytes(ENTRY_BYTES, note.length),
-    ) +
-    sumAmounts(ledger.orders, estimateOrderBytes) +
-    ledger.taxEstimates.length * TAX_ESTIMATE_BYTES
+    FIXED_BYTES +
+    sumAmounts(MEASURED_LISTS, ({ collection, measureGroup }) => {
+      const groups: Collection<LedgerRecord> = ledger[collection];
+      return sumAmounts([...groups.values()], measureGroup);
+    })
   );
 }

@@ -1,133 +1,82 @@
+import type { ByteSource } from '../ByteSource';
 import type { Instant } from '../calendar';
-import type { DebtEntry } from '../debts/types';
-import { applyChanges } from '../ledger/applyChanges';
+import { LedgerBuilder } from '../ledger/applyChanges';
+import { createPutChange } from '../ledger/changes';
+import type { LedgerRecord } from '../ledger/CollectionDefinition';
+import { COLLECTION_NAMES, getDefinition, type CollectionName } from '../ledger/collections';
 import { EMPTY_LEDGER } from '../ledger/ledger';
-import type { Ledger, LedgerChange } from '../ledger/types';
-import { MAX_ORDER_ITEM_COUNT } from '../limits';
+import { putSettings } from '../ledger/settings';
+import type { Ledger } from '../ledger/types';
+import { BYTES_PER_MEGABYTE, MAX_BACKUP_BYTES } from '../limits';
+import type { Message } from '../Message';
 import { getOrderNumber } from '../orders/orderCode';
-import { calculateOrderTotals, isTotalWithinLimit } from '../orders/totals';
-import type { Order, OrderItem, StatusChange } from '../orders/types';
-import { splitIntoChunks, type SlicedTask } from '../SlicedTask';
-import type { BackupFile, BackupRecords, CollectionName } from './format';
-import { InvalidRecordError, type RecordFault } from './InvalidRecordError';
-import { validateBackupFile } from './validateBackupFile';
+import type { Order } from '../orders/types';
+import { forEachInSteps, type SlicedTask } from '../SlicedTask';
+import { UserFacingError } from '../UserFacingError';
+import { nestOrderChildren } from './backupLists';
+import { createParentFault, InvalidRecordError } from './InvalidRecordError';
+import { readBackupFile, type BackupFile } from './readBackupFile';
 
 export interface Backup {
   readonly exportedAt: Instant;
   readonly ledger: Ledger;
 }
 
-type OrderDraft = Order & { items: OrderItem[]; statusChanges: StatusChange[] };
-
-const RECORDS_PER_SLICE = 500;
-const CHANGES_PER_SLICE = 2_000;
-/** Keeps one order below the size of a value that Android can read. */
-const MAX_STATUS_CHANGE_COUNT = 5_000;
-
-/** Visits each record of a collection, rejecting a duplicate id or the fault that `visit` returns. */
-function* visitRecords<Name extends CollectionName>(
-  file: BackupFile,
-  name: Name,
-  visit: (record: BackupRecords[Name]) => RecordFault | void,
-): SlicedTask<void> {
-  const records = file[name] as readonly BackupRecords[Name][];
-  const ids = new Set<string>();
-  for (let index = 0; index < records.length; index++) {
-    if (index % RECORDS_PER_SLICE === 0) yield 1;
-    const record = records[index] as BackupRecords[Name];
-    const fault = isRepeated(ids, record.id) ? 'duplicateId' : visit(record);
-    if (fault) throw new InvalidRecordError(name, index, fault);
+function* buildLedger({ settings, readers }: BackupFile): SlicedTask<Ledger> {
+  yield* nestOrderChildren(readers);
+  const builder = new LedgerBuilder(EMPTY_LEDGER);
+  for (const name of COLLECTION_NAMES) {
+    yield* forEachInSteps(readers[name].records, (record) =>
+      builder.applyChange(createPutChange(name, record)),
+    );
   }
+  let { nextOrderNumber } = settings;
+  yield* forEachInSteps(readers.orders.records, (order) => {
+    nextOrderNumber = Math.max(nextOrderNumber, getOrderNumber((order as Order).code) + 1);
+  });
+  builder.applyChange(putSettings({ ...settings, nextOrderNumber }));
+  return builder.buildLedger();
 }
 
-/** Adds `key` to `seenKeys` and tells whether it was already there. */
-function isRepeated<Key>(seenKeys: Set<Key>, key: Key): boolean {
-  return seenKeys.size === seenKeys.add(key).size;
-}
+/** Checks the references, the unique keys and the rules of the collection's definition. */
+function* checkCollection(
+  name: CollectionName,
+  { readers }: BackupFile,
+  ledger: Ledger,
+): SlicedTask<void> {
+  const definition = getDefinition(name);
+  const references = Object.entries(definition.references) as [
+    keyof LedgerRecord,
+    CollectionName,
+  ][];
+  const uniqueKeys = new Set<string>();
 
-function findOrderFault(order: Order): RecordFault | void {
-  if (order.items.length === 0) return 'noItems';
-  if (order.items.length > MAX_ORDER_ITEM_COUNT) return 'tooLarge';
-  if (order.statusChanges.length > MAX_STATUS_CHANGE_COUNT) return 'tooLarge';
-  if (!isTotalWithinLimit(order)) return 'tooLarge';
-  if (order.prepaid > calculateOrderTotals(order).total) return 'prepaidAboveTotal';
-  if ((order.status === 'completed') !== (order.completedAt !== null)) return 'completedAt';
-}
+  function findFault(record: LedgerRecord, keys: readonly string[]): Message | undefined {
+    for (const [field, parentName] of references) {
+      if (field in record && !readers[parentName].hasRecord(record[field]))
+        return createParentFault(parentName);
+    }
+    if (keys.some((key) => uniqueKeys.has(key))) return { key: 'backup.recordFaults.duplicateKey' };
+    return definition.findFault?.(record, ledger);
+  }
 
-function* assembleOrders(file: BackupFile): SlicedTask<Map<string, Order>> {
-  const ordersById = new Map<string, OrderDraft>();
-  const codes = new Set<number>();
-  const externalIds = new Set<string>();
-  yield* visitRecords(file, 'orders', (order) => {
-    const { code, channel, externalId } = order;
-    if (isRepeated(codes, getOrderNumber(code))) return 'duplicateCode';
-    if (externalId && isRepeated(externalIds, `${channel}/${externalId}`)) return 'duplicateCode';
-    ordersById.set(order.id, { ...order, items: [], statusChanges: [] });
+  yield* forEachInSteps(readers[name].records, (record, index) => {
+    const keys = definition.listUniqueKeys?.(record) ?? [];
+    const fault = findFault(record, keys);
+    if (fault !== undefined) throw new InvalidRecordError(name, index, fault);
+    keys.forEach((key) => uniqueKeys.add(key));
   });
-  yield* visitRecords(file, 'orderItems', ({ orderId, ...item }) => {
-    const order = ordersById.get(orderId);
-    if (order === undefined) return 'missingOrder';
-    order.items.push(item);
-  });
-  yield* visitRecords(file, 'statusChanges', ({ orderId, ...statusChange }) => {
-    const order = ordersById.get(orderId);
-    if (order === undefined) return 'missingOrder';
-    order.statusChanges.push(statusChange);
-  });
-  yield* visitRecords(file, 'orders', ({ id }) => findOrderFault(ordersById.get(id) as Order));
-  return ordersById;
-}
-
-function findLinkFault(
-  { type, orderId }: DebtEntry,
-  ordersById: ReadonlyMap<string, Order>,
-  linkedOrderIds: Set<string>,
-): RecordFault | void {
-  if (orderId === undefined) return;
-  const order = ordersById.get(orderId);
-  if (order === undefined) return 'missingOrder';
-  if (type !== 'debt' || order.status !== 'completed') return 'orderLink';
-  if (isRepeated(linkedOrderIds, orderId)) return 'orderLink';
-}
-
-function* listChanges(file: BackupFile): SlicedTask<LedgerChange[]> {
-  const changes: LedgerChange[] = [];
-  const customerIds = new Set<string>();
-  yield* visitRecords(file, 'customers', (customer) => {
-    customerIds.add(customer.id);
-    changes.push({ type: 'putCustomer', customer });
-  });
-
-  const ordersById = yield* assembleOrders(file);
-  let { nextOrderNumber } = file.settings;
-  ordersById.forEach((order) => {
-    nextOrderNumber = Math.max(nextOrderNumber, getOrderNumber(order.code) + 1);
-    changes.push({ type: 'putOrder', order });
-  });
-  changes.push({ type: 'putSettings', settings: { ...file.settings, nextOrderNumber } });
-
-  const linkedOrderIds = new Set<string>();
-  yield* visitRecords(file, 'debtEntries', (entry) => {
-    if (!customerIds.has(entry.customerId)) return 'missingCustomer';
-    if (entry.isWriteOff && entry.type !== 'payment') return 'writeOff';
-    changes.push({ type: 'putEntry', entry });
-    return findLinkFault(entry, ordersById, linkedOrderIds);
-  });
-
-  yield* visitRecords(file, 'taxEstimates', (estimate) => {
-    const defaults = { annualRevenue: estimate.revenue, pitReduction: 0, withheldTax: 0 };
-    changes.push({ type: 'putTaxEstimate', taxEstimate: { ...defaults, ...estimate } });
-  });
-  return changes;
 }
 
 /** Turns a backup file into a ledger that satisfies every rule, or throws `UserFacingError`. */
-export function* parseBackup(text: string): SlicedTask<Backup> {
-  const file = yield* validateBackupFile(text);
-  let ledger = EMPTY_LEDGER;
-  for (const chunk of splitIntoChunks(yield* listChanges(file), CHANGES_PER_SLICE)) {
-    ledger = applyChanges(ledger, chunk);
-    yield 1;
+export function* parseBackup(source: ByteSource): SlicedTask<Backup> {
+  if (source.byteCount > MAX_BACKUP_BYTES) {
+    throw new UserFacingError('backup.faults.tooLarge', {
+      limit: MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE,
+    });
   }
+  const file = yield* readBackupFile(source);
+  const ledger = yield* buildLedger(file);
+  for (const name of COLLECTION_NAMES) yield* checkCollection(name, file, ledger);
   return { exportedAt: file.exportedAt, ledger };
 }

@@ -1,72 +1,45 @@
 import { getDay, getTimeOfDay, type Instant } from '../calendar';
-import { listAllEntries } from '../ledger/ledger';
-import type { Ledger } from '../ledger/types';
-import type { Order } from '../orders/types';
+import type { LedgerRecord } from '../ledger/CollectionDefinition';
+import type { Collection, Ledger } from '../ledger/types';
 import { splitIntoChunks } from '../SlicedTask';
-import {
-  BACKUP_APP_ID,
-  BACKUP_FORMAT_VERSION,
-  type BackupOrder,
-  type BackupRecords,
-  type CollectionName,
-} from './format';
+import { BACKUP_LISTS, type BackupList } from './backupLists';
+import { addToTotals, BACKUP_APP_ID, BACKUP_FORMAT_VERSION, type ListTotals } from './format';
 
 const CHUNK_RECORD_COUNT = 500;
 
-function* serializeCollection<Name extends CollectionName, Source>(
-  name: Name,
-  sources: readonly Source[],
-  toRecords: (chunk: Source[]) => BackupRecords[Name][],
-): Generator<string> {
-  yield `,\n"${name}":[`;
-  let separator = '';
-  for (const chunk of splitIntoChunks(sources, CHUNK_RECORD_COUNT)) {
-    const records = toRecords(chunk);
+/** Joins small groups and splits large ones, because each part is one write to the file. */
+function* iterateChunks(collection: Collection<LedgerRecord>): Generator<LedgerRecord[]> {
+  let chunk: LedgerRecord[] = [];
+  for (const group of collection.values()) {
+    chunk = chunk.concat([...group.values()]);
+    if (chunk.length < CHUNK_RECORD_COUNT) continue;
+    yield* splitIntoChunks(chunk, CHUNK_RECORD_COUNT);
+    chunk = [];
+  }
+  yield chunk;
+}
+
+function* serializeList(ledger: Ledger, list: BackupList): Generator<string, ListTotals> {
+  const totals = { count: 0, amountSum: 0 };
+  yield `,\n"${list.name}":[`;
+  for (const chunk of iterateChunks(ledger[list.collection])) {
+    const records = list.selectRecords(chunk);
     if (records.length === 0) continue;
-    yield separator + JSON.stringify(records).slice(1, -1);
-    separator = ',\n';
+    yield (totals.count === 0 ? '' : ',\n') + JSON.stringify(records).slice(1, -1);
+    records.forEach((record) => addToTotals(totals, list.sumAmounts(record)));
   }
   yield ']';
-}
-
-/** JSON.stringify leaves out an undefined field. */
-function omitChildren(order: Order): BackupOrder & Partial<Order> {
-  return { ...order, items: undefined, statusChanges: undefined };
-}
-
-// These two name each field, because a spread per record is several times slower on Hermes.
-
-function toBackupItems({ id: orderId, items }: Order): Required<BackupRecords['orderItems']>[] {
-  return items.map(({ id, productName, quantity, unitPrice }) => ({
-    id,
-    orderId,
-    productName,
-    quantity,
-    unitPrice,
-  }));
-}
-
-function toBackupStatusChanges({
-  id: orderId,
-  statusChanges,
-}: Order): Required<BackupRecords['statusChanges']>[] {
-  return statusChanges.map(({ id, from, to, at }) => ({ id, orderId, from, to, at }));
+  return totals;
 }
 
 /** Yields the backup file in small parts, so that the whole text is never in memory. */
 export function* serializeBackup(ledger: Ledger, exportedAt: Instant): Generator<string> {
-  const { orders, settings } = ledger;
+  const { settings } = ledger;
   const header = { app: BACKUP_APP_ID, formatVersion: BACKUP_FORMAT_VERSION, exportedAt, settings };
   yield JSON.stringify(header).slice(0, -1);
-  yield* serializeCollection('customers', [...ledger.customers.values()], (chunk) => chunk);
-  yield* serializeCollection('debtEntries', listAllEntries(ledger), (chunk) => chunk);
-  yield* serializeCollection('orders', orders, (chunk) => chunk.map(omitChildren));
-  yield* serializeCollection('orderItems', orders, (chunk) => chunk.flatMap(toBackupItems));
-  yield* serializeCollection('statusChanges', orders, (chunk) =>
-    chunk.flatMap(toBackupStatusChanges),
-  );
-  yield* serializeCollection('taxEstimates', ledger.taxEstimates, (chunk) => chunk);
-  yield '}\n';
+  const totals: Record<string, ListTotals> = {};
+  for (const list of BACKUP_LISTS) totals[list.name] = yield* serializeList(ledger, list);
+  yield `,\n"totals":${JSON.stringify(totals)}}\n`;
 }
 
 export function getBackupFileName(exportedAt: Instant): string {

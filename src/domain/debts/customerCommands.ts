@@ -1,12 +1,12 @@
 import { getDay, type Day } from '../calendar';
-import { getEntries } from '../ledger/ledger';
+import { deleteRecord, putRecord } from '../ledger/changes';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
 import { parseOptionalPhone } from '../phone';
 import { normalizeText } from '../text';
 import { UserFacingError } from '../UserFacingError';
 import { getCustomerBalance } from './balance';
 import { buildEntry, editEntry, touchCustomer } from './entryCommands';
-import { findOpeningEntry, requireCustomer } from './lookup';
+import { findOpeningEntry, getEntries, requireCustomer } from './lookup';
 import type { Customer, DebtEntry } from './types';
 
 interface CustomerDetails {
@@ -39,12 +39,12 @@ function setOpeningBalance(
   context: CommandContext,
 ): LedgerChange[] {
   if (amount === 0) {
-    return openingEntry ? [{ type: 'deleteEntry', id: openingEntry.id, customerId }] : [];
+    return openingEntry ? [deleteRecord('debtEntries', openingEntry)] : [];
   }
   const entry = openingEntry
     ? editEntry(openingEntry, { amount, day, note: openingEntry.note }, context.now)
     : buildEntry({ customerId, kind: 'opening', amount, day, note: '' }, context);
-  return [{ type: 'putEntry', entry }];
+  return [putRecord('debtEntries', entry)];
 }
 
 export function addCustomers(
@@ -55,7 +55,7 @@ export function addCustomers(
   return inputs.flatMap((input) => {
     const customer = buildCustomer(input, context);
     return [
-      { type: 'putCustomer', customer },
+      putRecord('customers', customer),
       ...setOpeningBalance(customer.id, undefined, input, context),
     ];
   });
@@ -78,14 +78,10 @@ export function updateCustomer(
 }
 
 export function deleteCustomer(ledger: Ledger, customerId: string): LedgerChange[] {
-  requireCustomer(ledger, customerId);
+  const customer = requireCustomer(ledger, customerId);
   return [
-    ...getEntries(ledger, customerId).map(({ id }): LedgerChange => ({
-      type: 'deleteEntry',
-      id,
-      customerId,
-    })),
-    { type: 'deleteCustomer', id: customerId },
+    ...getEntries(ledger, customerId).map((entry) => deleteRecord('debtEntries', entry)),
+    deleteRecord('customers', customer),
   ];
 }
 

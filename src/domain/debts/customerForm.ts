@@ -2,9 +2,9 @@ import { object, string, type ObjectSchema } from 'yup';
 
 import { getDay, type Day } from '../calendar';
 import {
-  noteSchema,
   customerNameSchema,
   formatAmountField,
+  noteSchema,
   optionalAmountSchema,
   optionalPhoneSchema,
   readAmountField,
@@ -12,7 +12,7 @@ import {
 import type { Ledger } from '../ledger/types';
 import { formatPhone } from '../phone';
 import type { CustomerInput } from './customerCommands';
-import { findOpeningEntry } from './lookup';
+import { findCustomer, findOpeningEntry } from './lookup';
 
 export interface CustomerFormValues {
   name: string;
@@ -35,7 +35,7 @@ export function createCustomerFormValues(
   customerId: string | undefined,
   today: Day,
 ): CustomerFormValues {
-  const customer = customerId === undefined ? undefined : ledger.customers.get(customerId);
+  const customer = customerId === undefined ? undefined : findCustomer(ledger, customerId);
   const openingEntry = customer && findOpeningEntry(ledger, customer.id);
   return {
     name: customer?.name ?? '',

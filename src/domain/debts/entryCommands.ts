@@ -1,11 +1,11 @@
 import { assertNotFuture, assertPositiveAmount } from '../assertions';
 import { getDay, getDayRange, moveToDay, type Day, type Instant } from '../calendar';
-import { getEntries } from '../ledger/ledger';
+import { deleteRecord, putRecord } from '../ledger/changes';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
 import { normalizeText } from '../text';
 import { UserFacingError } from '../UserFacingError';
 import { getCustomerBalance, getSignedAmount } from './balance';
-import { requireCustomer, requireEntry } from './lookup';
+import { getEntries, requireCustomer, requireEntry } from './lookup';
 import { getEntryType, type Customer, type DebtEntry, type EntryKind } from './types';
 
 export interface EntryFields {
@@ -59,7 +59,7 @@ export function editEntry(entry: DebtEntry, fields: EntryFields, now: Instant): 
 export function touchCustomer(customer: Customer, balance: number, now: Instant): LedgerChange {
   const { dueDay, ...customerWithoutDueDay } = customer;
   const fields = balance > 0 ? customer : customerWithoutDueDay;
-  return { type: 'putCustomer', customer: { ...fields, updatedAt: now } };
+  return putRecord('customers', { ...fields, updatedAt: now });
 }
 
 /** The owner picks no time, so a back-dated entry follows those already on its day. */
@@ -94,7 +94,7 @@ export function addEntry(
   if (entry.isWriteOff && balance < 0) throw createWriteOffError();
   const shouldClearDueDay = customer.dueDay !== undefined && balance <= 0;
   return [
-    { type: 'putEntry', entry },
+    putRecord('debtEntries', entry),
     ...(shouldClearDueDay ? [touchCustomer(customer, balance, context.now)] : []),
   ];
 }
@@ -110,7 +110,7 @@ export function updateEntry(
   const difference = getSignedAmount(entry) - getSignedAmount(previousEntry);
   const balance = getCustomerBalance(ledger, customer.id) + difference;
   if (entry.isWriteOff && difference < 0 && balance < 0) throw createWriteOffError();
-  return [{ type: 'putEntry', entry }, touchCustomer(customer, balance, now)];
+  return [putRecord('debtEntries', entry), touchCustomer(customer, balance, now)];
 }
 
 export function deleteEntry(
@@ -121,5 +121,5 @@ export function deleteEntry(
   const customer = requireCustomer(ledger, customerId);
   const entry = requireEntry(ledger, customerId, entryId);
   const balance = getCustomerBalance(ledger, customerId) - getSignedAmount(entry);
-  return [{ type: 'deleteEntry', id: entryId, customerId }, touchCustomer(customer, balance, now)];
+  return [deleteRecord('debtEntries', entry), touchCustomer(customer, balance, now)];
 }

@@ -1,17 +1,34 @@
-import { getEntries } from '../ledger/ledger';
-import type { Ledger } from '../ledger/types';
+import { createSortedSelector, findRecord, getGroup } from '../ledger/records';
+import type { Ledger, RecordGroup } from '../ledger/types';
 import { memoizeByReference } from '../memoizeByReference';
+import { compareText } from '../text';
 import { UserFacingError } from '../UserFacingError';
 import type { Customer, DebtEntry } from './types';
 
+const sortEntries = createSortedSelector<DebtEntry>(
+  (left, right) =>
+    compareText(left.occurredAt, right.occurredAt) ||
+    compareText(left.createdAt, right.createdAt) ||
+    compareText(left.id, right.id),
+);
+
+/** Returns the customer's entries, oldest first. */
+export function getEntries(ledger: Ledger, customerId: string): readonly DebtEntry[] {
+  return sortEntries(getGroup(ledger.debtEntries, customerId));
+}
+
+export function findCustomer(ledger: Ledger, customerId: string): Customer | undefined {
+  return findRecord(ledger.customers, customerId);
+}
+
 export function requireCustomer(ledger: Ledger, customerId: string): Customer {
-  const customer = ledger.customers.get(customerId);
+  const customer = findCustomer(ledger, customerId);
   if (customer === undefined) throw new UserFacingError('debts.errors.customerMissing');
   return customer;
 }
 
 export function requireEntry(ledger: Ledger, customerId: string, entryId: string): DebtEntry {
-  const entry = getEntries(ledger, customerId).find(({ id }) => id === entryId);
+  const entry = getGroup(ledger.debtEntries, customerId).get(entryId);
   if (entry === undefined) throw new UserFacingError('debts.errors.entryMissing');
   return entry;
 }
@@ -20,20 +37,18 @@ export function findOpeningEntry(ledger: Ledger, customerId: string): DebtEntry 
   return getEntries(ledger, customerId).find(({ type }) => type === 'opening');
 }
 
-const listLinkedEntries = memoizeByReference((entries: readonly DebtEntry[]): DebtEntry[] =>
-  entries.filter((entry) => entry.orderId !== undefined),
+const listLinkedEntries = memoizeByReference((entries: RecordGroup<DebtEntry>): DebtEntry[] =>
+  [...entries.values()].filter((entry) => entry.orderId !== undefined),
 );
 
 const indexLinkedEntries = memoizeByReference(
-  (entriesByCustomerId: Ledger['entriesByCustomerId']): Map<string | undefined, DebtEntry> =>
+  (debtEntries: Ledger['debtEntries']): Map<string | undefined, DebtEntry> =>
     new Map(
-      [...entriesByCustomerId.values()]
-        .flatMap(listLinkedEntries)
-        .map((entry) => [entry.orderId, entry]),
+      [...debtEntries.values()].flatMap(listLinkedEntries).map((entry) => [entry.orderId, entry]),
     ),
 );
 
 /** Returns the debt that records the order's COD amount. */
 export function findLinkedEntry(ledger: Ledger, orderId: string): DebtEntry | undefined {
-  return indexLinkedEntries(ledger.entriesByCustomerId).get(orderId);
+  return indexLinkedEntries(ledger.debtEntries).get(orderId);
 }

@@ -1,10 +1,14 @@
 import type { Day } from '../calendar';
-import type { Ledger } from '../ledger/types';
-import { memoizeByReference } from '../memoizeByReference';
+import { createIncrementalSort } from '../createIncrementalSort';
+import { getGroup, listRecords } from '../ledger/records';
+import type { Collection, Ledger, RecordGroup } from '../ledger/types';
+import { memoizeByReference, memoizeByReferences } from '../memoizeByReference';
 import { sumAmounts } from '../money';
 import { normalizePhone } from '../phone';
 import { createSearchKey, createSearchMatcher, foldText } from '../search';
-import type { Customer, CustomerSummary } from './types';
+import { compareText } from '../text';
+import { summarizeEntries } from './balance';
+import type { Customer, CustomerSummary, DebtEntry } from './types';
 
 export interface DebtOverview {
   /** Highest balance first. */
@@ -14,14 +18,36 @@ export interface DebtOverview {
   readonly totalOutstanding: number;
 }
 
-const summarizeDebts = memoizeByReference((summaries: readonly CustomerSummary[]): DebtOverview => {
-  const debtorSummaries = summaries.filter(({ balance }) => balance > 0);
-  const totalOutstanding = sumAmounts(debtorSummaries, ({ balance }) => balance);
-  return { summaries, debtorSummaries, totalOutstanding };
-});
+const summarizeCustomer = memoizeByReferences(
+  (customer: Customer, entries: RecordGroup<DebtEntry>): CustomerSummary => ({
+    id: customer.id,
+    customer,
+    ...summarizeEntries(entries),
+  }),
+);
+
+const sortByBalance = createIncrementalSort<CustomerSummary>(
+  (left, right) =>
+    right.balance - left.balance ||
+    compareText(right.customer.createdAt, left.customer.createdAt) ||
+    compareText(left.id, right.id),
+);
+
+const summarizeDebts = memoizeByReferences(
+  (customers: Collection<Customer>, entries: Collection<DebtEntry>): DebtOverview => {
+    const summaries = sortByBalance(
+      listRecords(customers).map((customer) =>
+        summarizeCustomer(customer, getGroup(entries, customer.id)),
+      ),
+    );
+    const debtorSummaries = summaries.filter(({ balance }) => balance > 0);
+    const totalOutstanding = sumAmounts(debtorSummaries, ({ balance }) => balance);
+    return { summaries, debtorSummaries, totalOutstanding };
+  },
+);
 
 export function getDebtOverview(ledger: Ledger): DebtOverview {
-  return summarizeDebts(ledger.customerSummaries);
+  return summarizeDebts(ledger.customers, ledger.debtEntries);
 }
 
 export const getCustomerSearchKey = memoizeByReference((customer: Customer): string =>
@@ -52,7 +78,7 @@ export function findSimilarCustomers(ledger: Ledger, name: string, phone: string
   const normalizedPhone = normalizePhone(phone);
   const phoneMatches: Customer[] = [];
   const nameMatches: Customer[] = [];
-  ledger.customers.forEach((customer) => {
+  listRecords(ledger.customers).forEach((customer) => {
     if (normalizedPhone !== '' && customer.phone === normalizedPhone) phoneMatches.push(customer);
     else if (getFoldedName(customer) === foldedName) nameMatches.push(customer);
   });

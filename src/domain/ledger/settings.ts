@@ -1,5 +1,6 @@
 import type { Instant } from '../calendar';
 import type { RevenueBookHeader, SectorKey, TaxMethod } from '../tax/types';
+import { SOLE_GROUP_KEY } from './records';
 import type { Ledger, LedgerChange } from './types';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
@@ -25,11 +26,15 @@ export interface Settings {
 
 export const DEFAULT_SETTINGS: Settings = { shopName: '', theme: 'system', nextOrderNumber: 1 };
 
+export function putSettings(record: Settings): LedgerChange {
+  return { collection: 'settings', groupKey: SOLE_GROUP_KEY, id: 'settings', record };
+}
+
 export function updateSettings(ledger: Ledger, update: Partial<Settings>): LedgerChange[] {
-  return [{ type: 'putSettings', settings: { ...ledger.settings, ...update } }];
+  return [putSettings({ ...ledger.settings, ...update })];
 }
 
 export function removeBankAccount(ledger: Ledger): LedgerChange[] {
   const { bankAccount, ...settings } = ledger.settings;
-  return [{ type: 'putSettings', settings }];
+  return [putSettings(settings)];
 }

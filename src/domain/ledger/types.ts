@@ -1,36 +1,31 @@
 import type { Instant } from '../calendar';
-import type { Customer, CustomerSummary, DebtEntry } from '../debts/types';
-import type { Order, OrderStatus } from '../orders/types';
-import type { TaxEstimate } from '../tax/types';
+import type { CollectionName, RecordOf } from './collections';
 import type { Settings } from './settings';
 
-/** An immutable value. A collection or record keeps its identity until it changes. */
-export interface Ledger {
-  readonly customers: ReadonlyMap<string, Customer>;
-  /** Oldest first. A customer without entries has no key. */
-  readonly entriesByCustomerId: ReadonlyMap<string, readonly DebtEntry[]>;
-  /** One per customer, highest balance first. `applyChanges` derives it. */
-  readonly customerSummaries: readonly CustomerSummary[];
-  /** Newest first. */
-  readonly orders: readonly Order[];
-  /** `applyChanges` derives it. */
-  readonly orderCountsByStatus: Readonly<Record<OrderStatus, number>>;
-  /** Newest first. */
-  readonly taxEstimates: readonly TaxEstimate[];
+/** Records by id, in no defined order. A group is never empty. */
+export type RecordGroup<Item> = ReadonlyMap<string, Item>;
+
+/** Groups by group key. */
+export type Collection<Item> = ReadonlyMap<string, RecordGroup<Item>>;
+
+type Collections = { readonly [Name in CollectionName]: Collection<RecordOf<Name>> };
+
+/** An immutable value. A collection, group or record keeps its identity until it changes. */
+export interface Ledger extends Collections {
   readonly settings: Settings;
 }
 
-/** Puts or deletes one whole record. Deleting a customer does not delete its entries. */
+/** Puts one whole record, or deletes it when `record` is null. It never affects another record. */
+interface Change<Name, Item> {
+  readonly collection: Name;
+  readonly groupKey: string;
+  readonly id: string;
+  readonly record: Item;
+}
+
 export type LedgerChange =
-  | { readonly type: 'putCustomer'; readonly customer: Customer }
-  | { readonly type: 'deleteCustomer'; readonly id: string }
-  | { readonly type: 'putEntry'; readonly entry: DebtEntry }
-  | { readonly type: 'deleteEntry'; readonly id: string; readonly customerId: string }
-  | { readonly type: 'putOrder'; readonly order: Order }
-  | { readonly type: 'deleteOrder'; readonly id: string }
-  | { readonly type: 'putTaxEstimate'; readonly taxEstimate: TaxEstimate }
-  | { readonly type: 'deleteTaxEstimate'; readonly id: string }
-  | { readonly type: 'putSettings'; readonly settings: Settings };
+  | { [Name in CollectionName]: Change<Name, RecordOf<Name> | null> }[CollectionName]
+  | Change<'settings', Settings>;
 
 export interface CommandContext {
   readonly now: Instant;

@@ -2,6 +2,8 @@ import { estimateBackupBytes } from '../backup/estimateBackupBytes';
 import { formatDate, getDay, getDayRange, type Day, type Instant } from '../calendar';
 import { findLinkedEntry } from '../debts/lookup';
 import { applyChanges } from '../ledger/applyChanges';
+import { putRecord } from '../ledger/changes';
+import { listRecords } from '../ledger/records';
 import { updateSettings } from '../ledger/settings';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
 import { BYTES_PER_MEGABYTE, MAX_BACKUP_BYTES } from '../limits';
@@ -74,7 +76,7 @@ function planImport(ledger: Ledger, orderExport: OrderExport, context: CommandCo
   const { channel } = orderExport;
   assertNoFutureOrder(orderExport.orders, context.now);
   const ordersByExternalId = new Map<string | undefined, Order>();
-  ledger.orders.forEach((order) => {
+  listRecords(ledger.orders).forEach((order) => {
     if (order.channel === channel) ordersByExternalId.set(order.externalId, order);
   });
   const plan: ImportPlan = { newOrders: [], updatedOrders: [], unchangedOrders: [] };
@@ -122,7 +124,7 @@ export function importOrders(
   if (newOrders.length + updatedOrders.length === 0) return [];
   const nextOrderNumber = ledger.settings.nextOrderNumber + newOrders.length;
   const changes = [
-    ...[...newOrders, ...updatedOrders].map((order): LedgerChange => ({ type: 'putOrder', order })),
+    ...[...newOrders, ...updatedOrders].map((order) => putRecord('orders', order)),
     ...updateSettings(ledger, { nextOrderNumber }),
   ];
   if (estimateBackupBytes(applyChanges(ledger, changes)) > MAX_BACKUP_BYTES) {

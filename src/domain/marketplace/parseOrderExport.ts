@@ -1,3 +1,4 @@
+import { groupBy } from '../lists';
 import type { Message } from '../Message';
 import { UserFacingError } from '../UserFacingError';
 import { assembleOrder } from './assembleOrder';
@@ -15,17 +16,6 @@ function catchRefusal<Result>(read: () => Result): Result | UserFacingError {
     if (error instanceof UserFacingError) return error;
     throw error;
   }
-}
-
-function groupByOrder(rows: readonly ExportRow[]): ExportRow[][] {
-  const groups = new Map<string, ExportRow[]>();
-  for (const row of rows) {
-    const { externalId } = row;
-    const group = groups.get(externalId);
-    if (group) group.push(row);
-    else groups.set(externalId, [row]);
-  }
-  return [...groups.values()];
 }
 
 /** Returns the order, or all of its rows as skipped: a partial order would have a wrong total. */
@@ -68,7 +58,9 @@ function readOrder(
 export function parseOrderExport(rows: readonly (readonly string[])[]): OrderExport {
   const { format, dataRows } = readTable(rows);
   const dateOrder = detectDateOrder(dataRows, format.channel);
-  const results = groupByOrder(dataRows).map((group) => readOrder(group, format, dateOrder));
+  const results = [...groupBy(dataRows, (row) => row.externalId).values()].map((group) =>
+    readOrder(group, format, dateOrder),
+  );
   return {
     channel: format.channel,
     orders: results.flatMap((result) => (Array.isArray(result) ? [] : [result])),

@@ -1,12 +1,13 @@
 import { assertNotFuture } from '../assertions';
 import { moveToDay, type Day } from '../calendar';
 import { findLinkedEntry } from '../debts/lookup';
-import { findOrder } from '../ledger/ledger';
+import { deleteRecord, putRecord } from '../ledger/changes';
 import { updateSettings } from '../ledger/settings';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
 import { parseOptionalPhone } from '../phone';
 import { normalizeText } from '../text';
 import { UserFacingError } from '../UserFacingError';
+import { findOrder } from './lookup';
 import { formatOrderCode } from './orderCode';
 import { findAmountsError } from './orderRules';
 import { listAllowedStatuses, moveOrderToStatus } from './statusTransitions';
@@ -29,17 +30,6 @@ export function requireOrder(ledger: Ledger, orderId: string): Order {
   const order = findOrder(ledger, orderId);
   if (order === undefined) throw new UserFacingError('orders.errors.orderMissing');
   return order;
-}
-
-/** Stops at the last of the orders, which are usually recent and so near the start. */
-function requireOrders(ledger: Ledger, orderIds: readonly string[]): Order[] {
-  const missingIds = new Set(orderIds);
-  const orders: Order[] = [];
-  for (const order of ledger.orders) {
-    if (missingIds.delete(order.id)) orders.push(order);
-    if (missingIds.size === 0) return orders;
-  }
-  throw new UserFacingError('orders.errors.orderMissing');
 }
 
 export function assertUnlinked(ledger: Ledger, order: Order): void {
@@ -92,7 +82,7 @@ export function addOrder(
     statusChanges: [{ id: createId(), from: null, to: 'pending', at: now }],
   };
   return [
-    { type: 'putOrder', order },
+    putRecord('orders', order),
     ...updateSettings(ledger, { nextOrderNumber: nextOrderNumber + 1 }),
   ];
 }
@@ -115,7 +105,7 @@ export function updateOrder(
   // The channel is part of an imported order's identity: changing it would allow a duplicate.
   const channel = previousOrder.externalId === undefined ? input.channel : previousOrder.channel;
   const fields = normalizeFields({ ...input, channel }, context);
-  return [{ type: 'putOrder', order: { ...previousOrder, ...fields, updatedAt: context.now } }];
+  return [putRecord('orders', { ...previousOrder, ...fields, updatedAt: context.now })];
 }
 
 /** Moves all of the orders or none. */
@@ -124,13 +114,14 @@ export function changeOrderStatuses(
   input: { readonly orderIds: readonly string[]; readonly status: OrderStatus },
   context: CommandContext,
 ): LedgerChange[] {
-  return requireOrders(ledger, input.orderIds).map((order) => {
+  return [...new Set(input.orderIds)].map((orderId) => {
+    const order = requireOrder(ledger, orderId);
     if (!listAllowedStatuses([order.status]).includes(input.status)) {
       throw new UserFacingError('orders.errors.transition', { code: order.code });
     }
     // Only a completed order can be linked.
     if (order.status === 'completed') assertUnlinked(ledger, order);
-    return { type: 'putOrder', order: moveOrderToStatus(order, input.status, context) };
+    return putRecord('orders', moveOrderToStatus(order, input.status, context));
   });
 }
 
@@ -144,10 +135,7 @@ export function correctCompletionDay(
   assertNotFuture(input.day, now);
   const completedAt = moveToDay(order.completedAt, input.day, now);
   return [
-    {
-      type: 'putOrder',
-      order: { ...order, completedAt, isCompletedAtCorrected: true, updatedAt: now },
-    },
+    putRecord('orders', { ...order, completedAt, isCompletedAtCorrected: true, updatedAt: now }),
   ];
 }
 
@@ -160,12 +148,13 @@ export function markOrderPaid(
   const order = requireOrder(ledger, orderId);
   assertUnlinked(ledger, order);
   const prepaid = calculateOrderTotals(order).total;
-  return [{ type: 'putOrder', order: { ...order, prepaid, updatedAt: now } }];
+  return [putRecord('orders', { ...order, prepaid, updatedAt: now })];
 }
 
 export function deleteOrder(ledger: Ledger, orderId: string): LedgerChange[] {
-  if (requireOrder(ledger, orderId).status !== 'cancelled') {
+  const order = requireOrder(ledger, orderId);
+  if (order.status !== 'cancelled') {
     throw new UserFacingError('orders.errors.notCancelled');
   }
-  return [{ type: 'deleteOrder', id: orderId }];
+  return [deleteRecord('orders', order)];
 }

@@ -1,9 +1,11 @@
-import type { Ledger } from '../ledger/types';
+import type { Collection } from '../ledger/types';
+import { concatenate, groupBy } from '../lists';
 import { memoizeByReference } from '../memoizeByReference';
 import { sumAmounts } from '../money';
 import { createSearchKey, createSearchMatcher } from '../search';
+import { listGroupOrders, listOrderGroups } from './lookup';
 import { calculateOrderTotals } from './totals';
-import type { Channel, Order, OrderStatus } from './types';
+import { ORDER_STATUSES, type Channel, type Order, type OrderStatus } from './types';
 
 type StatusFilter = OrderStatus | 'all';
 type ChannelFilter = Channel | 'all';
@@ -40,29 +42,61 @@ export interface OrderList {
   readonly countsByStatus: Readonly<Record<StatusFilter, number>>;
 }
 
-function searchOrders(orders: readonly Order[], query: string): readonly Order[] {
-  if (query.trim() === '') return orders;
-  const isMatch = createSearchMatcher(query);
-  const searchKeys = listOrderSearchKeys(orders);
-  return orders.filter((_order, index) => isMatch(searchKeys[index] as string));
+type StatusLists = Readonly<Record<StatusFilter, readonly Order[]>>;
+
+function splitByStatus(orders: readonly Order[]): StatusLists {
+  const lists: Record<OrderStatus, Order[]> = {
+    pending: [],
+    shipping: [],
+    completed: [],
+    cancelled: [],
+  };
+  orders.forEach((order) => lists[order.status].push(order));
+  return { all: orders, ...lists };
 }
 
-export function countByStatus(orders: readonly Order[]): Record<OrderStatus, number> {
-  const counts = { pending: 0, shipping: 0, completed: 0, cancelled: 0 };
-  for (const order of orders) counts[order.status]++;
-  return counts;
+const NO_ORDERS = splitByStatus([]);
+
+/** Without a query, a filter reads these lists and visits no order. */
+const indexByChannel = memoizeByReference(
+  (orders: readonly Order[]): Map<ChannelFilter, StatusLists> => {
+    const ordersByChannel = groupBy<Order, ChannelFilter>(orders, (order) => order.channel);
+    ordersByChannel.set('all', [...orders]);
+    return new Map([...ordersByChannel].map(([channel, list]) => [channel, splitByStatus(list)]));
+  },
+);
+
+function searchOrders(
+  orders: readonly Order[],
+  channel: ChannelFilter,
+  isMatch: (searchKey: string) => boolean,
+): StatusLists {
+  const searchKeys = listOrderSearchKeys(orders);
+  return splitByStatus(
+    orders.filter(
+      (order, index) =>
+        (channel === 'all' || order.channel === channel) && isMatch(searchKeys[index] as string),
+    ),
+  );
 }
 
 export function filterOrders(
-  ledger: Pick<Ledger, 'orders' | 'orderCountsByStatus'>,
+  orders: Collection<Order>,
   { query, channel, status }: OrderFilter,
 ): OrderList {
-  const foundOrders = searchOrders(ledger.orders, query);
-  const matches =
-    channel === 'all' ? foundOrders : foundOrders.filter((order) => order.channel === channel);
-  const counts = matches === ledger.orders ? ledger.orderCountsByStatus : countByStatus(matches);
-  const orders = status === 'all' ? matches : matches.filter((order) => order.status === status);
-  return { orders, countsByStatus: { all: matches.length, ...counts } };
+  const isMatch = query.trim() === '' ? null : createSearchMatcher(query);
+  const monthlyLists = listOrderGroups(orders)
+    .map(listGroupOrders)
+    .map((monthOrders) =>
+      isMatch === null
+        ? (indexByChannel(monthOrders).get(channel) ?? NO_ORDERS)
+        : searchOrders(monthOrders, channel, isMatch),
+    );
+  const countsByStatus = { all: 0, pending: 0, shipping: 0, completed: 0, cancelled: 0 };
+  for (const filter of ['all', ...ORDER_STATUSES] as const) {
+    monthlyLists.forEach((lists) => (countsByStatus[filter] += lists[filter].length));
+  }
+  return { orders: concatenate(monthlyLists.map((lists) => lists[status])), countsByStatus };
 }
 
 export function sumCod(orders: readonly Order[]): number {

@@ -1,5 +1,4 @@
 import { addMonths, getMonthRange, getYearRange, type Month } from '../calendar';
-import { memoizeByReference } from '../memoizeByReference';
 import { addAmounts, sumAmounts } from '../money';
 import { calculateRevenue, getOrderRevenue } from './revenue';
 import { calculateLineTotal } from './totals';
@@ -26,8 +25,6 @@ export interface OrderReport extends RevenueShare {
 
 const TOP_PRODUCT_COUNT = 10;
 
-const getLineTotal = memoizeByReference(calculateLineTotal);
-
 function summarizeOrders(orders: readonly Order[]): RevenueShare {
   return { orderCount: orders.length, revenue: sumAmounts(orders, getOrderRevenue) };
 }
@@ -38,7 +35,7 @@ function listTopProducts(orders: readonly Order[]): ProductSales[] {
     const { productName } = item;
     const sales = salesByName.get(productName) ?? { productName, quantity: 0, amount: 0 };
     sales.quantity += item.quantity;
-    sales.amount = addAmounts(sales.amount, getLineTotal(item));
+    sales.amount = addAmounts(sales.amount, calculateLineTotal(item));
     salesByName.set(productName, sales);
   }
   return [...salesByName.values()]

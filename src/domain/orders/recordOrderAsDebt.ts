@@ -1,6 +1,7 @@
 import { buildCustomer } from '../debts/customerCommands';
 import { buildEntry } from '../debts/entryCommands';
 import { requireCustomer } from '../debts/lookup';
+import { putRecord } from '../ledger/changes';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
 import { UserFacingError } from '../UserFacingError';
 import { assertUnlinked, requireOrder } from './orderCommands';
@@ -36,8 +37,5 @@ export function recordOrderAsDebt(
     },
     context,
   );
-  return [
-    { type: 'putCustomer', customer },
-    { type: 'putEntry', entry: { ...entry, orderId } },
-  ];
+  return [putRecord('customers', customer), putRecord('debtEntries', { ...entry, orderId })];
 }

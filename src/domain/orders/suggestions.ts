@@ -1,7 +1,9 @@
 import { getCustomerSearchKey } from '../debts/overview';
+import { listRecords } from '../ledger/records';
 import type { Ledger } from '../ledger/types';
 import { memoizeByReference } from '../memoizeByReference';
 import { createSearchKey, createSearchMatcher } from '../search';
+import { listOrders } from './lookup';
 import { getOrderSearchKey } from './orderList';
 import type { Order, OrderItem } from './types';
 
@@ -31,14 +33,14 @@ export function suggestCustomers(ledger: Ledger, query: string): CustomerSuggest
     return suggestions.size >= SUGGESTION_COUNT;
   }
 
-  const isFull = ledger.orders.some((order) => {
+  const isFull = listOrders(ledger.orders).some((order) => {
     // Marketplaces mask their recipients. The order's key already exists, so it is tested first.
     if (order.externalId !== undefined || !isMatch(getOrderSearchKey(order))) return false;
     const { customerName: name, phone, address } = order;
     return addSuggestion(getRecipientSearchKey(order), { name, phone, address });
   });
   if (!isFull) {
-    [...ledger.customers.values()].some((customer) => {
+    listRecords(ledger.customers).some((customer) => {
       const { name, phone } = customer;
       return addSuggestion(getCustomerSearchKey(customer), { name, phone, address: '' });
     });

@@ -1,5 +1,5 @@
 import { MAX_AMOUNT } from '../limits';
-import { addAmounts, Decimal, roundAmount, sumAmounts } from '../money';
+import { addAmounts, multiplyAmount, sumAmounts } from '../money';
 import type { Order, OrderItem } from './types';
 
 type PricedItem = Pick<OrderItem, 'quantity' | 'unitPrice'>;
@@ -18,7 +18,7 @@ export interface OrderTotals {
 }
 
 export function calculateLineTotal({ quantity, unitPrice }: PricedItem): number {
-  return quantity === 1 ? unitPrice : roundAmount(new Decimal(unitPrice).times(quantity));
+  return multiplyAmount(unitPrice, quantity);
 }
 
 export function calculateGoodsValue(order: Pick<OrderAmounts, 'items' | 'discount'>): number {

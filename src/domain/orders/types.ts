@@ -26,7 +26,7 @@ export interface StatusChange {
 
 export interface Order {
   readonly id: string;
-  /** Never changes, and neither does `createdAt`: the ledger sorts and finds orders by them. */
+  /** Never changes, and neither does `createdAt`, which is the group key. */
   readonly code: string;
   readonly channel: Channel;
   readonly customerName: string;

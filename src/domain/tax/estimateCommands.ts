@@ -1,3 +1,5 @@
+import { deleteRecord, putRecord } from '../ledger/changes';
+import { findRecord } from '../ledger/records';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
 import type { TaxEstimate } from './types';
 
@@ -8,9 +10,10 @@ export function saveTaxEstimate(
   draft: TaxEstimateDraft,
   { now, createId }: CommandContext,
 ): LedgerChange[] {
-  return [{ type: 'putTaxEstimate', taxEstimate: { id: createId(), ...draft, createdAt: now } }];
+  return [putRecord('taxEstimates', { id: createId(), ...draft, createdAt: now })];
 }
 
-export function deleteTaxEstimate(_ledger: Ledger, id: string): LedgerChange[] {
-  return [{ type: 'deleteTaxEstimate', id }];
+export function deleteTaxEstimate(ledger: Ledger, id: string): LedgerChange[] {
+  const estimate = findRecord(ledger.taxEstimates, id);
+  return estimate ? [deleteRecord('taxEstimates', estimate)] : [];
 }

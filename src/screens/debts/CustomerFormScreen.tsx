@@ -18,6 +18,7 @@ import {
   type CustomerFormValues,
 } from '../../domain/debts/customerForm';
 import { findSimilarCustomers } from '../../domain/debts/overview';
+import { findPutRecord } from '../../domain/ledger/changes';
 import { useCommand } from '../../hooks/useCommand';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLedger } from '../../hooks/useLedger';
@@ -53,8 +54,9 @@ export function CustomerFormScreen({
 
   function addCustomer(values: CustomerFormValues): Promise<void> {
     return execute(addCustomers, [readCustomerForm(values)], {
-      onSuccess: ({ changes: [change] }) => {
-        if (change?.type === 'putCustomer') showCustomer(change.customer.id);
+      onSuccess: ({ changes }) => {
+        const customer = findPutRecord(changes, 'customers');
+        if (customer) showCustomer(customer.id);
       },
     });
   }

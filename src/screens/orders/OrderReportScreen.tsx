@@ -13,6 +13,7 @@ import { ShareRow } from '../../components/ShareRow';
 import { SummaryCard } from '../../components/SummaryCard';
 import { formatDate, getYear } from '../../domain/calendar';
 import { formatInteger } from '../../domain/money';
+import { listOrders } from '../../domain/orders/lookup';
 import { createOrderReport, type OrderReport } from '../../domain/orders/orderReport';
 import { useLedgerValue } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
@@ -65,7 +66,7 @@ function ReportCards({ report }: { report: OrderReport }): ReactElement {
 
 export function OrderReportScreen(): ReactElement {
   const { t } = useTranslation();
-  const orders = useLedgerValue((ledger) => ledger.orders);
+  const orders = useLedgerValue((ledger) => listOrders(ledger.orders));
   const currentYear = getYear(useToday());
   const [year, setYear] = useState(currentYear);
   const report = useMemo(() => createOrderReport(orders, year), [orders, year]);

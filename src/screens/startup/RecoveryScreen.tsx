@@ -71,7 +71,7 @@ export function RecoveryScreen({ problem, snapshot, onReopen }: RecoveryScreenPr
             onPress={() =>
               openSheet(
                 <RestoreSheet
-                  readText={() => data.snapshots.readSnapshot(snapshot)}
+                  openFile={() => data.snapshots.openSnapshot(snapshot)}
                   onRestored={onReopen}
                 />,
               )

@@ -9,6 +9,7 @@ import { BackHeader } from '../../components/screen/ScreenHeader';
 import { useConfirm } from '../../components/sheets/ConfirmSheet';
 import { TotalsBox, TotalsLine } from '../../components/TotalsBox';
 import { formatDate, getDay } from '../../domain/calendar';
+import { findRecord } from '../../domain/ledger/records';
 import { formatMoney } from '../../domain/money';
 import { deleteTaxEstimate } from '../../domain/tax/estimateCommands';
 import { getSector, getTaxRuleSet } from '../../domain/tax/ruleSets';
@@ -26,9 +27,7 @@ export function SavedEstimateScreen({
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { execute } = useCommand();
-  const estimate = useLedgerValue((ledger) =>
-    ledger.taxEstimates.find(({ id }) => id === estimateId),
-  );
+  const estimate = useLedgerValue((ledger) => findRecord(ledger.taxEstimates, estimateId));
   if (estimate === undefined) return <MissingRecordScreen title={t('tax.saved.missingTitle')} />;
 
   const confirmDeletion = (): void =>

@@ -15,8 +15,10 @@ import { useOpenSheet } from '../../components/sheets/SheetProvider';
 import { useShowToast } from '../../components/Toast';
 import { formatDate, getDay } from '../../domain/calendar';
 import { formatMoney } from '../../domain/money';
+import { listOrders } from '../../domain/orders/lookup';
 import { calculateTaxTotal } from '../../domain/tax/estimateTax';
 import { findYearToReport, getAnnualReportDeadline } from '../../domain/tax/period';
+import { listTaxEstimates } from '../../domain/tax/savedEstimates';
 import { evaluateTaxForm, summarizePeriodOrders } from '../../domain/tax/taxForm';
 import type { TaxEstimate } from '../../domain/tax/types';
 import { selectRevenueBookContent } from '../../formatters/revenueBook';
@@ -57,7 +59,7 @@ export function TaxScreen(): ReactElement {
   const { form, choose } = formState;
   const { year, period } = form;
   const orders = useMemo(
-    () => summarizePeriodOrders(ledger.orders, { year, period }),
+    () => summarizePeriodOrders(listOrders(ledger.orders), { year, period }),
     [ledger.orders, year, period],
   );
   const evaluation = evaluateTaxForm(form, orders, today);
@@ -117,7 +119,7 @@ export function TaxScreen(): ReactElement {
         <ScreenList
           renderScrollComponent={renderScrollView}
           removeClippedSubviews={false}
-          data={ledger.taxEstimates}
+          data={listTaxEstimates(ledger)}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={calculator}
           ListEmptyComponent={<Caption>{t('tax.saved.empty')}</Caption>}

@@ -4,7 +4,7 @@ const BACKUP_PATH = 'test/fixtures/backup-v1.json';
 /** Keeps the picked file loading, so that the progress sheet stays on screen. */
 function stallFileReads({ page }) {
   return page.evaluate(() => {
-    Blob.prototype.text = () => new Promise(() => undefined);
+    Blob.prototype.arrayBuffer = () => new Promise(() => undefined);
   });
 }
 

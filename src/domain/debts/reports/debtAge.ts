@@ -1,7 +1,7 @@
 import { addDays, getStartOfDay, type Day } from '../../calendar';
-import { getEntries } from '../../ledger/ledger';
 import type { Ledger } from '../../ledger/types';
 import { sumAmounts } from '../../money';
+import { getEntries } from '../lookup';
 import { getDebtOverview } from '../overview';
 import type { CustomerSummary, DebtEntry } from '../types';
 

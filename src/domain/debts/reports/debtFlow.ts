@@ -1,6 +1,8 @@
 import { isInRange, type InstantRange } from '../../calendar';
 import type { Ledger } from '../../ledger/types';
 import { sumAmounts } from '../../money';
+import { getEntries } from '../lookup';
+import { getDebtOverview } from '../overview';
 import { getEntryKind, type DebtEntry, type EntryKind } from '../types';
 
 export interface DebtFlow {
@@ -13,7 +15,9 @@ export interface DebtFlow {
 /** Walks each customer's entries from the newest, so a recent range costs little. */
 function listEntriesInRange(ledger: Ledger, { start, end }: InstantRange): DebtEntry[] {
   const entriesInRange: DebtEntry[] = [];
-  ledger.entriesByCustomerId.forEach((entries) => {
+  getDebtOverview(ledger).summaries.forEach(({ id, lastEntryAt }) => {
+    if (lastEntryAt === null || lastEntryAt < start) return;
+    const entries = getEntries(ledger, id);
     for (let index = entries.length - 1; index >= 0; index--) {
       const entry = entries[index] as DebtEntry;
       if (entry.occurredAt < start) break;

@@ -12,10 +12,10 @@ import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { SummaryCard } from '../../../components/SummaryCard';
 import { getDay, type Day } from '../../../domain/calendar';
-import { calculateBalance } from '../../../domain/debts/balance';
+import { getCustomerBalance } from '../../../domain/debts/balance';
 import { calculateHistory } from '../../../domain/debts/history';
-import type { Customer } from '../../../domain/debts/types';
-import { getEntries, NO_ENTRIES } from '../../../domain/ledger/ledger';
+import { findCustomer, getEntries } from '../../../domain/debts/lookup';
+import type { Customer, DebtEntry } from '../../../domain/debts/types';
 import { formatPhone } from '../../../domain/phone';
 import { formatDayHeading } from '../../../formatters/dateFormat';
 import { formatDueDay } from '../../../formatters/debtFormat';
@@ -26,6 +26,8 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { CustomerActions } from './CustomerActions';
 import { HistoryRow } from './HistoryRow';
 import { useCustomerMenu } from './useCustomerMenu';
+
+const NO_ENTRIES: readonly DebtEntry[] = [];
 
 function BalanceHeader({
   customer,
@@ -74,6 +76,7 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactElement {
   const today = useToday();
   const entries = useLedgerValue((ledger) => getEntries(ledger, customer.id));
   // The balance and the buttons paint first, and the history follows them.
+  const balance = useLedgerValue((ledger) => getCustomerBalance(ledger, customer.id));
   const listedEntries = useDeferredValue(entries, NO_ENTRIES);
   const history = useMemo(() => calculateHistory(listedEntries).reverse(), [listedEntries]);
   const openMenu = useCustomerMenu(customer, entries);
@@ -87,9 +90,7 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactElement {
       <ScreenList
         data={history}
         keyExtractor={({ entry }) => entry.id}
-        ListHeaderComponent={
-          <BalanceHeader customer={customer} balance={calculateBalance(entries)} today={today} />
-        }
+        ListHeaderComponent={<BalanceHeader customer={customer} balance={balance} today={today} />}
         ListEmptyComponent={
           entries.length === 0 ? (
             <EmptyState
@@ -121,7 +122,7 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactElement {
 
 export function CustomerDetailScreen({ route }: ScreenProps<'CustomerDetail'>): ReactElement {
   const { t } = useTranslation();
-  const customer = useLedgerValue((ledger) => ledger.customers.get(route.params.customerId));
+  const customer = useLedgerValue((ledger) => findCustomer(ledger, route.params.customerId));
   if (customer === undefined) return <MissingRecordScreen title={t('debts.detail.missingTitle')} />;
   return <CustomerDetail customer={customer} />;
 }

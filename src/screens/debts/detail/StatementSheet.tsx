@@ -11,12 +11,12 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
 import { formatDate, getDay } from '../../../domain/calendar';
+import { getEntries } from '../../../domain/debts/lookup';
 import {
   createStatement,
   STATEMENT_RANGES,
   type StatementRange,
 } from '../../../domain/debts/reports/statement';
-import { getEntries } from '../../../domain/ledger/ledger';
 import { formatMoney } from '../../../domain/money';
 import { formatStatement } from '../../../formatters/formatStatement';
 import { useCopyText } from '../../../hooks/useCopyText';

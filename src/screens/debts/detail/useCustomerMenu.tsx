@@ -5,11 +5,12 @@ import { useConfirm } from '../../../components/sheets/ConfirmSheet';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { formatDate } from '../../../domain/calendar';
-import { calculateBalance } from '../../../domain/debts/balance';
+import { getCustomerBalance } from '../../../domain/debts/balance';
 import { deleteCustomer, setDueDay } from '../../../domain/debts/customerCommands';
 import type { Customer, DebtEntry } from '../../../domain/debts/types';
 import { formatInteger } from '../../../domain/money';
 import { useCommand } from '../../../hooks/useCommand';
+import { useLedgerValue } from '../../../hooks/useLedger';
 import { usePickDay } from '../../../hooks/usePickDay';
 import { useToday } from '../../../hooks/useToday';
 import { AmountSheet } from '../entry/AmountSheet';
@@ -24,7 +25,7 @@ export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[
   const today = useToday();
   const { execute } = useCommand();
   const { id: customerId, name, dueDay } = customer;
-  const isOwing = calculateBalance(entries) > 0;
+  const isOwing = useLedgerValue((ledger) => getCustomerBalance(ledger, customer.id) > 0);
 
   function pickDueDay(): void {
     pickDay({

@@ -10,10 +10,10 @@ import { Column } from '../../../components/layout';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import { AMOUNT_LIMIT_MESSAGE } from '../../../domain/assertions';
 import { getDay } from '../../../domain/calendar';
-import { calculateBalance, getSignedAmount } from '../../../domain/debts/balance';
+import { getCustomerBalance, getSignedAmount } from '../../../domain/debts/balance';
+import { findCustomer, getEntries } from '../../../domain/debts/lookup';
 import { getEntryType } from '../../../domain/debts/types';
 import { findFieldError, noteSchema } from '../../../domain/fieldSchemas';
-import { getEntries } from '../../../domain/ledger/ledger';
 import type { Localizable } from '../../../domain/Message';
 import { formatMoney } from '../../../domain/money';
 import { formatBalance } from '../../../formatters/debtFormat';
@@ -51,7 +51,8 @@ export function AmountSheet({ initialAmount = 0, ...target }: AmountSheetProps):
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const entries = getEntries(ledger, customerId);
-  const balanceBefore = calculateBalance(entries) - (entry ? getSignedAmount(entry) : 0);
+  const balanceBefore =
+    getCustomerBalance(ledger, customerId) - (entry ? getSignedAmount(entry) : 0);
   const balanceAfter = balanceBefore + getSignedAmount({ type: getEntryType(kind), amount });
 
   function findError(): Localizable | undefined {
@@ -80,7 +81,7 @@ export function AmountSheet({ initialAmount = 0, ...target }: AmountSheetProps):
   return (
     <FormSheet
       title={entry ? t('debts.entry.editTitle', { kind: kindLabel.toLowerCase() }) : kindLabel}
-      subtitle={ledger.customers.get(customerId)?.name}
+      subtitle={findCustomer(ledger, customerId)?.name}
       isDirty={amount !== initial.amount || note !== initial.note || day !== initial.day}
       footer={
         <>

@@ -11,8 +11,8 @@ import { useConfirm } from '../../../components/sheets/ConfirmSheet';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { SummaryCard } from '../../../components/SummaryCard';
-import { findLinkedEntry } from '../../../domain/debts/lookup';
-import { findOrder } from '../../../domain/ledger/ledger';
+import { findCustomer, findLinkedEntry } from '../../../domain/debts/lookup';
+import { findOrder } from '../../../domain/orders/lookup';
 import { deleteOrder } from '../../../domain/orders/orderCommands';
 import { calculateOrderTotals } from '../../../domain/orders/totals';
 import { useCommand } from '../../../hooks/useCommand';
@@ -36,7 +36,7 @@ export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetai
 
   const { code, status } = order;
   const linkedEntry = status === 'completed' ? findLinkedEntry(ledger, orderId) : undefined;
-  const debtor = linkedEntry && ledger.customers.get(linkedEntry.customerId);
+  const debtor = linkedEntry && findCustomer(ledger, linkedEntry.customerId);
 
   function confirmDeletion(): void {
     confirm({

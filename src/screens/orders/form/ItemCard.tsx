@@ -10,6 +10,7 @@ import { Fill, Row, WrapRow } from '../../../components/layout';
 import { readAmountField } from '../../../domain/fieldSchemas';
 import { MAX_QUANTITY } from '../../../domain/limits';
 import { formatInteger, formatMoney } from '../../../domain/money';
+import { listOrders } from '../../../domain/orders/lookup';
 import type { OrderFormValues } from '../../../domain/orders/orderForm';
 import { suggestProducts } from '../../../domain/orders/suggestions';
 import { useAppData } from '../../../hooks/useLedger';
@@ -26,7 +27,7 @@ export function ItemCard({ index, onRemove }: ItemCardProps): ReactElement {
   const { session } = useAppData();
   const { control, getValues, setValue, setFocus } = useFormContext<OrderFormValues>();
   const [query, setQuery] = useState('');
-  const products = suggestProducts(session.getLedger().orders, useDeferredValue(query));
+  const products = suggestProducts(listOrders(session.getLedger().orders), useDeferredValue(query));
   const item = `items.${index}` as const;
   const itemNumber = index + 1;
 

@@ -13,8 +13,9 @@ import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { useShowToast } from '../../../components/Toast';
 import { findLinkedEntry } from '../../../domain/debts/lookup';
-import { findOrder } from '../../../domain/ledger/ledger';
+import { findPutRecord } from '../../../domain/ledger/changes';
 import type { Ledger } from '../../../domain/ledger/types';
+import { findOrder } from '../../../domain/orders/lookup';
 import { addOrder, updateOrder } from '../../../domain/orders/orderCommands';
 import {
   BLANK_ORDER_FORM,
@@ -65,11 +66,12 @@ export function OrderFormScreen({ route, navigation }: ScreenProps<'OrderForm'>)
   const { field: channel } = useController({ control, name: 'channel' });
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
-  function showOrder({ changes: [change] }: Commit): void {
-    if (change?.type !== 'putOrder') return;
-    showToast({ message: t('orders.form.saved', { code: change.order.code }) });
+  function showOrder({ changes }: Commit): void {
+    const order = findPutRecord(changes, 'orders');
+    if (order === undefined) return;
+    showToast({ message: t('orders.form.saved', { code: order.code }) });
     allowLeaving();
-    navigation.popTo('OrderDetail', { orderId: change.order.id });
+    navigation.popTo('OrderDetail', { orderId: order.id });
   }
 
   function save(values: OrderFormValues): Promise<void> {

@@ -8,6 +8,7 @@ import { EmptyState, NoSearchResult } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenList } from '../../../components/screen/ScreenList';
+import { listOrders } from '../../../domain/orders/lookup';
 import { filterOrders, NO_ORDER_FILTER } from '../../../domain/orders/orderList';
 import { useDeferredLedger } from '../../../hooks/useLedger';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
@@ -22,12 +23,10 @@ export function OrderListScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { orders, orderCountsByStatus } = useDeferredLedger();
+  const { orders: orderGroups } = useDeferredLedger();
+  const orders = listOrders(orderGroups);
   const [filter, setFilter] = useState(NO_ORDER_FILTER);
-  const list = useMemo(
-    () => filterOrders({ orders, orderCountsByStatus }, filter),
-    [orders, orderCountsByStatus, filter],
-  );
+  const list = useMemo(() => filterOrders(orderGroups, filter), [orderGroups, filter]);
   const { selectedOrders, selectedIds, toggleOrder, selectAll, clearSelection } = useOrderSelection(
     list.orders,
   );

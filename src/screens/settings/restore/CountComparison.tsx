@@ -6,11 +6,10 @@ import { AmountText } from '../../../components/AmountText';
 import { Caption } from '../../../components/AppText';
 import { Row } from '../../../components/layout';
 import { TotalsBox } from '../../../components/TotalsBox';
-import { countRecordsByKind } from '../../../domain/ledger/statistics';
+import { COLLECTION_NAMES } from '../../../domain/ledger/collections';
+import { countRecords } from '../../../domain/ledger/records';
 import type { Ledger } from '../../../domain/ledger/types';
 import { formatInteger } from '../../../domain/money';
-
-const COUNT_NAMES = ['customerCount', 'entryCount', 'orderCount', 'taxEstimateCount'] as const;
 
 export function CountComparison({
   current,
@@ -20,8 +19,7 @@ export function CountComparison({
   backup: Ledger;
 }): ReactElement {
   const { t } = useTranslation();
-  const currentCounts = countRecordsByKind(current);
-  const backupCounts = countRecordsByKind(backup);
+  const usedNames = COLLECTION_NAMES.filter((name) => current[name].size + backup[name].size > 0);
   return (
     <TotalsBox>
       <Row aria-hidden gap={4} style={styles.heading}>
@@ -32,10 +30,10 @@ export function CountComparison({
           {t('settings.restore.backup')}
         </Caption>
       </Row>
-      {COUNT_NAMES.map((name) => {
-        const label = t(`settings.restore.counts.${name}`);
-        const currentCount = formatInteger(currentCounts[name]);
-        const backupCount = formatInteger(backupCounts[name]);
+      {usedNames.map((name) => {
+        const label = t(`collections.${name}.label`);
+        const currentCount = formatInteger(countRecords(current[name]));
+        const backupCount = formatInteger(countRecords(backup[name]));
         return (
           <Row
             key={name}

@@ -8,8 +8,9 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useCloseSheet } from '../../../components/sheets/SheetProvider';
 import { useShowToast } from '../../../components/Toast';
+import type { ByteSource } from '../../../domain/ByteSource';
 import { formatDate, getDay, getTimeOfDay } from '../../../domain/calendar';
-import { countRecords } from '../../../domain/ledger/statistics';
+import { countAllRecords } from '../../../domain/ledger/statistics';
 import type { Ledger } from '../../../domain/ledger/types';
 import { useAction } from '../../../hooks/useAction';
 import { useAppData, useLedger } from '../../../hooks/useLedger';
@@ -18,19 +19,19 @@ import { CountComparison } from './CountComparison';
 import { useBackupValidation } from './useBackupValidation';
 
 interface RestoreSheetProps {
-  readonly readText: () => Promise<string>;
+  readonly openFile: () => Promise<ByteSource>;
   readonly onRestored?: () => void;
 }
 
 /** Validates a backup or a snapshot, and replaces all data with it after confirmation. */
-export function RestoreSheet({ readText, onRestored }: RestoreSheetProps): ReactElement {
+export function RestoreSheet({ openFile, onRestored }: RestoreSheetProps): ReactElement {
   const { t } = useTranslation();
   const data = useAppData();
   const currentLedger = useLedger();
   const close = useCloseSheet();
   const showToast = useShowToast();
   const { run, isRunning } = useAction('common.errors.writeFailed');
-  const validation = useBackupValidation(readText);
+  const validation = useBackupValidation(openFile);
 
   async function restore(ledger: Ledger): Promise<void> {
     await restoreLedger(data, ledger);
@@ -82,7 +83,7 @@ export function RestoreSheet({ readText, onRestored }: RestoreSheetProps): React
         })}
       </AppText>
       <CountComparison current={currentLedger} backup={ledger} />
-      {countRecords(currentLedger) > 0 ? (
+      {countAllRecords(currentLedger) > 0 ? (
         <Notice tone="warning" message={t('settings.restore.warning')} />
       ) : null}
     </Sheet>

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { parseBackup, type Backup } from '../../../domain/backup/parseBackup';
+import type { ByteSource } from '../../../domain/ByteSource';
 import { UserFacingError } from '../../../domain/UserFacingError';
 import { formatError } from '../../../formatters/formatMessage';
 import { runInSlices, yieldToEventLoop } from '../../../state/runInSlices';
@@ -11,7 +12,7 @@ type Validation =
   | { readonly stage: 'valid'; readonly backup: Backup };
 
 /** Reads and validates a backup in slices. Unmounting cancels the work. */
-export function useBackupValidation(readText: () => Promise<string>): Validation {
+export function useBackupValidation(openFile: () => Promise<ByteSource>): Validation {
   const [percent, setPercent] = useState(0);
   const [outcome, setOutcome] = useState<Validation | null>(null);
 
@@ -21,12 +22,12 @@ export function useBackupValidation(readText: () => Promise<string>): Validation
 
     async function validate(): Promise<Validation> {
       try {
-        const text = await readText();
+        const source = await openFile();
         await yieldToEventLoop();
         const onProgress = (progress: number): void => setPercent(Math.floor(progress * 100));
         return {
           stage: 'valid',
-          backup: await runInSlices(parseBackup(text), { signal, onProgress }),
+          backup: await runInSlices(parseBackup(source), { signal, onProgress }),
         };
       } catch (error) {
         const isNewerFormat =
@@ -43,7 +44,7 @@ export function useBackupValidation(readText: () => Promise<string>): Validation
       if (!signal.aborted) setOutcome(validation);
     });
     return () => controller.abort();
-  }, [readText]);
+  }, [openFile]);
 
   return outcome ?? { stage: 'checking', percent };
 }

@@ -27,7 +27,7 @@ export function useSnapshotList(onRestored?: () => void): () => void {
         onPress: () =>
           openSheet(
             <RestoreSheet
-              readText={() => snapshots.readSnapshot(snapshot)}
+              openFile={() => snapshots.openSnapshot(snapshot)}
               onRestored={onRestored}
             />,
           ),

@@ -1,12 +1,12 @@
 import { isValidDay } from '../calendar';
+import { MAX_AMOUNT, MAX_NAME_LENGTH, MAX_REFERENCE_LENGTH, MAX_TEXT_LENGTH } from '../limits';
 
 type FieldRule = (value: unknown) => boolean;
 
 /** A rule for every field of `Item`, optional ones too, so a new field cannot be left out. */
 export type FieldRules<Item> = { readonly [Field in keyof Item]-?: FieldRule };
 
-const INSTANT_PATTERN =
-  /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?(?:Z|[+-]\d\d:\d\d)$/;
+const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?(?:Z|[+-]\d\d:\d\d)$/;
 
 export function findInvalidField<Item>(
   rules: FieldRules<Item>,
@@ -18,12 +18,20 @@ export function findInvalidField<Item>(
   return undefined;
 }
 
+export function hasUnknownField(rules: object, record: object): boolean {
+  return Object.keys(record).some((field) => !Object.hasOwn(rules, field));
+}
+
 /** Never compares with the clock, because a phone's clock can have been ahead. */
 export function isInstant(value: unknown): value is string {
   if (typeof value !== 'string' || !INSTANT_PATTERN.test(value) || isNaN(Date.parse(value)))
     return false;
   // Date.parse accepts 30 February. Every month has the days up to 28.
-  return value.slice(8, 10) <= '28' || isValidDay(value.slice(0, 10));
+  return value.slice(8, 10) <= '28' || new Date(value.slice(0, 10)).getUTCDate() > 28;
+}
+
+export function isDay(value: unknown): boolean {
+  return typeof value === 'string' && isValidDay(value);
 }
 
 export function isBoolean(value: unknown): boolean {
@@ -56,7 +64,7 @@ export function requireRecord<Item>(rules: FieldRules<Item>): FieldRule {
   return (value) =>
     typeof value === 'object' &&
     value !== null &&
-    Object.keys(value).length === Object.keys(rules).length &&
+    !hasUnknownField(rules, value) &&
     findInvalidField(rules, value) === undefined;
 }
 
@@ -71,3 +79,12 @@ export function allowNull(rule: FieldRule): FieldRule {
 export function allowAbsent(rule: FieldRule): FieldRule {
   return (value) => value === undefined || rule(value);
 }
+
+export const isReference = requireNonBlank(MAX_REFERENCE_LENGTH);
+export const isName = requireNonBlank(MAX_NAME_LENGTH);
+export const isPhone = allowNull(requireText(MAX_REFERENCE_LENGTH));
+export const isText = requireText(MAX_TEXT_LENGTH);
+export const isAmount = requireInteger(0, MAX_AMOUNT);
+export const isPositiveAmount = requireInteger(1, MAX_AMOUNT);
+/** A total, which can pass the limit of one amount. */
+export const isTotal = requireInteger(0, Number.MAX_SAFE_INTEGER);

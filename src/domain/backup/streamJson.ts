@@ -1,0 +1,47 @@
+import { JSONParser, TokenizerError, TokenParserError } from '@streamparser/json';
+
+import type { ByteSource } from '../ByteSource';
+import type { SlicedTask } from '../SlicedTask';
+import { UserFacingError } from '../UserFacingError';
+
+/** About 3 ms of parsing on Hermes. */
+const BYTES_PER_STEP = 8 * 1024;
+
+function* feedParser(parser: JSONParser, { byteCount, chunks }: ByteSource): SlicedTask<void> {
+  let parsedByteCount = 0;
+  for (const chunk of chunks) {
+    for (let start = 0; start < chunk.length; start += BYTES_PER_STEP) {
+      parser.write(chunk.subarray(start, start + BYTES_PER_STEP));
+      yield (parsedByteCount + start) / byteCount;
+    }
+    parsedByteCount += chunk.length;
+  }
+  if (!parser.isEnded) parser.end();
+}
+
+/**
+ * Parses a JSON object of any layout in steps. Each element of a top-level array goes to
+ * `onElement` and is not kept, so the arrays of the result are empty. Text without a value gives
+ * undefined.
+ */
+export function* streamJson(
+  source: ByteSource,
+  onElement: (arrayName: string, element: unknown) => void,
+): SlicedTask<unknown> {
+  let root: unknown;
+  const parser = new JSONParser({ paths: ['$', '$.*.*'] });
+  parser.onValue = ({ value, parent, stack }) => {
+    if (stack.length === 0) root = value;
+    else if (Array.isArray(parent)) onElement(String(stack[1]?.key), parent.pop());
+  };
+  try {
+    yield* feedParser(parser, source);
+  } catch (error) {
+    // The parser's TextDecoder throws a TypeError on bytes that are not UTF-8.
+    const isMalformed = [TokenizerError, TokenParserError, TypeError].some(
+      (type) => error instanceof type,
+    );
+    throw isMalformed ? new UserFacingError('backup.faults.notJson') : error;
+  }
+  return root;
+}

@@ -1,0 +1,45 @@
+type Comparator<Item> = (left: Item, right: Item) => number;
+
+/** Past this many changed items, sorting again is faster than moving each. */
+const MAX_MOVED_ITEM_COUNT = 20;
+
+function findInsertionIndex<Item>(
+  items: readonly Item[],
+  item: Item,
+  compare: Comparator<Item>,
+): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (compare(items[middle] as Item, item) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/**
+ * Returns a function that sorts by `compare`, a total order. It starts from its previous result,
+ * and moves only the items that differ from the previous input at their index.
+ */
+export function createIncrementalSort<Item>(
+  compare: Comparator<Item>,
+): (items: readonly Item[]) => readonly Item[] {
+  let previousItems: readonly Item[] = [];
+  let sortedItems: Item[] = [];
+  return (items) => {
+    const removedItems = previousItems.filter((item, index) => item !== items[index]);
+    const addedItems = items.filter((item, index) => item !== previousItems[index]);
+    previousItems = items;
+    if (removedItems.length + addedItems.length > MAX_MOVED_ITEM_COUNT) {
+      sortedItems = [...items].sort(compare);
+      return sortedItems;
+    }
+    sortedItems = [...sortedItems];
+    for (const item of removedItems)
+      sortedItems.splice(findInsertionIndex(sortedItems, item, compare), 1);
+    for (const item of addedItems)
+      sortedItems.splice(findInsertionIndex(sortedItems, item, compare), 0, item);
+    return sortedItems;
+  };
+}

@@ -1,0 +1,34 @@
+import { CUSTOMERS, DEBT_ENTRIES } from '../debts/collections';
+import { ORDERS } from '../orders/collections';
+import { TAX_ESTIMATES } from '../tax/collections';
+import type { CollectionDefinition, LedgerRecord } from './CollectionDefinition';
+
+/**
+ * Every kind of record. Apply, undo, compaction, counts, backup and restore loop over this table.
+ * The compiler asks vi.json for each kind's text under `collections` and `fields`.
+ */
+export const COLLECTIONS = {
+  customers: CUSTOMERS,
+  debtEntries: DEBT_ENTRIES,
+  orders: ORDERS,
+  taxEstimates: TAX_ESTIMATES,
+};
+
+export type CollectionName = keyof typeof COLLECTIONS;
+
+export type RecordOf<Name extends CollectionName> = Parameters<
+  (typeof COLLECTIONS)[Name]['sumAmounts']
+>[0];
+
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
+
+export function isCollectionName(name: unknown): name is CollectionName {
+  return COLLECTION_NAMES.includes(name as CollectionName);
+}
+
+/** Returns the definition without its record type, for code that serves every kind. */
+export function getDefinition(
+  name: CollectionName,
+): CollectionDefinition<LedgerRecord, CollectionName> {
+  return COLLECTIONS[name];
+}

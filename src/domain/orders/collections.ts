@@ -1,0 +1,88 @@
+import type { CollectionDefinition } from '../ledger/CollectionDefinition';
+import {
+  allowAbsent,
+  allowNull,
+  isAmount,
+  isBoolean,
+  isInstant,
+  isName,
+  isPhone,
+  isReference,
+  isText,
+  requireInteger,
+  requireNonBlank,
+  requireOneOf,
+  requirePattern,
+  type FieldRules,
+} from '../ledger/fieldRules';
+import { MAX_PRODUCT_NAME_LENGTH, MAX_QUANTITY } from '../limits';
+import { sumAmounts } from '../money';
+import { getOrderNumber, ORDER_CODE_PATTERN } from './orderCode';
+import { findAmountsError } from './orderRules';
+import {
+  CHANNELS,
+  ORDER_STATUSES,
+  SHIPPING_PAYERS,
+  type Order,
+  type OrderItem,
+  type StatusChange,
+} from './types';
+
+/** Keeps one order below the size of a value that Android can read. */
+const MAX_STATUS_CHANGE_COUNT = 5_000;
+
+const isOrderStatus = requireOneOf(ORDER_STATUSES);
+
+export const ORDER_ITEM_FIELDS: FieldRules<OrderItem> = {
+  id: isReference,
+  productName: requireNonBlank(MAX_PRODUCT_NAME_LENGTH),
+  quantity: requireInteger(1, MAX_QUANTITY),
+  unitPrice: isAmount,
+};
+
+export const STATUS_CHANGE_FIELDS: FieldRules<StatusChange> = {
+  id: isReference,
+  from: allowNull(isOrderStatus),
+  to: isOrderStatus,
+  at: isInstant,
+};
+
+export const ORDERS: CollectionDefinition<Order, never, 'items' | 'statusChanges'> = {
+  fields: {
+    id: isReference,
+    code: requirePattern(ORDER_CODE_PATTERN),
+    channel: requireOneOf(CHANNELS),
+    customerName: isName,
+    phone: isPhone,
+    address: isText,
+    discount: isAmount,
+    shippingFee: isAmount,
+    shippingPaidBy: requireOneOf(SHIPPING_PAYERS),
+    prepaid: isAmount,
+    note: isText,
+    status: isOrderStatus,
+    completedAt: allowNull(isInstant),
+    createdAt: isInstant,
+    updatedAt: isInstant,
+    externalId: allowAbsent(isReference),
+    trackingNumber: allowAbsent(isReference),
+    isCompletedAtCorrected: allowAbsent(isBoolean),
+  },
+  references: {},
+  sumAmounts: ({ discount, shippingFee, prepaid }) => discount + shippingFee + prepaid,
+  // The month in UTC, which needs no date arithmetic.
+  getGroupKey: ({ createdAt }) => createdAt.slice(0, 7),
+  listUniqueKeys: ({ code, channel, externalId }) => [
+    String(getOrderNumber(code)),
+    ...(externalId === undefined ? [] : [`${channel}/${externalId}`]),
+  ],
+  findFault(order) {
+    if (order.statusChanges.length > MAX_STATUS_CHANGE_COUNT) {
+      return { key: 'backup.recordFaults.tooManyStatusChanges' };
+    }
+    if ((order.status === 'completed') !== (order.completedAt !== null)) {
+      return { key: 'backup.recordFaults.completedAt' };
+    }
+    return findAmountsError(order) ?? undefined;
+  },
+};

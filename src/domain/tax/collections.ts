@@ -1,0 +1,50 @@
+import type { CollectionDefinition } from '../ledger/CollectionDefinition';
+import {
+  isInstant,
+  isReference,
+  isText,
+  isTotal,
+  requireInteger,
+  requireList,
+  requireOneOf,
+  requireRecord,
+} from '../ledger/fieldRules';
+import { sumAmounts } from '../money';
+import {
+  FIRST_TAX_YEAR,
+  REVENUE_SOURCES,
+  SECTOR_KEYS,
+  TAX_METHODS,
+  TAX_PERIODS,
+  type TaxEstimate,
+  type TaxStep,
+} from './types';
+
+const MAX_TAX_STEP_COUNT = 50;
+
+export const TAX_ESTIMATES: CollectionDefinition<TaxEstimate> = {
+  fields: {
+    id: isReference,
+    year: requireInteger(FIRST_TAX_YEAR, 2999),
+    period: requireOneOf(TAX_PERIODS),
+    sector: requireOneOf(SECTOR_KEYS),
+    method: requireOneOf(TAX_METHODS),
+    revenueSource: requireOneOf(REVENUE_SOURCES),
+    revenue: isTotal,
+    costs: isTotal,
+    annualRevenue: isTotal,
+    vat: isTotal,
+    pit: isTotal,
+    pitReduction: isTotal,
+    withheldTax: isTotal,
+    ruleVersion: isReference,
+    steps: requireList(
+      MAX_TAX_STEP_COUNT,
+      requireRecord<TaxStep>({ label: isText, formula: isText, value: Number.isSafeInteger }),
+    ),
+    createdAt: isInstant,
+  },
+  references: {},
+  sumAmounts: ({ revenue, costs, annualRevenue, vat, pit, pitReduction, withheldTax }) =>
+    revenue + costs + annualRevenue + vat + pit + pitReduction + withheldTax,
+};
