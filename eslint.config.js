@@ -124,6 +124,9 @@ module.exports = defineConfig([
     files: ['src/**/*.{ts,tsx}', 'index.ts'],
     plugins: { i18next },
     rules: {
+      // These report a function that React Compiler would skip.
+      'react-hooks/todo': 'error',
+      'react-hooks/incompatible-library': 'error',
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'i18next/no-literal-string': [
         'error',
@@ -155,6 +158,11 @@ module.exports = defineConfig([
           name: 'react-native',
           importNames: ['Alert', 'Modal'],
           message: 'Use Sheet or useConfirm.',
+        },
+        {
+          name: 'react',
+          importNames: ['memo', 'useCallback', 'useMemo'],
+          message: 'React Compiler memoizes.',
         },
       ],
       ...restrictSyntax(),

@@ -27,6 +27,13 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{acceptance,adapters,components,screens}/**/*.test.{ts,tsx}'],
+    // The screens are tested as React Compiler builds them.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      ],
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup', setupFastCheck],
     transformIgnorePatterns: [
       `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,

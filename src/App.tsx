@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -64,13 +64,12 @@ function OpenedApp({
 export function App({ services }: { services: Services }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const [opened, setOpened] = useState<OpenedLedger | null>(null);
-  const open = useCallback(() => void openLedger(services).then(setOpened), [services]);
-  useEffect(open, [open]);
+  useEffect(() => void openLedger(services).then(setOpened), [services]);
 
   function reopen(): void {
     // The loading screen also keeps a second press from opening the store twice at once.
     setOpened(null);
-    open();
+    void openLedger(services).then(setOpened);
   }
 
   // Without its font the app is still usable, in the system font.

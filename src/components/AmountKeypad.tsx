@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -30,10 +30,7 @@ interface AmountKeypadProps {
   readonly onClear: () => void;
 }
 
-export const AmountKeypad = memo(function AmountKeypad({
-  onPressKey,
-  onClear,
-}: AmountKeypadProps): ReactElement {
+export function AmountKeypad({ onPressKey, onClear }: AmountKeypadProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
@@ -63,7 +60,7 @@ export const AmountKeypad = memo(function AmountKeypad({
       ))}
     </Column>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   key: {

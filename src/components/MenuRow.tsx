@@ -26,20 +26,24 @@ export function MenuRow({
   subtitle,
   icon,
   tone = 'neutral',
-  leading = icon && <IconCircle icon={icon} tone={tone} />,
+  leading,
   onPress,
-  trailing = onPress && <Icon name="chevron-right" color="textSecondary" />,
+  trailing,
 }: MenuRowProps): ReactElement {
   const content = (
     <>
-      {leading}
+      {leading ?? (icon ? <IconCircle icon={icon} tone={tone} /> : null)}
       <Fill>
         <AppText weight="medium" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
         </AppText>
         {subtitle ? <Caption isCompact>{subtitle}</Caption> : null}
       </Fill>
-      {trailing}
+      {trailing === undefined && onPress ? (
+        <Icon name="chevron-right" color="textSecondary" />
+      ) : (
+        trailing
+      )}
     </>
   );
   if (onPress === undefined) return <View style={styles.row}>{content}</View>;

@@ -1,11 +1,4 @@
-import {
-  createContext,
-  useCallback,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -74,13 +67,13 @@ function ToastCard({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
 
-  const showToast = useCallback<ShowToast>((nextToast) => {
+  const showToast: ShowToast = (nextToast) => {
     setToast(nextToast);
     AccessibilityInfo.announceForAccessibility(nextToast.message);
     return () => setToast((visibleToast) => (visibleToast === nextToast ? null : visibleToast));
-  }, []);
+  };
 
-  const hideToast = useCallback(() => setToast(null), []);
+  const hideToast = (): void => setToast(null);
 
   useEffect(() => {
     if (toast === null) return undefined;

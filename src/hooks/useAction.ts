@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useShowToast } from '../components/Toast';
 import { formatError } from '../formatters/formatMessage';
@@ -17,21 +17,17 @@ export function useAction(failureKey: TranslationKey): Action {
   // State alone would miss a second press that arrives before the next render.
   const isRunningRef = useRef(false);
 
-  const run = useCallback<Action['run']>(
-    async (task) => {
-      if (isRunningRef.current) return;
-      isRunningRef.current = true;
-      setIsRunning(true);
-      try {
-        await task();
-      } catch (error) {
-        showToast({ message: formatError(error, failureKey), isError: true });
-      } finally {
-        isRunningRef.current = false;
-        setIsRunning(false);
-      }
-    },
-    [failureKey, showToast],
-  );
+  const run: Action['run'] = async (task) => {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await task();
+    } catch (error) {
+      showToast({ message: formatError(error, failureKey), isError: true });
+    }
+    isRunningRef.current = false;
+    setIsRunning(false);
+  };
   return { isRunning, run };
 }

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../components/Toast';
@@ -31,37 +30,28 @@ export function useCommand(): CommandRunner {
   const showToast = useShowToast();
   const { isRunning, run } = useAction('common.errors.writeFailed');
 
-  const undo = useCallback<CommandRunner['undo']>(
-    (commit, onSuccess) =>
-      run(async () => {
-        await session.undo(commit);
-        showToast({ message: t('common.undone') });
-        onSuccess?.();
-      }),
-    [run, session, showToast, t],
-  );
+  const undo: CommandRunner['undo'] = (commit, onSuccess) =>
+    run(async () => {
+      await session.undo(commit);
+      showToast({ message: t('common.undone') });
+      onSuccess?.();
+    });
 
-  const offerUndo = useCallback(
-    (commit: Commit, message: string): void => {
-      const action = { label: t('common.undo'), onPress: () => undo(commit) };
-      const hideToast = showToast({ message, action });
-      // An undo is valid only until the next commit.
-      const unsubscribe = session.subscribe(() => {
-        unsubscribe();
-        hideToast();
-      });
-    },
-    [session, showToast, t, undo],
-  );
+  const offerUndo = (commit: Commit, message: string): void => {
+    const action = { label: t('common.undo'), onPress: () => undo(commit) };
+    const hideToast = showToast({ message, action });
+    // An undo is valid only until the next commit.
+    const unsubscribe = session.subscribe(() => {
+      unsubscribe();
+      hideToast();
+    });
+  };
 
-  const execute = useCallback<CommandRunner['execute']>(
-    (command, input, { undoMessage, onSuccess } = {}) =>
-      run(async () => {
-        const commit = await session.execute(command, input);
-        if (undoMessage !== undefined) offerUndo(commit, undoMessage);
-        onSuccess?.(commit);
-      }),
-    [offerUndo, run, session],
-  );
+  const execute: CommandRunner['execute'] = (command, input, { undoMessage, onSuccess } = {}) =>
+    run(async () => {
+      const commit = await session.execute(command, input);
+      if (undoMessage !== undefined) offerUndo(commit, undoMessage);
+      onSuccess?.(commit);
+    });
   return { isSaving: isRunning, execute, undo };
 }

@@ -1,6 +1,6 @@
 import { NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 
 import { SheetProvider } from '../components/sheets/SheetProvider';
@@ -38,7 +38,7 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 
 export function AppNavigator(): ReactElement {
   const theme = useTheme();
-  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigationTheme = createNavigationTheme(theme);
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <SheetProvider>

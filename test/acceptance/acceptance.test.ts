@@ -167,8 +167,8 @@ test('acceptance 10: every tab works without a network, and none tries to use on
 
   await expectText(/Đã tạo tệp sao lưu/);
   expect(await readStoredLedger()).toMatchObject({
-    orders: { length: 1 },
-    taxEstimates: { length: 1 },
+    orders: { size: 1 },
+    taxEstimates: { size: 1 },
   });
   expect(useNetwork).not.toHaveBeenCalled();
 });

@@ -82,14 +82,16 @@ test.each([
 
 test('addOrder accepts a prepaid amount equal to the total', () => {
   expect(
-    runCommand(EMPTY_LEDGER, addOrder, createOrderInput({ prepaid: 380_000 })).orders,
+    listOrders(runCommand(EMPTY_LEDGER, addOrder, createOrderInput({ prepaid: 380_000 })).orders),
   ).toHaveLength(1);
 });
 
 test('the code of a deleted order is not reused', () => {
   const ledger = runCommand(createLedgerWithOrder({ status: 'cancelled' }), deleteOrder, orderId);
 
-  expect(runCommand(ledger, addOrder, createOrderInput()).orders[0].code).toBe('DH0002');
+  expect(listOrders(runCommand(ledger, addOrder, createOrderInput()).orders)[0].code).toBe(
+    'DH0002',
+  );
 });
 
 test('deleteOrder refuses an order that is not cancelled', () => {
@@ -101,9 +103,9 @@ test('deleteOrder refuses an order that is not cancelled', () => {
 test('updateOrder keeps the channel of an imported order', () => {
   const ledger = createLedgerWithOrder({ channel: 'shopee', externalId: 'X1' });
 
-  expect(runCommand(ledger, updateOrder, createOrderInput({ orderId })).orders[0].channel).toBe(
-    'shopee',
-  );
+  expect(
+    listOrders(runCommand(ledger, updateOrder, createOrderInput({ orderId })).orders)[0].channel,
+  ).toBe('shopee');
 });
 
 test.each([
@@ -128,7 +130,7 @@ test('changeOrderStatuses refuses a transition that is not allowed', () => {
 
 test('a status change is recorded', () => {
   expect(
-    changeStatus(createLedgerWithOrder(), 'shipping').orders[0].statusChanges[1],
+    listOrders(changeStatus(createLedgerWithOrder(), 'shipping').orders)[0].statusChanges[1],
   ).toMatchObject({ from: 'pending', to: 'shipping', at: NOW });
 });
 
@@ -145,12 +147,15 @@ test('a status change moves one order between the counts', () => {
 });
 
 test('entering completed sets completedAt', () => {
-  expect(changeStatus(createLedgerWithOrder(), 'completed').orders[0].completedAt).toBe(NOW);
+  expect(listOrders(changeStatus(createLedgerWithOrder(), 'completed').orders)[0].completedAt).toBe(
+    NOW,
+  );
 });
 
 test('leaving completed clears completedAt', () => {
   expect(
-    changeStatus(createLedgerWithOrder({ status: 'completed' }), 'shipping').orders[0].completedAt,
+    listOrders(changeStatus(createLedgerWithOrder({ status: 'completed' }), 'shipping').orders)[0]
+      .completedAt,
   ).toBeNull();
 });
 
@@ -163,11 +168,13 @@ test('correctCompletionDay refuses a future day', () => {
 });
 
 test('markOrderPaid leaves no COD to collect', () => {
-  const [order] = runCommand(
-    createLedgerWithOrder({ shippingFee: 30_000, prepaid: 1_000 }),
-    markOrderPaid,
-    orderId,
-  ).orders;
+  const [order] = listOrders(
+    runCommand(
+      createLedgerWithOrder({ shippingFee: 30_000, prepaid: 1_000 }),
+      markOrderPaid,
+      orderId,
+    ).orders,
+  );
 
   expect(order.prepaid).toBe(180_000);
 });
@@ -211,11 +218,13 @@ describe('an order recorded as a debt', () => {
 
   test('accepts an edit of its note', () => {
     expect(
-      runCommand(
-        ledger,
-        updateOrder,
-        createOrderInput({ orderId, ...unchangedAmounts, note: 'Gọi trước' }),
-      ).orders[0].note,
+      listOrders(
+        runCommand(
+          ledger,
+          updateOrder,
+          createOrderInput({ orderId, ...unchangedAmounts, note: 'Gọi trước' }),
+        ).orders,
+      )[0].note,
     ).toBe('Gọi trước');
   });
 
@@ -227,7 +236,7 @@ describe('an order recorded as a debt', () => {
 });
 
 test('formatCourierSummary lists the filled fields and ends with the COD amount', () => {
-  const [order] = runCommand(EMPTY_LEDGER, addOrder, createOrderInput()).orders;
+  const [order] = listOrders(runCommand(EMPTY_LEDGER, addOrder, createOrderInput()).orders);
 
   expect(formatCourierSummary(order, 'Cô Ba').split('\n')).toEqual([
     'Người gửi: Cô Ba',
@@ -252,8 +261,10 @@ test.each(['mai', 'CA PHE', '0900 000', 'dh0001', '261220aaaa', 'spxvn01'])(
     });
 
     expect(
-      filterOrders(createLedger({ orders: [order, otherOrder] }), { ...NO_ORDER_FILTER, query })
-        .orders,
+      filterOrders(createLedger({ orders: [order, otherOrder] }).orders, {
+        ...NO_ORDER_FILTER,
+        query,
+      }).orders,
     ).toEqual([order]);
   },
 );

@@ -24,7 +24,7 @@ describe('the order import', () => {
     await press('Nhập 8 đơn', 'Hoàn tác');
 
     expect(await readStoredLedger()).toMatchObject({
-      orders: [],
+      orders: new Map(),
       settings: { nextOrderNumber: 9 },
     });
   });

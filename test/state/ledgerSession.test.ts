@@ -70,7 +70,10 @@ test('undo never lowers nextOrderNumber', async () => {
 
   await session.undo(await session.execute(addOrder, createOrderInput()));
 
-  expect(session.getLedger()).toMatchObject({ orders: [], settings: { nextOrderNumber: 2 } });
+  expect(session.getLedger()).toMatchObject({
+    orders: new Map(),
+    settings: { nextOrderNumber: 2 },
+  });
 });
 
 test('undo is refused after another commit', async () => {

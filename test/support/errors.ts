@@ -1,4 +1,3 @@
-import type { Message } from '../../src/domain/Message';
 import { UserFacingError } from '../../src/domain/UserFacingError';
 import { formatMessage } from '../../src/formatters/formatMessage';
 

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../AppText';
@@ -47,7 +47,7 @@ function ConfirmSheet({
 
 export function useConfirm(): (confirmation: Confirmation) => void {
   const openSheet = useOpenSheet();
-  return useCallback((confirmation) => openSheet(<ConfirmSheet {...confirmation} />), [openSheet]);
+  return (confirmation) => openSheet(<ConfirmSheet {...confirmation} />);
 }
 
 /** Asks before typed input is thrown away. */

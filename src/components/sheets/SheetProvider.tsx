@@ -1,11 +1,4 @@
-import {
-  createContext,
-  useCallback,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useHideToast } from '../Toast';
@@ -32,23 +25,20 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
   const openedCount = useRef(0);
   const hideToast = useHideToast();
 
-  const openSheet = useCallback<OpenSheet>(
-    (sheet) => {
-      const key = ++openedCount.current;
-      const close = (): void => {
-        Keyboard.dismiss();
-        setStack((entries) => entries.filter((entry) => entry.key !== key));
-      };
+  const openSheet: OpenSheet = (sheet) => {
+    const key = ++openedCount.current;
+    const close = (): void => {
       Keyboard.dismiss();
-      // An earlier undo offer would cover the sheet's close button, and change the data under it.
-      hideToast();
-      // A double tap must not open the same sheet twice.
-      setStack((entries) =>
-        entries.at(-1)?.sheet.type === sheet.type ? entries : [...entries, { key, sheet, close }],
-      );
-    },
-    [hideToast],
-  );
+      setStack((entries) => entries.filter((entry) => entry.key !== key));
+    };
+    Keyboard.dismiss();
+    // An earlier undo offer would cover the sheet's close button, and change the data under it.
+    hideToast();
+    // A double tap must not open the same sheet twice.
+    setStack((entries) =>
+      entries.at(-1)?.sheet.type === sheet.type ? entries : [...entries, { key, sheet, close }],
+    );
+  };
 
   return (
     <OpenSheetContext value={openSheet}>

@@ -1,4 +1,4 @@
-import { JSONParser, TokenizerError, TokenParserError } from '@streamparser/json';
+import { JSONParser } from '@streamparser/json';
 
 import type { ByteSource } from '../ByteSource';
 import type { SlicedTask } from '../SlicedTask';
@@ -34,14 +34,9 @@ export function* streamJson(
     if (stack.length === 0) root = value;
     else if (Array.isArray(parent)) onElement(String(stack[1]?.key), parent.pop());
   };
-  try {
-    yield* feedParser(parser, source);
-  } catch (error) {
-    // The parser's TextDecoder throws a TypeError on bytes that are not UTF-8.
-    const isMalformed = [TokenizerError, TokenParserError, TypeError].some(
-      (type) => error instanceof type,
-    );
-    throw isMalformed ? new UserFacingError('backup.faults.notJson') : error;
-  }
+  parser.onError = () => {
+    throw new UserFacingError('backup.faults.notJson');
+  };
+  yield* feedParser(parser, source);
   return root;
 }

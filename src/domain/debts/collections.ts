@@ -12,7 +12,6 @@ import {
   requireOneOf,
 } from '../ledger/fieldRules';
 import { findRecord } from '../ledger/records';
-import { sumAmounts } from '../money';
 import { ENTRY_TYPES, type Customer, type DebtEntry } from './types';
 
 export const CUSTOMERS: CollectionDefinition<Customer> = {

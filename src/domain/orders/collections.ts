@@ -16,7 +16,6 @@ import {
   type FieldRules,
 } from '../ledger/fieldRules';
 import { MAX_PRODUCT_NAME_LENGTH, MAX_QUANTITY } from '../limits';
-import { sumAmounts } from '../money';
 import { getOrderNumber, ORDER_CODE_PATTERN } from './orderCode';
 import { findAmountsError } from './orderRules';
 import {

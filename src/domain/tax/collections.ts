@@ -9,7 +9,6 @@ import {
   requireOneOf,
   requireRecord,
 } from '../ledger/fieldRules';
-import { sumAmounts } from '../money';
 import {
   FIRST_TAX_YEAR,
   REVENUE_SOURCES,

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption, SectionTitle } from '../../components/AppText';
@@ -69,7 +69,7 @@ export function OrderReportScreen(): ReactElement {
   const orders = useLedgerValue((ledger) => listOrders(ledger.orders));
   const currentYear = getYear(useToday());
   const [year, setYear] = useState(currentYear);
-  const report = useMemo(() => createOrderReport(orders, year), [orders, year]);
+  const report = createOrderReport(orders, year);
   return (
     <FormLayout header={<BackHeader title={t('orders.report.title')} />}>
       <PeriodStepper

@@ -35,9 +35,10 @@ export function RecoveryScreen({ problem, snapshot, onReopen }: RecoveryScreenPr
   function finishWithoutSnapshot(): void {
     try {
       if (snapshot) data.snapshots.excludeFromRotation(snapshot);
-    } finally {
-      onReopen();
+    } catch {
+      // The snapshot stays, under its old name.
     }
+    onReopen();
   }
 
   const restoreFromFile = useRestoreFromFile(finishWithoutSnapshot);

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption } from '../../components/AppText';
@@ -56,10 +56,7 @@ function OtherRevenueField({
 }: RevenueCardProps): ReactElement {
   const { t } = useTranslation();
   const { year, period } = form;
-  const creditSales = useMemo(
-    () => calculateCreditSales(ledger, getPeriodRange({ year, period })),
-    [ledger, year, period],
-  );
+  const creditSales = calculateCreditSales(ledger, getPeriodRange({ year, period }));
   return (
     <>
       <AmountField

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountText } from '../../components/AmountText';
@@ -58,10 +58,7 @@ export function TaxScreen(): ReactElement {
   const formState = useTaxForm(today);
   const { form, choose } = formState;
   const { year, period } = form;
-  const orders = useMemo(
-    () => summarizePeriodOrders(listOrders(ledger.orders), { year, period }),
-    [ledger.orders, year, period],
-  );
+  const orders = summarizePeriodOrders(listOrders(ledger.orders), { year, period });
   const evaluation = evaluateTaxForm(form, orders, today);
   const { figures, errors } = evaluation;
   const yearToReport = findYearToReport(today);

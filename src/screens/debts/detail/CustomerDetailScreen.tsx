@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption } from '../../../components/AppText';
@@ -78,7 +78,7 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactElement {
   // The balance and the buttons paint first, and the history follows them.
   const balance = useLedgerValue((ledger) => getCustomerBalance(ledger, customer.id));
   const listedEntries = useDeferredValue(entries, NO_ENTRIES);
-  const history = useMemo(() => calculateHistory(listedEntries).reverse(), [listedEntries]);
+  const history = calculateHistory(listedEntries).reverse();
   const openMenu = useCustomerMenu(customer, entries);
 
   return (

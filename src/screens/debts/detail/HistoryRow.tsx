@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
@@ -18,10 +18,7 @@ import { AmountSheet } from '../entry/AmountSheet';
 import { ENTRY_APPEARANCES } from '../entryAppearance';
 import { HistoryLineContent } from './HistoryLineContent';
 
-export const HistoryRow = memo(function HistoryRow({
-  entry,
-  balanceAfter,
-}: HistoryLine): ReactElement {
+export function HistoryRow({ entry, balanceAfter }: HistoryLine): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
@@ -94,4 +91,4 @@ export const HistoryRow = memo(function HistoryRow({
       <HistoryLineContent entry={entry} balanceAfter={balanceAfter} caption={caption} />
     </SwipeRow>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -43,7 +43,7 @@ export function StatementSheet({
   const copyText = useCopyText();
   const { shareText, shareFile, isSharing } = useSharing();
   const [range, setRange] = useState<StatementRange>('sinceSettled');
-  const statement = useMemo(() => createStatement(entries, range, today), [entries, range, today]);
+  const statement = createStatement(entries, range, today);
   const createText = (): string => formatStatement(statement, { shopName, customerName, today });
 
   function share(): void {

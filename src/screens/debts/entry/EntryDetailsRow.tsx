@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
@@ -21,7 +21,7 @@ interface EntryDetailsRowProps {
 }
 
 /** The note and the date on one line, which leaves room for the keypad on a small phone. */
-export const EntryDetailsRow = memo(function EntryDetailsRow({
+export function EntryDetailsRow({
   note,
   onChangeNote,
   day,
@@ -63,4 +63,4 @@ export const EntryDetailsRow = memo(function EntryDetailsRow({
       </Touchable>
     </Row>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { applyKeypadKey, type KeypadKey } from '../../../components/AmountKeypad';
 import { MAX_AMOUNT } from '../../../domain/limits';
@@ -18,14 +18,14 @@ interface KeypadControls {
 /** The callbacks are stable, so that a key press does not re-render the keypad. */
 export function useKeypadAmount(initialAmount: number): KeypadAmount & KeypadControls {
   const [state, setState] = useState<KeypadAmount>({ amount: initialAmount, isKeyRefused: false });
-  const setAmount = useCallback((amount: number) => setState({ amount, isKeyRefused: false }), []);
-  const clearAmount = useCallback(() => setAmount(0), [setAmount]);
-  const pressKey = useCallback((key: KeypadKey) => {
+  const setAmount = (amount: number): void => setState({ amount, isKeyRefused: false });
+  const clearAmount = (): void => setAmount(0);
+  const pressKey = (key: KeypadKey): void => {
     setState(({ amount }) => {
       const nextAmount = applyKeypadKey(amount, key);
       const isKeyRefused = nextAmount > MAX_AMOUNT;
       return { amount: isKeyRefused ? amount : nextAmount, isKeyRefused };
     });
-  }, []);
+  };
   return { ...state, setAmount, pressKey, clearAmount };
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
@@ -10,7 +10,7 @@ import { useBackup } from '../../../hooks/useBackup';
 import { useCommand } from '../../../hooks/useCommand';
 import { useServices } from '../../../hooks/useServices';
 
-export const BackupBanner = memo(function BackupBanner({
+export function BackupBanner({
   ledger,
   today,
 }: {
@@ -36,4 +36,4 @@ export const BackupBanner = memo(function BackupBanner({
       actions={isBackingUp ? [] : actions}
     />
   );
-});
+}

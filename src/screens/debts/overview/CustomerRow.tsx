@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../../components/Avatar';
@@ -10,9 +10,7 @@ import type { CustomerSummary } from '../../../domain/debts/types';
 import { AmountSheet } from '../entry/AmountSheet';
 import { CustomerRowContent } from './CustomerRowContent';
 
-export const CustomerRow = memo(function CustomerRow(
-  props: CustomerSummary & { today: Day },
-): ReactElement {
+export function CustomerRow(props: CustomerSummary & { today: Day }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
@@ -41,4 +39,4 @@ export const CustomerRow = memo(function CustomerRow(
       <CustomerRowContent {...props} />
     </SwipeRow>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchField } from '../../../components/fields/SearchField';
@@ -30,16 +30,14 @@ export function DebtOverviewScreen(): ReactElement {
   const [selectedFilter, setFilter] = useState<CustomerFilter>('owing');
   const [query, setQuery] = useState('');
 
-  const lists = useMemo(() => {
-    const overview = getDebtOverview(ledger);
-    return {
-      all: overview.summaries,
-      owing: overview.debtorSummaries,
-      due: listDueCustomers(overview, today),
-    };
-  }, [ledger, today]);
+  const overview = getDebtOverview(ledger);
+  const lists = {
+    all: overview.summaries,
+    owing: overview.debtorSummaries,
+    due: listDueCustomers(overview, today),
+  };
   const filter = selectedFilter === 'due' && lists.due.length === 0 ? 'owing' : selectedFilter;
-  const summaries = useMemo(() => searchCustomers(lists[filter], query), [lists, filter, query]);
+  const summaries = searchCustomers(lists[filter], query);
   const hasCustomers = lists.all.length > 0;
 
   const headerActions = (

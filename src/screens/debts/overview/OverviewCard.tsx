@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -34,13 +34,7 @@ function TodayFigure({ label, amount, alignItems }: TodayFigureProps): ReactElem
   );
 }
 
-export const OverviewCard = memo(function OverviewCard({
-  ledger,
-  today,
-}: {
-  ledger: Ledger;
-  today: Day;
-}): ReactElement {
+export function OverviewCard({ ledger, today }: { ledger: Ledger; today: Day }): ReactElement {
   const { t } = useTranslation();
   const { totalOutstanding, debtorSummaries } = getDebtOverview(ledger);
   const { newDebt, collected } = calculateDebtFlow(ledger, getDayRange(today));
@@ -68,4 +62,4 @@ export const OverviewCard = memo(function OverviewCard({
       ) : null}
     </SummaryCard>
   );
-});
+}

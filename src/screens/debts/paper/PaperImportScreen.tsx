@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -38,21 +38,18 @@ export function PaperImportScreen(): ReactElement {
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [visibleKeys, setVisibleKeys] = useState<ReadonlySet<number> | null>(null);
   const [focusRequest, setFocusRequest] = useState<FocusRequest | null>(null);
-  const clearFocusRequest = useCallback(() => setFocusRequest(null), []);
+  const clearFocusRequest = (): void => setFocusRequest(null);
 
-  const focusNextRow = useCallback(
-    (rowNumber: number, nextRowKey: number | undefined): void => {
-      if (rowNumber >= MAX_PAPER_ROW_COUNT) {
-        showToast({
-          message: t('debts.paper.tooManyRows', { limit: formatInteger(MAX_PAPER_ROW_COUNT) }),
-          isError: true,
-        });
-      } else {
-        setFocusRequest({ key: nextRowKey ?? addBlankRow(), field: 'name' });
-      }
-    },
-    [addBlankRow, showToast, t],
-  );
+  const focusNextRow = (rowNumber: number, nextRowKey: number | undefined): void => {
+    if (rowNumber >= MAX_PAPER_ROW_COUNT) {
+      showToast({
+        message: t('debts.paper.tooManyRows', { limit: formatInteger(MAX_PAPER_ROW_COUNT) }),
+        isError: true,
+      });
+    } else {
+      setFocusRequest({ key: nextRowKey ?? addBlankRow(), field: 'name' });
+    }
+  };
 
   function showInvalidRows(invalidRows: KeyedPaperRow[]): void {
     const firstRow = invalidRows[0] as KeyedPaperRow;

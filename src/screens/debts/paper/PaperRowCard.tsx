@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -17,7 +17,7 @@ import {
 } from '../../../domain/debts/paper/paperRows';
 import { formatMoney } from '../../../domain/money';
 import { formatMessage } from '../../../formatters/formatMessage';
-import { useAppData } from '../../../hooks/useLedger';
+import { useLedger } from '../../../hooks/useLedger';
 import type { KeyedPaperRow } from './usePaperRows';
 
 export interface FocusRequest {
@@ -41,7 +41,7 @@ interface PaperRowCardProps {
 
 const HALF_WIDTH = { flexGrow: 1, flexBasis: 132 };
 
-export const PaperRowCard = memo(function PaperRowCard({
+export function PaperRowCard({
   row,
   rowNumber,
   areErrorsShown,
@@ -53,7 +53,7 @@ export const PaperRowCard = memo(function PaperRowCard({
   onFinish,
 }: PaperRowCardProps): ReactElement {
   const { t } = useTranslation();
-  const { session } = useAppData();
+  const ledger = useLedger();
   const nameInput = useRef<TextInput>(null);
   const phoneInput = useRef<TextInput>(null);
   const amountInput = useRef<TextInput>(null);
@@ -68,7 +68,7 @@ export const PaperRowCard = memo(function PaperRowCard({
   const errors = areErrorsShown || row.isPasted ? findPaperRowErrors(row) : {};
   const messages = Object.values(errors).map(formatMessage);
   const isAmountSmall = hasSmallAmount(row);
-  const isSimilar = findSimilarCustomers(session.getLedger(), row.name, row.phone).length > 0;
+  const isSimilar = findSimilarCustomers(ledger, row.name, row.phone).length > 0;
 
   function getFieldProps(field: PaperField, label: string): TextFieldProps {
     return {
@@ -133,4 +133,4 @@ export const PaperRowCard = memo(function PaperRowCard({
       {isSimilar ? <Caption color="warning">{t('debts.paper.similar')}</Caption> : null}
     </Card>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import {
   isBlankRow,
@@ -35,19 +35,19 @@ function createBlankRow(): KeyedPaperRow {
 export function usePaperRows(): PaperRows {
   const [rows, setRows] = useState(() => Array.from({ length: INITIAL_ROW_COUNT }, createBlankRow));
 
-  const changeField = useCallback<PaperRows['changeField']>((key, field, text) => {
+  const changeField: PaperRows['changeField'] = (key, field, text) => {
     setRows((current) => current.map((row) => (row.key === key ? { ...row, [field]: text } : row)));
-  }, []);
+  };
 
-  const removeRow = useCallback((key: number) => {
+  const removeRow = (key: number): void => {
     setRows((current) => current.filter((row) => row.key !== key));
-  }, []);
+  };
 
-  const addBlankRow = useCallback((): number => {
+  const addBlankRow = (): number => {
     const row = createBlankRow();
     setRows((current) => [...current, row]);
     return row.key;
-  }, []);
+  };
 
   function addPastedRows(pastedRows: readonly PaperRow[]): void {
     const keyedRows = pastedRows.map((row) => ({ ...createBlankRow(), ...row, isPasted: true }));

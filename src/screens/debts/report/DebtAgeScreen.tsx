@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../../components/Avatar';
@@ -19,11 +19,8 @@ export function DebtAgeScreen({ route, navigation }: ScreenProps<'DebtAge'>): Re
   const { t } = useTranslation();
   const ledger = useDeferredLedger();
   const today = useToday();
-  const bandTotal = useMemo(() => calculateDebtAges(ledger, today)[band], [ledger, today, band]);
-  const debtors = useMemo(
-    () => [...bandTotal.debtors].sort((left, right) => right.amount - left.amount),
-    [bandTotal],
-  );
+  const bandTotal = calculateDebtAges(ledger, today)[band];
+  const debtors = [...bandTotal.debtors].sort((left, right) => right.amount - left.amount);
   return (
     <Screen>
       <BackHeader title={t('collection.report.ageTitle')} />

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption, SectionTitle } from '../../../components/AppText';
@@ -23,10 +23,7 @@ export function DebtFlowCard({ ledger, today }: { ledger: Ledger; today: Day }):
     grouping: 'day' as FlowGrouping,
     pageOffset: 0,
   });
-  const flows = useMemo(
-    () => createFlowReport(ledger, grouping, pageOffset, today),
-    [ledger, grouping, pageOffset, today],
-  );
+  const flows = createFlowReport(ledger, grouping, pageOffset, today);
   const groups = flows.map(({ period, newDebt, collected }) => {
     const title = formatDate(period);
     const axisLabel =

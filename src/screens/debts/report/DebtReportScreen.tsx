@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption, SectionTitle } from '../../../components/AppText';
@@ -27,7 +27,7 @@ export function DebtReportScreen({ navigation }: ScreenProps<'DebtReport'>): Rea
   const ledger = useDeferredLedger();
   const today = useToday();
   const { shareSpreadsheet, isSharing } = useSharing();
-  const ages = useMemo(() => calculateDebtAges(ledger, today), [ledger, today]);
+  const ages = calculateDebtAges(ledger, today);
 
   return (
     <FormLayout header={<BackHeader title={t('collection.report.title')} />}>

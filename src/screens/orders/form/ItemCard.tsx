@@ -13,7 +13,7 @@ import { formatInteger, formatMoney } from '../../../domain/money';
 import { listOrders } from '../../../domain/orders/lookup';
 import type { OrderFormValues } from '../../../domain/orders/orderForm';
 import { suggestProducts } from '../../../domain/orders/suggestions';
-import { useAppData } from '../../../hooks/useLedger';
+import { useLedgerValue } from '../../../hooks/useLedger';
 import { SuggestionList } from './SuggestionList';
 
 interface ItemCardProps {
@@ -24,10 +24,10 @@ interface ItemCardProps {
 
 export function ItemCard({ index, onRemove }: ItemCardProps): ReactElement {
   const { t } = useTranslation();
-  const { session } = useAppData();
+  const orders = useLedgerValue((ledger) => listOrders(ledger.orders));
   const { control, getValues, setValue, setFocus } = useFormContext<OrderFormValues>();
   const [query, setQuery] = useState('');
-  const products = suggestProducts(listOrders(session.getLedger().orders), useDeferredValue(query));
+  const products = suggestProducts(orders, useDeferredValue(query));
   const item = `items.${index}` as const;
   const itemNumber = index + 1;
 

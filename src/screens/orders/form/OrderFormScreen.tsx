@@ -28,7 +28,7 @@ import {
 import { CHANNELS, type Order } from '../../../domain/orders/types';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useAppData } from '../../../hooks/useLedger';
+import { useLedger } from '../../../hooks/useLedger';
 import type { ScreenProps, StackParams } from '../../../navigation/routes';
 import type { Commit } from '../../../state/LedgerSession';
 import { AmountsSection } from './AmountsSection';
@@ -55,11 +55,11 @@ function createFormSetup(
 
 export function OrderFormScreen({ route, navigation }: ScreenProps<'OrderForm'>): ReactElement {
   const { t } = useTranslation();
-  const { session } = useAppData();
+  const ledger = useLedger();
   const showToast = useShowToast();
   const { execute, isSaving } = useCommand();
   const [{ defaultValues, editedOrder, isLocked }] = useState(() =>
-    createFormSetup(session.getLedger(), route.params),
+    createFormSetup(ledger, route.params),
   );
   const form = useForm<OrderFormValues>({ defaultValues, resolver: yupResolver(orderFormSchema) });
   const { control, handleSubmit, formState } = form;

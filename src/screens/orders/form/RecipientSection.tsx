@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,7 @@ import {
 } from '../../../domain/orders/parseOrderMessage';
 import { suggestCustomers } from '../../../domain/orders/suggestions';
 import { formatPhone } from '../../../domain/phone';
-import { useAppData } from '../../../hooks/useLedger';
+import { useLedger } from '../../../hooks/useLedger';
 import { ContactPicker } from '../../shared/ContactPicker';
 import { PasteSheet } from '../../shared/PasteSheet';
 import { SuggestionList } from './SuggestionList';
@@ -24,14 +24,14 @@ const NO_TYPING = { field: '', query: '' };
 
 export function RecipientSection(): ReactElement {
   const { t } = useTranslation();
-  const { session } = useAppData();
+  const ledger = useLedger();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const { control, setValue, setFocus } = useFormContext<OrderFormValues>();
   const phone = useWatch({ control, name: 'phone' });
   const [typing, setTyping] = useState(NO_TYPING);
   const { field: typedField, query } = useDeferredValue(typing);
-  const customers = useMemo(() => suggestCustomers(session.getLedger(), query), [session, query]);
+  const customers = suggestCustomers(ledger, query);
 
   /** Leaves a field as it is when the source has nothing for it. */
   function fillRecipient(recipient: OrderMessage): void {

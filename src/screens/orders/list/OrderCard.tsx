@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountText } from '../../../components/AmountText';
@@ -21,12 +21,7 @@ interface OrderCardProps {
   readonly onToggle: (orderId: string) => void;
 }
 
-export const OrderCard = memo(function OrderCard({
-  order,
-  isSelected,
-  onOpen,
-  onToggle,
-}: OrderCardProps): ReactElement {
+export function OrderCard({ order, isSelected, onOpen, onToggle }: OrderCardProps): ReactElement {
   const { t } = useTranslation();
   const { total, cod } = calculateOrderTotals(order);
   const isSelecting = isSelected !== undefined;
@@ -76,4 +71,4 @@ export const OrderCard = memo(function OrderCard({
       </Card>
     </Touchable>
   );
-});
+}

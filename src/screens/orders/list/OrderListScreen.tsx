@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,16 +26,13 @@ export function OrderListScreen(): ReactElement {
   const { orders: orderGroups } = useDeferredLedger();
   const orders = listOrders(orderGroups);
   const [filter, setFilter] = useState(NO_ORDER_FILTER);
-  const list = useMemo(() => filterOrders(orderGroups, filter), [orderGroups, filter]);
+  const list = filterOrders(orderGroups, filter);
   const { selectedOrders, selectedIds, toggleOrder, selectAll, clearSelection } = useOrderSelection(
     list.orders,
   );
   const isSelecting = selectedOrders.length > 0;
 
-  const openOrder = useCallback(
-    (orderId: string) => navigation.navigate('OrderDetail', { orderId }),
-    [navigation],
-  );
+  const openOrder = (orderId: string): void => navigation.navigate('OrderDetail', { orderId });
   const openForm = (): void => navigation.navigate('OrderForm', {});
   const openImport = (): void => navigation.navigate('OrderImport');
 

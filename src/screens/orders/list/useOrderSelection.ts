@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { useAndroidBackButton } from '../../../components/useAndroidBackButton';
 import type { Order } from '../../../domain/orders/types';
@@ -19,18 +19,18 @@ export function useOrderSelection(listedOrders: readonly Order[]): OrderSelectio
   const [selectedIds, setSelectedIds] = useState(NO_IDS);
   const selectedOrders =
     selectedIds.size === 0 ? [] : listedOrders.filter((order) => selectedIds.has(order.id));
-  const clearSelection = useCallback(() => setSelectedIds(NO_IDS), []);
+  const clearSelection = (): void => setSelectedIds(NO_IDS);
   // Leaving the tab ends the selection, which frees the back button for the next screen.
-  useFocusEffect(useCallback(() => clearSelection, [clearSelection]));
+  useFocusEffect(() => clearSelection);
   useAndroidBackButton(clearSelection, selectedOrders.length > 0);
 
-  const toggleOrder = useCallback((orderId: string) => {
+  const toggleOrder = (orderId: string): void => {
     setSelectedIds((currentIds) => {
       const ids = new Set(currentIds);
       if (!ids.delete(orderId)) ids.add(orderId);
       return ids;
     });
-  }, []);
+  };
 
   const selectAll = (): void => setSelectedIds(new Set(listedOrders.map((order) => order.id)));
   return { selectedOrders, selectedIds, toggleOrder, selectAll, clearSelection };
