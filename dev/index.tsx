@@ -36,7 +36,7 @@ const services: Services = {
     hideSplashScreen: () => undefined,
   },
   haptics: { playTick: () => undefined },
-  dialer: { dialPhone: async (phone) => window.location.assign(`tel:${phone}`) },
+  links: { openUrl: async (url) => window.location.assign(url) },
   clock,
   ids,
   ...createScenarioServices(),

@@ -1,18 +1,16 @@
 import { addDays, getDay, type Instant } from '../../src/domain/calendar';
-import { addCustomers, setDueDay } from '../../src/domain/debts/customerCommands';
-import { addEntry } from '../../src/domain/debts/entryCommands';
-import type { EntryKind } from '../../src/domain/debts/types';
-import { applyChanges } from '../../src/domain/ledger/applyChanges';
+import { setDueDay } from '../../src/domain/debts/customerCommands';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
-import { listRecords } from '../../src/domain/ledger/records';
 import { updateSettings } from '../../src/domain/ledger/settings';
-import type { Command, Ledger } from '../../src/domain/ledger/types';
+import type { Ledger } from '../../src/domain/ledger/types';
 import { MAX_AMOUNT } from '../../src/domain/limits';
 import { addOrder, type OrderInput } from '../../src/domain/orders/orderCommands';
 import { generateLedger } from './generateLedger';
-import { Random } from './random';
+import { SampleBuilder } from './SampleBuilder';
+import { addCashSamples } from './samples/cashSamples';
+import { addCourierSamples } from './samples/courierSamples';
+import { addPayoutSamples } from './samples/payoutSamples';
 
-const HOUR_MILLISECONDS = 60 * 60 * 1000;
 const BANK_ACCOUNT = { bankBin: '970403', accountNumber: '0011012345678', holderName: 'LE THI BA' };
 const SAMPLE_ORDER: OrderInput = {
   channel: 'facebook',
@@ -31,39 +29,9 @@ const SAMPLE_ORDER: OrderInput = {
   trackingNumber: '',
 };
 
-/** Builds a ledger with the app's own commands, each run some hours before `now`. */
-class LedgerBuilder {
-  private readonly random = new Random(7);
-
-  constructor(
-    public ledger: Ledger,
-    private readonly now: Instant,
-  ) {}
-
-  run<Input>(hoursAgo: number, command: Command<Input>, input: Input): void {
-    const now = new Date(Date.parse(this.now) - hoursAgo * HOUR_MILLISECONDS).toISOString();
-    this.ledger = applyChanges(
-      this.ledger,
-      command(this.ledger, input, { now, createId: this.random.createId }),
-    );
-  }
-
-  /** Returns the new customer's id. */
-  addCustomer(hoursAgo: number, name: string, phone: string, openingAmount: number): string {
-    this.run(hoursAgo, addCustomers, [{ name, phone, note: '', openingAmount, openingDay: null }]);
-    return listRecords(this.ledger.customers)
-      .map(({ id }) => id)
-      .at(-1) as string;
-  }
-
-  addEntry(hoursAgo: number, customerId: string, kind: EntryKind, amount: number, note = ''): void {
-    this.run(hoursAgo, addEntry, { customerId, kind, amount, note, day: null });
-  }
-}
-
 export function createSampleLedger(now: Instant): Ledger {
   const size = { customerCount: 12, entryCount: 90, orderCount: 127, dayCount: 150 };
-  const builder = new LedgerBuilder(generateLedger(size, 3, now), now);
+  const builder = new SampleBuilder(generateLedger(size, 3, now), now);
 
   const maiId = builder.addCustomer(960, 'Nguyễn Thị Mai', '0900000001', 800_000);
   builder.addEntry(120, maiId, 'debt', 365_000, 'Thùng sữa');
@@ -77,6 +45,9 @@ export function createSampleLedger(now: Instant): Ledger {
   const tuId = builder.addCustomer(400, 'Chú Tư xe ôm', '', 1_860_000);
   builder.run(200, setDueDay, { customerId: tuId, dueDay: addDays(getDay(now), -3) });
 
+  addPayoutSamples(builder);
+  addCourierSamples(builder);
+  addCashSamples(builder);
   builder.run(1, addOrder, SAMPLE_ORDER);
   builder.run(0, updateSettings, { bankAccount: BANK_ACCOUNT });
   return builder.ledger;
@@ -85,7 +56,7 @@ export function createSampleLedger(now: Instant): Ledger {
 /** The longest names and the largest amounts that the app accepts. */
 export function createExtremeLedger(now: Instant): Ledger {
   const name = 'Công Tằng Tôn Nữ Nguyễn Thị Hoàng Ngọc Diễm Phương Uyên bán rau ở đầu chợ Đệm Cũ';
-  const builder = new LedgerBuilder(EMPTY_LEDGER, now);
+  const builder = new SampleBuilder(EMPTY_LEDGER, now);
   const customerId = builder.addCustomer(400, name, '0900000003', MAX_AMOUNT);
   builder.addEntry(2, customerId, 'payment', MAX_AMOUNT, name);
   builder.addEntry(1, customerId, 'debt', MAX_AMOUNT);

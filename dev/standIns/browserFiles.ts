@@ -3,8 +3,24 @@ import { captureRef } from 'react-native-view-shot';
 
 import { clipboard } from '../../src/adapters/clipboard';
 import { createByteSource } from '../../src/domain/ByteSource';
+import type { PickedFile } from '../../src/services/FileService';
 import type { Services } from '../../src/services/Services';
 import { MemoryCache } from './MemoryCache';
+
+function toPickedFile(file: File): PickedFile {
+  const readBytes = async (): Promise<Uint8Array> => new Uint8Array(await file.arrayBuffer());
+  return {
+    name: file.name,
+    byteCount: file.size,
+    readBytes,
+    open: () => readBytes().then(createByteSource),
+  };
+}
+
+async function pickFiles(multiple: boolean): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ base64: false, multiple });
+  return (assets ?? []).flatMap(({ file }) => (file ? [toPickedFile(file)] : []));
+}
 
 /** Picks real files, and downloads a file in place of sharing it. Shared text is copied. */
 export function createBrowserFileServices(): Pick<Services, 'files' | 'sharing'> {
@@ -13,15 +29,8 @@ export function createBrowserFileServices(): Pick<Services, 'files' | 'sharing'>
     files: {
       createCacheFile: cache.createCacheFile,
       clearCache: cache.clearCache,
-      async pickFile() {
-        const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-        if (file === undefined) return null;
-        return {
-          byteCount: file.size,
-          readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-          open: async () => createByteSource(new Uint8Array(await file.arrayBuffer())),
-        };
-      },
+      pickFile: async () => (await pickFiles(false))[0] ?? null,
+      pickFiles: () => pickFiles(true),
     },
     sharing: {
       shareText: clipboard.copyText,

@@ -24,10 +24,10 @@ export function createDeviceServices(): Services {
     clipboard,
     systemUi,
     haptics,
-    dialer: {
+    links: {
       // `canOpenURL` is not asked first: on Android 11 and later it needs a manifest query.
-      async dialPhone(phone) {
-        await openURL(`tel:${phone}`);
+      async openUrl(url) {
+        await openURL(url);
       },
     },
     clock,

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileService } from '../services/FileService';
+import type { FileService, PickedFile } from '../services/FileService';
 import { appendToFile } from './appendToFile';
 import { openFile } from './openFile';
 
@@ -9,15 +9,23 @@ const EXPORT_DIRECTORY_NAME = 'exports';
 /** Where expo-document-picker copies a file, and where expo-contacts saves a photo on iOS. */
 const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'Contacts'];
 
+async function pickFiles(multiple: boolean): Promise<PickedFile[]> {
+  // A JSON filter would grey out a backup that arrived through a chat app.
+  const { assets } = await getDocumentAsync({ type: '*/*', multiple, copyToCacheDirectory: true });
+  return (assets ?? []).map(({ name, uri }) => {
+    const file = new File(uri);
+    return {
+      name,
+      byteCount: file.size,
+      readBytes: () => file.bytes(),
+      open: () => openFile(file),
+    };
+  });
+}
+
 export const files: FileService = {
-  async pickFile() {
-    // A JSON filter would grey out a backup that arrived through a chat app.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-    const asset = assets?.[0];
-    if (asset === undefined) return null;
-    const file = new File(asset.uri);
-    return { byteCount: file.size, readBytes: () => file.bytes(), open: () => openFile(file) };
-  },
+  pickFile: async () => (await pickFiles(false))[0] ?? null,
+  pickFiles: () => pickFiles(true),
 
   createCacheFile(fileName) {
     const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName);

@@ -2,7 +2,7 @@ import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import type { SharingService } from '../services/Services';
+import type { SharingService } from '../services/SharingService';
 
 export const sharing: SharingService = {
   async shareText(text) {

@@ -11,7 +11,7 @@ export interface InstantRange {
   readonly end: Instant;
 }
 
-const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
+export const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 // Vietnam is UTC+7 with no daylight saving.
 const VIETNAM_OFFSET_MILLISECONDS = 7 * 60 * 60 * 1000;
 

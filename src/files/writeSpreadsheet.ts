@@ -1,12 +1,24 @@
 import type { CellObject, WorkSheet } from '@e965/xlsx';
 
-import type { Worksheet } from '../domain/Worksheet';
+import { getStartOfDay, MILLISECONDS_PER_DAY, type Instant } from '../domain/calendar';
+import type { Worksheet, WorksheetCell } from '../domain/Worksheet';
 import { loadSheetJs } from './loadSheetJs';
 
 export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-function createCell(value: string | number): CellObject {
-  return typeof value === 'number' ? { t: 'n', v: value, z: '#,##0' } : { t: 's', v: value };
+/** Excel counts days from this one, and holds a time as a fraction of a day. */
+const SERIAL_EPOCH = Date.parse(getStartOfDay('1899-12-30'));
+
+/** The cell holds Vietnam's time, whatever the device's zone. */
+function createDateCell(instant: Instant, format: string): CellObject {
+  return { t: 'n', v: (Date.parse(instant) - SERIAL_EPOCH) / MILLISECONDS_PER_DAY, z: format };
+}
+
+function createCell(value: WorksheetCell): CellObject {
+  if (typeof value === 'string') return { t: 's', v: value };
+  if (typeof value === 'number') return { t: 'n', v: value, z: '#,##0' };
+  if ('day' in value) return createDateCell(getStartOfDay(value.day), 'dd/mm/yyyy');
+  return createDateCell(value.instant, 'dd/mm/yyyy hh:mm');
 }
 
 export async function writeSpreadsheet(worksheets: readonly Worksheet[]): Promise<Uint8Array> {

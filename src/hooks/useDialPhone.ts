@@ -3,8 +3,8 @@ import { useAction } from './useAction';
 import { useServices } from './useServices';
 
 export function useDialPhone(): (phone: string) => void {
-  const { dialer } = useServices();
+  const { links } = useServices();
   const { run } = useAction('common.errors.callFailed');
   // Only digits reach the link, so a restored phone cannot carry a USSD code.
-  return (phone) => run(() => dialer.dialPhone(normalizePhone(phone)));
+  return (phone) => run(() => links.openUrl(`tel:${normalizePhone(phone)}`));
 }

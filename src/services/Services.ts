@@ -1,11 +1,11 @@
 import type { ComponentType } from 'react';
-import type { View } from 'react-native';
 
 import type { Day, Instant } from '../domain/calendar';
 import type { ThemePreference } from '../domain/ledger/settings';
 import type { LedgerStore } from '../storage/LedgerStore';
 import type { SnapshotDirectory } from '../storage/SnapshotDirectory';
-import type { CacheFile, FileService } from './FileService';
+import type { FileService } from './FileService';
+import type { SharingService } from './SharingService';
 
 export type ContactResult =
   | { readonly status: 'picked'; readonly name: string; readonly phones: readonly string[] }
@@ -24,14 +24,6 @@ export interface DatePickerProps {
   readonly minimumDay?: Day;
   readonly maximumDay?: Day;
   readonly onPick: (day: Day) => void;
-}
-
-export interface SharingService {
-  shareText(text: string): Promise<void>;
-  /** The share sheet resolves alike on cancel and on success, hence `presented`. */
-  shareFile(file: CacheFile, mimeType: string): Promise<'presented' | 'unavailable'>;
-  /** Renders `view` as a PNG image. */
-  captureImage(view: View): Promise<Uint8Array>;
 }
 
 export interface ClipboardService {
@@ -57,7 +49,8 @@ export interface Services {
   readonly clipboard: ClipboardService;
   readonly systemUi: SystemUiService;
   readonly haptics: { playTick(): void };
-  readonly dialer: { dialPhone(phone: string): Promise<void> };
+  /** Opens the dialer, a text message or a Zalo chat. */
+  readonly links: { openUrl(url: string): Promise<void> };
   readonly clock: { getNow(): Instant };
   readonly ids: { createId(): string };
 }

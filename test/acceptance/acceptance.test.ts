@@ -11,7 +11,6 @@ import {
   fillPaperRows,
   openDebtor,
 } from '../support/flows';
-import { createLedger, createOrder, createSale } from '../support/records';
 import {
   expectLabelledAmount,
   expectText,
@@ -19,8 +18,9 @@ import {
   findControl,
   press,
   queryControl,
-  renderApp,
-} from '../support/renderApp';
+} from '../support/interactions';
+import { createLedger, createOrder, createSale } from '../support/records';
+import { renderApp } from '../support/renderApp';
 
 afterEach(() => useColorScheme.mockReturnValue('light'));
 

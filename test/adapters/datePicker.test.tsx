@@ -3,7 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { NativeDatePicker } from '../../src/adapters/NativeDatePicker';
-import { fireAndSettle, findControl, press, renderApp } from '../support/renderApp';
+import { fireAndSettle, findControl, press } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -30,7 +30,7 @@ jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(), shareAsync: jest
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
-const { contacts, haptics, sharing, clipboard, dialer, systemUi, ids, ledgerStore } =
+const { contacts, haptics, sharing, clipboard, links, systemUi, ids, ledgerStore } =
   createDeviceServices();
 const FILE = { name: 'a.json', uri: 'file:///cache/a.json' };
 
@@ -114,8 +114,8 @@ test('copyText rejects when the clipboard refuses the text', async () => {
   await expect(clipboard.copyText('a')).rejects.toThrow();
 });
 
-test('dialPhone opens a tel: link', async () => {
-  await dialer.dialPhone('+12025550100');
+test('openUrl opens a tel: link', async () => {
+  await links.openUrl('tel:+12025550100');
 
   expect(openURL).toHaveBeenCalledWith('tel:+12025550100');
 });

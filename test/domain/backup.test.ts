@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import { ledgerArbitrary } from '../../dev/data/ledgerArbitrary';
 import { estimateBackupBytes } from '../../src/domain/backup/estimateBackupBytes';
 import { getBackupFileName } from '../../src/domain/backup/serializeBackup';
 import { getCustomerBalance } from '../../src/domain/debts/balance';
@@ -13,6 +12,7 @@ import { listTaxEstimates } from '../../src/domain/tax/savedEstimates';
 import { UserFacingError } from '../../src/domain/UserFacingError';
 import { BACKUP_V1_TEXT, mutateBackup, readBackup, writeBackup } from '../support/backups';
 import { getErrorMessage } from '../support/errors';
+import { ledgerArbitrary } from '../support/ledgerArbitrary';
 import { createCustomer, createDebt, createLedger, NOW } from '../support/records';
 
 describe('the frozen version 1 backup', () => {

@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import { ledgerArbitrary } from '../../dev/data/ledgerArbitrary';
 import { getDayRange, getYearRange } from '../../src/domain/calendar';
 import { listRecentAmounts } from '../../src/domain/debts/history';
 import { getEntries } from '../../src/domain/debts/lookup';
@@ -11,6 +10,7 @@ import { createFlowReport } from '../../src/domain/debts/reports/flowReport';
 import { createStatement, STATEMENT_RANGES } from '../../src/domain/debts/reports/statement';
 import { formatDueDay } from '../../src/formatters/debtFormat';
 import { formatStatement } from '../../src/formatters/formatStatement';
+import { ledgerArbitrary } from '../support/ledgerArbitrary';
 import { createCustomer, createDebt, createLedger, createPayment } from '../support/records';
 
 const TODAY = '2027-01-10';

@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { readSpreadsheetRows } from '../../src/files/spreadsheet';
 import { BANK_ACCOUNT, createDebtorLedger, openDebtor } from '../support/flows';
-import { createDebt } from '../support/records';
 import {
   expectLabelledAmount,
   expectText,
@@ -10,8 +9,9 @@ import {
   findControl,
   press,
   queryControl,
-  renderApp,
-} from '../support/renderApp';
+} from '../support/interactions';
+import { createDebt } from '../support/records';
+import { renderApp } from '../support/renderApp';
 
 const LEDGER = createDebtorLedger({
   customer: { note: 'Hay quên trả' },

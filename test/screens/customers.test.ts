@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { createContactStandIn } from '../../dev/standIns/contacts';
 import { countRecords } from '../../src/domain/ledger/records';
 import { createDebtorLedger, openDebtor } from '../support/flows';
-import { createCustomer, createDebt, createLedger } from '../support/records';
 import {
   expectLabelledAmount,
   expectText,
@@ -12,8 +11,9 @@ import {
   pickDate,
   press,
   queryControl,
-  renderApp,
-} from '../support/renderApp';
+} from '../support/interactions';
+import { createCustomer, createDebt, createLedger } from '../support/records';
+import { renderApp } from '../support/renderApp';
 
 const SEARCH = 'Tìm tên hoặc số điện thoại';
 
@@ -146,13 +146,13 @@ test('deleting a customer returns to the overview, and undo brings the debt back
 });
 
 test('tapping the phone number dials its digits only', async () => {
-  const { dialer } = await openDebtor({
+  const { links } = await openDebtor({
     ledger: createDebtorLedger({ customer: { phone: '*0900 000 001#' } }),
   });
 
   await press(/^Gọi /);
 
-  expect(dialer.dialPhone).toHaveBeenCalledWith('0900000001');
+  expect(links.openUrl).toHaveBeenCalledWith('tel:0900000001');
 });
 
 describe('an overview with a debtor, an overdue debtor and a settled customer', () => {

@@ -14,8 +14,8 @@ import {
   press,
   pressTwice,
   queryControl,
-  renderApp,
-} from '../support/renderApp';
+} from '../support/interactions';
+import { renderApp } from '../support/renderApp';
 
 async function readAmounts({ readStoredLedger }) {
   return getEntries(await readStoredLedger(), 'customer1').map(({ amount }) => amount);

@@ -2,8 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { listOrders } from '../../src/domain/orders/lookup';
 import { BANK_ACCOUNT } from '../support/flows';
-import { openOrder } from '../support/orderFlows';
-import { createCustomer } from '../support/records';
 import {
   expectLabelledAmount,
   expectText,
@@ -12,7 +10,9 @@ import {
   pickDate,
   press,
   queryControl,
-} from '../support/renderApp';
+} from '../support/interactions';
+import { openOrder } from '../support/orderFlows';
+import { createCustomer } from '../support/records';
 
 describe('the order detail', () => {
   test.each([

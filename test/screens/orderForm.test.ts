@@ -2,8 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { listOrders } from '../../src/domain/orders/lookup';
 import { fillNewOrder } from '../support/flows';
-import { openOrder, openOrderList } from '../support/orderFlows';
-import { createOrder } from '../support/records';
 import {
   expectLabelledAmount,
   expectText,
@@ -11,8 +9,10 @@ import {
   holdNextWrite,
   press,
   pressTwice,
-  renderApp,
-} from '../support/renderApp';
+} from '../support/interactions';
+import { openOrder, openOrderList } from '../support/orderFlows';
+import { createOrder } from '../support/records';
+import { renderApp } from '../support/renderApp';
 
 describe('the order form', () => {
   test('saves a pending order and leads to its detail', async () => {

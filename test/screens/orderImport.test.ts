@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { expectLabelledAmount, expectText, press, renderApp } from '../support/renderApp';
+import { expectLabelledAmount, expectText, press } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
 
 describe('the order import', () => {
   async function pickFile(content = readFileSync('test/fixtures/marketplace/shopee.xlsx')) {

@@ -1,6 +1,4 @@
 import { listOrders } from '../../src/domain/orders/lookup';
-import { openOrderList } from '../support/orderFlows';
-import { createOrder } from '../support/records';
 import {
   expectLabelledAmount,
   expectText,
@@ -8,7 +6,9 @@ import {
   fireAndSettle,
   press,
   queryControl,
-} from '../support/renderApp';
+} from '../support/interactions';
+import { openOrderList } from '../support/orderFlows';
+import { createOrder } from '../support/records';
 
 describe('the order list', () => {
   const CODES = ['DH0001', 'DH0002', 'DH0003'];

@@ -8,8 +8,8 @@ import {
   fill,
   fireAndSettle,
   press,
-  renderApp,
-} from '../support/renderApp';
+} from '../support/interactions';
+import { renderApp } from '../support/renderApp';
 
 async function openImport() {
   const app = await renderApp();

@@ -4,7 +4,6 @@ import { MemorySnapshotDirectory } from '../../dev/standIns/MemorySnapshotDirect
 import { AndroidBackend } from '../support/backends';
 import { BACKUP_V1_TEXT, mutateBackup, writeBackup } from '../support/backups';
 import { createDebtorLedger, deleteAllData } from '../support/flows';
-import { NOW } from '../support/records';
 import {
   createDeferred,
   expectLabelledAmount,
@@ -13,8 +12,9 @@ import {
   findControl,
   press,
   queryControl,
-  renderApp,
-} from '../support/renderApp';
+} from '../support/interactions';
+import { NOW } from '../support/records';
+import { renderApp } from '../support/renderApp';
 import { createStore } from '../support/stores';
 
 const LEDGER = createDebtorLedger();
@@ -126,8 +126,7 @@ test('cancelling the validation stops reading the file', async () => {
   const { promise, resolve } = createDeferred();
   const readChunk = jest.fn((line) => Buffer.from(line));
   function* readChunks() {
-    for (const line of BACKUP_V1_TEXT.split('
-')) yield readChunk(line);
+    for (const line of BACKUP_V1_TEXT.split('\n')) yield readChunk(line);
   }
   files.pickFile.mockResolvedValue({ open: () => promise });
 

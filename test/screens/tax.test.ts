@@ -3,15 +3,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { listTaxEstimates } from '../../src/domain/tax/savedEstimates';
 import { readSpreadsheetRows } from '../../src/files/spreadsheet';
 import { createDebtorLedger, enterManualRevenue } from '../support/flows';
-import { createSale } from '../support/records';
 import {
   expectLabelledAmount,
   expectText,
   fill,
   fireAndSettle,
   press,
-  renderApp,
-} from '../support/renderApp';
+} from '../support/interactions';
+import { createSale } from '../support/records';
+import { renderApp } from '../support/renderApp';
 
 const LEDGER = createDebtorLedger({
   orders: [createSale(1_200_000_000, '2027-01-05T03:00:00.000Z')],

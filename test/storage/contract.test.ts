@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { ledgerArbitrary } from '../../dev/data/ledgerArbitrary';
 import { MemoryLedgerStore } from '../../dev/standIns/MemoryLedgerStore';
 import { deleteRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import { PagedLedgerStore } from '../../src/storage/PagedLedgerStore';
 import { BACKENDS } from '../support/backends';
+import { ledgerArbitrary } from '../support/ledgerArbitrary';
 import { createCustomer, createLedger } from '../support/records';
 import { commitChanges, putCustomer } from '../support/stores';
 

@@ -1,5 +1,6 @@
+import { fill, press } from './interactions';
 import { createCustomer, createDebt, createLedger } from './records';
-import { fill, press, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 
 export const BANK_ACCOUNT = {
   bankBin: '970403',

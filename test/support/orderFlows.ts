@@ -1,5 +1,6 @@
+import { press } from './interactions';
 import { createLedger, createOrder } from './records';
-import { press, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 
 export async function openOrderList(orders, records) {
   const app = await renderApp({ ledger: createLedger({ orders, ...records }) });

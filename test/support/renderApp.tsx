@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { createContactStandIn, SAMPLE_CONTACT } from '../../dev/standIns/contacts';
 import { MemoryCache } from '../../dev/standIns/MemoryCache';
@@ -11,9 +11,10 @@ import { AndroidBackend } from './backends';
 import { createId, NOW } from './records';
 import { createStore, reopenLedger } from './stores';
 
-function createPickedFile(content) {
+function createPickedFile(content, index = 0) {
   const bytes = Buffer.from(content);
   return {
+    name: `file${index + 1}`,
     byteCount: bytes.length,
     readBytes: async () => new Uint8Array(bytes),
     open: async () => createByteSource(bytes),
@@ -37,6 +38,7 @@ export async function renderApp({
       createCacheFile: cache.createCacheFile,
       clearCache: cache.clearCache,
       pickFile: jest.fn(async () => null),
+      pickFiles: jest.fn(async () => []),
     },
     contacts: createContactStandIn(SAMPLE_CONTACT),
     DatePicker: TypedDatePicker,
@@ -48,7 +50,7 @@ export async function renderApp({
     clipboard: { copyText: jest.fn(async () => undefined), readText: jest.fn(async () => '') },
     systemUi: { applyTheme: jest.fn(), hideSplashScreen: jest.fn() },
     haptics: { playTick: jest.fn() },
-    dialer: { dialPhone: jest.fn(async () => undefined) },
+    links: { openUrl: jest.fn(async () => undefined) },
     // Each reading is a millisecond later, as no two events on a phone share an instant.
     clock: { getNow: () => new Date(time++).toISOString() },
     ids: { createId },
@@ -64,6 +66,8 @@ export async function renderApp({
     readStoredLedger: () => reopenLedger(backend),
     setPickedFile: (content) =>
       services.files.pickFile.mockResolvedValue(createPickedFile(content)),
+    setPickedFiles: (...contents) =>
+      services.files.pickFiles.mockResolvedValue(contents.map(createPickedFile)),
     /** Returns the name and the bytes of the file that the share sheet received last. */
     getSharedFile() {
       const [{ name }] = services.sharing.shareFile.mock.lastCall;
@@ -73,72 +77,4 @@ export async function renderApp({
       };
     },
   };
-}
-
-const CONTROL_ROLE = /^(button|radio|checkbox|tab)$/;
-
-export function findControl(name) {
-  return screen.findAllByRole(CONTROL_ROLE, { name }).then((controls) => controls[0]);
-}
-
-export function queryControl(name) {
-  return screen.queryByRole(CONTROL_ROLE, { name });
-}
-
-/** Fires an event, and lets the commit and the renders that it starts finish. */
-export function fireAndSettle(element, eventName, ...eventArguments) {
-  return act(async () => {
-    fireEvent(element, eventName, ...eventArguments);
-    await new Promise((resolve) => setTimeout(resolve, 0));
-  });
-}
-
-export async function press(...names) {
-  for (const name of names) await fireAndSettle(await findControl(name), 'press');
-}
-
-export async function fill(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await fireAndSettle(await screen.findByLabelText(label), 'changeText', text);
-  }
-}
-
-/** Completes the date picker's stand-in. */
-export async function pickDate(date) {
-  await fill({ 'Ngày/tháng/năm': date });
-  await press('Xong');
-}
-
-export async function expectText(text) {
-  expect(await screen.findAllByText(text)).not.toHaveLength(0);
-}
-
-/** Asserts on a figure that has its label in its accessible name, such as a total. */
-export async function expectLabelledAmount(name) {
-  expect(await screen.findAllByLabelText(name)).not.toHaveLength(0);
-}
-
-/** Holds the next storage write until the returned function is called. */
-export function holdNextWrite(backend) {
-  const { promise, resolve } = createDeferred();
-  const setItem = backend.setItem.bind(backend);
-  jest
-    .spyOn(backend, 'setItem')
-    .mockImplementationOnce((key, value) => promise.then(() => setItem(key, value)));
-  return () => act(async () => resolve());
-}
-
-export function createDeferred() {
-  const deferred = {};
-  deferred.promise = new Promise((resolve) => (deferred.resolve = resolve));
-  return deferred;
-}
-
-/** Delivers both presses before React can render a disabled button. */
-export async function pressTwice(name) {
-  const control = await findControl(name);
-  await act(async () => {
-    fireEvent.press(control);
-    fireEvent.press(control);
-  });
 }

@@ -23,6 +23,7 @@ export const CUSTOMERS: CollectionDefinition<Customer> = {
     createdAt: isInstant,
     updatedAt: isInstant,
     dueDay: allowAbsent(isDay),
+    lastRemindedAt: allowAbsent(isInstant),
   },
   references: {},
   sumAmounts: () => 0,

@@ -10,6 +10,7 @@ export interface Customer {
   readonly updatedAt: Instant;
   /** The day on which the customer promised to pay. */
   readonly dueDay?: Day;
+  readonly lastRemindedAt?: Instant;
 }
 
 export const ENTRY_TYPES = ['debt', 'payment', 'opening'] as const;

@@ -1,6 +1,9 @@
+import { CASH_ENTRIES } from '../cash/collections';
+import { COD_RECEIPTS } from '../couriers/collections';
 import { CUSTOMERS, DEBT_ENTRIES } from '../debts/collections';
+import { PAYOUTS } from '../marketplace/collections';
 import { ORDERS } from '../orders/collections';
-import { TAX_ESTIMATES } from '../tax/collections';
+import { TAX_ESTIMATES, TAX_YEARS } from '../tax/collections';
 import type { CollectionDefinition, LedgerRecord } from './CollectionDefinition';
 
 /**
@@ -11,6 +14,10 @@ export const COLLECTIONS = {
   customers: CUSTOMERS,
   debtEntries: DEBT_ENTRIES,
   orders: ORDERS,
+  codReceipts: COD_RECEIPTS,
+  payouts: PAYOUTS,
+  cashEntries: CASH_ENTRIES,
+  taxYears: TAX_YEARS,
   taxEstimates: TAX_ESTIMATES,
 };
 

@@ -20,6 +20,10 @@ export interface Settings {
   readonly taxSector?: SectorKey;
   readonly taxMethod?: TaxMethod;
   readonly revenueBookHeader?: RevenueBookHeader;
+  /** The owner's answer to whether her counter totals already include sales on credit. */
+  readonly areCreditSalesInCounterTotals?: boolean;
+  readonly lastCourier?: string;
+  readonly reminderTemplate?: string;
   readonly lastBackupAt?: Instant;
   readonly backupReminderDismissedAt?: Instant;
 }

@@ -1,8 +1,9 @@
 import { ACCOUNT_NUMBER_PATTERN, BANK_BIN_PATTERN } from '../debts/bank/bankAccount';
-import { MAX_NAME_LENGTH } from '../limits';
+import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../limits';
 import { SECTOR_KEYS, TAX_METHODS, type RevenueBookHeader } from '../tax/types';
 import {
   allowAbsent,
+  isBoolean,
   isInstant,
   isName,
   isText,
@@ -36,6 +37,9 @@ export const SETTINGS_FIELDS: FieldRules<Settings> = {
       businessLocation: isText,
     }),
   ),
+  areCreditSalesInCounterTotals: allowAbsent(isBoolean),
+  lastCourier: allowAbsent(isName),
+  reminderTemplate: allowAbsent(requireText(2 * MAX_TEXT_LENGTH)),
   lastBackupAt: allowAbsent(isInstant),
   backupReminderDismissedAt: allowAbsent(isInstant),
 };

@@ -1,4 +1,4 @@
-import type { Instant } from '../calendar';
+import type { Day, Instant } from '../calendar';
 import type { Message } from '../Message';
 import type { OrderItem, OrderStatus } from '../orders/types';
 
@@ -27,4 +27,16 @@ export interface OrderExport {
   readonly channel: MarketplaceChannel;
   readonly orders: readonly ExportedOrder[];
   readonly skippedRows: readonly SkippedRow[];
+}
+
+/** What a platform paid for one order on one day. Each amount is negative for a refund. */
+export interface Payout {
+  readonly id: string;
+  readonly channel: MarketplaceChannel;
+  readonly externalId: string;
+  readonly day: Day;
+  readonly amount: number;
+  readonly withheldVat: number;
+  readonly withheldPit: number;
+  readonly createdAt: Instant;
 }

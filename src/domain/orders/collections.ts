@@ -16,6 +16,7 @@ import {
   type FieldRules,
 } from '../ledger/fieldRules';
 import { MAX_PRODUCT_NAME_LENGTH, MAX_QUANTITY } from '../limits';
+import { MARKETPLACE_ORDER_FIELDS } from '../marketplace/orderFields';
 import { getOrderNumber, ORDER_CODE_PATTERN } from './orderCode';
 import { findAmountsError } from './orderRules';
 import {
@@ -63,7 +64,8 @@ export const ORDERS: CollectionDefinition<Order, never, 'items' | 'statusChanges
     completedAt: allowNull(isInstant),
     createdAt: isInstant,
     updatedAt: isInstant,
-    externalId: allowAbsent(isReference),
+    ...MARKETPLACE_ORDER_FIELDS,
+    courier: allowAbsent(isName),
     trackingNumber: allowAbsent(isReference),
     isCompletedAtCorrected: allowAbsent(isBoolean),
   },

@@ -1,4 +1,5 @@
 import type { Instant } from '../calendar';
+import type { MarketplaceOrderFields } from '../marketplace/orderFields';
 
 export const CHANNELS = ['facebook', 'zalo', 'shopee', 'tiktok', 'other'] as const;
 export type Channel = (typeof CHANNELS)[number];
@@ -24,7 +25,7 @@ export interface StatusChange {
   readonly at: Instant;
 }
 
-export interface Order {
+export interface Order extends MarketplaceOrderFields {
   readonly id: string;
   /** Never changes, and neither does `createdAt`, which is the group key. */
   readonly code: string;
@@ -44,8 +45,8 @@ export interface Order {
   readonly items: readonly OrderItem[];
   /** Oldest first. */
   readonly statusChanges: readonly StatusChange[];
-  /** The marketplace's order id. With `channel`, it identifies an imported order. */
-  readonly externalId?: string;
+  /** Who delivers the order. */
+  readonly courier?: string;
   readonly trackingNumber?: string;
   /** True once the owner has corrected `completedAt`, so that an import keeps it. */
   readonly isCompletedAtCorrected?: boolean;

@@ -7,6 +7,7 @@ import {
   requireInteger,
   requireList,
   requireOneOf,
+  requirePattern,
   requireRecord,
 } from '../ledger/fieldRules';
 import {
@@ -17,6 +18,7 @@ import {
   TAX_PERIODS,
   type TaxEstimate,
   type TaxStep,
+  type TaxYear,
 } from './types';
 
 const MAX_TAX_STEP_COUNT = 50;
@@ -46,4 +48,14 @@ export const TAX_ESTIMATES: CollectionDefinition<TaxEstimate> = {
   references: {},
   sumAmounts: ({ revenue, costs, annualRevenue, vat, pit, pitReduction, withheldTax }) =>
     revenue + costs + annualRevenue + vat + pit + pitReduction + withheldTax,
+};
+
+export const TAX_YEARS: CollectionDefinition<TaxYear> = {
+  fields: {
+    id: requirePattern(/^\d{4}$/),
+    revenueSource: requireOneOf(REVENUE_SOURCES),
+    createdAt: isInstant,
+  },
+  references: {},
+  sumAmounts: () => 0,
 };

@@ -47,3 +47,11 @@ export interface RevenueBookHeader {
   readonly taxCode: string;
   readonly businessLocation: string;
 }
+
+/** What the owner has chosen and typed on the Tax tab for one year. */
+export interface TaxYear {
+  /** The year as text. */
+  readonly id: string;
+  readonly revenueSource: RevenueSource;
+  readonly createdAt: Instant;
+}

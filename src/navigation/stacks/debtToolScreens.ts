@@ -1,0 +1,17 @@
+import type { AgeBand } from '../../domain/debts/reports/debtAge';
+import { PaperImportScreen } from '../../screens/debts/paper/PaperImportScreen';
+import { DebtAgeScreen } from '../../screens/debts/report/DebtAgeScreen';
+import { DebtReportScreen } from '../../screens/debts/report/DebtReportScreen';
+import type { ScreenTable } from '../routes';
+
+export type DebtToolParams = {
+  PaperImport: undefined;
+  DebtReport: undefined;
+  DebtAge: { band: AgeBand };
+};
+
+export const DEBT_TOOL_SCREENS: ScreenTable<DebtToolParams> = {
+  PaperImport: PaperImportScreen,
+  DebtReport: DebtReportScreen,
+  DebtAge: DebtAgeScreen,
+};

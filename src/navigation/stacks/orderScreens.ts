@@ -1,0 +1,10 @@
+import { OrderFormScreen } from '../../screens/orders/form/OrderFormScreen';
+import type { ScreenTable } from '../routes';
+
+export type OrderParams = {
+  OrderForm: { orderId?: string; copiedOrderId?: string };
+};
+
+export const ORDER_SCREENS: ScreenTable<OrderParams> = {
+  OrderForm: OrderFormScreen,
+};

@@ -1,0 +1,69 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+const CONTROL_ROLE = /^(button|radio|checkbox|tab)$/;
+
+export function findControl(name) {
+  return screen.findAllByRole(CONTROL_ROLE, { name }).then((controls) => controls[0]);
+}
+
+export function queryControl(name) {
+  return screen.queryByRole(CONTROL_ROLE, { name });
+}
+
+/** Fires an event, and lets the commit and the renders that it starts finish. */
+export function fireAndSettle(element, eventName, ...eventArguments) {
+  return act(async () => {
+    fireEvent(element, eventName, ...eventArguments);
+    await new Promise((resolve) => setTimeout(resolve, 0));
+  });
+}
+
+export async function press(...names) {
+  for (const name of names) await fireAndSettle(await findControl(name), 'press');
+}
+
+export async function fill(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await fireAndSettle(await screen.findByLabelText(label), 'changeText', text);
+  }
+}
+
+/** Completes the date picker's stand-in. */
+export async function pickDate(date) {
+  await fill({ 'Ngày/tháng/năm': date });
+  await press('Xong');
+}
+
+export async function expectText(text) {
+  expect(await screen.findAllByText(text)).not.toHaveLength(0);
+}
+
+/** Asserts on a figure that has its label in its accessible name, such as a total. */
+export async function expectLabelledAmount(name) {
+  expect(await screen.findAllByLabelText(name)).not.toHaveLength(0);
+}
+
+/** Holds the next storage write until the returned function is called. */
+export function holdNextWrite(backend) {
+  const { promise, resolve } = createDeferred();
+  const setItem = backend.setItem.bind(backend);
+  jest
+    .spyOn(backend, 'setItem')
+    .mockImplementationOnce((key, value) => promise.then(() => setItem(key, value)));
+  return () => act(async () => resolve());
+}
+
+export function createDeferred() {
+  const deferred = {};
+  deferred.promise = new Promise((resolve) => (deferred.resolve = resolve));
+  return deferred;
+}
+
+/** Delivers both presses before React can render a disabled button. */
+export async function pressTwice(name) {
+  const control = await findControl(name);
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+}
