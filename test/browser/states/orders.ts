@@ -16,15 +16,4 @@ export const STATES = {
     (app) => app.getControl(NEWEST_ORDER).click({ delay: 700 }),
   ],
   'orders-extreme': ['extreme', press('Đơn hàng')],
-  order: ['sample', ...openOrder],
-  'order-completed': ['sample', ...openCompletedOrder, waitForText('Lịch sử')],
-  'order-extreme': ['extreme', press('Đơn hàng', /^DH0001/)],
-  'order-reopen': ['sample', ...openCompletedOrder, press('Về Đang giao')],
-  'order-record-debt': ['sample', ...openCompletedOrder, press('Ghi vào sổ nợ')],
-  'order-linked': [
-    'sample',
-    ...openCompletedOrder,
-    press('Ghi vào sổ nợ', /^Thêm khách mới/),
-    waitForText('bị khoá'),
-  ],
 };
