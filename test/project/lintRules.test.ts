@@ -41,3 +41,11 @@ test.each(VIOLATIONS.map((violation, index) => [...violation, index + 1]))(
     );
   },
 );
+
+test('the linter rejects translation in the domain', () => {
+  const lines = ["import { translate } from '../locales/i18n';", 'export default translate;'];
+
+  expect(lintSource('src/domain/example.ts', lines)).toContainEqual(
+    expect.objectContaining({ message: expect.stringContaining('Return a Message') }),
+  );
+});

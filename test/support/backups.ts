@@ -11,11 +11,14 @@ export function writeBackup(ledger) {
   return [...serializeBackup(ledger, NOW)].join('');
 }
 
-export function readBackup(text) {
-  const task = parseBackup(createByteSource(Buffer.from(text)));
+export function runToEnd(task) {
   let step = task.next();
   while (!step.done) step = task.next();
-  return step.value.ledger;
+  return step.value;
+}
+
+export function readBackup(text) {
+  return runToEnd(parseBackup(createByteSource(Buffer.from(text)))).ledger;
 }
 
 /** Returns the version 1 fixture after `mutate` has changed its parsed form. */
