@@ -77,7 +77,7 @@ describe('the order detail', () => {
 describe('an order recorded in the debt book', () => {
   beforeEach(async () => {
     await openOrder({ status: 'completed' }, { customers: [createCustomer()] });
-    await press('Ghi vào sổ nợ', '0900 000 001 · Hết nợ');
+    await press('Ghi vào sổ nợ', '0900 000 001 · Hết nợ', 'Ghi nợ 150.000 ₫');
   });
 
   test('is locked, with the reason shown', async () => {

@@ -9,6 +9,9 @@ export function addCourierSamples(builder: SampleBuilder): void {
       putRecord('codReceipts', {
         id: createId(),
         courier: 'GHN',
+        codTotal: 1_055_000,
+        customerShippingTotal: 60_000,
+        returnFeeTotal: 0,
         amount: 989_000,
         day: getDay(now),
         createdAt: now,

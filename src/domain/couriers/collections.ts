@@ -3,7 +3,16 @@ import { isDay, isInstant, isName, isReference, isTotal } from '../ledger/fieldR
 import type { CodReceipt } from './types';
 
 export const COD_RECEIPTS: CollectionDefinition<CodReceipt> = {
-  fields: { id: isReference, courier: isName, amount: isTotal, day: isDay, createdAt: isInstant },
+  fields: {
+    id: isReference,
+    courier: isName,
+    codTotal: isTotal,
+    customerShippingTotal: isTotal,
+    returnFeeTotal: isTotal,
+    amount: isTotal,
+    day: isDay,
+    createdAt: isInstant,
+  },
   references: {},
-  sumAmounts: ({ amount }) => amount,
+  sumAmounts: ({ amount, codTotal }) => amount + codTotal,
 };

@@ -7,6 +7,7 @@ import {
   isInstant,
   isName,
   isPhone,
+  isPositiveAmount,
   isReference,
   isText,
   requireInteger,
@@ -20,6 +21,7 @@ import { MARKETPLACE_ORDER_FIELDS } from '../marketplace/orderFields';
 import { getOrderNumber, ORDER_CODE_PATTERN } from './orderCode';
 import { findAmountsError } from './orderRules';
 import {
+  CANCEL_REASONS,
   CHANNELS,
   ORDER_STATUSES,
   SHIPPING_PAYERS,
@@ -47,7 +49,7 @@ export const STATUS_CHANGE_FIELDS: FieldRules<StatusChange> = {
   at: isInstant,
 };
 
-export const ORDERS: CollectionDefinition<Order, never, 'items' | 'statusChanges'> = {
+export const ORDERS: CollectionDefinition<Order, 'codReceipts', 'items' | 'statusChanges'> = {
   fields: {
     id: isReference,
     code: requirePattern(ORDER_CODE_PATTERN),
@@ -68,9 +70,14 @@ export const ORDERS: CollectionDefinition<Order, never, 'items' | 'statusChanges
     courier: allowAbsent(isName),
     trackingNumber: allowAbsent(isReference),
     isCompletedAtCorrected: allowAbsent(isBoolean),
+    previousCompletedAt: allowAbsent(isInstant),
+    cancelReason: allowAbsent(requireOneOf(CANCEL_REASONS)),
+    returnFee: allowAbsent(isPositiveAmount),
+    codReceiptId: allowAbsent(isReference),
   },
-  references: {},
-  sumAmounts: ({ discount, shippingFee, prepaid }) => discount + shippingFee + prepaid,
+  references: { codReceiptId: 'codReceipts' },
+  sumAmounts: ({ discount, shippingFee, prepaid, returnFee = 0 }) =>
+    discount + shippingFee + prepaid + returnFee,
   // The month in UTC, which needs no date arithmetic.
   getGroupKey: ({ createdAt }) => createdAt.slice(0, 7),
   listUniqueKeys: ({ code, channel, externalId }) => [

@@ -1,6 +1,5 @@
 import { assertNotFuture } from '../assertions';
 import { moveToDay, type Day } from '../calendar';
-import { findLinkedEntry } from '../debts/lookup';
 import { deleteRecord, putRecord } from '../ledger/changes';
 import { updateSettings } from '../ledger/settings';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
@@ -9,7 +8,8 @@ import { normalizeText } from '../text';
 import { UserFacingError } from '../UserFacingError';
 import { findOrder } from './lookup';
 import { formatOrderCode } from './orderCode';
-import { findAmountsError } from './orderRules';
+import { assertUnlocked } from './orderLocks';
+import { findAmountsError, normalizeTrackingNumber } from './orderRules';
 import { listAllowedStatuses, moveOrderToStatus } from './statusTransitions';
 import { calculateOrderTotals, type OrderAmounts } from './totals';
 import type { Channel, Order, OrderItem, OrderStatus } from './types';
@@ -20,7 +20,8 @@ export interface OrderInput extends OrderAmounts {
   readonly phone: string;
   readonly address: string;
   readonly note: string;
-  readonly trackingNumber: string;
+  /** When absent, an edit keeps the order's. */
+  readonly trackingNumber?: string;
   readonly items: readonly Omit<OrderItem, 'id'>[];
 }
 
@@ -32,18 +33,12 @@ export function requireOrder(ledger: Ledger, orderId: string): Order {
   return order;
 }
 
-export function assertUnlinked(ledger: Ledger, order: Order): void {
-  if (findLinkedEntry(ledger, order.id)) {
-    throw new UserFacingError('orders.errors.linked', { code: order.code });
-  }
-}
-
 function normalizeFields(input: OrderInput, { createId }: CommandContext): OrderFields {
   const customerName = normalizeText(input.customerName);
   if (customerName === '') throw new UserFacingError('common.validation.nameRequired');
   const amountsError = findAmountsError(input);
   if (amountsError) throw amountsError;
-  const trackingNumber = normalizeText(input.trackingNumber);
+  const trackingNumber = normalizeTrackingNumber(input.trackingNumber ?? '');
   return {
     channel: input.channel,
     customerName,
@@ -100,12 +95,33 @@ export function updateOrder(
 ): LedgerChange[] {
   const { trackingNumber, ...previousOrder } = requireOrder(ledger, input.orderId);
   if (serializeAmounts(input) !== serializeAmounts(previousOrder)) {
-    assertUnlinked(ledger, previousOrder);
+    assertUnlocked(ledger, previousOrder);
   }
   // The channel is part of an imported order's identity: changing it would allow a duplicate.
   const channel = previousOrder.externalId === undefined ? input.channel : previousOrder.channel;
-  const fields = normalizeFields({ ...input, channel }, context);
+  const fields = normalizeFields({ trackingNumber, ...input, channel }, context);
   return [putRecord('orders', { ...previousOrder, ...fields, updatedAt: context.now })];
+}
+
+/** Returns the order after a status change by the owner, which must be an allowed one. */
+export function transitionOrder(
+  ledger: Ledger,
+  orderId: string,
+  status: OrderStatus,
+  context: CommandContext,
+): Order {
+  const order = requireOrder(ledger, orderId);
+  if (!listAllowedStatuses([order.status]).includes(status)) {
+    throw new UserFacingError('orders.errors.transition', { code: order.code });
+  }
+  assertUnlocked(ledger, order);
+  const { courier, ...movedOrder } = moveOrderToStatus(order, status, context);
+  return {
+    ...movedOrder,
+    // A restored order is back in the shop.
+    ...(courier !== undefined && status !== 'pending' && { courier }),
+    ...(order.completedAt !== null && { previousCompletedAt: order.completedAt }),
+  };
 }
 
 /** Moves all of the orders or none. */
@@ -114,15 +130,9 @@ export function changeOrderStatuses(
   input: { readonly orderIds: readonly string[]; readonly status: OrderStatus },
   context: CommandContext,
 ): LedgerChange[] {
-  return [...new Set(input.orderIds)].map((orderId) => {
-    const order = requireOrder(ledger, orderId);
-    if (!listAllowedStatuses([order.status]).includes(input.status)) {
-      throw new UserFacingError('orders.errors.transition', { code: order.code });
-    }
-    // Only a completed order can be linked.
-    if (order.status === 'completed') assertUnlinked(ledger, order);
-    return putRecord('orders', moveOrderToStatus(order, input.status, context));
-  });
+  return [...new Set(input.orderIds)].map((orderId) =>
+    putRecord('orders', transitionOrder(ledger, orderId, input.status, context)),
+  );
 }
 
 export function correctCompletionDay(
@@ -146,7 +156,7 @@ export function markOrderPaid(
   { now }: CommandContext,
 ): LedgerChange[] {
   const order = requireOrder(ledger, orderId);
-  assertUnlinked(ledger, order);
+  assertUnlocked(ledger, order);
   const prepaid = calculateOrderTotals(order).total;
   return [putRecord('orders', { ...order, prepaid, updatedAt: now })];
 }
@@ -156,5 +166,6 @@ export function deleteOrder(ledger: Ledger, orderId: string): LedgerChange[] {
   if (order.status !== 'cancelled') {
     throw new UserFacingError('orders.errors.notCancelled');
   }
+  assertUnlocked(ledger, order);
   return [deleteRecord('orders', order)];
 }

@@ -1,10 +1,19 @@
-import { MAX_AMOUNT, MAX_ORDER_ITEM_COUNT } from '../limits';
+import { MAX_AMOUNT, MAX_ORDER_ITEM_COUNT, MAX_REFERENCE_LENGTH } from '../limits';
 import { formatMoney } from '../money';
+import { normalizeText } from '../text';
 import { UserFacingError } from '../UserFacingError';
 import { calculateOrderTotals, isTotalWithinLimit, type OrderAmounts } from './totals';
 
 export function createTotalLimitError(): UserFacingError {
   return new UserFacingError('orders.errors.totalTooLarge', { limit: formatMoney(MAX_AMOUNT) });
+}
+
+export function normalizeTrackingNumber(text: string): string {
+  const trackingNumber = normalizeText(text);
+  if (trackingNumber.length > MAX_REFERENCE_LENGTH) {
+    throw new UserFacingError('common.validation.tooLong', { maxLength: MAX_REFERENCE_LENGTH });
+  }
+  return trackingNumber;
 }
 
 /** Checks the rules that span several fields of an order. */

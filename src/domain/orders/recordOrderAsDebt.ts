@@ -4,7 +4,8 @@ import { requireCustomer } from '../debts/lookup';
 import { putRecord } from '../ledger/changes';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
 import { UserFacingError } from '../UserFacingError';
-import { assertUnlinked, requireOrder } from './orderCommands';
+import { requireOrder } from './orderCommands';
+import { assertUnlocked } from './orderLocks';
 import { calculateOrderTotals } from './totals';
 
 interface OrderDebtInput {
@@ -22,7 +23,7 @@ export function recordOrderAsDebt(
 ): LedgerChange[] {
   const order = requireOrder(ledger, orderId);
   if (order.status !== 'completed') throw new UserFacingError('orders.errors.notCompleted');
-  assertUnlinked(ledger, order);
+  assertUnlocked(ledger, order);
   const customer =
     customerId === null
       ? buildCustomer({ name: order.customerName, phone: order.phone ?? '', note: '' }, context)

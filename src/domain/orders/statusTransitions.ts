@@ -16,9 +16,12 @@ export function listAllowedStatuses(statuses: readonly OrderStatus[]): OrderStat
   );
 }
 
-/** Records the change without checking it: an import can make moves that the owner cannot. */
+/**
+ * Records the change without checking it: an import can make moves that the owner cannot.
+ * It drops the fields that describe the previous status.
+ */
 export function moveOrderToStatus(
-  { isCompletedAtCorrected, ...order }: Order,
+  { isCompletedAtCorrected, previousCompletedAt, cancelReason, returnFee, ...order }: Order,
   status: OrderStatus,
   { now, createId }: CommandContext,
   completedAt: Instant | null = now,

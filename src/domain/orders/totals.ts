@@ -25,7 +25,7 @@ export function calculateGoodsValue(order: Pick<OrderAmounts, 'items' | 'discoun
   return Math.max(sumAmounts(order.items, calculateLineTotal) - order.discount, 0);
 }
 
-function getChargedShippingFee(order: OrderAmounts): number {
+export function getChargedShippingFee(order: OrderAmounts): number {
   return order.shippingPaidBy === 'customer' ? order.shippingFee : 0;
 }
 

@@ -11,6 +11,9 @@ export type OrderStatus = (typeof ORDER_STATUSES)[number];
 export const SHIPPING_PAYERS = ['customer', 'shop'] as const;
 export type ShippingPayer = (typeof SHIPPING_PAYERS)[number];
 
+export const CANCEL_REASONS = ['customerCancelled', 'refused', 'returned'] as const;
+export type CancelReason = (typeof CANCEL_REASONS)[number];
+
 export interface OrderItem {
   readonly id: string;
   readonly productName: string;
@@ -45,9 +48,16 @@ export interface Order extends MarketplaceOrderFields {
   readonly items: readonly OrderItem[];
   /** Oldest first. */
   readonly statusChanges: readonly StatusChange[];
-  /** Who delivers the order. */
+  /** Absent when the shop or a platform delivers the order. */
   readonly courier?: string;
   readonly trackingNumber?: string;
   /** True once the owner has corrected `completedAt`, so that an import keeps it. */
   readonly isCompletedAtCorrected?: boolean;
+  /** What `completedAt` was before the owner reopened the order. */
+  readonly previousCompletedAt?: Instant;
+  /** Only on a cancelled order, like `returnFee`. */
+  readonly cancelReason?: CancelReason;
+  readonly returnFee?: number;
+  /** The receipt that paid the order's COD amount or, if it is cancelled, deducted `returnFee`. */
+  readonly codReceiptId?: string;
 }

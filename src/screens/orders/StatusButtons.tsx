@@ -5,11 +5,12 @@ import { Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { WrapRow } from '../../components/layout';
-import { useConfirm } from '../../components/sheets/ConfirmSheet';
-import { changeOrderStatuses } from '../../domain/orders/orderCommands';
+import type { CourierChoice } from '../../domain/couriers/shippingCommands';
 import { listAllowedStatuses } from '../../domain/orders/statusTransitions';
 import type { Order, OrderStatus } from '../../domain/orders/types';
-import { useCommand } from '../../hooks/useCommand';
+import { useSetting } from '../../hooks/useLedger';
+import { CourierChips } from '../couriers/CourierChips';
+import { useStatusActions } from './status/useStatusActions';
 
 interface StatusButtonsProps {
   readonly orders: readonly Order[];
@@ -25,70 +26,61 @@ const STATUS_ICONS: Record<OrderStatus, IconName | undefined> = {
   cancelled: undefined,
 };
 
-/** Offers each status that all of `orders` may move to, and moves them in one commit. */
+/** Offers each status that all of `orders` may move to, and the courier when they can be shipped. */
 export function StatusButtons({ orders, onChanged }: StatusButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { execute, isSaving } = useCommand();
-  const [pressedStatus, setPressedStatus] = useState<OrderStatus | null>(null);
+  const actions = useStatusActions(orders, onChanged);
+  const lastCourier = useSetting('lastCourier') ?? null;
+  const [pickedCourier, setPickedCourier] = useState<CourierChoice>();
+  const courier = pickedCourier === undefined ? lastCourier : pickedCourier;
   const allowedStatuses = listAllowedStatuses(orders.map((order) => order.status));
   const statuses = BUTTON_ORDER.filter((status) => allowedStatuses.includes(status));
-  // A completed order can only go back to shipping.
-  const isReopening = orders.some((order) => order.status === 'completed');
-
-  function changeStatus(status: OrderStatus): void {
-    const parameters = { status: t(`orders.statuses.${status}`), orderCount: orders.length };
-    const undoMessage = t(
-      orders.length === 1 ? 'orders.status.changed' : 'orders.status.changedMany',
-      parameters,
-    );
-    setPressedStatus(status);
-    void execute(
-      changeOrderStatuses,
-      { orderIds: orders.map((order) => order.id), status },
-      { undoMessage, onSuccess: onChanged },
-    );
-  }
-
-  function confirmReopening(): void {
-    confirm({
-      title: t('orders.status.reopenTitle'),
-      message: t('orders.status.reopenMessage'),
-      confirmLabel: t('orders.status.reopenConfirm'),
-      variant: 'primary',
-      onConfirm: () => changeStatus('shipping'),
-    });
-  }
 
   if (statuses.length === 0)
     return <Caption align="center">{t('orders.list.noCommonStatus')}</Caption>;
-  if (isReopening) {
+  // A completed order can only go back to shipping.
+  if (orders.some((order) => order.status === 'completed')) {
     return (
       <Button
         variant="secondary"
         icon="undo"
         label={t('orders.actions.backToShipping')}
-        isLoading={isSaving}
-        onPress={confirmReopening}
+        isLoading={actions.savingStatus !== null}
+        onPress={actions.reopen}
       />
     );
   }
+
+  const hasCourierChoice =
+    statuses.includes('shipping') && orders.some(({ externalId }) => externalId === undefined);
+  const pressHandlers: Record<OrderStatus, () => void> = {
+    pending: actions.restore,
+    shipping: () => actions.ship(courier),
+    // An order that skips shipping was handed over, unless the owner has just named a courier.
+    completed: () => actions.complete(hasCourierChoice ? pickedCourier : undefined),
+    cancelled: actions.cancel,
+  };
+  const getLabel = (status: OrderStatus): string =>
+    status === 'shipping' && orders.length > 1
+      ? t('orders.actions.shipMany', { orderCount: orders.length })
+      : t(`orders.actions.${status}`);
+
   return (
-    <WrapRow>
-      {statuses.map((status) => {
-        const isMain = status === statuses.at(-1);
-        return (
+    <>
+      {hasCourierChoice ? <CourierChips courier={courier} onSelect={setPickedCourier} /> : null}
+      <WrapRow>
+        {statuses.map((status) => (
           <Button
             key={status}
             isExpanded
-            variant={isMain ? 'primary' : 'secondary'}
+            variant={status === statuses.at(-1) ? 'primary' : 'secondary'}
             icon={statuses.length < 3 ? STATUS_ICONS[status] : undefined}
-            label={t(`orders.actions.${status}`)}
-            isLoading={isSaving && status === pressedStatus}
-            onPress={() => changeStatus(status)}
+            label={getLabel(status)}
+            isLoading={status === actions.savingStatus}
+            onPress={pressHandlers[status]}
           />
-        );
-      })}
-    </WrapRow>
+        ))}
+      </WrapRow>
+    </>
   );
 }

@@ -9,7 +9,7 @@ export const STATES = {
   'order-linked': [
     'sample',
     ...openCompletedOrder,
-    press('Ghi vào sổ nợ', /^Thêm khách mới/),
+    press('Ghi vào sổ nợ', /^Thêm khách mới/, /^Ghi nợ \d/),
     waitForText('bị khoá'),
   ],
 };

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '../../../components/MenuRow';
+import { useConfirm } from '../../../components/sheets/ConfirmSheet';
 import { SearchSheet } from '../../../components/sheets/SearchSheet';
 import { useCloseSheet } from '../../../components/sheets/SheetProvider';
 import {
@@ -22,6 +23,7 @@ import { describeCustomer } from '../../shared/describeCustomer';
 export function RecordDebtSheet({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const ledger = useLedger();
+  const confirm = useConfirm();
   const close = useCloseSheet();
   const { execute } = useCommand();
   const [query, setQuery] = useState('');
@@ -35,12 +37,27 @@ export function RecordDebtSheet({ order }: { order: Order }): ReactElement {
   // Null stands for a new customer.
   const choices: (Customer | null)[] = [...similarCustomers, null, ...otherCustomers];
 
-  function recordDebt(customerId: string | null): void {
-    void execute(
-      recordOrderAsDebt,
-      { orderId: order.id, customerId, note: t('orders.debt.entryNote', { code: order.code }) },
-      { undoMessage: t('orders.debt.recorded', { amount }), onSuccess: close },
-    );
+  function confirmDebt(customer: Customer | null): void {
+    const { code, courier, customerName } = order;
+    const values = { name: customer?.name ?? customerName, amount, code };
+    const sentences = [
+      t(customer ? 'orders.debt.confirmMessage' : 'orders.debt.confirmNewMessage', values),
+      values.name !== customerName && t('orders.debt.otherRecipient', { name: customerName }),
+      courier !== undefined && t('orders.debt.leavesCourier', { courier }),
+    ];
+    const note = t('orders.debt.entryNote', { code });
+    confirm({
+      title: t('orders.debt.confirmTitle', values),
+      message: sentences.filter(Boolean).join(' '),
+      confirmLabel: t('orders.debt.confirm', values),
+      variant: 'primary',
+      onConfirm: () =>
+        execute(
+          recordOrderAsDebt,
+          { orderId: order.id, customerId: customer?.id ?? null, note },
+          { undoMessage: t('orders.debt.recordedFor', values), onSuccess: close },
+        ),
+    });
   }
 
   return (
@@ -52,17 +69,14 @@ export function RecordDebtSheet({ order }: { order: Order }): ReactElement {
       keyExtractor={(customer) => customer?.id ?? order.id}
       renderItem={({ item: customer }) =>
         customer ? (
-          <MenuRow
-            {...describeCustomer(ledger, customer)}
-            onPress={() => recordDebt(customer.id)}
-          />
+          <MenuRow {...describeCustomer(ledger, customer)} onPress={() => confirmDebt(customer)} />
         ) : (
           <MenuRow
             icon="account-plus-outline"
             tone="info"
             title={t('orders.debt.newCustomer')}
             subtitle={order.customerName}
-            onPress={() => recordDebt(null)}
+            onPress={() => confirmDebt(null)}
           />
         )
       }

@@ -1,0 +1,31 @@
+import { getDay, getStartOfDay, isInRange, type InstantRange } from '../calendar';
+import type { DerivedExpense } from '../cash/DerivedExpense';
+import { listRecords } from '../ledger/records';
+import type { Ledger } from '../ledger/types';
+import { calculateFeeShares } from './codFees';
+import { getCancelledAt, listOrdersWithReturnFee } from './returns';
+
+/** Returns the shop's share of the fees of each COD receipt. `id` is the receipt's. */
+export function listCourierFees(ledger: Ledger, range: InstantRange): DerivedExpense[] {
+  return listRecords(ledger.codReceipts)
+    .filter(({ day }) => isInRange(getStartOfDay(day), range))
+    .map((receipt): DerivedExpense => ({
+      id: receipt.id,
+      day: receipt.day,
+      amount: calculateFeeShares(receipt, receipt.amount).shopShare,
+      description: { key: 'couriers.expenses.courierFee', values: { courier: receipt.courier } },
+    }))
+    .filter(({ amount }) => amount > 0);
+}
+
+/** Returns each return fee on the day that its order was cancelled. `id` is the order's. */
+export function listReturnFees(ledger: Ledger, range: InstantRange): DerivedExpense[] {
+  return listOrdersWithReturnFee(ledger.orders)
+    .filter((order) => isInRange(getCancelledAt(order), range))
+    .map((order) => ({
+      id: order.id,
+      day: getDay(getCancelledAt(order)),
+      amount: order.returnFee ?? 0,
+      description: { key: 'couriers.expenses.returnFee', values: { code: order.code } },
+    }));
+}

@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { Field } from '../../../components/fields/Field';
+import { AmountField } from '../../../components/fields/TextField';
+import { FormSheet } from '../../../components/sheets/FormSheet';
+import { useCloseSheet } from '../../../components/sheets/SheetProvider';
+import { cancelOrders, updateCancellation } from '../../../domain/couriers/returns';
+import { formatInteger, parseAmount } from '../../../domain/money';
+import { CANCEL_REASONS, type Order } from '../../../domain/orders/types';
+import { useCommand } from '../../../hooks/useCommand';
+import { formatStatusChange } from './formatStatusChange';
+
+interface CancellationSheetProps {
+  /** Orders to cancel, or one cancelled order whose reason and fee are edited. */
+  readonly orders: readonly Order[];
+  readonly onSaved?: () => void;
+}
+
+const REASON_CHOICES = [...CANCEL_REASONS, 'none'] as const;
+
+export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const close = useCloseSheet();
+  const { execute, isSaving } = useCommand();
+  const editedOrder = orders.find(({ status }) => status === 'cancelled');
+  const initialFeeText = editedOrder?.returnFee ? formatInteger(editedOrder.returnFee) : '';
+  const [reason, setReason] = useState<(typeof REASON_CHOICES)[number]>(
+    editedOrder?.cancelReason ?? 'none',
+  );
+  const [feeText, setFeeText] = useState(initialFeeText);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const returnFee = feeText.trim() === '' ? 0 : parseAmount(feeText);
+  const isBatch = orders.length > 1;
+  const cancelTitle = isBatch
+    ? t('orders.cancel.titleMany', { orderCount: orders.length })
+    : t('orders.cancel.title', { code: orders[0]?.code });
+
+  function onSuccess(): void {
+    close();
+    onSaved?.();
+  }
+
+  function save(): void {
+    setIsSubmitted(true);
+    if (returnFee === null) return;
+    const cancellation = { reason: reason === 'none' ? null : reason, returnFee };
+    if (editedOrder) {
+      void execute(
+        updateCancellation,
+        { ...cancellation, orderId: editedOrder.id },
+        { undoMessage: t('orders.cancel.updated', { code: editedOrder.code }), onSuccess },
+      );
+    } else {
+      void execute(
+        cancelOrders,
+        { ...cancellation, orderIds: orders.map(({ id }) => id) },
+        { undoMessage: formatStatusChange(orders, 'cancelled'), onSuccess },
+      );
+    }
+  }
+
+  return (
+    <FormSheet
+      title={editedOrder ? t('orders.cancel.editTitle') : cancelTitle}
+      isDirty={feeText !== initialFeeText}
+      footer={
+        <Button
+          label={t(editedOrder ? 'common.save' : 'orders.cancel.confirm')}
+          variant={editedOrder ? 'primary' : 'danger'}
+          isLoading={isSaving}
+          onPress={save}
+        />
+      }
+    >
+      <Field label={t('orders.cancel.reason')}>
+        <ChipGroup
+          label={t('orders.cancel.reason')}
+          values={REASON_CHOICES}
+          selectedValue={reason}
+          onSelect={setReason}
+          getLabel={(value) =>
+            t(value === 'none' ? 'orders.cancel.noReason' : `orders.cancelReasons.${value}`)
+          }
+        />
+      </Field>
+      <AmountField
+        label={t(isBatch ? 'orders.cancel.returnFeeEach' : 'orders.cancel.returnFee')}
+        hint={t('orders.cancel.returnFeeHint')}
+        error={isSubmitted && returnFee === null ? t('common.validation.amountUnreadable') : ''}
+        placeholder="0"
+        selectTextOnFocus
+        value={feeText}
+        onChangeText={setFeeText}
+      />
+    </FormSheet>
+  );
+}

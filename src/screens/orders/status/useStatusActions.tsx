@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../../components/sheets/ConfirmSheet';
+import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { useOpenSheet } from '../../../components/sheets/SheetProvider';
+import { formatDate, getDay } from '../../../domain/calendar';
+import { calculateSettledTotals } from '../../../domain/couriers/codFees';
+import {
+  completeOrders,
+  shipOrders,
+  type CourierChoice,
+} from '../../../domain/couriers/shippingCommands';
+import type { Command } from '../../../domain/ledger/types';
+import { formatMoney } from '../../../domain/money';
+import { changeOrderStatuses } from '../../../domain/orders/orderCommands';
+import type { Order, OrderStatus } from '../../../domain/orders/types';
+import { useCommand } from '../../../hooks/useCommand';
+import { useToday } from '../../../hooks/useToday';
+import { CancellationSheet } from './CancellationSheet';
+import { formatStatusChange } from './formatStatusChange';
+
+interface StatusActions {
+  /** The status that is being saved. */
+  readonly savingStatus: OrderStatus | null;
+  readonly ship: (courier: CourierChoice) => void;
+  /** Without `courier`, each order keeps its own. */
+  readonly complete: (courier?: CourierChoice) => void;
+  readonly cancel: () => void;
+  readonly reopen: () => void;
+  readonly restore: () => void;
+}
+
+/** Each action asks what it needs, and then moves all of `orders` in one commit. */
+export function useStatusActions(orders: readonly Order[], onChanged?: () => void): StatusActions {
+  const { t } = useTranslation();
+  const today = useToday();
+  const confirm = useConfirm();
+  const openSheet = useOpenSheet();
+  const { execute, isSaving } = useCommand();
+  const [lastStatus, setLastStatus] = useState<OrderStatus | null>(null);
+  const orderIds = orders.map(({ id }) => id);
+
+  function save<Input>(status: OrderStatus, command: Command<Input>, input: Input): void {
+    setLastStatus(status);
+    const undoMessage = formatStatusChange(orders, status);
+    void execute(command, input, { undoMessage, onSuccess: onChanged });
+  }
+
+  function complete(courier?: CourierChoice): void {
+    const saveCompletion = (keepsEarlierDay: boolean): void =>
+      save('completed', completeOrders, { orderIds, courier, keepsEarlierDay });
+    const earlierDay = orders
+      .map(({ previousCompletedAt }) => (previousCompletedAt ? getDay(previousCompletedAt) : today))
+      .find((day) => day !== today);
+    if (earlierDay === undefined) return saveCompletion(false);
+    openSheet(
+      <OptionSheet
+        title={t('orders.status.completionTitle')}
+        subtitle={t('orders.status.completionSubtitle')}
+        options={[
+          {
+            icon: 'history',
+            title:
+              orders.length === 1
+                ? t('orders.status.earlierDay', { date: formatDate(earlierDay) })
+                : t('orders.status.earlierDays'),
+            subtitle: t('orders.status.earlierDayHint'),
+            onPress: () => saveCompletion(true),
+          },
+          {
+            icon: 'calendar-today',
+            title: t('common.today'),
+            subtitle: formatDate(today),
+            onPress: () => saveCompletion(false),
+          },
+        ]}
+      />,
+    );
+  }
+
+  function reopen(): void {
+    confirm({
+      title: t('orders.status.reopenTitle'),
+      message: t('orders.status.reopenMessage'),
+      confirmLabel: t('orders.status.reopenConfirm'),
+      variant: 'primary',
+      onConfirm: () => save('shipping', changeOrderStatuses, { orderIds, status: 'shipping' }),
+    });
+  }
+
+  function restore(): void {
+    const onConfirm = (): void =>
+      save('pending', changeOrderStatuses, { orderIds, status: 'pending' });
+    const { returnFeeTotal } = calculateSettledTotals(orders);
+    if (returnFeeTotal === 0) return onConfirm();
+    confirm({
+      title: t('orders.status.restoreTitle'),
+      message: t('orders.status.restoreMessage', { amount: formatMoney(returnFeeTotal) }),
+      confirmLabel: t('orders.status.restoreConfirm'),
+      variant: 'primary',
+      onConfirm,
+    });
+  }
+
+  return {
+    savingStatus: isSaving ? lastStatus : null,
+    ship: (courier) => save('shipping', shipOrders, { orderIds, courier }),
+    complete,
+    cancel: () => openSheet(<CancellationSheet orders={orders} onSaved={onChanged} />),
+    reopen,
+    restore,
+  };
+}
