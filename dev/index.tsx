@@ -26,6 +26,7 @@ const services: Services = {
   // In a browser AsyncStorage is localStorage, so this is the phone's store on another backend.
   ledgerStore: new PagedLedgerStore(AsyncStorage),
   snapshotDirectory: new MemorySnapshotDirectory(),
+  deviceStorage: AsyncStorage,
   ...createBrowserFileServices(),
   contacts: createContactStandIn(SAMPLE_CONTACT),
   DatePicker: TypedDatePicker,

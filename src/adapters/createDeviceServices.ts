@@ -17,6 +17,7 @@ export function createDeviceServices(): Services {
   return {
     ledgerStore: new PagedLedgerStore(AsyncStorage),
     snapshotDirectory,
+    deviceStorage: AsyncStorage,
     files,
     contacts,
     DatePicker: NativeDatePicker,

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Day, Instant } from '../domain/calendar';
 import type { ThemePreference } from '../domain/ledger/settings';
+import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import type { LedgerStore } from '../storage/LedgerStore';
 import type { SnapshotDirectory } from '../storage/SnapshotDirectory';
 import type { FileService } from './FileService';
@@ -41,6 +42,8 @@ export interface SystemUiService {
 export interface Services {
   readonly ledgerStore: LedgerStore;
   readonly snapshotDirectory: SnapshotDirectory;
+  /** Holds drafts and the other values that belong to this installation. */
+  readonly deviceStorage: KeyValueStorage;
   readonly files: FileService;
   readonly contacts: ContactService;
   /** Opened as a sheet. It closes itself after `onPick` or a cancel. */

@@ -1,5 +1,6 @@
 import { EMPTY_LEDGER } from '../domain/ledger/ledger';
 import type { Services } from '../services/Services';
+import { DeviceState } from './DeviceState';
 import { LedgerSession } from './LedgerSession';
 import { SnapshotManager, type Snapshot } from './SnapshotManager';
 
@@ -9,6 +10,7 @@ export type OpenProblem = 'unreadable' | 'newerFormat' | 'emptied';
 export interface AppData {
   readonly session: LedgerSession;
   readonly snapshots: SnapshotManager;
+  readonly deviceState: DeviceState;
 }
 
 export interface OpenedLedger {
@@ -18,11 +20,15 @@ export interface OpenedLedger {
   readonly latestSnapshot?: Snapshot;
 }
 
-type StorageServices = Pick<Services, 'ledgerStore' | 'snapshotDirectory' | 'clock' | 'ids'>;
+type StorageServices = Pick<
+  Services,
+  'ledgerStore' | 'snapshotDirectory' | 'deviceStorage' | 'clock' | 'ids'
+>;
 
 export async function openLedger(services: StorageServices): Promise<OpenedLedger> {
   const { ledgerStore, snapshotDirectory, clock, ids } = services;
-  const result = await ledgerStore.open();
+  const deviceState = new DeviceState(services.deviceStorage);
+  const [result] = await Promise.all([ledgerStore.open(), deviceState.load()]);
   const ledger = result.status === 'opened' ? result.ledger : EMPTY_LEDGER;
   const data = {
     session: new LedgerSession(ledgerStore, ledger, () => ({
@@ -30,6 +36,7 @@ export async function openLedger(services: StorageServices): Promise<OpenedLedge
       createId: ids.createId,
     })),
     snapshots: new SnapshotManager(snapshotDirectory, clock.getNow),
+    deviceState,
   };
   if (result.status === 'opened') return { data, problem: null };
 

@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { createContactStandIn, SAMPLE_CONTACT } from '../../dev/standIns/contacts';
 import { MemoryCache } from '../../dev/standIns/MemoryCache';
+import { MemoryKeyValueStorage } from '../../dev/standIns/MemoryKeyValueStorage';
 import { MemorySnapshotDirectory } from '../../dev/standIns/MemorySnapshotDirectory';
 import { TypedDatePicker } from '../../dev/standIns/TypedDatePicker';
 import { App } from '../../src/App';
@@ -34,6 +35,7 @@ export async function renderApp({
   const services = {
     ledgerStore: new PagedLedgerStore(backend),
     snapshotDirectory: new MemorySnapshotDirectory(),
+    deviceStorage: new MemoryKeyValueStorage(),
     files: {
       createCacheFile: cache.createCacheFile,
       clearCache: cache.clearCache,

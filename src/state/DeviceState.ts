@@ -1,0 +1,81 @@
+import type { Instant } from '../domain/calendar';
+import { padJson, type KeyValueStorage } from '../storage/KeyValueStorage';
+import { retryRead } from '../storage/retryRead';
+import { Observable } from './Observable';
+import { TaskQueue } from './TaskQueue';
+
+export type DraftName = 'paperDraft' | 'orderDraft';
+
+export interface DeviceValues extends Partial<Record<DraftName, unknown>> {
+  readonly firstUsedAt?: Instant;
+}
+
+type ValueName = keyof DeviceValues;
+
+const KEY_PREFIX = 'device/';
+
+/** Small values that belong to this installation. They are no part of the ledger or of a backup. */
+export class DeviceState extends Observable {
+  private readonly queue = new TaskQueue();
+  private readonly unsavedNames = new Set<ValueName>();
+  private values: DeviceValues = {};
+
+  constructor(private readonly storage: KeyValueStorage) {
+    super();
+  }
+
+  /** Never rejects: a value that cannot be read is absent, and the ledger opens without it. */
+  async load(): Promise<void> {
+    for (const key of await retryRead(() => this.listKeys()).catch(() => [])) {
+      const value = await retryRead(() => this.readValue(key)).catch(() => undefined);
+      this.values = { ...this.values, [key.slice(KEY_PREFIX.length)]: value };
+    }
+  }
+
+  getValue<Name extends ValueName>(name: Name): DeviceValues[Name] {
+    return this.values[name];
+  }
+
+  /**
+   * Takes effect in memory at once, and never rejects. The write starts without a timer, because
+   * Android stops timers behind a picker. Calls during a write share the next one.
+   */
+  async setValue<Name extends ValueName>(name: Name, value: DeviceValues[Name]): Promise<void> {
+    if (value === this.values[name]) return;
+    this.values = { ...this.values, [name]: value };
+    this.unsavedNames.add(name);
+    this.notifyListeners();
+    // After a failure the name stays unsaved, so the next call writes it again.
+    await this.queue.enqueue(() => this.writeUnsavedValues()).catch(() => undefined);
+  }
+
+  /** Rejects when a value may remain on disk. */
+  clearValues(): Promise<void> {
+    this.values = {};
+    this.unsavedNames.clear();
+    this.notifyListeners();
+    return this.queue.enqueue(async () => this.removeKeys(await this.listKeys()));
+  }
+
+  private async listKeys(): Promise<string[]> {
+    return (await this.storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  }
+
+  private async readValue(key: string): Promise<unknown> {
+    return JSON.parse((await this.storage.getItem(key)) ?? '');
+  }
+
+  private async removeKeys(keys: readonly string[]): Promise<void> {
+    // AsyncStorage rejects an empty list of keys.
+    if (keys.length > 0) await this.storage.multiRemove(keys);
+  }
+
+  private async writeUnsavedValues(): Promise<void> {
+    for (const name of [...this.unsavedNames]) {
+      const value = this.values[name];
+      if (value === undefined) await this.removeKeys([KEY_PREFIX + name]);
+      else await this.storage.setItem(KEY_PREFIX + name, padJson(JSON.stringify(value)));
+      if (value === this.values[name]) this.unsavedNames.delete(name);
+    }
+  }
+}
