@@ -2,8 +2,10 @@ const PHONE_CHARACTERS = /^[\d\s().+\-–\u200e\u202a-\u202e]+$/;
 const VIETNAM_PREFIX = /^(?:\+84|0084|84(?=\d{9,11}$))0?/;
 
 // A mobile number has 9 digits after its prefix and a landline has 10.
+// A house number is no part of it: neither 84 before a whole number, nor the digits that would
+// complete a number that is too short ("090000001 5 Lê Lợi").
 const PHONE_IN_TEXT =
-  /(?<!\d|\d\.)(?:\(?\+?84\)?[ .-]?0?|\(?0)(?:[35789](?:[ .-]?\d){8}|2(?:\)?[ .-]?\d){9})(?!\d)/;
+  /(?<!\d|\d\.)(?!84 0)(?:\(?\+?84\)?[ .-]?0?|\(?0)(?:[35789](?:[ .-]?\d){8}|2(?:\)?[ .-]?\d){9})(?!\d|\/\d{1,4}(?!\d))(?<!\d\d \d|\d{8} \d\d)/;
 
 export interface PhoneMatch {
   readonly phone: string;

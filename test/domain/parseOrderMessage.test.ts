@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 
 import { parseOrderMessage } from '../../src/domain/orders/parseOrderMessage';
+import pastedMessages from '../fixtures/pasted-messages.json';
 import cases from '../fixtures/text-input.json';
 
 const LAN = { customerName: 'Đỗ Lan', phone: '0900000002', address: '5/12 Trần Phú, Đà Nẵng' };
 
-test.each(cases.parseOrderMessage)(
+test.each([...cases.parseOrderMessage, ...pastedMessages])(
   'parseOrderMessage reads the case $input',
   ({ input, expected }) => {
     expect(parseOrderMessage(input)).toEqual(expected);
@@ -28,6 +29,17 @@ test.each([
   'Người gửi: Shop A 0911111111\nNgười nhận: Đỗ Lan 0900000002\n5/12 Trần Phú, Đà Nẵng',
   '1 trà sữa ít đường\nĐỗ Lan\n0900000002\n5/12 Trần Phú, Đà Nẵng',
   '2 Trà Sữa\nĐỗ Lan\n0900000002\n5/12 Trần Phú, Đà Nẵng',
+  'Đỗ Lan 5/12 Trần Phú, Đà Nẵng 0900000002',
+  '0900000002 Đỗ Lan 5/12 Trần Phú, Đà Nẵng',
+  '5/12 Trần Phú, Đà Nẵng, Đỗ Lan, 0900000002',
+  '👤 Đỗ Lan\n📞 0900000002\n📍 5/12 Trần Phú, Đà Nẵng ❤️',
+  '1. Đỗ Lan\n2. 0900000002\n3. 5/12 Trần Phú, Đà Nẵng',
+  'Áo Thun Đen\nĐỗ Lan\n0900000002\n5/12 Trần Phú\nĐà Nẵng',
+  'Đỗ Lan\n5/12 Trần Phú\n0900000002\nĐà Nẵng',
+  'Đỗ Lan 0900000002 lấy 2 áo thun 5/12 Trần Phú, Đà Nẵng',
+  'Đỗ Lan 0900000002 mình ở 5/12 Trần Phú, Đà Nẵng ạ',
+  'Đỗ Lan 0900000002 đc 5/12 Trần Phú, Đà Nẵng',
+  'Người gửi: Shop A 0911111111\n9 Lê Duẩn, quận 1, Hồ Chí Minh\nNgười nhận: Đỗ Lan 0900000002\n5/12 Trần Phú, Đà Nẵng',
   'Tên hàng: Áo thun\nNgười nhận: Đỗ Lan\nĐịa chỉ: 5/12 Trần Phú\nĐà Nẵng\n0900000002',
 ])('parseOrderMessage reads the spelling %j', (text) => {
   expect(parseOrderMessage(text)).toEqual(LAN);
@@ -56,8 +68,100 @@ test.each([
   expect(parseOrderMessage(text).address).toBe(expected);
 });
 
+describe('under a name and a phone, parseOrderMessage', () => {
+  const findAddress = (text) => parseOrderMessage(`Mai\n0900000001\n${text}`).address;
+
+  test.each([
+    '25 le loi go vap',
+    '227 kim nguu',
+    '50K Trần Phú, quận 5',
+    '12, Lê Lợi, Bến Nghé',
+    '12 Trần Quý Cáp Phường Vạn Thạnh',
+    '5 Hàng Bún, Ba Đình',
+    'Hợp Châu Tam Đảo',
+    'thon dong xa an binh huyen nam sach',
+    'ấp 3, thị trấn Chợ Gạo, Tiền Giang',
+    'khóm 3, Cái Nước, Cà Mau',
+    'xã Mường Toong, huyện Mường Nhé',
+    'Tiệm bánh Hoa, 12 Lê Lợi, Q.1',
+    'A12.05 chung cư Sunrise, p.Tân Hưng, q7',
+    'số 05 ngõ 84 Kim Mã (cạnh trường mầm non)',
+  ])('keeps all of %j', (address) => {
+    expect(findAddress(address)).toBe(address);
+  });
+
+  test.each([
+    ['12 le loi\nben nghe\nq1', '12 le loi, ben nghe, q1'],
+    ['12 Lê Lợi\nBến Nghé', '12 Lê Lợi, Bến Nghé'],
+    ['Vinhomes Central Park\n208 Nguyễn Hữu Cảnh', 'Vinhomes Central Park, 208 Nguyễn Hữu Cảnh'],
+    ['25\nLê Lợi\nquận 5', '25, Lê Lợi, quận 5'],
+    ['5\nLê Lợi\nquận 5', '5, Lê Lợi, quận 5'],
+    ['Phòng 5\n12 Lê Lợi\nquận 5', 'Phòng 5, 12 Lê Lợi, quận 5'],
+  ])('joins the lines of %j', (text, expected) => {
+    expect(findAddress(text)).toBe(expected);
+  });
+
+  test.each([
+    '12 Lê Lợi quận 1 2 áo thun',
+    '12 Lê Lợi quận 1 áo thun trắng',
+    '12 Lê Lợi quận 1 lấy cho mình mẫu này',
+    '12 Lê Lợi quận 1. Giao giờ hành chính',
+    '12 Lê Lợi quận 1 (gọi trước khi giao)',
+    '12 Lê Lợi quận 1, 250k',
+    '12 Lê Lợi quận 1\n2 hộp bánh pía Sóc Trăng',
+    '12 Lê Lợi quận 1\nretinol obagi',
+    '12 Lê Lợi quận 1\n2 Bông Tẩy Trang',
+    '12 Lê Lợi quận 1\n10 móc khoá',
+    '12 Lê Lợi quận 1\n1kg đường phèn',
+    '2 retinol obagi\n12 Lê Lợi quận 1',
+    'cho mình 1 cà phê Đắk Lắk, 12 Lê Lợi quận 1',
+  ])('leaves the products and requests out of %j', (text) => {
+    expect(findAddress(text)).toBe('12 Lê Lợi quận 1');
+  });
+
+  test.each([
+    'Nem chua Thanh Hoá',
+    '2 ao thun den',
+    '2 quan jean',
+    'ca phe buon ma thuot 2 goi',
+    '2 retinol obagi',
+    'địa chỉ như cũ',
+    'ship về Hà Nội mất mấy ngày?',
+    '12 Lê Lợi, quận 1, Hồ Chí Minh\nhoặc\n5 Trần Phú, Hải Châu, Đà Nẵng',
+  ])('finds no address in %j', (text) => {
+    expect(findAddress(text)).toBeNull();
+  });
+});
+
+test.each([
+  ['Mai 090000001 5 Lê Lợi, quận 1', { phone: null, address: '5 Lê Lợi, quận 1' }],
+  ['Mai, Kim Mã ngõ 84 0900000001', { phone: '0900000001', address: 'Kim Mã ngõ 84' }],
+])(
+  'parseOrderMessage does not take the house number in %j for part of a phone',
+  (text, expected) => {
+    expect(parseOrderMessage(text)).toMatchObject(expected);
+  },
+);
+
+test.each([
+  'nguyen thi phuong thao',
+  'huyen trang',
+  'Hoàng Mai',
+  'Lê Trường Giang',
+  'Trà My',
+  'Cô 7',
+  'Chị Mận',
+  'Bảo Yến',
+])('parseOrderMessage reads %j before a phone as a name', (customerName) => {
+  expect(parseOrderMessage(`${customerName}\n0900000001`)).toEqual({
+    customerName,
+    phone: '0900000001',
+    address: null,
+  });
+});
+
 test('parseOrderMessage leaves the name empty when two lines could be it', () => {
-  expect(parseOrderMessage('Áo Thun Đen\nNguyễn Mai\n0900000001').customerName).toBeNull();
+  expect(parseOrderMessage('0900000001\nĐỗ Lan\nNguyễn Mai').customerName).toBeNull();
 });
 
 test('parseOrderMessage never throws', () => {

@@ -1,5 +1,5 @@
-import { findPhone } from '../phone';
-import { foldCharacters } from '../search';
+import { findPhone } from '../../phone';
+import { foldCharacters } from '../../search';
 
 export type MessageField = 'name' | 'phone' | 'address' | 'other';
 
@@ -9,7 +9,11 @@ export interface Segment {
   readonly text: string;
   /** The phone number that ends the segment. */
   readonly phone: string | null;
+  /** True when a phone number ends the segment, or is all of the next one. */
+  readonly isBeforePhone: boolean;
 }
+
+type Part = Omit<Segment, 'isBeforePhone'>;
 
 // These patterns run on folded text. A label that is also an everyday word needs its colon.
 const LABELS: Record<MessageField, RegExp> = {
@@ -17,9 +21,9 @@ const LABELS: Record<MessageField, RegExp> = {
     /nguoi gui|stk|so tai khoan|(?:ghi chu|note|ten (?:hang|san pham|sp)|san pham|sp|so luong|sl|size|mau|cod|tong)(?= ?:)/,
   name: /(?:ten (?:nguoi nhan|khach(?: hang)?|kh)|ho (?:va )?ten|nguoi nhan|(?:minh|em|toi|e) ten)(?: la)?|ten(?: (?:minh|em|toi))? la|(?:ten|khach(?: hang)?|name)(?= ?[:-])|^ten(?= )/,
   phone:
-    /(?:so dien thoai|so dt|sdt)(?: nguoi nhan)?|(?:dien thoai|dt|phone|tel|lien he|so)(?= ?:? ?[(+]?(?:0|84)\d)/,
+    /(?:so dien thoai|so dt|sdt)(?: nguoi nhan)?|(?:dien thoai|dt|phone|tel|lien he|lh|zalo|so)(?= ?:? ?[(+]{0,2}(?:0|84)(?:[ .)-]{0,2}\d){9})/,
   address:
-    /dia chi(?: (?:nguoi nhan|nhan|giao)(?: hang)?)?(?: la)?|d\/chi|d\/c|dchi|dc(?= ?[:\d]| \d)|address|(?:giao|ship|gui)(?: hang)? (?:den|toi|ve|qua)/,
+    /dia chi(?: (?:nguoi nhan|nhan|giao)(?: hang)?)?(?: la)?|d\/chi|d\/c|dchi|dc(?= ?:| \d+(?!\d| (?:ngay|tuan|thang)\b))|^dc(?= )|address|(?:giao|ship|gui)(?: hang)?(?: (?:cho|giup) (?:minh|em|e|chi|c|anh|toi))? (?:den|toi|ve|qua|tai)|(?:minh|em|chi|toi|nha) o(?= )/,
 };
 const FIELDS = Object.keys(LABELS) as MessageField[];
 const ANY_LABEL = new RegExp(
@@ -27,14 +31,17 @@ const ANY_LABEL = new RegExp(
   'g',
 );
 const EDGE_PUNCTUATION = /^[\s,.;:|/–-]+|[\s,.;:|/–-]+$/g;
-const TRAILING_PARTICLES = /(?:[ ,]+(?:nhé|nha|nhen|ạ|shop|ơi))+[.!]*$/;
+// A list number, or the time and the sender that a chat app puts before a copied message.
+const LINE_PREFIX = /^(?:\d[.)] |\[[\d/:., -]+\] ?(?:[^:\d]{1,40}: )?)/;
+// Mường Nhé is a district.
+const TRAILING_PARTICLES = /(?<![Mm][uư][oờ]ng)(?:[ ,]+(?:nhé|nhe|nha|nhá|nhen|ạ|shop|ơi))+[.!]*$/;
 
 function cleanText(text: string): string {
   return text.replace(EDGE_PUNCTUATION, '').replace(TRAILING_PARTICLES, '').replace(/\s+/g, ' ');
 }
 
 /** Text after a phone number no longer belongs to the label before it. */
-function splitAtPhones(field: MessageField | null, text: string): Segment[] {
+function splitAtPhones(field: MessageField | null, text: string): Part[] {
   const match = findPhone(text);
   if (match === null) return [{ field, text: cleanText(text), phone: null }];
   return [
@@ -43,8 +50,8 @@ function splitAtPhones(field: MessageField | null, text: string): Segment[] {
   ];
 }
 
-function splitLine(line: string): Segment[] {
-  const segments: Segment[] = [];
+function splitLine(line: string): Part[] {
+  const segments: Part[] = [];
   let field: MessageField | null = null;
   let start = 0;
   for (const match of foldCharacters(line).matchAll(ANY_LABEL)) {
@@ -58,8 +65,13 @@ function splitLine(line: string): Segment[] {
 /** Cuts an NFC message at line ends, labels and phone numbers. */
 export function splitMessage(message: string): Segment[] {
   return message
+    .replace(/\u00a0/g, ' ')
     .replace(/:[ \t]*\r?\n/g, ': ')
     .split(/[\r\n]+/)
-    .flatMap((line) => splitLine(line.trim()))
-    .filter(({ text, phone }) => text !== '' || phone !== null);
+    .flatMap((line) => splitLine(line.trim().replace(LINE_PREFIX, '')))
+    .filter(({ text, phone }) => text !== '' || phone !== null)
+    .map((part, index, parts) => ({
+      ...part,
+      isBeforePhone: part.phone !== null || parts[index + 1]?.text === '',
+    }));
 }
