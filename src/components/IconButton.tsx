@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import {
+  FLOATING_BUTTON_SIZE,
+  FLOATING_MARGIN,
+  SCREEN_MARGIN,
+  TOUCH_TARGET_SIZE,
+} from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
+import { useFloatingButtonCorner } from './screen/Screen';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -10,6 +16,8 @@ interface IconButtonProps {
   readonly label: string;
   readonly onPress: () => void;
   readonly variant?: 'filled' | 'plain' | 'floating';
+  /** For a stepper, which may be pressed quickly. */
+  readonly isRepeatable?: boolean;
 }
 
 const ICON_COLORS = { filled: 'text', plain: 'textSecondary', floating: 'onPrimary' } as const;
@@ -19,10 +27,17 @@ export function IconButton({
   label,
   onPress,
   variant = 'filled',
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
+  useFloatingButtonCorner(variant === 'floating');
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.button, styles[variant]]}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      isRepeatable={isRepeatable}
+      style={[styles.button, styles[variant]]}
+    >
       <Icon name={icon} color={ICON_COLORS[variant]} size={variant === 'floating' ? 26 : 22} />
     </Touchable>
   );
@@ -41,9 +56,9 @@ const useStyles = createStylesHook((colors) => ({
   floating: {
     position: 'absolute',
     right: SCREEN_MARGIN,
-    bottom: 16,
-    width: 56,
-    height: 56,
+    bottom: FLOATING_MARGIN,
+    width: FLOATING_BUTTON_SIZE,
+    height: FLOATING_BUTTON_SIZE,
     backgroundColor: colors.primary,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },

@@ -18,6 +18,7 @@ export function PeriodStepper({ title, canStepForward, onStep }: PeriodStepperPr
   return (
     <Row gap={4}>
       <IconButton
+        isRepeatable
         icon="chevron-left"
         label={t('common.previousPeriod')}
         onPress={() => onStep(-1)}
@@ -28,7 +29,12 @@ export function PeriodStepper({ title, canStepForward, onStep }: PeriodStepperPr
         </AppText>
       </Fill>
       {canStepForward ? (
-        <IconButton icon="chevron-right" label={t('common.nextPeriod')} onPress={() => onStep(1)} />
+        <IconButton
+          isRepeatable
+          icon="chevron-right"
+          label={t('common.nextPeriod')}
+          onPress={() => onStep(1)}
+        />
       ) : (
         <View style={{ width: TOUCH_TARGET_SIZE }} />
       )}

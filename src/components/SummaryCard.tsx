@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatMoney } from '../domain/money';
-import { RADII } from '../theme/metrics';
+import { RADII, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { createStylesHook, useColors } from '../theme/theme';
 import { DisplayAmount } from './AmountText';
 import { AppText } from './AppText';
@@ -13,11 +14,18 @@ import { Fill, Row } from './layout';
 import { TotalsLine } from './TotalsBox';
 import { Touchable } from './Touchable';
 
+interface PillStepper {
+  readonly canStepForward: boolean;
+  readonly onStep: (direction: -1 | 1) => void;
+}
+
 interface SummaryCardProps {
   readonly title: string;
   readonly amount: number;
   readonly pillText: string;
   readonly pillAction?: { icon: IconName; label: string; onPress: () => void };
+  /** Puts previous and next buttons around `pillText`. */
+  readonly stepper?: PillStepper;
   readonly children?: ReactNode;
 }
 
@@ -29,6 +37,7 @@ export function SummaryCard({
   amount,
   pillText,
   pillAction,
+  stepper,
   children,
 }: SummaryCardProps): ReactElement {
   const styles = useStyles();
@@ -75,12 +84,41 @@ export function SummaryCard({
             {pillLabel}
           </Touchable>
         ) : (
-          <View style={styles.pill}>{pillLabel}</View>
+          <View style={[styles.pill, stepper && styles.stepperPill]}>
+            {stepper ? <StepButton direction={-1} {...stepper} /> : null}
+            {pillLabel}
+            {stepper ? <StepButton direction={1} {...stepper} /> : null}
+          </View>
         )}
         {divider}
       </Row>
       {children ? <View style={styles.details}>{children}</View> : null}
     </LinearGradient>
+  );
+}
+
+function StepButton({
+  direction,
+  canStepForward,
+  onStep,
+}: PillStepper & { direction: -1 | 1 }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isDisabled = direction === 1 && !canStepForward;
+  return (
+    <Touchable
+      isRepeatable
+      aria-label={t(direction === 1 ? 'common.nextPeriod' : 'common.previousPeriod')}
+      disabled={isDisabled}
+      onPress={() => onStep(direction)}
+      style={[styles.stepButton, isDisabled && styles.disabled]}
+    >
+      <Icon
+        name={direction === 1 ? 'chevron-right' : 'chevron-left'}
+        color="summaryEnd"
+        size={20}
+      />
+    </Touchable>
   );
 }
 
@@ -108,5 +146,16 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.onSummary,
   },
+  stepperPill: { gap: 0, paddingHorizontal: 0 },
+  // The negative margins keep a full touch target inside a pill of the usual size.
+  stepButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    marginHorizontal: -6,
+    marginVertical: -12,
+  },
+  disabled: { opacity: 0.3 },
   details: { gap: 4, marginTop: 4 },
 }));

@@ -1,19 +1,13 @@
-import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MOTION_MILLISECONDS, RADII } from '../theme/metrics';
-import { createStylesHook } from '../theme/theme';
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { Icon } from './Icon';
 import type { LabelledAction } from './Notice';
-import { Touchable } from './Touchable';
 import { useRequiredContext } from './useRequiredContext';
 
-interface Toast {
+export interface Toast {
   readonly message: string;
+  /** A second line that names who or what changed. */
+  readonly detail?: string;
   readonly isError?: boolean;
   readonly action?: LabelledAction;
 }
@@ -21,55 +15,21 @@ interface Toast {
 /** Replaces any visible toast, and returns a function that hides this one. */
 type ShowToast = (toast: Toast) => () => void;
 
-const ToastContext = createContext<ShowToast | null>(null);
+const ShowToastContext = createContext<ShowToast | null>(null);
 const HideToastContext = createContext<(() => void) | null>(null);
+const VisibleToastContext = createContext<Toast | null>(null);
 
 const SHORT_MILLISECONDS = 2_500;
 const LONG_MILLISECONDS = 6_000;
-const TOAST_IN = FadeInUp.duration(MOTION_MILLISECONDS);
-const TOAST_OUT = FadeOutUp.duration(MOTION_MILLISECONDS);
 
-function ToastCard({ toast, onHide }: { toast: Toast; onHide: () => void }): ReactElement {
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const { message, isError = false, action } = toast;
-  return (
-    <Animated.View
-      role="status"
-      entering={TOAST_IN}
-      exiting={TOAST_OUT}
-      style={[styles.toast, { top: top + 8 }]}
-    >
-      <Touchable onPress={onHide} style={styles.message}>
-        <Icon
-          name={isError ? 'alert-circle' : 'check-circle'}
-          color={isError ? 'danger' : 'success'}
-          size={24}
-        />
-        <AppText isCompact variant="label">
-          {message}
-        </AppText>
-      </Touchable>
-      {action ? (
-        <Button
-          variant="link"
-          label={action.label}
-          onPress={() => {
-            onHide();
-            action.onPress();
-          }}
-        />
-      ) : null}
-    </Animated.View>
-  );
-}
-
+/** Holds the toast. The front screen or sheet draws it, since only that knows where there is room. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
 
   const showToast: ShowToast = (nextToast) => {
+    const { message, detail } = nextToast;
     setToast(nextToast);
-    AccessibilityInfo.announceForAccessibility(nextToast.message);
+    AccessibilityInfo.announceForAccessibility(detail ? `${message}, ${detail}` : message);
     return () => setToast((visibleToast) => (visibleToast === nextToast ? null : visibleToast));
   };
 
@@ -83,35 +43,33 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   }, [toast]);
 
   return (
-    <ToastContext value={showToast}>
-      <HideToastContext value={hideToast}>{children}</HideToastContext>
-      {toast ? <ToastCard toast={toast} onHide={hideToast} /> : null}
-    </ToastContext>
+    <ShowToastContext value={showToast}>
+      <HideToastContext value={hideToast}>
+        <VisibleToastContext value={toast}>{children}</VisibleToastContext>
+      </HideToastContext>
+    </ShowToastContext>
   );
 }
 
+interface ToastScopeProps {
+  /** False while `children` lie behind another screen or sheet, which then draws the toast. */
+  readonly isInFront: boolean;
+  readonly children: ReactNode;
+}
+
+export function ToastScope({ isInFront, children }: ToastScopeProps): ReactElement {
+  const toast = useVisibleToast();
+  return <VisibleToastContext value={isInFront ? toast : null}>{children}</VisibleToastContext>;
+}
+
+export function useVisibleToast(): Toast | null {
+  return use(VisibleToastContext);
+}
+
 export function useShowToast(): ShowToast {
-  return useRequiredContext(ToastContext);
+  return useRequiredContext(ShowToastContext);
 }
 
 export function useHideToast(): () => void {
   return useRequiredContext(HideToastContext);
 }
-
-const useStyles = createStylesHook((colors) => ({
-  toast: {
-    position: 'absolute',
-    left: 16,
-    right: 16,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 16,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADII.totals,
-    backgroundColor: colors.surface,
-    boxShadow: `0 4px 16px ${colors.shadow}`,
-  },
-  message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 14 },
-}));

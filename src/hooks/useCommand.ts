@@ -9,6 +9,8 @@ import { useAppData } from './useLedger';
 interface CommandOptions {
   /** Shown in a toast that offers to undo the command. */
   readonly undoMessage?: string;
+  /** The toast's second line, which names who or what changed. */
+  readonly undoDetail?: string;
   readonly onSuccess?: (commit: Commit) => void;
 }
 
@@ -37,9 +39,9 @@ export function useCommand(): CommandRunner {
       onSuccess?.();
     });
 
-  const offerUndo = (commit: Commit, message: string): void => {
+  const offerUndo = (commit: Commit, message: string, detail?: string): void => {
     const action = { label: t('common.undo'), onPress: () => undo(commit) };
-    const hideToast = showToast({ message, action });
+    const hideToast = showToast({ message, detail, action });
     // An undo is valid only until the next commit.
     const unsubscribe = session.subscribe(() => {
       unsubscribe();
@@ -47,10 +49,14 @@ export function useCommand(): CommandRunner {
     });
   };
 
-  const execute: CommandRunner['execute'] = (command, input, { undoMessage, onSuccess } = {}) =>
+  const execute: CommandRunner['execute'] = (
+    command,
+    input,
+    { undoMessage, undoDetail, onSuccess } = {},
+  ) =>
     run(async () => {
       const commit = await session.execute(command, input);
-      if (undoMessage !== undefined) offerUndo(commit, undoMessage);
+      if (undoMessage !== undefined) offerUndo(commit, undoMessage, undoDetail);
       onSuccess?.(commit);
     });
   return { isSaving: isRunning, execute, undo };

@@ -6,6 +6,7 @@ import { useTheme } from 'styled-components/native';
 import { SheetProvider } from '../components/sheets/SheetProvider';
 import type { Theme } from '../theme/theme';
 import { FONT_FAMILIES } from '../theme/typography';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { ScreenTable, StackParams } from './routes';
 import { DEBT_SCREENS } from './stacks/debtScreens';
 import { DEBT_TOOL_SCREENS } from './stacks/debtToolScreens';
@@ -24,6 +25,8 @@ const SCREENS: ScreenTable<Omit<StackParams, 'Tabs'>> = {
   ...MARKETPLACE_SCREENS,
   ...TAX_SCREENS,
 };
+// From iOS 26 the back swipe covers the whole screen by default, and takes the swipes of rows.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const NAVIGATION_FONT = { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal' } as const;
 
 function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
@@ -46,7 +49,7 @@ export function AppNavigator(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <SheetProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {Object.entries(SCREENS).map(([name, component]) => (
             <Stack.Screen

@@ -1,5 +1,6 @@
 import {
   createBottomTabNavigator,
+  type BottomTabBarButtonProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
@@ -7,12 +8,15 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
 import { DebtOverviewScreen } from '../screens/debts/overview/DebtOverviewScreen';
 import { OrderListScreen } from '../screens/orders/list/OrderListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useDraftScreens } from '../screens/startup/useDraftScreens';
 import { TaxScreen } from '../screens/tax/TaxScreen';
 import { useColors } from '../theme/theme';
 import { FONT_FAMILIES, TEXT_STYLES } from '../theme/typography';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -37,14 +41,34 @@ function createTabOptions(
   };
 }
 
+/** The default button would take the second tap on a footer button that returns to the tabs. */
+function renderTabButton(props: BottomTabBarButtonProps): ReactElement {
+  return (
+    <Touchable
+      role={props.role}
+      aria-label={props['aria-label']}
+      aria-selected={props['aria-selected']}
+      accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
+      accessibilityShowsLargeContentViewer
+      onPress={props.onPress}
+      style={props.style}
+    >
+      {props.children}
+    </Touchable>
+  );
+}
+
 export function TabNavigator(): ReactElement {
+  useDraftScreens();
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
+        tabBarButton: renderTabButton,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',

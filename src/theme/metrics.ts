@@ -1,7 +1,10 @@
 export const SCREEN_MARGIN = 20;
 export const TOUCH_TARGET_SIZE = 44;
 export const FIELD_HEIGHT = 48;
-/** Lets the last row of a list scroll clear of the floating button. */
+export const FLOATING_BUTTON_SIZE = 56;
+/** The gap under a floating button or a toast. */
+export const FLOATING_MARGIN = 16;
+/** Lets the end of a screen scroll clear of a floating button or a toast. */
 export const FLOATING_BUTTON_CLEARANCE = 96;
 export const MOTION_MILLISECONDS = 200;
 

@@ -1,8 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { DOUBLE_TAP_MILLISECONDS } from '../../src/components/doubleTap';
+
 /** 18:00 on Sunday 10 January 2027 in Vietnam. */
 const START_TIME = new Date('2027-01-10T11:00:00.000Z');
-const CONTROL_ROLES = ['radio', 'checkbox', 'tab', 'link'];
+const CONTROL_ROLES = ['radio', 'checkbox', 'switch', 'tab', 'link'];
 
 /** Operates the app by role and label, as its owner would. */
 class AppDriver {
@@ -27,8 +29,12 @@ class AppDriver {
     return this.page.getByRole('textbox', options).or(this.page.getByRole('searchbox', options));
   }
 
+  /** Advances the page's clock before each press, so that two presses are never a double tap. */
   async press(...names) {
-    for (const name of names) await this.getControl(name).click();
+    for (const name of names) {
+      await this.page.clock.fastForward(DOUBLE_TAP_MILLISECONDS);
+      await this.getControl(name).click();
+    }
   }
 
   async fill(textsByLabel) {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-const CONTROL_ROLE = /^(button|radio|checkbox|tab)$/;
+const CONTROL_ROLE = /^(button|radio|checkbox|switch|tab)$/;
 
 export function findControl(name) {
   return screen.findAllByRole(CONTROL_ROLE, { name }).then((controls) => controls[0]);
@@ -18,8 +18,11 @@ export function fireAndSettle(element, eventName, ...eventArguments) {
   });
 }
 
+/** Has no position, like a screen reader's press, so it is never taken for a double tap. */
+const PRESS_EVENT = { nativeEvent: {} };
+
 export async function press(...names) {
-  for (const name of names) await fireAndSettle(await findControl(name), 'press');
+  for (const name of names) await fireAndSettle(await findControl(name), 'press', PRESS_EVENT);
 }
 
 export async function fill(textsByLabel) {
@@ -63,7 +66,7 @@ export function createDeferred() {
 export async function pressTwice(name) {
   const control = await findControl(name);
   await act(async () => {
-    fireEvent.press(control);
-    fireEvent.press(control);
+    fireEvent.press(control, PRESS_EVENT);
+    fireEvent.press(control, PRESS_EVENT);
   });
 }

@@ -64,6 +64,7 @@ function Key({ value, height, onPressKey }: KeyProps): ReactElement {
   };
   return (
     <Touchable
+      isRepeatable
       aria-label={labels[value] ?? value}
       onPress={() => onPressKey(value)}
       onLongPress={value === 'backspace' ? () => onPressKey('clear') : undefined}

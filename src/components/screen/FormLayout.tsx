@@ -1,10 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN } from '../../theme/metrics';
-import { createStylesHook } from '../../theme/theme';
+import { FLOATING_BUTTON_CLEARANCE, SCREEN_MARGIN } from '../../theme/metrics';
 import { Screen } from './Screen';
 
 interface FormLayoutProps {
@@ -29,7 +28,6 @@ export function FormLayout({
   children,
   renderList,
 }: FormLayoutProps): ReactElement {
-  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -47,32 +45,17 @@ export function FormLayout({
   const contentContainerStyle = [
     styles.content,
     !header && styles.centered,
-    !footer && { paddingBottom: bottom + 24 },
+    { paddingBottom: FLOATING_BUTTON_CLEARANCE + (footer ? 0 : bottom) },
   ];
   return (
-    <Screen>
+    <Screen footer={footer} onFooterHeightChange={setFooterHeight}>
       {header}
       {renderList?.(renderScrollView) ?? renderScrollView({ children, contentContainerStyle })}
-      {footer ? (
-        <KeyboardStickyView
-          offset={{ opened: bottom }}
-          style={[styles.footer, { paddingBottom: bottom }]}
-        >
-          <View
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={styles.footerContent}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      ) : null}
     </Screen>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 24 },
+const styles = StyleSheet.create({
+  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
   centered: { flexGrow: 1, justifyContent: 'center' },
-  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.background },
-  footerContent: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
-}));
+});

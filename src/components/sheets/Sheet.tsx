@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
@@ -11,6 +11,9 @@ import { createStylesHook } from '../../theme/theme';
 import { AppText, Caption } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Fill, Row } from '../layout';
+import { useVisibleToast } from '../Toast';
+import { ToastCard } from '../ToastCard';
+import { Touchable } from '../Touchable';
 import { useAndroidBackButton } from '../useAndroidBackButton';
 import { useCloseSheet } from './SheetProvider';
 
@@ -68,7 +71,8 @@ export function Sheet({
           keyboardVerticalOffset={-bottom}
           style={[styles.container, { paddingTop: top + 8 }]}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+          <Touchable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+          <SheetToast />
           <View
             style={[styles.sheet, Boolean(list) && styles.fill, { paddingBottom: bottom + 12 }]}
           >
@@ -108,10 +112,22 @@ export function Sheet({
   );
 }
 
+/** Sits above the sheet, and shortens a sheet that fills the screen, so it covers none of it. */
+function SheetToast(): ReactElement | null {
+  const styles = useStyles();
+  const toast = useVisibleToast();
+  return toast ? (
+    <View style={styles.toast}>
+      <ToastCard toast={toast} />
+    </View>
+  ) : null;
+}
+
 const useStyles = createStylesHook((colors) => ({
   fill: { flex: 1 },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
   container: { flex: 1, justifyContent: 'flex-end' },
+  toast: { marginHorizontal: SCREEN_MARGIN, marginBottom: 8 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,

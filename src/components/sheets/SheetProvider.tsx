@@ -1,7 +1,7 @@
 import { createContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { useHideToast } from '../Toast';
+import { ToastScope, useHideToast } from '../Toast';
 import { useRequiredContext } from '../useRequiredContext';
 
 /** Opens `sheet` above any open ones. The sheet owns its state and closes itself. */
@@ -17,8 +17,8 @@ const OpenSheetContext = createContext<OpenSheet | null>(null);
 const CloseSheetContext = createContext<(() => void) | null>(null);
 
 /**
- * Draws sheets in the app's own view tree. A native `Modal` would hide toasts, and iOS could not
- * present a picker or the share sheet while one is being dismissed.
+ * Draws sheets in the app's own view tree. With a native `Modal`, iOS could not present a picker
+ * or the share sheet while one is being dismissed.
  */
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
   const [stack, setStack] = useState<readonly StackEntry[]>([]);
@@ -32,18 +32,15 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
       setStack((entries) => entries.filter((entry) => entry.key !== key));
     };
     Keyboard.dismiss();
-    // An earlier undo offer would cover the sheet's close button, and change the data under it.
+    // An earlier undo offer would change the data under the sheet.
     hideToast();
-    // A double tap must not open the same sheet twice.
-    setStack((entries) =>
-      entries.at(-1)?.sheet.type === sheet.type ? entries : [...entries, { key, sheet, close }],
-    );
+    setStack((entries) => [...entries, { key, sheet, close }]);
   };
 
   return (
     <OpenSheetContext value={openSheet}>
       <View collapsable={false} aria-hidden={stack.length > 0} style={styles.content}>
-        {children}
+        <ToastScope isInFront={stack.length === 0}>{children}</ToastScope>
       </View>
       {stack.map(({ key, sheet, close }, index) => (
         <View
@@ -52,7 +49,9 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
           aria-hidden={index < stack.length - 1}
           style={StyleSheet.absoluteFill}
         >
-          <CloseSheetContext value={close}>{sheet}</CloseSheetContext>
+          <ToastScope isInFront={index === stack.length - 1}>
+            <CloseSheetContext value={close}>{sheet}</CloseSheetContext>
+          </ToastScope>
         </View>
       ))}
     </OpenSheetContext>
