@@ -30,3 +30,8 @@ export function calculateFeeShares(totals: SettledTotals, receivedAmount: number
   const customerShare = Math.min(totals.customerShippingTotal, fees - returnFees);
   return { returnFees, customerShare, shopShare: fees - returnFees - customerShare };
 }
+
+/** Returns the order's COD amount or, if it is cancelled, its return fee. */
+export function getSettlementAmount(order: Order): number {
+  return order.status === 'cancelled' ? (order.returnFee ?? 0) : calculateOrderTotals(order).cod;
+}

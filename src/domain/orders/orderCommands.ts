@@ -99,7 +99,10 @@ export function updateOrder(
   }
   // The channel is part of an imported order's identity: changing it would allow a duplicate.
   const channel = previousOrder.externalId === undefined ? input.channel : previousOrder.channel;
-  const fields = normalizeFields({ trackingNumber, ...input, channel }, context);
+  const fields = normalizeFields(
+    { ...input, channel, trackingNumber: input.trackingNumber ?? trackingNumber },
+    context,
+  );
   return [putRecord('orders', { ...previousOrder, ...fields, updatedAt: context.now })];
 }
 

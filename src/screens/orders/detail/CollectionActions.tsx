@@ -11,21 +11,23 @@ import { useCommand } from '../../../hooks/useCommand';
 import { useOpenPaymentQr } from '../../payments/PaymentQrSheet';
 import { RecordDebtSheet } from './RecordDebtSheet';
 
-/** The ways to collect an order's COD amount. Renders nothing when none is due. */
-export function CollectionActions({ order }: { order: Order }): ReactElement | null {
+/** The ways to collect an order's COD amount. */
+export function CollectionActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const openPaymentQr = useOpenPaymentQr();
   const { execute } = useCommand();
   const { cod } = calculateOrderTotals(order);
-  if (cod === 0 || order.status === 'cancelled') return null;
 
   function openQr(): void {
     openPaymentQr({
       amount: cod,
       caption: t('orders.detail.qrCaption', { name: order.customerName, code: order.code }),
       purpose: order.code,
-      onReceived: () => execute(markOrderPaid, order.id, { undoMessage: t('orders.detail.paid') }),
+      onReceived: () =>
+        execute(markOrderPaid, order.id, {
+          undoMessage: t('orders.detail.paidOrder', { code: order.code }),
+        }),
     });
   }
 

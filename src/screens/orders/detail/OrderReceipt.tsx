@@ -6,13 +6,14 @@ import { Caption } from '../../../components/AppText';
 import { DashedLine } from '../../../components/DashedLine';
 import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
 import { formatMoney } from '../../../domain/money';
-import { calculateLineTotal } from '../../../domain/orders/totals';
-import type { Order } from '../../../domain/orders/types';
+import { calculateLineTotal, calculateOrderTotals } from '../../../domain/orders/totals';
 import { formatItem } from '../../../formatters/formatCourierSummary';
-import { CodLine, OrderTotalLines } from '../OrderTotalLines';
+import { OrderTotalLines } from '../OrderTotalLines';
+import { getLeadKind, type OrderPartProps } from './OrderSummary';
 
-export function OrderReceipt({ order }: { order: Order }): ReactElement {
+export function OrderReceipt({ order, codState }: OrderPartProps): ReactElement {
   const { t } = useTranslation();
+  const leadKind = getLeadKind({ order, codState });
   return (
     <TotalsBox>
       {order.items.map((item) => (
@@ -34,10 +35,17 @@ export function OrderReceipt({ order }: { order: Order }): ReactElement {
       ) : null}
       <DashedLine />
       <OrderTotalLines order={order} />
-      {order.prepaid > 0 ? (
+      {order.prepaid > 0 && order.externalId === undefined ? (
         <TotalsLine label={t('orders.totals.prepaid')} value={formatMoney(-order.prepaid)} />
       ) : null}
-      <CodLine order={order} />
+      {leadKind === 'cancelled' || leadKind === 'marketplace' ? null : (
+        <TotalsLine
+          isStrong
+          valueColor="primary"
+          label={t(leadKind === 'debt' ? 'orders.detail.lead.debt' : 'orders.totals.cod')}
+          value={formatMoney(calculateOrderTotals(order).cod)}
+        />
+      )}
     </TotalsBox>
   );
 }

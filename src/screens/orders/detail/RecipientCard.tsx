@@ -19,17 +19,21 @@ export function RecipientCard({ order }: { order: Order }): ReactElement {
   const shopName = useSetting('shopName');
   const copyText = useCopyText();
   const dialPhone = useDialPhone();
-  const { phone } = order;
+  const { phone, status, customerName, externalId } = order;
+  const name = order.buyerUsername ?? customerName;
   const details = [
+    externalId && `${t('orders.detail.externalId')}: ${externalId}`,
+    name !== customerName && `${t('orders.courier.recipient')}: ${customerName}`,
     order.address,
-    order.externalId && `${t('orders.detail.externalId')}: ${order.externalId}`,
-    order.trackingNumber && `${t('orders.courier.trackingNumber')}: ${order.trackingNumber}`,
     order.note && `${t('common.note')}: ${order.note}`,
-  ];
+  ].filter(Boolean);
+  // Both texts name an amount to collect. A platform tells its own courier and buyer.
+  const hasCopyActions =
+    (status === 'pending' || status === 'shipping') && externalId === undefined;
   return (
     <Card gap={4}>
       <WrapRow style={{ justifyContent: 'space-between' }}>
-        <AppText variant="emphasis">{order.customerName}</AppText>
+        <AppText variant="emphasis">{name}</AppText>
         <ChannelBadge channel={order.channel} />
       </WrapRow>
       {phone === null ? null : (
@@ -44,15 +48,20 @@ export function RecipientCard({ order }: { order: Order }): ReactElement {
           </AppText>
         </Touchable>
       )}
-      <Caption selectable style={{ marginBottom: 6 }}>
-        {details.filter(Boolean).join('\n')}
-      </Caption>
-      <Button
-        variant="tinted"
-        icon="content-copy"
-        label={t('orders.detail.copy')}
-        onPress={() => copyText(formatCourierSummary(order, shopName), t('orders.detail.copied'))}
-      />
+      {details.length > 0 ? <Caption selectable>{details.join('\n')}</Caption> : null}
+      {hasCopyActions ? (
+        <WrapRow style={{ marginTop: 6 }}>
+          <Button
+            isExpanded
+            variant="tinted"
+            icon="content-copy"
+            label={t('orders.detail.copy')}
+            onPress={() =>
+              copyText(formatCourierSummary(order, shopName), t('orders.detail.copied'))
+            }
+          />
+        </WrapRow>
+      ) : null}
     </Card>
   );
 }

@@ -1,0 +1,78 @@
+import { addDays, getDay, getStartOfDay, type Day } from '../calendar';
+import type { Ledger } from '../ledger/types';
+import { groupBy } from '../lists';
+import type { Order } from '../orders/types';
+import { compareText } from '../text';
+import { sumCod } from './codFees';
+import { getCodState } from './codState';
+import { createOrderFilter } from './createOrderFilter';
+import { getCancelledAt, listOrdersWithReturnFee } from './returns';
+
+export interface CodBalance {
+  /** Delivered orders whose COD amount has not arrived, newest first. */
+  readonly heldOrders: readonly Order[];
+  readonly heldTotal: number;
+  /** The earliest completion day of `heldOrders`. */
+  readonly oldestDay: Day | null;
+  /** Orders on their way with a COD amount. */
+  readonly shippingOrders: readonly Order[];
+  readonly shippingTotal: number;
+}
+
+export interface CourierBalance extends CodBalance {
+  readonly courier: string;
+}
+
+export interface CodOverview extends CodBalance {
+  /** The courier that holds the most comes first. */
+  readonly couriers: readonly CourierBalance[];
+}
+
+/** An older return fee that no receipt deducted was paid in another way. */
+const DEDUCTION_DAY_COUNT = 45;
+
+const listUnsettledOrders = createOrderFilter(
+  ({ courier, codReceiptId }) => courier !== undefined && codReceiptId === undefined,
+);
+
+function calculateCodBalance(orders: readonly Order[]): CodBalance {
+  const heldOrders = orders.filter(({ status }) => status === 'completed');
+  const shippingOrders = orders.filter(({ status }) => status === 'shipping');
+  const [oldestInstant] = heldOrders.flatMap(({ completedAt }) => completedAt ?? []).sort();
+  return {
+    heldOrders,
+    heldTotal: sumCod(heldOrders),
+    oldestDay: oldestInstant === undefined ? null : getDay(oldestInstant),
+    shippingOrders,
+    shippingTotal: sumCod(shippingOrders),
+  };
+}
+
+/** Tells whether a payment by `order.courier` can include the order's COD amount or return fee. */
+export function canSettleOrder(ledger: Ledger, order: Order): boolean {
+  if (order.courier === undefined || order.codReceiptId !== undefined) return false;
+  if (order.status === 'cancelled') return order.returnFee !== undefined;
+  const codState = getCodState(ledger, order);
+  return codState === 'held' || (codState === 'toCollect' && order.status === 'shipping');
+}
+
+export function getCodOverview(ledger: Ledger): CodOverview {
+  const orders = listUnsettledOrders(ledger.orders).filter(
+    (order) => order.status !== 'cancelled' && canSettleOrder(ledger, order),
+  );
+  const couriers = [...groupBy(orders, ({ courier = '' }) => courier)]
+    .map(([courier, courierOrders]) => ({ courier, ...calculateCodBalance(courierOrders) }))
+    .sort(
+      (left, right) => right.heldTotal - left.heldTotal || compareText(left.courier, right.courier),
+    );
+  return { ...calculateCodBalance(orders), couriers };
+}
+
+/** Returns the cancelled orders whose return fee `courier` may deduct from its next payment. */
+export function listDeductibleReturns(ledger: Ledger, courier: string, today: Day): Order[] {
+  const start = getStartOfDay(addDays(today, -DEDUCTION_DAY_COUNT));
+  return listOrdersWithReturnFee(ledger.orders).filter(
+    (order) =>
+      order.courier === courier && canSettleOrder(ledger, order) && getCancelledAt(order) >= start,
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { AmountText } from '../../components/AmountText';
+import { AppText, Caption } from '../../components/AppText';
+import { SplitRow } from '../../components/layout';
+import { getSettlementAmount } from '../../domain/couriers/codFees';
+import { formatMoney } from '../../domain/money';
+import type { Order } from '../../domain/orders/types';
+
+interface ParcelContentProps {
+  readonly order: Order;
+  /** Goes under the amount. */
+  readonly children: ReactNode;
+}
+
+/** An order with its COD amount or, if it is cancelled, with its return fee as a deduction. */
+export function ParcelContent({ order, children }: ParcelContentProps): ReactElement {
+  const sign = order.status === 'cancelled' ? -1 : 1;
+  return (
+    <>
+      <SplitRow
+        trailing={<AmountText>{formatMoney(sign * getSettlementAmount(order))}</AmountText>}
+      >
+        <AppText variant="emphasis" numberOfLines={2}>
+          {order.customerName}
+        </AppText>
+      </SplitRow>
+      <SplitRow trailing={children}>
+        <Caption>{[order.code, order.trackingNumber].filter(Boolean).join(' · ')}</Caption>
+      </SplitRow>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '../../../components/sheets/Sheet';
+import { useCloseSheet } from '../../../components/sheets/SheetProvider';
+import {
+  setCourier,
+  setTrackingNumbers,
+  type CourierChoice,
+} from '../../../domain/couriers/shippingCommands';
+import { normalizeTrackingNumber } from '../../../domain/orders/orderRules';
+import type { Order } from '../../../domain/orders/types';
+import { useCommand } from '../../../hooks/useCommand';
+import { CourierChips } from '../../couriers/CourierChips';
+import { SingleFieldSheet } from '../../shared/SingleFieldSheet';
+
+export function TrackingNumberSheet({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const close = useCloseSheet();
+  const { execute, isSaving } = useCommand();
+
+  function saveTrackingNumber(text: string): void {
+    void execute(
+      setTrackingNumbers,
+      [{ orderId: order.id, trackingNumber: normalizeTrackingNumber(text) }],
+      {
+        undoMessage: t('orders.detail.trackingNumberSaved', { code: order.code }),
+        onSuccess: close,
+      },
+    );
+  }
+
+  return (
+    <SingleFieldSheet
+      title={order.code}
+      subtitle={order.customerName}
+      field={{ label: t('orders.courier.trackingNumber'), autoCapitalize: 'characters' }}
+      initialText={order.trackingNumber}
+      isSaving={isSaving}
+      onSubmit={saveTrackingNumber}
+    />
+  );
+}
+
+export function CourierSheet({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const close = useCloseSheet();
+  const { execute } = useCommand();
+
+  function saveCourier(courier: CourierChoice): void {
+    const values = { code: order.code, courier: courier ?? t('couriers.none') };
+    void execute(
+      setCourier,
+      { orderId: order.id, courier },
+      { undoMessage: t('orders.detail.courierSaved', values), onSuccess: close },
+    );
+  }
+
+  return (
+    <Sheet title={order.code} subtitle={order.customerName}>
+      <CourierChips courier={order.courier ?? null} onSelect={saveCourier} />
+    </Sheet>
+  );
+}
