@@ -1,4 +1,4 @@
-import { getDay, type Day, type Instant } from './calendar';
+import { getDay, isValidDay, MIN_DAY, type Day, type Instant } from './calendar';
 import { MAX_AMOUNT } from './limits';
 import type { Message } from './Message';
 import { formatMoney } from './money';
@@ -20,6 +20,18 @@ export function assertPositiveAmount(amount: number): void {
   }
 }
 
+export function assertMaxLength(text: string, maxLength: number): void {
+  if (text.length > maxLength)
+    throw new UserFacingError('common.validation.tooLong', { maxLength });
+}
+
+export function assertValidDay(day: Day): void {
+  if (day < MIN_DAY) throw new UserFacingError('common.validation.dayTooEarly');
+  if (!isValidDay(day)) throw new UserFacingError('common.validation.dayInvalid');
+}
+
+/** Accepts the days from `MIN_DAY` through today. */
 export function assertNotFuture(day: Day, now: Instant): void {
+  assertValidDay(day);
   if (day > getDay(now)) throw new UserFacingError('common.validation.futureDay');
 }

@@ -11,6 +11,9 @@ export interface InstantRange {
   readonly end: Instant;
 }
 
+/** The earliest day that the owner can give a record. An earlier one is a mistyped year. */
+export const MIN_DAY: Day = '2000-01-01';
+
 export const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 // Vietnam is UTC+7 with no daylight saving.
 const VIETNAM_OFFSET_MILLISECONDS = 7 * 60 * 60 * 1000;
@@ -19,8 +22,12 @@ function toInstant(milliseconds: number): Instant {
   return new Date(milliseconds).toISOString();
 }
 
+export function addMilliseconds(instant: Instant, milliseconds: number): Instant {
+  return toInstant(Date.parse(instant) + milliseconds);
+}
+
 function toVietnamDateTime(instant: Instant): string {
-  return toInstant(Date.parse(instant) + VIETNAM_OFFSET_MILLISECONDS);
+  return addMilliseconds(instant, VIETNAM_OFFSET_MILLISECONDS);
 }
 
 export function getDay(instant: Instant): Day {
@@ -78,6 +85,10 @@ export function getStartOfDay(day: Day): Instant {
   return toInstant(Date.parse(day) - VIETNAM_OFFSET_MILLISECONDS);
 }
 
+export function getLastInstantOfDay(day: Day): Instant {
+  return addMilliseconds(getStartOfDay(day), MILLISECONDS_PER_DAY - 1);
+}
+
 export function getDayRange(day: Day): InstantRange {
   return { start: getStartOfDay(day), end: getStartOfDay(addDays(day, 1)) };
 }
@@ -100,6 +111,6 @@ export function isInRange(instant: Instant, range: InstantRange): boolean {
 /** Moves `instant` to `day`, keeping its time of day. The result is never after `now`. */
 export function moveToDay(instant: Instant, day: Day, now: Instant): Instant {
   const dayCount = countDaysBetween(getDay(instant), day);
-  const movedInstant = toInstant(Date.parse(instant) + dayCount * MILLISECONDS_PER_DAY);
+  const movedInstant = addMilliseconds(instant, dayCount * MILLISECONDS_PER_DAY);
   return movedInstant > now ? now : movedInstant;
 }

@@ -23,6 +23,8 @@ export const CUSTOMERS: CollectionDefinition<Customer> = {
     createdAt: isInstant,
     updatedAt: isInstant,
     dueDay: allowAbsent(isDay),
+    promisedAt: allowAbsent(isInstant),
+    settledDueDay: allowAbsent(isDay),
     lastRemindedAt: allowAbsent(isInstant),
   },
   references: {},

@@ -1,19 +1,16 @@
+import { assertValidDay } from '../assertions';
 import { getDay, type Day } from '../calendar';
 import { deleteRecord, putRecord } from '../ledger/changes';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
-import { parseOptionalPhone } from '../phone';
-import { normalizeText } from '../text';
 import { UserFacingError } from '../UserFacingError';
 import { getCustomerBalance } from './balance';
-import { buildEntry, editEntry, touchCustomer } from './entryCommands';
+import { combineDetails, normalizeDetails, type CustomerDetails } from './customerDetails';
+import { removePromise } from './duePromise';
+import { buildEntry } from './entryCommands';
+import { editEntry, type EntryFields } from './entryFields';
 import { findOpeningEntry, getEntries, requireCustomer } from './lookup';
+import { reviseAccount, touchCustomer } from './reviseAccount';
 import type { Customer, DebtEntry } from './types';
-
-interface CustomerDetails {
-  readonly name: string;
-  readonly phone: string;
-  readonly note: string;
-}
 
 export interface CustomerInput extends CustomerDetails {
   /** 0 means no opening balance. */
@@ -21,10 +18,8 @@ export interface CustomerInput extends CustomerDetails {
   readonly openingDay: Day | null;
 }
 
-function normalizeDetails(details: CustomerDetails): Pick<Customer, 'name' | 'phone' | 'note'> {
-  const name = normalizeText(details.name);
-  if (name === '') throw new UserFacingError('common.validation.nameRequired');
-  return { name, phone: parseOptionalPhone(details.phone), note: normalizeText(details.note) };
+export interface CustomerEdit extends CustomerInput {
+  readonly customerId: string;
 }
 
 export function buildCustomer(details: CustomerDetails, context: CommandContext): Customer {
@@ -32,19 +27,16 @@ export function buildCustomer(details: CustomerDetails, context: CommandContext)
   return { id: createId(), ...normalizeDetails(details), createdAt: now, updatedAt: now };
 }
 
-function setOpeningBalance(
-  customerId: string,
-  openingEntry: DebtEntry | undefined,
-  { openingAmount: amount, openingDay: day }: CustomerInput,
+/** Returns one entry, or none for an amount of 0. */
+function buildOpeningEntries(
+  { customerId, openingAmount: amount, openingDay: day }: CustomerEdit,
+  otherEntries: readonly DebtEntry[],
   context: CommandContext,
-): LedgerChange[] {
-  if (amount === 0) {
-    return openingEntry ? [deleteRecord('debtEntries', openingEntry)] : [];
-  }
-  const entry = openingEntry
-    ? editEntry(openingEntry, { amount, day, note: openingEntry.note }, context.now)
-    : buildEntry({ customerId, kind: 'opening', amount, day, note: '' }, context);
-  return [putRecord('debtEntries', entry)];
+): DebtEntry[] {
+  if (amount === 0) return [];
+  return [
+    buildEntry({ customerId, kind: 'opening', amount, day, note: '' }, context, otherEntries),
+  ];
 }
 
 export function addCustomers(
@@ -54,27 +46,54 @@ export function addCustomers(
 ): LedgerChange[] {
   return inputs.flatMap((input) => {
     const customer = buildCustomer(input, context);
+    const entries = buildOpeningEntries({ ...input, customerId: customer.id }, [], context);
     return [
       putRecord('customers', customer),
-      ...setOpeningBalance(customer.id, undefined, input, context),
+      ...entries.map((entry) => putRecord('debtEntries', entry)),
     ];
   });
 }
 
-export function updateCustomer(
-  ledger: Ledger,
-  input: CustomerInput & { readonly customerId: string },
+/** Adds a customer with a first purchase on credit, which is a debt and not an opening balance. */
+export function addCustomerWithDebt(
+  _ledger: Ledger,
+  { name, phone, ...fields }: Omit<CustomerDetails, 'note'> & EntryFields,
   context: CommandContext,
 ): LedgerChange[] {
-  const { customerId } = input;
+  const customer = buildCustomer({ name, phone, note: '' }, context);
+  const entry = buildEntry({ ...fields, customerId: customer.id, kind: 'debt' }, context);
+  return [putRecord('customers', customer), putRecord('debtEntries', entry)];
+}
+
+/** Adds what was typed for a new customer to one who is already in the book, under that one's name. */
+export function addToCustomer(
+  ledger: Ledger,
+  input: CustomerEdit,
+  context: CommandContext,
+): LedgerChange[] {
+  const customer = combineDetails(
+    requireCustomer(ledger, input.customerId),
+    normalizeDetails(input),
+  );
+  const entries = getEntries(ledger, customer.id);
+  const openingEntries = buildOpeningEntries(input, entries, context);
+  return reviseAccount(ledger, customer, [...entries, ...openingEntries], context.now);
+}
+
+export function updateCustomer(
+  ledger: Ledger,
+  input: CustomerEdit,
+  context: CommandContext,
+): LedgerChange[] {
+  const { customerId, openingAmount: amount, openingDay: day } = input;
   const customer = { ...requireCustomer(ledger, customerId), ...normalizeDetails(input) };
-  const openingEntry = findOpeningEntry(ledger, customerId);
-  const openingDifference = input.openingAmount - (openingEntry?.amount ?? 0);
-  const balance = getCustomerBalance(ledger, customerId) + openingDifference;
-  return [
-    touchCustomer(customer, balance, context.now),
-    ...setOpeningBalance(customerId, openingEntry, input, context),
-  ];
+  const opening = findOpeningEntry(ledger, customerId);
+  const otherEntries = getEntries(ledger, customerId).filter((entry) => entry !== opening);
+  const openingEntries =
+    opening && amount !== 0
+      ? [editEntry(opening, { amount, day, note: opening.note }, otherEntries, context.now)]
+      : buildOpeningEntries(input, otherEntries, context);
+  return reviseAccount(ledger, customer, [...openingEntries, ...otherEntries], context.now);
 }
 
 export function deleteCustomer(ledger: Ledger, customerId: string): LedgerChange[] {
@@ -88,12 +107,15 @@ export function deleteCustomer(ledger: Ledger, customerId: string): LedgerChange
 /** A null `dueDay` clears the promise. */
 export function setDueDay(
   ledger: Ledger,
-  input: { readonly customerId: string; readonly dueDay: Day | null },
+  { customerId, dueDay }: { readonly customerId: string; readonly dueDay: Day | null },
   { now }: CommandContext,
 ): LedgerChange[] {
-  const { dueDay: previousDueDay, ...customer } = requireCustomer(ledger, input.customerId);
-  const { dueDay } = input;
-  if (dueDay !== null && dueDay < getDay(now)) throw new UserFacingError('debts.errors.dueDayPast');
-  const balance = getCustomerBalance(ledger, customer.id);
-  return [touchCustomer(dueDay === null ? customer : { ...customer, dueDay }, balance, now)];
+  const customer = removePromise(requireCustomer(ledger, customerId));
+  if (dueDay === null) return [touchCustomer(customer, now)];
+  assertValidDay(dueDay);
+  if (dueDay < getDay(now)) throw new UserFacingError('debts.errors.dueDayPast');
+  if (getCustomerBalance(ledger, customerId) <= 0) {
+    throw new UserFacingError('debts.errors.nothingOwed');
+  }
+  return [touchCustomer({ ...customer, dueDay, promisedAt: now }, now)];
 }

@@ -10,9 +10,11 @@ import {
   readAmountField,
 } from '../fieldSchemas';
 import type { Ledger } from '../ledger/types';
-import { formatPhone } from '../phone';
+import { formatPhone, parseOptionalPhone } from '../phone';
+import { foldText } from '../search';
 import type { CustomerInput } from './customerCommands';
 import { findCustomer, findOpeningEntry } from './lookup';
+import type { Customer } from './types';
 
 export interface CustomerFormValues {
   name: string;
@@ -44,6 +46,19 @@ export function createCustomerFormValues(
     openingDay: openingEntry ? getDay(openingEntry.occurredAt) : today,
     note: customer?.note ?? '',
   };
+}
+
+/** Tells whether the form changes the name or the phone that identify `customer`. */
+export function isIdentityChanged(customer: Customer, values: CustomerInput): boolean {
+  return (
+    foldText(values.name) !== foldText(customer.name) ||
+    parseOptionalPhone(values.phone) !== customer.phone
+  );
+}
+
+/** A notebook kept in thousands says 250 for 250.000 ₫, so a typed amount this small is doubted. */
+export function isSuspiciouslySmall(amount: number): boolean {
+  return amount > 0 && amount < 1_000;
 }
 
 export function readCustomerForm(values: CustomerFormValues): CustomerInput {

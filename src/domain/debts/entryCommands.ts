@@ -1,21 +1,21 @@
-import { assertNotFuture, assertPositiveAmount } from '../assertions';
-import { getDay, getDayRange, moveToDay, type Day, type Instant } from '../calendar';
-import { deleteRecord, putRecord } from '../ledger/changes';
+import { getDay, type Instant } from '../calendar';
+import { putRecord } from '../ledger/changes';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
-import { normalizeText } from '../text';
 import { UserFacingError } from '../UserFacingError';
-import { getCustomerBalance, getSignedAmount } from './balance';
-import { getEntries, requireCustomer, requireEntry } from './lookup';
-import { getEntryType, type Customer, type DebtEntry, type EntryKind } from './types';
+import { settlePromise } from './duePromise';
+import { buildAccountEntry, editEntry, moveOpeningBack, type EntryFields } from './entryFields';
+import { compareEntries } from './entryOrder';
+import { getEntries, listOtherEntries, requireCustomer, requireEntry } from './lookup';
+import { reviseAccount, touchCustomer } from './reviseAccount';
+import { getEntryKind, type Customer, type DebtEntry, type EntryKind } from './types';
+import { assertWriteOffsFit } from './writeOffs';
 
-export interface EntryFields {
-  readonly amount: number;
-  readonly note: string;
-  /** Null means now for a new entry, and no change for an existing one. */
-  readonly day: Day | null;
+export interface EntryInput extends EntryFields {
+  /** Moves an opening balance that is dated after the entry back to the entry's day. */
+  readonly shouldMoveOpening?: boolean;
 }
 
-export interface NewEntryInput extends EntryFields {
+interface NewEntryInput extends EntryInput {
   readonly customerId: string;
   readonly kind: EntryKind;
 }
@@ -25,58 +25,44 @@ interface EntryReference {
   readonly entryId: string;
 }
 
-function resolveOccurredAt(occurredAt: Instant, day: Day | null, now: Instant): Instant {
-  if (day === null || day === getDay(occurredAt)) return occurredAt;
-  assertNotFuture(day, now);
-  return moveToDay(occurredAt, day, now);
-}
-
-export function buildEntry(input: NewEntryInput, { now, createId }: CommandContext): DebtEntry {
-  assertPositiveAmount(input.amount);
-  return {
-    id: createId(),
-    customerId: input.customerId,
-    type: getEntryType(input.kind),
-    amount: input.amount,
-    note: normalizeText(input.note),
-    occurredAt: resolveOccurredAt(now, input.day, now),
-    createdAt: now,
-    ...(input.kind === 'writeOff' && { isWriteOff: true }),
-  };
-}
-
-export function editEntry(entry: DebtEntry, fields: EntryFields, now: Instant): DebtEntry {
-  assertPositiveAmount(fields.amount);
-  return {
-    ...entry,
-    amount: fields.amount,
-    note: normalizeText(fields.note),
-    occurredAt: resolveOccurredAt(entry.occurredAt, fields.day, now),
-  };
-}
-
-/** Marks the customer as changed, and clears the promised day once `balance` is paid. */
-export function touchCustomer(customer: Customer, balance: number, now: Instant): LedgerChange {
-  const { dueDay, ...customerWithoutDueDay } = customer;
-  const fields = balance > 0 ? customer : customerWithoutDueDay;
-  return putRecord('customers', { ...fields, updatedAt: now });
-}
-
-/** The owner picks no time, so a back-dated entry follows those already on its day. */
-function moveAfterSameDayEntries(
-  entry: DebtEntry,
-  entries: readonly DebtEntry[],
-  now: Instant,
+/** `otherEntries` decides the time of a back-dated entry. */
+export function buildEntry(
+  input: NewEntryInput,
+  context: CommandContext,
+  otherEntries: readonly DebtEntry[] = [],
 ): DebtEntry {
-  const { end } = getDayRange(getDay(entry.occurredAt));
-  const laterEntries = entries.filter(
-    ({ occurredAt }) => occurredAt > entry.occurredAt && occurredAt < end && occurredAt <= now,
-  );
-  return { ...entry, occurredAt: laterEntries.at(-1)?.occurredAt ?? entry.occurredAt };
+  return { ...buildAccountEntry(input, otherEntries, context), customerId: input.customerId };
 }
 
-function createWriteOffError(): UserFacingError {
-  return new UserFacingError('debts.errors.writeOffAboveBalance');
+/** Adds `entry` to its customer's history, or replaces the entry that has its id. */
+function reviseEntry(
+  ledger: Ledger,
+  entry: DebtEntry,
+  now: Instant,
+  shouldMoveOpening = false,
+): LedgerChange[] {
+  const customer = requireCustomer(ledger, entry.customerId);
+  const previousEntries = getEntries(ledger, customer.id);
+  const entries = [...listOtherEntries(ledger, entry), entry].sort(compareEntries);
+  const revisedEntries = shouldMoveOpening
+    ? moveOpeningBack(entries, getDay(entry.occurredAt), now)
+    : entries;
+  if (entry.isWriteOff) assertWriteOffsFit(previousEntries, revisedEntries);
+  return reviseAccount(ledger, customer, revisedEntries, now);
+}
+
+/** The latest sale or payment corrects nothing, so it can only settle the promised day. */
+function appendEntry(
+  customer: Customer,
+  entries: readonly DebtEntry[],
+  entry: DebtEntry,
+  now: Instant,
+): LedgerChange[] {
+  const nextCustomer = settlePromise(customer, entries, [...entries, entry]);
+  const entryChange = putRecord('debtEntries', entry);
+  return nextCustomer === customer
+    ? [entryChange]
+    : [entryChange, touchCustomer(nextCustomer, now)];
 }
 
 export function addEntry(
@@ -85,32 +71,25 @@ export function addEntry(
   context: CommandContext,
 ): LedgerChange[] {
   const customer = requireCustomer(ledger, input.customerId);
-  const newEntry = buildEntry(input, context);
-  const entry =
-    input.day === null
-      ? newEntry
-      : moveAfterSameDayEntries(newEntry, getEntries(ledger, customer.id), context.now);
-  const balance = getCustomerBalance(ledger, customer.id) + getSignedAmount(entry);
-  if (entry.isWriteOff && balance < 0) throw createWriteOffError();
-  const shouldClearDueDay = customer.dueDay !== undefined && balance <= 0;
-  return [
-    putRecord('debtEntries', entry),
-    ...(shouldClearDueDay ? [touchCustomer(customer, balance, context.now)] : []),
-  ];
+  const entries = getEntries(ledger, customer.id);
+  const entry = buildEntry(input, context, entries);
+  const isLatest = entry.occurredAt >= (entries.at(-1)?.occurredAt ?? '');
+  return isLatest && !entry.isWriteOff
+    ? appendEntry(customer, entries, entry, context.now)
+    : reviseEntry(ledger, entry, context.now, input.shouldMoveOpening);
 }
 
 export function updateEntry(
   ledger: Ledger,
-  input: EntryReference & EntryFields,
+  input: EntryReference & EntryInput,
   { now }: CommandContext,
 ): LedgerChange[] {
-  const customer = requireCustomer(ledger, input.customerId);
-  const previousEntry = requireEntry(ledger, customer.id, input.entryId);
-  const entry = editEntry(previousEntry, input, now);
-  const difference = getSignedAmount(entry) - getSignedAmount(previousEntry);
-  const balance = getCustomerBalance(ledger, customer.id) + difference;
-  if (entry.isWriteOff && difference < 0 && balance < 0) throw createWriteOffError();
-  return [putRecord('debtEntries', entry), touchCustomer(customer, balance, now)];
+  const previousEntry = requireEntry(ledger, input.customerId, input.entryId);
+  if (previousEntry.orderId !== undefined && input.amount !== previousEntry.amount) {
+    throw new UserFacingError('debts.errors.linkedAmount');
+  }
+  const entry = editEntry(previousEntry, input, listOtherEntries(ledger, previousEntry), now);
+  return reviseEntry(ledger, entry, now, input.shouldMoveOpening);
 }
 
 export function deleteEntry(
@@ -120,6 +99,38 @@ export function deleteEntry(
 ): LedgerChange[] {
   const customer = requireCustomer(ledger, customerId);
   const entry = requireEntry(ledger, customerId, entryId);
-  const balance = getCustomerBalance(ledger, customerId) - getSignedAmount(entry);
-  return [deleteRecord('debtEntries', entry), touchCustomer(customer, balance, now)];
+  return reviseAccount(ledger, customer, listOtherEntries(ledger, entry), now);
+}
+
+/** Moves an entry to another customer, with its date and its link to an order. */
+export function moveEntry(
+  ledger: Ledger,
+  input: EntryReference & { readonly targetCustomerId: string },
+  context: CommandContext,
+): LedgerChange[] {
+  const entry = requireEntry(ledger, input.customerId, input.entryId);
+  if (input.targetCustomerId === input.customerId) return [];
+  return [
+    ...deleteEntry(ledger, input, context),
+    ...reviseEntry(ledger, { ...entry, customerId: input.targetCustomerId }, context.now),
+  ];
+}
+
+/** Returns what `switchEntryType` makes of `entry`, or undefined when it cannot switch. */
+export function findOppositeType(entry: DebtEntry): 'debt' | 'payment' | undefined {
+  const kind = getEntryKind(entry);
+  if (kind === 'payment') return 'debt';
+  return kind === 'debt' && entry.orderId === undefined ? 'payment' : undefined;
+}
+
+/** Turns a debt into a payment, or a payment into a debt. */
+export function switchEntryType(
+  ledger: Ledger,
+  { customerId, entryId }: EntryReference,
+  { now }: CommandContext,
+): LedgerChange[] {
+  const entry = requireEntry(ledger, customerId, entryId);
+  const type = findOppositeType(entry);
+  if (type === undefined) throw new UserFacingError('debts.errors.cannotSwitch');
+  return reviseEntry(ledger, { ...entry, type }, now);
 }

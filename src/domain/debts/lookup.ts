@@ -1,20 +1,20 @@
 import { createSortedSelector, findRecord, getGroup } from '../ledger/records';
 import type { Ledger, RecordGroup } from '../ledger/types';
 import { memoizeByReference } from '../memoizeByReference';
-import { compareText } from '../text';
 import { UserFacingError } from '../UserFacingError';
+import { compareEntries } from './entryOrder';
 import type { Customer, DebtEntry } from './types';
 
-const sortEntries = createSortedSelector<DebtEntry>(
-  (left, right) =>
-    compareText(left.occurredAt, right.occurredAt) ||
-    compareText(left.createdAt, right.createdAt) ||
-    compareText(left.id, right.id),
-);
+export const sortEntries = createSortedSelector<DebtEntry>(compareEntries);
 
 /** Returns the customer's entries, oldest first. */
 export function getEntries(ledger: Ledger, customerId: string): readonly DebtEntry[] {
   return sortEntries(getGroup(ledger.debtEntries, customerId));
+}
+
+/** Returns the entries of `entry`'s customer without `entry`, oldest first. */
+export function listOtherEntries(ledger: Ledger, entry: DebtEntry): DebtEntry[] {
+  return getEntries(ledger, entry.customerId).filter(({ id }) => id !== entry.id);
 }
 
 export function findCustomer(ledger: Ledger, customerId: string): Customer | undefined {
@@ -33,8 +33,13 @@ export function requireEntry(ledger: Ledger, customerId: string, entryId: string
   return entry;
 }
 
+/** Oldest first. A merge or a second paper list can leave a customer with several. */
+export function listOpeningEntries(ledger: Ledger, customerId: string): DebtEntry[] {
+  return getEntries(ledger, customerId).filter(({ type }) => type === 'opening');
+}
+
 export function findOpeningEntry(ledger: Ledger, customerId: string): DebtEntry | undefined {
-  return getEntries(ledger, customerId).find(({ type }) => type === 'opening');
+  return listOpeningEntries(ledger, customerId)[0];
 }
 
 const listLinkedEntries = memoizeByReference((entries: RecordGroup<DebtEntry>): DebtEntry[] =>

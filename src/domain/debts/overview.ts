@@ -11,6 +11,8 @@ import { summarizeEntries } from './balance';
 import type { Customer, CustomerSummary, DebtEntry } from './types';
 
 export interface DebtOverview {
+  /** A write leaves each at its index, which keeps an incremental sort cheap. */
+  readonly unsortedSummaries: readonly CustomerSummary[];
   /** Highest balance first. */
   readonly summaries: readonly CustomerSummary[];
   readonly debtorSummaries: readonly CustomerSummary[];
@@ -22,6 +24,7 @@ const summarizeCustomer = memoizeByReferences(
   (customer: Customer, entries: RecordGroup<DebtEntry>): CustomerSummary => ({
     id: customer.id,
     customer,
+    entries,
     ...summarizeEntries(entries),
   }),
 );
@@ -35,14 +38,13 @@ const sortByBalance = createIncrementalSort<CustomerSummary>(
 
 const summarizeDebts = memoizeByReferences(
   (customers: Collection<Customer>, entries: Collection<DebtEntry>): DebtOverview => {
-    const summaries = sortByBalance(
-      listRecords(customers).map((customer) =>
-        summarizeCustomer(customer, getGroup(entries, customer.id)),
-      ),
+    const unsortedSummaries = listRecords(customers).map((customer) =>
+      summarizeCustomer(customer, getGroup(entries, customer.id)),
     );
+    const summaries = sortByBalance(unsortedSummaries);
     const debtorSummaries = summaries.filter(({ balance }) => balance > 0);
     const totalOutstanding = sumAmounts(debtorSummaries, ({ balance }) => balance);
-    return { summaries, debtorSummaries, totalOutstanding };
+    return { unsortedSummaries, summaries, debtorSummaries, totalOutstanding };
   },
 );
 
@@ -70,7 +72,9 @@ export function listDueCustomers(overview: DebtOverview, today: Day): CustomerSu
   );
 }
 
-const getFoldedName = memoizeByReference((customer: Customer): string => foldText(customer.name));
+export const getFoldedName = memoizeByReference((customer: Customer): string =>
+  foldText(customer.name),
+);
 
 /** Returns the customers with this phone, then those with this name, ignoring accents and case. */
 export function findSimilarCustomers(ledger: Ledger, name: string, phone: string): Customer[] {

@@ -1,6 +1,16 @@
 import type { Day, Instant } from '../calendar';
+import type { RecordGroup } from '../ledger/types';
 
-export interface Customer {
+export interface DuePromise {
+  /** The day by which payment was promised. */
+  readonly dueDay?: Day;
+  /** When the promise was made. It covers the debts up to then. Format 1 lacks it. */
+  readonly promisedAt?: Instant;
+  /** Holds `dueDay` once its debts are paid, so that a correction can bring it back. */
+  readonly settledDueDay?: Day;
+}
+
+export interface Customer extends DuePromise {
   readonly id: string;
   readonly name: string;
   readonly phone: string | null;
@@ -8,17 +18,15 @@ export interface Customer {
   readonly note: string;
   readonly createdAt: Instant;
   readonly updatedAt: Instant;
-  /** The day on which the customer promised to pay. */
-  readonly dueDay?: Day;
   readonly lastRemindedAt?: Instant;
 }
 
 export const ENTRY_TYPES = ['debt', 'payment', 'opening'] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
 
-export interface DebtEntry {
+/** A line of any running account. The balance and history rules need no more than this. */
+export interface AccountEntry {
   readonly id: string;
-  readonly customerId: string;
   readonly type: EntryType;
   readonly amount: number;
   readonly note: string;
@@ -26,6 +34,10 @@ export interface DebtEntry {
   readonly createdAt: Instant;
   /** Marks a payment that was forgiven rather than collected. */
   readonly isWriteOff?: boolean;
+}
+
+export interface DebtEntry extends AccountEntry {
+  readonly customerId: string;
   /** The order whose COD amount this debt records. The link is stored nowhere else. */
   readonly orderId?: string;
 }
@@ -35,6 +47,7 @@ export interface CustomerSummary {
   /** The customer's id. */
   readonly id: string;
   readonly customer: Customer;
+  readonly entries: RecordGroup<DebtEntry>;
   readonly balance: number;
   readonly lastEntryAt: Instant | null;
 }
@@ -42,7 +55,7 @@ export interface CustomerSummary {
 /** What the owner sees: a write-off is stored as a payment but is not money collected. */
 export type EntryKind = EntryType | 'writeOff';
 
-export function getEntryKind(entry: DebtEntry): EntryKind {
+export function getEntryKind(entry: AccountEntry): EntryKind {
   return entry.isWriteOff ? 'writeOff' : entry.type;
 }
 

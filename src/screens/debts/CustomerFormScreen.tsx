@@ -6,89 +6,87 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EDIT_OPTIONS, FormField } from '../../components/fields/FormField';
+import { Notice } from '../../components/Notice';
 import { FormLayout } from '../../components/screen/FormLayout';
 import { BackHeader } from '../../components/screen/ScreenHeader';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../components/sheets/SheetProvider';
-import { addCustomers, updateCustomer } from '../../domain/debts/customerCommands';
 import {
   createCustomerFormValues,
   customerFormSchema,
+  isSuspiciouslySmall,
   readCustomerForm,
   type CustomerFormValues,
 } from '../../domain/debts/customerForm';
-import { findSimilarCustomers } from '../../domain/debts/overview';
-import { findPutRecord } from '../../domain/ledger/changes';
-import { useCommand } from '../../hooks/useCommand';
+import { listOpeningEntries } from '../../domain/debts/lookup';
+import { formatInteger, formatMoney } from '../../domain/money';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLedger } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { ContactPicker } from '../shared/ContactPicker';
 import { DateField } from '../shared/DateField';
-import { describeCustomer } from '../shared/describeCustomer';
-
-const MAX_SIMILAR_COUNT = 5;
+import { useSaveCustomer } from './useSaveCustomer';
 
 export function CustomerFormScreen({
   route,
   navigation,
 }: ScreenProps<'CustomerForm'>): ReactElement {
-  const { customerId } = route.params;
+  const { customerId, phone: searchedPhone } = route.params;
   const { t } = useTranslation();
   const ledger = useLedger();
   const today = useToday();
   const openSheet = useOpenSheet();
-  const { execute, isSaving } = useCommand();
+  const storedValues = createCustomerFormValues(ledger, customerId, today);
   const { control, handleSubmit, setValue, setFocus, formState } = useForm<CustomerFormValues>({
-    defaultValues: createCustomerFormValues(ledger, customerId, today),
+    defaultValues: { ...storedValues, phone: searchedPhone ?? storedValues.phone },
     resolver: yupResolver(customerFormSchema),
   });
   const [phone, openingDay] = useWatch({ control, name: ['phone', 'openingDay'] });
   const allowLeaving = useLeaveGuard(formState.isDirty);
-
-  function showCustomer(id: string): void {
+  const { saveCustomer, isSaving } = useSaveCustomer(customerId, (savedId) => {
     allowLeaving();
-    navigation.popTo('CustomerDetail', { customerId: id });
-  }
+    navigation.popTo('CustomerDetail', { customerId: savedId });
+  });
+  const openingEntries = customerId === undefined ? [] : listOpeningEntries(ledger, customerId);
 
-  function addCustomer(values: CustomerFormValues): Promise<void> {
-    return execute(addCustomers, [readCustomerForm(values)], {
-      onSuccess: ({ changes }) => {
-        const customer = findPutRecord(changes, 'customers');
-        if (customer) showCustomer(customer.id);
-      },
-    });
-  }
-
-  function save(values: CustomerFormValues): Promise<void> | void {
-    if (customerId !== undefined) {
-      return execute(
-        updateCustomer,
-        { customerId, ...readCustomerForm(values) },
-        { undoMessage: t('debts.form.saved'), onSuccess: () => showCustomer(customerId) },
-      );
+  function submit(values: CustomerFormValues): void {
+    const input = readCustomerForm(values);
+    const amount = input.openingAmount;
+    if (!isSuspiciouslySmall(amount) || amount === openingEntries[0]?.amount) {
+      return saveCustomer(input);
     }
-    const similarCustomers = findSimilarCustomers(ledger, values.name, values.phone);
-    if (similarCustomers.length === 0) return addCustomer(values);
-    openSheet(
+    const openingAmount = amount * 1_000;
+    return openSheet(
       <OptionSheet
-        title={t('debts.form.similarTitle')}
+        title={t('debts.form.smallTitle')}
         options={[
-          ...similarCustomers.slice(0, MAX_SIMILAR_COUNT).map((customer) => ({
-            ...describeCustomer(ledger, customer),
-            onPress: () => showCustomer(customer.id),
-          })),
           {
-            icon: 'account-plus-outline',
-            title: t('debts.form.addAnyway'),
-            onPress: () => addCustomer(values),
+            icon: 'notebook-outline',
+            tone: 'info',
+            title: t('debts.form.saveThousands', { amount: formatMoney(openingAmount) }),
+            onPress: () => {
+              setValue('openingAmount', formatInteger(openingAmount), EDIT_OPTIONS);
+              saveCustomer({ ...input, openingAmount });
+            },
+          },
+          {
+            icon: 'check',
+            title: t('debts.form.saveSmall', { amount: formatMoney(amount) }),
+            onPress: () => saveCustomer(input),
           },
         ]}
       >
-        <AppText color="textSecondary">{t('debts.form.similarMessage')}</AppText>
+        <AppText color="textSecondary">
+          {t('debts.form.smallMessage', { amount: formatMoney(amount) })}
+        </AppText>
       </OptionSheet>,
     );
+  }
+
+  function pickContactName(name: string): void {
+    // The name in the book is the owner's own, and the phone's contact may use another.
+    if (customerId === undefined) setValue('name', name, EDIT_OPTIONS);
   }
 
   return (
@@ -99,14 +97,16 @@ export function CustomerFormScreen({
         />
       }
       footer={
-        <Button label={t('debts.form.save')} isLoading={isSaving} onPress={handleSubmit(save)} />
+        <Button label={t('debts.form.save')} isLoading={isSaving} onPress={handleSubmit(submit)} />
       }
     >
       <ContactPicker
         title={t('common.customer')}
         phone={phone}
-        onPickName={(name) => setValue('name', name, EDIT_OPTIONS)}
-        onPickPhone={(pickedPhone) => setValue('phone', pickedPhone, EDIT_OPTIONS)}
+        onPickName={pickContactName}
+        onPickPhone={(pickedPhone) =>
+          setValue('phone', pickedPhone || storedValues.phone, EDIT_OPTIONS)
+        }
       />
       <FormField
         isRequired
@@ -125,18 +125,24 @@ export function CustomerFormScreen({
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('openingAmount')}
       />
-      <FormField
-        isAmount
-        control={control}
-        name="openingAmount"
-        label={t('debts.form.openingAmount')}
-        hint={t('debts.form.openingHint')}
-      />
-      <DateField
-        label={t('debts.form.openingDay')}
-        day={openingDay}
-        onPick={(day) => setValue('openingDay', day, EDIT_OPTIONS)}
-      />
+      {openingEntries.length > 1 ? (
+        <Notice message={t('debts.form.severalOpenings', { entryCount: openingEntries.length })} />
+      ) : (
+        <>
+          <FormField
+            isAmount
+            control={control}
+            name="openingAmount"
+            label={t('debts.form.openingAmount')}
+            hint={t('debts.form.openingHint')}
+          />
+          <DateField
+            label={t('debts.form.openingDay')}
+            day={openingDay}
+            onPick={(day) => setValue('openingDay', day, EDIT_OPTIONS)}
+          />
+        </>
+      )}
       <FormField
         multiline
         control={control}

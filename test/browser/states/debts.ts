@@ -1,14 +1,30 @@
-import { fill, LONG_NAME, press, shortenViewport, waitForText } from '../steps';
+import {
+  fill,
+  LONG_NAME,
+  openCompletedOrder,
+  openMai,
+  press,
+  shortenViewport,
+  waitForText,
+} from '../steps';
+
+const SEARCH = 'Tìm tên hoặc số điện thoại';
+const TRANSFER = /^Thu tiền .*Chuyển khoản/;
+const pickBinh = press(/^Trần Văn Bình/);
 
 export const STATES = {
   'debts-empty': ['empty', waitForText('Chưa có khách nợ')],
   debts: ['sample', waitForText('Sổ nợ')],
-  'debts-due': ['sample', press('Xem')],
-  'debts-no-result': [
+  'debts-sort': ['sample', press(/^Sắp xếp/)],
+  'debts-search': ['sample', fill({ [SEARCH]: 'an' }), waitForText('Thu tiền')],
+  'debts-first-debt': [
     'sample',
-    fill({ 'Tìm tên hoặc số điện thoại': 'xyz' }),
-    waitForText('Không tìm thấy'),
+    fill({ [SEARCH]: 'chị hoa' }),
+    press(/^Thêm khách “/, '3', '5', '000', 'Nhân', '2'),
   ],
+  'debts-day': ['sample', press(/^Đã thu hôm nay/)],
+  'debts-day-empty': ['extreme', press(/^Ghi nợ hôm nay/, 'Kỳ trước')],
+  'debts-no-result': ['sample', fill({ [SEARCH]: 'xyz' }), waitForText('Không tìm thấy')],
   'debts-extreme': ['extreme', press(/^Tất cả/), waitForText('Khách trả dư')],
   'customer-form': ['empty', press('Thêm khách', 'Chọn từ danh bạ'), waitForText('0900 000 012')],
   'customer-form-invalid': [
@@ -34,6 +50,18 @@ export const STATES = {
     press('Lưu khách'),
     waitForText('đã có trong sổ'),
   ],
+  'customer-form-typed-details': [
+    'sample',
+    press('Thêm khách'),
+    fill({ 'Tên khách': 'chu tu xe om', 'Nợ cũ': '120k' }),
+    press('Lưu khách', /^Chú Tư/),
+  ],
+  'customer-form-small-amount': [
+    'empty',
+    press('Thêm khách'),
+    fill({ 'Tên khách': 'Đỗ Lan', 'Nợ cũ': '350' }),
+    press('Lưu khách'),
+  ],
   'customer-form-unsaved': [
     'empty',
     press('Thêm khách'),
@@ -53,14 +81,16 @@ export const STATES = {
   'customer-overpaid': ['extreme', press(/^Tất cả/, /^Đỗ Lan/)],
   'customer-menu': ['sample', ...openMai, press('Tuỳ chọn khác')],
   'customer-delete': ['sample', ...openMai, press('Tuỳ chọn khác', 'Xoá khách')],
+  'customer-picker': ['sample', ...openMai, press('Tuỳ chọn khác', 'Gộp với khách khác')],
+  'customer-merge': ['sample', ...openMai, press('Tuỳ chọn khác', 'Gộp với khách khác'), pickBinh],
   'customer-missing': [
     'sample',
     ...openCompletedOrder,
-    press('Ghi vào sổ nợ', /^Thêm khách mới/, 'Xem sổ nợ', 'Hoàn tác'),
+    press('Ghi vào sổ nợ', /^Thêm khách mới/, /^Ghi nợ \d/, 'Xem sổ nợ', 'Hoàn tác'),
     waitForText('không còn trong sổ'),
   ],
   'entry-payment': ['sample', ...openMai, press('Thu tiền', '2', '5', '0', '000')],
-  'entry-extreme': ['extreme', press(LONG_NAME, 'Thu tiền', /^Trả hết/, '0')],
+  'entry-extreme': ['extreme', press(LONG_NAME, 'Thu tiền', /^Trả hết/, 'Nhân', '2')],
   'entry-overpayment': ['sample', ...openMai, press('Thu tiền', '2', '000', '000', /^Thu 2/)],
   'entry-saving': ['write-pending', ...openMai, press('Ghi nợ', '285.000', /^Ghi nợ 285/)],
   'entry-write-failed': [
@@ -75,12 +105,22 @@ export const STATES = {
     press('Thu tiền', '200.000', /^Thu 200/),
     waitForText('Hoàn tác'),
   ],
-  'entry-swiped': [
-    'sample',
-    ...openMai,
-    (app) => app.swipe(/^Thu tiền .*Chuyển khoản/, -130),
-    waitForText('Xoá'),
+  'entry-swiped': ['sample', ...openMai, (app) => app.swipe(TRANSFER, -130), waitForText('Xoá')],
+  'entry-menu': ['sample', ...openMai, press(TRANSFER)],
+  'entry-switch': ['sample', ...openMai, press(TRANSFER, 'Đổi thành Ghi nợ')],
+  'entry-move': ['sample', ...openMai, press(TRANSFER, 'Chuyển sang khách khác'), pickBinh],
+  'entry-before-opening': [
+    'empty',
+    press('Thêm khách'),
+    fill({ 'Tên khách': 'Đỗ Lan', 'Nợ cũ': '350k' }),
+    press('Lưu khách', 'Thu tiền', '5', '000', /^Ngày:/),
+    fill({ 'Ngày/tháng/năm': '01/12/2026' }),
+    press('Xong', /^Thu 5/),
   ],
-  'entry-menu': ['sample', ...openMai, press(/^Thu tiền .*Chuyển khoản/)],
+  'entry-linked': [
+    'sample',
+    ...openCompletedOrder,
+    press('Ghi vào sổ nợ', /^Thêm khách mới/, /^Ghi nợ \d/, 'Xem sổ nợ', /^Ghi nợ .*DH/, 'Sửa'),
+  ],
   'entry-write-off': ['sample', ...openMai, press('Tuỳ chọn khác', 'Bớt nợ', '3', '000')],
 };

@@ -1,94 +1,83 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { IconCircle } from '../../../components/Avatar';
-import { useConfirm } from '../../../components/sheets/ConfirmSheet';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { SwipeRow } from '../../../components/SwipeRow';
 import { getTimeOfDay } from '../../../domain/calendar';
-import { deleteEntry } from '../../../domain/debts/entryCommands';
 import type { HistoryLine } from '../../../domain/debts/history';
-import { getEntryKind } from '../../../domain/debts/types';
+import { getEntryKind, type AccountEntry } from '../../../domain/debts/types';
 import { formatMoney } from '../../../domain/money';
-import { useCommand } from '../../../hooks/useCommand';
-import { AmountSheet } from '../entry/AmountSheet';
+import type { AccountWording } from '../accountWording';
 import { ENTRY_APPEARANCES } from '../entryAppearance';
 import { HistoryLineContent } from './HistoryLineContent';
 
-export function HistoryRow({ entry, balanceAfter }: HistoryLine): ReactElement {
+interface HistoryRowProps extends HistoryLine<AccountEntry> {
+  readonly wording: AccountWording;
+  readonly onEdit: () => void;
+  readonly onDelete: () => void;
+  /** Listed in the row's menu between edit and delete. */
+  readonly menuOptions?: ComponentProps<typeof OptionSheet>['options'];
+}
+
+/** One entry of any account. A tap opens its menu, and a swipe offers edit and delete. */
+export function HistoryRow({
+  entry,
+  balanceAfter,
+  wording,
+  onEdit,
+  onDelete,
+  menuOptions = [],
+}: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const confirm = useConfirm();
-  const { execute } = useCommand();
-  const { id: entryId, customerId, orderId, note } = entry;
   const kind = getEntryKind(entry);
-  const kindLabel = t(`debts.kinds.${kind}`);
-  const amount = formatMoney(entry.amount);
   const { icon, iconTone } = ENTRY_APPEARANCES[kind];
-
-  function openEditor(): void {
-    openSheet(<AmountSheet customerId={customerId} kind={kind} entry={entry} />);
-  }
-
-  function confirmDeletion(): void {
-    confirm({
-      title: t('debts.entry.deleteTitle'),
-      message: t('debts.entry.deleteMessage', { kind: kindLabel, amount }),
-      confirmLabel: t('debts.entry.deleteConfirm'),
-      onConfirm: () =>
-        execute(
-          deleteEntry,
-          { customerId, entryId },
-          { undoMessage: t('debts.entry.deleted', { amount }) },
-        ),
-    });
-  }
 
   function openMenu(): void {
     openSheet(
       <OptionSheet
-        title={`${kindLabel} ${amount}`}
+        title={`${wording.getKindLabel(kind)} ${formatMoney(entry.amount)}`}
         options={[
-          orderId !== undefined && {
-            icon: 'package-variant-closed',
-            title: t('debts.entry.openOrder'),
-            onPress: () => navigation.navigate('OrderDetail', { orderId }, { pop: true }),
-          },
-          { icon: 'pencil-outline', title: t('common.edit'), onPress: openEditor },
+          { icon: 'pencil-outline', title: t('common.edit'), onPress: onEdit },
+          ...menuOptions,
           {
             icon: 'trash-can-outline',
             tone: 'danger',
             title: t('common.delete'),
-            onPress: confirmDeletion,
+            onPress: onDelete,
           },
         ]}
       >
-        {note === '' ? null : <AppText color="textSecondary">{note}</AppText>}
+        {entry.note === '' ? null : <AppText color="textSecondary">{entry.note}</AppText>}
       </OptionSheet>,
     );
   }
 
-  const caption =
-    kind === 'opening' ? t('debts.detail.openingNote') : getTimeOfDay(entry.occurredAt);
   return (
     <SwipeRow
       leading={<IconCircle icon={icon} tone={iconTone} />}
       onPress={openMenu}
       rightActions={[
-        { label: t('common.edit'), icon: 'pencil-outline', color: 'primary', onPress: openEditor },
+        { label: t('common.edit'), icon: 'pencil-outline', color: 'primary', onPress: onEdit },
         {
           label: t('common.delete'),
           icon: 'trash-can-outline',
           color: 'danger',
-          onPress: confirmDeletion,
+          onPress: onDelete,
         },
       ]}
     >
-      <HistoryLineContent entry={entry} balanceAfter={balanceAfter} caption={caption} />
+      <HistoryLineContent
+        entry={entry}
+        balanceAfter={balanceAfter}
+        wording={wording}
+        caption={
+          kind === 'opening' ? t('debts.detail.openingNote') : getTimeOfDay(entry.occurredAt)
+        }
+      />
     </SwipeRow>
   );
 }

@@ -8,24 +8,28 @@ import { formatDate } from '../../../domain/calendar';
 import { getCustomerBalance } from '../../../domain/debts/balance';
 import { deleteCustomer, setDueDay } from '../../../domain/debts/customerCommands';
 import type { Customer, DebtEntry } from '../../../domain/debts/types';
-import { formatInteger } from '../../../domain/money';
+import { formatInteger, formatMoney } from '../../../domain/money';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLedgerValue } from '../../../hooks/useLedger';
 import { usePickDay } from '../../../hooks/usePickDay';
 import { useToday } from '../../../hooks/useToday';
+import type { ScreenProps } from '../../../navigation/routes';
 import { AmountSheet } from '../entry/AmountSheet';
+import { CustomerPickerSheet } from './CustomerPickerSheet';
+import { MergeSheet } from './MergeSheet';
 
 /** Returns the function that opens the customer's menu. */
 export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[]): () => void {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'CustomerDetail'>['navigation']>();
   const openSheet = useOpenSheet();
   const confirm = useConfirm();
   const pickDay = usePickDay();
   const today = useToday();
   const { execute } = useCommand();
   const { id: customerId, name, dueDay } = customer;
-  const isOwing = useLedgerValue((ledger) => getCustomerBalance(ledger, customer.id) > 0);
+  const balance = useLedgerValue((ledger) => getCustomerBalance(ledger, customer.id));
+  const isOwing = balance > 0;
 
   function pickDueDay(): void {
     pickDay({
@@ -36,19 +40,40 @@ export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[
         execute(
           setDueDay,
           { customerId, dueDay: day },
-          { undoMessage: t('debts.due.saved', { date: formatDate(day) }) },
+          { undoMessage: t('debts.due.saved', { date: formatDate(day) }), undoDetail: name },
         ),
     });
   }
 
+  function pickMergeTarget(): void {
+    const onMerged = (keptId: string): void => navigation.setParams({ customerId: keptId });
+    openSheet(
+      <CustomerPickerSheet
+        title={t('debts.merge.pickTitle')}
+        customer={customer}
+        onPick={({ id }) =>
+          openSheet(<MergeSheet customerIds={[id, customerId]} onMerged={onMerged} />)
+        }
+      />,
+    );
+  }
+
   function confirmDeletion(): void {
+    const warning = t(isOwing ? 'debts.detail.deleteOwing' : 'debts.detail.deleteOverpaid', {
+      amount: formatMoney(Math.abs(balance)),
+    });
+    const message = t('debts.detail.deleteMessage', {
+      name,
+      entryCount: formatInteger(entries.length),
+    });
     confirm({
       title: t('debts.detail.deleteTitle'),
-      message: t('debts.detail.deleteMessage', { name, entryCount: formatInteger(entries.length) }),
+      message: balance === 0 ? message : `${warning} ${message}`,
       confirmLabel: t('debts.detail.delete'),
       onConfirm: () =>
         execute(deleteCustomer, customerId, {
-          undoMessage: t('debts.detail.deleted', { name }),
+          undoMessage: t('debts.detail.customerDeleted'),
+          undoDetail: name,
           onSuccess: () => navigation.goBack(),
         }),
     });
@@ -71,7 +96,7 @@ export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[
               execute(
                 setDueDay,
                 { customerId, dueDay: null },
-                { undoMessage: t('debts.due.cleared') },
+                { undoMessage: t('debts.due.cleared'), undoDetail: name },
               ),
           },
           isOwing && {
@@ -84,6 +109,7 @@ export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[
             title: t('debts.form.editTitle'),
             onPress: () => navigation.navigate('CustomerForm', { customerId }),
           },
+          { icon: 'call-merge', title: t('debts.merge.title'), onPress: pickMergeTarget },
           {
             icon: 'trash-can-outline',
             tone: 'danger',

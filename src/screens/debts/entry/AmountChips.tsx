@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '../../../components/ChipGroup';
 import { listRecentAmounts } from '../../../domain/debts/history';
-import { getEntryType, type DebtEntry, type EntryKind } from '../../../domain/debts/types';
+import { getEntryType, type AccountEntry, type EntryKind } from '../../../domain/debts/types';
 import { MAX_AMOUNT } from '../../../domain/limits';
 import { formatInteger } from '../../../domain/money';
 
 interface AmountChipsProps {
   readonly kind: EntryKind;
   readonly balance: number;
-  readonly entries: readonly DebtEntry[];
+  readonly entries: readonly AccountEntry[];
   readonly amount: number;
   readonly onSelect: (amount: number) => void;
 }
 
-/** Offers the whole balance, then this customer's recent amounts. */
+/** Offers the whole balance, then the account's recent amounts. */
 export function AmountChips({
   kind,
   balance,

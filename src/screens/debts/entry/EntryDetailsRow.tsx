@@ -18,6 +18,8 @@ interface EntryDetailsRowProps {
   /** Null is today. */
   readonly day: Day | null;
   readonly onChangeDay: (day: Day) => void;
+  /** Replaces the day picker in the date pill. */
+  readonly picker?: { label: string; text: string; onPress: () => void };
 }
 
 /** The note and the date on one line, which leaves room for the keypad on a small phone. */
@@ -26,12 +28,23 @@ export function EntryDetailsRow({
   onChangeNote,
   day,
   onChangeDay,
+  picker,
 }: EntryDetailsRowProps): ReactElement {
   const { t } = useTranslation();
   const pillStyles = usePillStyles();
   const pickDay = usePickDay();
   const today = useToday();
-  const dayText = formatRelativeDay(day ?? today, today);
+  const { label, text, onPress } = picker ?? {
+    label: t('debts.entry.day'),
+    text: formatRelativeDay(day ?? today, today),
+    onPress: () =>
+      pickDay({
+        title: t('common.pickDay'),
+        day: day ?? today,
+        maximumDay: today,
+        onPick: onChangeDay,
+      }),
+  };
   return (
     <Row gap={8}>
       <Fill>
@@ -44,21 +57,10 @@ export function EntryDetailsRow({
           leading={<Icon name="note-edit-outline" color="textSecondary" size={18} />}
         />
       </Fill>
-      <Touchable
-        aria-label={`${t('debts.entry.day')}: ${dayText}`}
-        onPress={() =>
-          pickDay({
-            title: t('common.pickDay'),
-            day: day ?? today,
-            maximumDay: today,
-            onPick: onChangeDay,
-          })
-        }
-        style={pillStyles.pill}
-      >
+      <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={pillStyles.pill}>
         <Icon name="calendar-outline" size={18} />
         <AppText variant="label" allowFontScaling={false}>
-          {dayText}
+          {text}
         </AppText>
       </Touchable>
     </Row>

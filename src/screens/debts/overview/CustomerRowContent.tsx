@@ -4,26 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { AmountText } from '../../../components/AmountText';
 import { AppText, Caption } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { Column, SplitRow } from '../../../components/layout';
+import { SplitRow } from '../../../components/layout';
 import { getDay, type Day } from '../../../domain/calendar';
-import type { CustomerSummary } from '../../../domain/debts/types';
+import type { Customer, CustomerSummary } from '../../../domain/debts/types';
 import { formatMoney } from '../../../domain/money';
 import { formatPhone } from '../../../domain/phone';
 import { formatRelativeDay } from '../../../formatters/dateFormat';
 import { formatDueDay } from '../../../formatters/debtFormat';
 
-function DueBadge({ dueDay, today }: { dueDay: Day; today: Day }): ReactElement {
-  return (
-    <Badge label={formatDueDay(dueDay, today)} tone={dueDay <= today ? 'warning' : 'neutral'} />
-  );
+interface CustomerRowContentProps extends Pick<CustomerSummary, 'balance' | 'lastEntryAt'> {
+  readonly customer: Pick<Customer, 'name' | 'phone' | 'dueDay'>;
+  readonly today: Day;
 }
 
 export function CustomerRowContent({
-  customer,
+  customer: { name, phone, dueDay },
   balance,
   lastEntryAt,
   today,
-}: CustomerSummary & { today: Day }): ReactElement {
+}: CustomerRowContentProps): ReactElement {
   const { t } = useTranslation();
   const amounts = (
     <>
@@ -35,18 +34,19 @@ export function CustomerRowContent({
       </Caption>
     </>
   );
+  const hasBadge = dueDay !== undefined || balance < 0;
   return (
-    <Column gap={4}>
-      <SplitRow trailing={amounts}>
-        <AppText variant="emphasis" numberOfLines={2}>
-          {customer.name}
-        </AppText>
-        <Caption>
-          {customer.phone === null ? t('debts.noPhone') : formatPhone(customer.phone)}
-        </Caption>
-      </SplitRow>
-      {customer.dueDay ? <DueBadge dueDay={customer.dueDay} today={today} /> : null}
+    <SplitRow trailing={amounts}>
+      <AppText variant="emphasis" numberOfLines={2}>
+        {name}
+      </AppText>
+      {phone === null && hasBadge ? null : (
+        <Caption>{phone === null ? t('debts.noPhone') : formatPhone(phone)}</Caption>
+      )}
+      {dueDay ? (
+        <Badge label={formatDueDay(dueDay, today)} tone={dueDay <= today ? 'warning' : 'neutral'} />
+      ) : null}
       {balance < 0 ? <Badge label={t('debts.balance.overpaidLabel')} tone="success" /> : null}
-    </Column>
+    </SplitRow>
   );
 }

@@ -1,111 +1,129 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
+import { Caption } from '../../../components/AppText';
 import { SearchField } from '../../../components/fields/SearchField';
 import { IconButton } from '../../../components/IconButton';
 import { Column } from '../../../components/layout';
-import { Notice } from '../../../components/Notice';
+import { QuickActions } from '../../../components/QuickActions';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenList } from '../../../components/screen/ScreenList';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { getDebtOverview, listDueCustomers, searchCustomers } from '../../../domain/debts/overview';
-import { formatInteger } from '../../../domain/money';
+import { listCustomers, type CustomerSortKey } from '../../../domain/debts/customerList';
+import { getDebtOverview } from '../../../domain/debts/overview';
+import type { CustomerSummary } from '../../../domain/debts/types';
 import { useDeferredLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
 import { TabHeader } from '../../shared/TabHeader';
+import { ActionMenuButton } from './ActionMenuButton';
 import { BackupBanner } from './BackupBanner';
 import { CustomerRow } from './CustomerRow';
+import { NewCustomerOffer } from './NewCustomerOffer';
 import { OverviewCard } from './OverviewCard';
 import { OverviewEmptyState } from './OverviewEmptyState';
+import { OverviewFilters, type CustomerFilter } from './OverviewFilters';
+import { SearchResultRow } from './SearchResultRow';
+import { useOverviewActions } from './useOverviewActions';
 
-const SEGMENTS = ['owing', 'all'] as const;
-type CustomerFilter = (typeof SEGMENTS)[number] | 'due';
+/** Below this window height, measured at the font scale, the actions would hide every customer. */
+const MIN_HEIGHT_FOR_ACTIONS = 540;
 
 export function DebtOverviewScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ledger = useDeferredLedger();
   const today = useToday();
-  const [selectedFilter, setFilter] = useState<CustomerFilter>('owing');
+  const { height, fontScale } = useWindowDimensions();
+  const actions = useOverviewActions();
+  const [filter, setFilter] = useState<CustomerFilter>('owing');
+  const [sortKey, setSortKey] = useState<CustomerSortKey>('balance');
   const [query, setQuery] = useState('');
 
   const overview = getDebtOverview(ledger);
-  const lists = {
-    all: overview.summaries,
-    owing: overview.debtorSummaries,
-    due: listDueCustomers(overview, today),
-  };
-  const filter = selectedFilter === 'due' && lists.due.length === 0 ? 'owing' : selectedFilter;
-  const summaries = searchCustomers(lists[filter], query);
-  const hasCustomers = lists.all.length > 0;
+  const summaries = listCustomers(overview, { sortKey, isOwingOnly: filter === 'owing', query });
+  const hasCustomers = overview.summaries.length > 0;
+  const isSearching = query.trim() !== '';
+  const isCramped = height / fontScale < MIN_HEIGHT_FOR_ACTIONS && summaries.length > 0;
+  const clearSearch = (): void => setQuery('');
+  const backupBanner = <BackupBanner ledger={ledger} today={today} />;
 
-  const headerActions = (
-    <>
-      <IconButton
-        icon="chart-bar"
-        label={t('collection.report.title')}
-        onPress={() => navigation.navigate('DebtReport')}
-      />
-      <IconButton
-        icon="notebook-plus-outline"
-        label={t('debts.paper.title')}
-        onPress={() => navigation.navigate('PaperImport')}
-      />
-    </>
+  function renderCustomer(summary: CustomerSummary, index: number): ReactElement {
+    if (!isSearching) {
+      return (
+        <Column>
+          <CustomerRow {...summary} today={today} />
+          {isCramped && index === 0 ? backupBanner : null}
+        </Column>
+      );
+    }
+    const isFirstPaidUp = summary.balance <= 0 && (summaries[index - 1]?.balance ?? 0) > 0;
+    return (
+      <>
+        {isFirstPaidUp ? (
+          <Caption role="heading" weight="semiBold" style={{ marginTop: 16 }}>
+            {t('debts.overview.paidUp')}
+          </Caption>
+        ) : null}
+        <SearchResultRow summary={summary} today={today} onSaved={clearSearch} />
+      </>
+    );
+  }
+
+  const header = (
+    <Column>
+      {/* While searching, the results need the room that the keyboard leaves. */}
+      {isSearching ? null : (
+        <>
+          <OverviewCard ledger={ledger} today={today} />
+          {hasCustomers && !isCramped ? <QuickActions actions={actions} /> : null}
+          {isCramped ? null : backupBanner}
+        </>
+      )}
+      {hasCustomers || isSearching ? (
+        <SearchField label={t('debts.overview.search')} query={query} onChangeQuery={setQuery} />
+      ) : null}
+      {hasCustomers && !isSearching ? (
+        <OverviewFilters
+          overview={overview}
+          filter={filter}
+          onSelectFilter={setFilter}
+          sortKey={sortKey}
+          onSelectSortKey={setSortKey}
+        />
+      ) : null}
+    </Column>
   );
-  const filters = (
-    <>
-      <SearchField label={t('debts.overview.search')} query={query} onChangeQuery={setQuery} />
-      <SegmentedControl
-        label={t('debts.overview.filter')}
-        values={SEGMENTS}
-        selectedValue={filter === 'all' ? 'all' : 'owing'}
-        onSelect={setFilter}
-        getLabel={(segment) =>
-          t(`debts.overview.${segment}`, { customerCount: formatInteger(lists[segment].length) })
-        }
-      />
-    </>
-  );
-  const dueAction =
-    filter === 'due'
-      ? { label: t('debts.due.showAll'), onPress: () => setFilter('owing') }
-      : { label: t('debts.due.show'), onPress: () => setFilter('due') };
 
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.debts')} actions={hasCustomers ? headerActions : null} />
+      <TabHeader
+        title={t('common.tabs.debts')}
+        actions={isCramped ? <ActionMenuButton actions={actions} /> : null}
+      />
       <ScreenList
         data={summaries}
-        filterKey={`${selectedFilter} ${query}`}
-        keyExtractor={({ customer }) => customer.id}
-        renderItem={({ item }) => <CustomerRow {...item} today={today} />}
-        ListHeaderComponent={
-          <Column style={{ marginBottom: 4 }}>
-            {/* While searching, the results need the room that the keyboard leaves. */}
-            {query === '' ? <OverviewCard ledger={ledger} today={today} /> : null}
-            {query === '' ? <BackupBanner ledger={ledger} today={today} /> : null}
-            {hasCustomers || query !== '' ? filters : null}
-            {filter === 'due' || (lists.due.length > 0 && query === '') ? (
-              <Notice
-                tone="warning"
-                icon="calendar-clock"
-                message={t('debts.due.banner', { customerCount: lists.due.length })}
-                actions={[dueAction]}
-              />
-            ) : null}
-          </Column>
-        }
+        filterKey={`${filter} ${sortKey} ${query}`}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => renderCustomer(item, index)}
+        ListHeaderComponent={header}
         ListEmptyComponent={
-          <OverviewEmptyState
-            query={query}
-            hiddenCount={summaries.length === 0 ? searchCustomers(lists.all, query).length : 0}
-            onShowAll={() => setFilter('all')}
-          />
+          isSearching ? null : (
+            <OverviewEmptyState hasCustomers={hasCustomers} onShowAll={() => setFilter('all')} />
+          )
+        }
+        ListFooterComponent={
+          isSearching ? (
+            <NewCustomerOffer
+              ledger={ledger}
+              query={query}
+              hasMatches={summaries.length > 0}
+              onSaved={clearSearch}
+            />
+          ) : null
         }
       />
-      {hasCustomers ? (
+      {hasCustomers && !isSearching ? (
         <IconButton
           variant="floating"
           icon="account-plus"

@@ -1,36 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AmountText } from '../../../components/AmountText';
 import { Caption } from '../../../components/AppText';
-import { WrapRow } from '../../../components/layout';
+import { Icon } from '../../../components/Icon';
+import { Row, WrapRow } from '../../../components/layout';
 import { SummaryCard } from '../../../components/SummaryCard';
+import { Touchable } from '../../../components/Touchable';
 import { getDayRange, type Day } from '../../../domain/calendar';
 import { getDebtOverview } from '../../../domain/debts/overview';
 import { calculateDebtFlow } from '../../../domain/debts/reports/debtFlow';
 import type { Ledger } from '../../../domain/ledger/types';
 import { formatInteger, formatMoney } from '../../../domain/money';
+import { TOUCH_TARGET_SIZE } from '../../../theme/metrics';
 
 interface TodayFigureProps {
   readonly label: string;
   readonly amount: number;
-  readonly alignItems: 'flex-start' | 'flex-end';
+  readonly filter: 'debt' | 'payment';
 }
 
-function TodayFigure({ label, amount, alignItems }: TodayFigureProps): ReactElement {
+function TodayFigure({ label, amount, filter }: TodayFigureProps): ReactElement {
+  const navigation = useNavigation();
   return (
-    <View
-      accessible
-      role="group"
+    <Touchable
       aria-label={`${label}: ${formatMoney(amount)}`}
-      style={{ flexGrow: 1, alignItems }}
+      onPress={() => navigation.navigate('DayEntries', { filter })}
+      style={{
+        flexGrow: 1,
+        minHeight: TOUCH_TARGET_SIZE,
+        alignItems: filter === 'debt' ? 'flex-start' : 'flex-end',
+      }}
     >
       <Caption isCompact color="onSummarySecondary">
         {label}
       </Caption>
-      <AmountText color="onSummary">{formatMoney(amount)}</AmountText>
-    </View>
+      <Row gap={0}>
+        <AmountText color="onSummary">{formatMoney(amount)}</AmountText>
+        <Icon name="chevron-right" color="onSummarySecondary" size={18} />
+      </Row>
+    </Touchable>
   );
 }
 
@@ -48,15 +58,11 @@ export function OverviewCard({ ledger, today }: { ledger: Ledger; today: Day }):
     >
       {ledger.customers.size > 0 ? (
         <WrapRow>
-          <TodayFigure
-            label={t('debts.overview.debtToday')}
-            amount={newDebt}
-            alignItems="flex-start"
-          />
+          <TodayFigure label={t('debts.overview.debtToday')} amount={newDebt} filter="debt" />
           <TodayFigure
             label={t('debts.overview.collectedToday')}
             amount={collected}
-            alignItems="flex-end"
+            filter="payment"
           />
         </WrapRow>
       ) : null}

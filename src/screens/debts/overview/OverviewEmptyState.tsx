@@ -3,40 +3,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { EmptyState, NoSearchResult } from '../../../components/EmptyState';
+import { EmptyState } from '../../../components/EmptyState';
+import { RestoreLink } from '../../settings/restore/RestoreLink';
 
 interface OverviewEmptyStateProps {
-  readonly query: string;
-  /** The customers that match `query` but that the filter hides. */
-  readonly hiddenCount: number;
+  /** True when the list is empty only because nobody owes. */
+  readonly hasCustomers: boolean;
   readonly onShowAll: () => void;
 }
 
 export function OverviewEmptyState({
-  query,
-  hiddenCount,
+  hasCustomers,
   onShowAll,
 }: OverviewEmptyStateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSearching = query.trim() !== '';
-  if (hiddenCount > 0) {
+  if (hasCustomers) {
     return (
       <EmptyState
         icon="check-all"
         tone="success"
         title={t('debts.overview.emptyTitle')}
-        message={
-          isSearching
-            ? t('debts.overview.settledMatches', { customerCount: hiddenCount })
-            : t('debts.overview.settledMessage')
-        }
+        message={t('debts.overview.settledMessage')}
       >
         <Button variant="secondary" label={t('debts.overview.showAll')} onPress={onShowAll} />
       </EmptyState>
     );
   }
-  if (isSearching) return <NoSearchResult query={query} />;
   return (
     <EmptyState title={t('debts.overview.emptyTitle')} message={t('debts.overview.emptyMessage')}>
       <Button
@@ -50,6 +43,7 @@ export function OverviewEmptyState({
         label={t('debts.paper.title')}
         onPress={() => navigation.navigate('PaperImport')}
       />
+      <RestoreLink />
     </EmptyState>
   );
 }

@@ -1,0 +1,81 @@
+import type { Instant } from '../calendar';
+import { createIncrementalSort } from '../createIncrementalSort';
+import { memoizeByReference } from '../memoizeByReference';
+import { findPhone, formatPhone } from '../phone';
+import { compareText, normalizeText } from '../text';
+import { sortEntries } from './lookup';
+import { getFoldedName, searchCustomers, type DebtOverview } from './overview';
+import type { CustomerSummary } from './types';
+
+export const CUSTOMER_SORT_KEYS = ['balance', 'recent', 'name', 'oldestDebt'] as const;
+export type CustomerSortKey = (typeof CUSTOMER_SORT_KEYS)[number];
+
+const END_OF_TIME: Instant = '9999-12-31T23:59:59.999Z';
+
+/** Payments settle the oldest debt first, so a balance consists of the newest debts. */
+const getOldestUnpaidAt = memoizeByReference(({ entries, balance }: CustomerSummary): Instant => {
+  if (balance <= 0) return END_OF_TIME;
+  let unpaidAmount = balance;
+  for (const { type, amount, occurredAt } of [...sortEntries(entries)].reverse()) {
+    if (type !== 'payment') unpaidAmount -= amount;
+    if (unpaidAmount <= 0) return occurredAt;
+  }
+  return END_OF_TIME;
+});
+
+function getLastActivityAt({ customer, lastEntryAt }: CustomerSummary): Instant {
+  return lastEntryAt ?? customer.createdAt;
+}
+
+function compareNames(left: CustomerSummary, right: CustomerSummary): number {
+  return (
+    compareText(getFoldedName(left.customer), getFoldedName(right.customer)) ||
+    compareText(left.id, right.id)
+  );
+}
+
+const SORTS = {
+  name: createIncrementalSort(compareNames),
+  recent: createIncrementalSort<CustomerSummary>(
+    (left, right) =>
+      compareText(getLastActivityAt(right), getLastActivityAt(left)) || compareNames(left, right),
+  ),
+  oldestDebt: createIncrementalSort<CustomerSummary>(
+    (left, right) =>
+      compareText(getOldestUnpaidAt(left), getOldestUnpaidAt(right)) || compareNames(left, right),
+  ),
+};
+
+interface CustomerListOptions {
+  readonly sortKey: CustomerSortKey;
+  readonly isOwingOnly: boolean;
+  readonly query: string;
+}
+
+/** A search ignores `isOwingOnly`: hiding a namesake would invite an entry on the wrong person. */
+export function listCustomers(
+  overview: DebtOverview,
+  { sortKey, isOwingOnly, query }: CustomerListOptions,
+): readonly CustomerSummary[] {
+  const summaries =
+    sortKey === 'balance' ? overview.summaries : SORTS[sortKey](overview.unsortedSummaries);
+  if (query.trim() === '') {
+    return isOwingOnly ? summaries.filter(({ balance }) => balance > 0) : summaries;
+  }
+  const matches = searchCustomers(summaries, query);
+  return [
+    ...matches.filter(({ balance }) => balance > 0),
+    ...matches.filter(({ balance }) => balance <= 0),
+  ];
+}
+
+/** Reads a search as a new customer. `name` is blank when the search has no letter. */
+export function parseNewCustomer(query: string): { name: string; phone: string } {
+  const match = findPhone(query);
+  const text = normalizeText(match ? `${match.textBefore} ${match.textAfter}` : query);
+  const phone = formatPhone(match?.phone ?? '');
+  if (/^[\d\s().+-]*$/.test(text)) return { name: '', phone: phone || text };
+  // The search field does not capitalize as the name field does.
+  const words = text.split(/\s+/).map((word) => word.charAt(0).toUpperCase() + word.slice(1));
+  return { name: words.join(' '), phone };
+}

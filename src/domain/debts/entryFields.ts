@@ -1,0 +1,71 @@
+import { assertMaxLength, assertNotFuture, assertPositiveAmount } from '../assertions';
+import { getDay, moveToDay, type Day, type Instant } from '../calendar';
+import type { CommandContext } from '../ledger/types';
+import { MAX_TEXT_LENGTH } from '../limits';
+import { normalizeText } from '../text';
+import { compareEntries, positionWithinDay } from './entryOrder';
+import { getEntryType, type AccountEntry, type EntryKind } from './types';
+
+export interface EntryFields {
+  readonly amount: number;
+  readonly note: string;
+  /** Null means now for a new entry, and no change for an existing one. */
+  readonly day: Day | null;
+}
+
+/** `otherEntries` is the rest of the account, oldest first. */
+export function editEntry<Entry extends AccountEntry>(
+  entry: Entry,
+  { amount, note, day }: EntryFields,
+  otherEntries: readonly AccountEntry[],
+  now: Instant,
+): Entry {
+  const editedEntry = { ...entry, amount, note: normalizeText(note) };
+  assertPositiveAmount(amount);
+  assertMaxLength(editedEntry.note, MAX_TEXT_LENGTH);
+  if (day === null || day === getDay(entry.occurredAt)) return editedEntry;
+  assertNotFuture(day, now);
+  const occurredAt = moveToDay(entry.occurredAt, day, now);
+  return positionWithinDay({ ...editedEntry, occurredAt }, otherEntries, now);
+}
+
+export function buildAccountEntry(
+  input: EntryFields & { readonly kind: EntryKind },
+  otherEntries: readonly AccountEntry[],
+  { now, createId }: CommandContext,
+): AccountEntry {
+  const blankEntry: AccountEntry = {
+    id: createId(),
+    type: getEntryType(input.kind),
+    amount: 0,
+    note: '',
+    occurredAt: now,
+    createdAt: now,
+    ...(input.kind === 'writeOff' && { isWriteOff: true }),
+  };
+  const entry = editEntry(blankEntry, input, otherEntries, now);
+  // An opening balance leads its day even when that day is today.
+  return input.kind === 'opening' ? positionWithinDay(entry, otherEntries, now) : entry;
+}
+
+/** Returns the opening balance when a payment on `day` would come before it. */
+export function findLaterOpening<Entry extends AccountEntry>(
+  entries: readonly Entry[],
+  day: Day,
+): Entry | undefined {
+  const opening = entries.find(({ type }) => type === 'opening');
+  return opening && getDay(opening.occurredAt) > day ? opening : undefined;
+}
+
+/** Moves a later opening balance to the start of `day`. `entries` is oldest first. */
+export function moveOpeningBack<Entry extends AccountEntry>(
+  entries: readonly Entry[],
+  day: Day,
+  now: Instant,
+): readonly Entry[] {
+  const opening = findLaterOpening(entries, day);
+  if (opening === undefined) return entries;
+  const otherEntries = entries.filter((entry) => entry !== opening);
+  const movedOpening = editEntry(opening, { ...opening, day }, otherEntries, now);
+  return [movedOpening, ...otherEntries].sort(compareEntries);
+}

@@ -1,0 +1,62 @@
+import { useDeferredValue, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Caption } from '../../../components/AppText';
+import { EmptyState } from '../../../components/EmptyState';
+import { ScreenList } from '../../../components/screen/ScreenList';
+import { getDay } from '../../../domain/calendar';
+import { calculateHistory, type HistoryLine } from '../../../domain/debts/history';
+import type { AccountEntry } from '../../../domain/debts/types';
+import { formatDayHeading } from '../../../formatters/dateFormat';
+import { useToday } from '../../../hooks/useToday';
+
+interface HistoryListProps<Entry extends AccountEntry> {
+  /** Oldest first. */
+  readonly entries: readonly Entry[];
+  readonly header: ReactElement;
+  readonly emptyMessage: string;
+  readonly renderLine: (line: HistoryLine<Entry>) => ReactElement;
+}
+
+const NO_ENTRIES: readonly never[] = [];
+
+/** An account's entries by day, newest first, with their running balances. */
+export function HistoryList<Entry extends AccountEntry>({
+  entries,
+  header,
+  emptyMessage,
+  renderLine,
+}: HistoryListProps<Entry>): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  // The header paints first, and the history follows it.
+  const history = calculateHistory(useDeferredValue(entries, NO_ENTRIES)).reverse();
+  return (
+    <ScreenList
+      data={history}
+      keyExtractor={({ entry }) => entry.id}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        entries.length === 0 ? (
+          <EmptyState title={t('debts.detail.emptyTitle')} message={emptyMessage} />
+        ) : null
+      }
+      renderItem={({ item, index }) => {
+        // Days are compared per visible row, so a long history needs no grouping up front.
+        const day = getDay(item.entry.occurredAt);
+        const newerEntry = history[index - 1]?.entry;
+        const isFirstOfDay = newerEntry === undefined || getDay(newerEntry.occurredAt) !== day;
+        return (
+          <>
+            {isFirstOfDay ? (
+              <Caption role="heading" weight="semiBold" style={{ marginTop: 16 }}>
+                {formatDayHeading(day, today)}
+              </Caption>
+            ) : null}
+            {renderLine(item)}
+          </>
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { useCloseSheet } from '../../../components/sheets/SheetProvider';
+import { useServices } from '../../../hooks/useServices';
+
+/** Returns what an entry sheet does once its entry is stored. */
+export function useCloseAfterSave(onSaved?: () => void): () => void {
+  const { haptics } = useServices();
+  const close = useCloseSheet();
+  return () => {
+    haptics.playTick();
+    close();
+    onSaved?.();
+  };
+}

@@ -1,0 +1,134 @@
+import { screen } from '@testing-library/react-native';
+
+import { listRecords } from '../../src/domain/ledger/records';
+import {
+  expectLabelledAmount,
+  expectText,
+  fill,
+  press,
+  queryControl,
+} from '../support/interactions';
+import { createCustomer, createDebt, createLedger, createPayment, NOW } from '../support/records';
+import { renderApp } from '../support/renderApp';
+
+const SEARCH = 'Tìm tên hoặc số điện thoại';
+
+function openOverview() {
+  return renderApp({
+    ledger: createLedger({
+      customers: [
+        createCustomer({ id: 'lan', name: 'Cô Hoa Lan' }),
+        createCustomer({ id: 'hoa', name: 'Chị Hoa', phone: null }),
+        createCustomer({ id: 'an', name: 'Anh Tư', phone: null }),
+      ],
+      entries: [
+        createDebt({ customerId: 'lan' }),
+        createDebt({ customerId: 'an', amount: 90_000, occurredAt: NOW, note: 'Gạo' }),
+        createPayment({ customerId: 'lan', amount: 40_000, occurredAt: NOW }),
+      ],
+    }),
+  });
+}
+
+function listNames() {
+  return screen.getAllByText(/^(Cô Hoa Lan|Chị Hoa|Anh Tư)$/).map(({ props }) => props.children);
+}
+
+test.each([
+  ['Ghi nợ', 'Ghi nợ 5.000 ₫', '555.000 ₫'],
+  ['Thu tiền', 'Thu 5.000 ₫', '545.000 ₫'],
+])(
+  '"%s" by search takes three taps besides the name and the digits',
+  async (action, save, total) => {
+    await openOverview();
+
+    await fill({ [SEARCH]: 'tu' }); // Tap 1 focuses the field.
+    await press(action); // Tap 2.
+    await press('5', '000');
+    await press(save); // Tap 3.
+
+    await expectLabelledAmount(`Tổng tiền khách nợ: ${total}`);
+  },
+);
+
+test('the search clears after saving', async () => {
+  await openOverview();
+  await fill({ [SEARCH]: 'tu' });
+
+  await press('Ghi nợ', '5', '000', 'Ghi nợ 5.000 ₫');
+
+  expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue('');
+});
+
+test('a search lists a paid-up namesake below the debtor', async () => {
+  await openOverview();
+
+  await fill({ [SEARCH]: 'hoa' });
+
+  expect(listNames()).toEqual(['Cô Hoa Lan', 'Chị Hoa']);
+});
+
+test("a name without a match becomes a customer with today's debt in three taps", async () => {
+  await openOverview();
+
+  await fill({ [SEARCH]: 'bé na' }); // Tap 1 focuses the field.
+  await press('Thêm khách “Bé Na”'); // Tap 2.
+  await press('5', '000');
+  await press('Ghi nợ 5.000 ₫'); // Tap 3.
+
+  await expectLabelledAmount('Ghi nợ hôm nay: 95.000 ₫');
+});
+
+test('closing the first purchase adds no customer', async () => {
+  const { readStoredLedger } = await openOverview();
+  await fill({ [SEARCH]: 'bé na' });
+
+  await press('Thêm khách “Bé Na”', 'Đóng');
+
+  expect(listRecords((await readStoredLedger()).customers)).toHaveLength(3);
+});
+
+test('a search for a name in the book does not offer to add it', async () => {
+  await openOverview();
+
+  await fill({ [SEARCH]: 'chi hoa' });
+
+  expect(queryControl(/^Thêm khách/)).toBeNull();
+});
+
+test('a phone without a match opens the form with that phone', async () => {
+  await openOverview();
+  await fill({ [SEARCH]: '0900000007' });
+
+  await press('Thêm khách có số 0900 000 007');
+
+  expect(screen.getByLabelText('Số điện thoại')).toHaveDisplayValue('0900 000 007');
+});
+
+test('the list can be sorted by name', async () => {
+  await openOverview();
+
+  await press('Sắp xếp: Nợ nhiều nhất', 'Tên từ A đến Z');
+
+  expect(listNames()).toEqual(['Anh Tư', 'Cô Hoa Lan']);
+});
+
+test.each([
+  ['Ghi nợ hôm nay: 90.000 ₫', 'Ghi nợ trong ngày: 90.000 ₫', 'Anh Tư'],
+  ['Đã thu hôm nay: 40.000 ₫', 'Đã thu trong ngày: 40.000 ₫', 'Cô Hoa Lan'],
+])('"%s" opens the entries behind it', async (figure, total, name) => {
+  await openOverview();
+
+  await press(figure);
+
+  await expectLabelledAmount(total);
+  expect(listNames()).toEqual([name]);
+});
+
+test('the note field says that the customer can see it', async () => {
+  await openOverview();
+
+  await press('Anh Tư', 'Ghi nợ');
+
+  await expectText('Khách thấy ghi chú này trong sao kê.');
+});
