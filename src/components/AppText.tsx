@@ -6,6 +6,7 @@ import { useColors } from '../theme/theme';
 import {
   FONT_FAMILIES,
   MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
   TEXT_STYLES,
   type FontWeight,
   type TextVariant,
@@ -19,8 +20,6 @@ export interface AppTextProps extends TextProps {
   /** For text in a fixed space, such as a control or a figure. It scales up less. */
   readonly isCompact?: boolean;
 }
-
-const MAX_FONT_SCALE = 2;
 
 export function AppText({
   variant = 'body',

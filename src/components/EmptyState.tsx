@@ -64,5 +64,5 @@ export function NoSearchResult({ query }: { query: string }): ReactElement {
 const styles = StyleSheet.create({
   container: { paddingTop: 28, paddingBottom: 12 },
   centered: { alignItems: 'center', paddingHorizontal: 12 },
-  title: { marginTop: 8 },
+  title: { marginTop: 3 },
 });

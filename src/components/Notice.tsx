@@ -59,7 +59,7 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { alignItems: 'flex-start', padding: 12, borderRadius: RADII.card },
   body: { gap: 8 },
-  message: { paddingTop: 1 },
+  message: { top: 1 },
   actions: { justifyContent: 'flex-end', flexWrap: 'wrap' },
   action: { minWidth: TOUCH_TARGET_SIZE - 24, flexShrink: 1 },
 });

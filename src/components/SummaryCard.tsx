@@ -60,13 +60,7 @@ export function SummaryCard({
       style={styles.card}
     >
       <View accessible role="group" aria-label={`${title}: ${formatMoney(amount)}`}>
-        <AppText
-          isCompact
-          variant="badge"
-          color="onSummarySecondary"
-          align="center"
-          style={styles.title}
-        >
+        <AppText isCompact variant="overline" color="onSummarySecondary" align="center">
           {title}
         </AppText>
         <DisplayAmount amount={amount} color="onSummary" />
@@ -134,8 +128,7 @@ export function SummaryLine({ label, amount }: { label: string; amount: number }
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { gap: 8, padding: 20, borderRadius: RADII.summary },
-  title: { textTransform: 'uppercase', letterSpacing: 0.6 },
+  card: { gap: 8, padding: 20, paddingTop: 16, borderRadius: RADII.summary },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

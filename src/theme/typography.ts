@@ -8,16 +8,49 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
-/** The line heights leave room for stacked diacritics such as Ễ and Ặ. */
+export const MAX_FONT_SCALE = 2;
+/** The line height, in ems, that holds Be Vietnam Pro's capitals with stacked marks, such as Ổ. */
+const FULL_LINE_HEIGHT = 1.72;
+
+interface TextStyle {
+  readonly fontSize: number;
+  readonly lineHeight: number;
+  readonly fontFamily: string;
+  readonly paddingTop: number;
+  readonly marginTop: number;
+}
+
+/**
+ * A phone clips the marks that rise above the first line. The padding gives them room at every font
+ * scale, and the negative margin keeps the text where `lineHeight` alone would put it.
+ */
+function createTextStyle(fontSize: number, lineHeight: number, weight: FontWeight): TextStyle {
+  const overflow = Math.max(0, fontSize * FULL_LINE_HEIGHT - lineHeight) / 2;
+  const paddingTop = Math.ceil(overflow * MAX_FONT_SCALE);
+  return {
+    fontSize,
+    lineHeight,
+    fontFamily: FONT_FAMILIES[weight],
+    paddingTop,
+    marginTop: -paddingTop,
+  };
+}
+
 export const TEXT_STYLES = {
-  display: { fontSize: 36, lineHeight: 48, fontFamily: FONT_FAMILIES.bold },
-  title: { fontSize: 24, lineHeight: 32, fontFamily: FONT_FAMILIES.bold },
-  heading: { fontSize: 18, lineHeight: 26, fontFamily: FONT_FAMILIES.semiBold },
-  emphasis: { fontSize: 16, lineHeight: 24, fontFamily: FONT_FAMILIES.semiBold },
-  body: { fontSize: 15, lineHeight: 22, fontFamily: FONT_FAMILIES.regular },
-  label: { fontSize: 14, lineHeight: 20, fontFamily: FONT_FAMILIES.medium },
-  caption: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.regular },
-  badge: { fontSize: 12, lineHeight: 16, fontFamily: FONT_FAMILIES.semiBold },
+  display: createTextStyle(36, 48, 'bold'),
+  title: createTextStyle(24, 32, 'bold'),
+  heading: createTextStyle(18, 26, 'semiBold'),
+  emphasis: createTextStyle(16, 24, 'semiBold'),
+  body: createTextStyle(15, 22, 'regular'),
+  label: createTextStyle(14, 20, 'medium'),
+  caption: createTextStyle(13, 18, 'regular'),
+  badge: createTextStyle(12, 16, 'semiBold'),
+  /** Upper case has stacked marks on any line, where they would touch the line above. */
+  overline: {
+    ...createTextStyle(12, 21, 'semiBold'),
+    textTransform: 'uppercase',
+    letterSpacing: 0.6,
+  },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

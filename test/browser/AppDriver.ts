@@ -37,6 +37,23 @@ class AppDriver {
     }
   }
 
+  /**
+   * Clicks twice at one point. The page's clock is paused and stepped, so that on any machine the
+   * second click comes 200 ms later and lands on what the first one rendered.
+   */
+  async doubleTap(name, { widthFraction = 0.5 } = {}) {
+    const { clock, mouse } = this.page;
+    const control = this.getControl(name);
+    await control.click({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    await clock.pauseAt((await this.page.evaluate(() => Date.now())) + 5_000);
+    for (let clickCount = 0; clickCount < 2; clickCount++) {
+      await mouse.click(x + width * widthFraction, y + height / 2);
+      for (let stepCount = 0; stepCount < 10; stepCount++) await clock.runFor(20);
+    }
+    await clock.resume();
+  }
+
   async fill(textsByLabel) {
     for (const [label, text] of Object.entries(textsByLabel)) await this.getField(label).fill(text);
   }

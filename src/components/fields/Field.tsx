@@ -7,6 +7,7 @@ import { createStylesHook } from '../../theme/theme';
 import { AppText, Caption } from '../AppText';
 import { Icon } from '../Icon';
 import { Column, Row } from '../layout';
+import { useIosAnnouncement } from '../useIosAnnouncement';
 
 export interface FieldProps {
   readonly label: string;
@@ -16,10 +17,12 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: Localizable }): ReactElement {
+  const text = formatMessage(message);
+  useIosAnnouncement(text);
   return (
     <Row gap={4} role="alert" aria-live="polite" style={{ alignItems: 'flex-start' }}>
       <Icon name="alert-circle-outline" color="danger" size={17} />
-      <Caption color="danger">{formatMessage(message)}</Caption>
+      <Caption color="danger">{text}</Caption>
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -30,9 +31,11 @@ export function PickerField({
           Boolean(fieldProps.error) && styles.invalid,
         ]}
       >
-        <AppText weight="medium" isCompact style={{ flexGrow: 1, paddingVertical: 8 }}>
-          {value}
-        </AppText>
+        <View style={{ flexGrow: 1, flexShrink: 1, paddingVertical: 8 }}>
+          <AppText weight="medium" isCompact>
+            {value}
+          </AppText>
+        </View>
         <Icon name={icon} color="textSecondary" size={20} />
       </Touchable>
     </Field>

@@ -2,10 +2,12 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Localizable } from '../../domain/Message';
+import { formatMoney } from '../../domain/money';
 import { formatMessage } from '../../formatters/formatMessage';
 import type { ColorName } from '../../theme/colors';
 import { DisplayAmount } from '../AmountText';
 import { AppText, Caption } from '../AppText';
+import { useIosAnnouncement } from '../useIosAnnouncement';
 
 export interface KeypadOutput {
   /** Null while the amount is a single number. */
@@ -28,19 +30,23 @@ interface KeypadDisplayProps {
 export function KeypadDisplay({ keypad, color, hint, error }: KeypadDisplayProps): ReactElement {
   const { expressionText, result, keyError } = keypad;
   const visibleError = keyError ?? error;
-  const caption = visibleError ?? hint;
+  const caption = formatMessage(visibleError ?? hint ?? '');
+  const spokenText = [expressionText && `${expressionText} =`, formatMoney(result), caption]
+    .filter(Boolean)
+    .join(' ');
+  useIosAnnouncement(spokenText);
   return (
-    <View aria-live="polite">
+    <View accessible role="group" aria-label={spokenText} aria-live="polite">
       {expressionText === null ? null : <ExpressionLine text={expressionText} />}
       <DisplayAmount amount={result} color={color} />
-      {caption === undefined ? null : (
+      {caption === '' ? null : (
         <Caption
           isCompact
           align="center"
           color={visibleError ? 'danger' : 'textSecondary'}
           role={visibleError ? 'alert' : undefined}
         >
-          {formatMessage(caption)}
+          {caption}
         </Caption>
       )}
     </View>

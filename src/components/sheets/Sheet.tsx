@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
@@ -8,14 +8,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_MILLISECONDS, RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
-import { AppText, Caption } from '../AppText';
 import { IconButton } from '../IconButton';
-import { Fill, Row } from '../layout';
+import { Row } from '../layout';
 import { useVisibleToast } from '../Toast';
 import { ToastCard } from '../ToastCard';
 import { Touchable } from '../Touchable';
 import { useAndroidBackButton } from '../useAndroidBackButton';
 import { useCloseSheet } from './SheetProvider';
+import { SheetScrollView } from './SheetScrollView';
+import { SheetTitle } from './SheetTitle';
 
 export interface SheetProps {
   readonly title: string;
@@ -80,30 +81,12 @@ export function Sheet({
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
                 <Row>
-                  <Fill>
-                    <AppText role="heading" variant="heading" isCompact>
-                      {title}
-                    </AppText>
-                    {subtitle ? (
-                      <Caption numberOfLines={1} isCompact>
-                        {subtitle}
-                      </Caption>
-                    ) : null}
-                  </Fill>
+                  <SheetTitle title={title} subtitle={subtitle} />
                   <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
                 </Row>
               </View>
             </GestureDetector>
-            {list ?? (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                style={styles.scroll}
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
+            {list ?? <SheetScrollView>{children}</SheetScrollView>}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
         </KeyboardAvoidingView>
@@ -142,7 +125,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: 2,
     backgroundColor: colors.strongBorder,
   },
-  scroll: { flexGrow: 0 },
-  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
   footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
 }));
