@@ -18,7 +18,6 @@ import { calculateRevenue } from '../../src/domain/orders/revenue';
 import { listAllowedStatuses } from '../../src/domain/orders/statusTransitions';
 import { suggestCustomers, suggestProducts } from '../../src/domain/orders/suggestions';
 import { calculateOrderTotals } from '../../src/domain/orders/totals';
-import { formatCourierSummary } from '../../src/formatters/formatCourierSummary';
 import { getErrorMessage } from '../support/errors';
 import {
   createCustomer,
@@ -73,6 +72,11 @@ test.each([
     'Tổng đơn tối đa là 10.000.000.000 ₫',
     { items: Array(200).fill(createOrderItem({ quantity: 99_999, unitPrice: 1e10 })) },
   ],
+  ['Dài quá, tối đa 80 ký tự', { customerName: 'a'.repeat(81) }],
+  ['Dài quá, tối đa 500 ký tự', { note: 'a'.repeat(501) }],
+  ['Chưa có tên sản phẩm', { items: [createOrderItem({ productName: ' ' })] }],
+  ['Số lượng từ 1 đến 99.999', { items: [createOrderItem({ quantity: 0 })], prepaid: 0 }],
+  ['Số tiền tối đa là 10.000.000.000 ₫', { discount: 1e11, prepaid: 0 }],
   ['Trả trước không được lớn hơn tổng đơn 380.000 ₫', { prepaid: 380_001 }],
 ])('addOrder refuses with: %s', (message, overrides) => {
   expect(
@@ -167,6 +171,14 @@ test('correctCompletionDay refuses a future day', () => {
   ).toBe('Không chọn được ngày trong tương lai');
 });
 
+test('correctCompletionDay refuses a day before 2000', () => {
+  const ledger = createLedgerWithOrder({ status: 'completed' });
+
+  expect(
+    getErrorMessage(() => runCommand(ledger, correctCompletionDay, { orderId, day: '1999-12-31' })),
+  ).toContain('2000');
+});
+
 test('markOrderPaid leaves no COD to collect', () => {
   const [order] = listOrders(
     runCommand(
@@ -233,20 +245,6 @@ describe('an order recorded as a debt', () => {
       findLinkedEntry(runCommand(ledger, deleteCustomer, 'customer1'), orderId),
     ).toBeUndefined();
   });
-});
-
-test('formatCourierSummary lists the filled fields and ends with the COD amount', () => {
-  const [order] = listOrders(runCommand(EMPTY_LEDGER, addOrder, createOrderInput()).orders);
-
-  expect(formatCourierSummary(order, 'Cô Ba').split('\n')).toEqual([
-    'Người gửi: Cô Ba',
-    'Mã đơn: DH0001',
-    'Người nhận: Nguyễn Thị Mai',
-    'Số điện thoại: 0900000001',
-    'Địa chỉ: 12 Lê Lợi',
-    'Hàng: 2 × Cà phê rang xay; 1 × Phin nhôm',
-    'Thu hộ (COD): 280.000\u00a0₫',
-  ]);
 });
 
 test.each(['mai', 'CA PHE', '0900 000', 'dh0001', '261220aaaa', 'spxvn01'])(

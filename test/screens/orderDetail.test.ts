@@ -14,6 +14,10 @@ import {
 import { openOrder } from '../support/orderFlows';
 import { createCustomer } from '../support/records';
 
+async function readOrder({ readStoredLedger }) {
+  return listOrders((await readStoredLedger()).orders)[0];
+}
+
 describe('the order detail', () => {
   test.each([
     ['pending', ['Giao hàng', 'Hoàn thành', 'Huỷ đơn']],
@@ -57,6 +61,22 @@ describe('the order detail', () => {
     );
   });
 
+  test("copies the buyer's confirmation", async () => {
+    const { clipboard } = await openOrder();
+
+    await press('Sao chép xác nhận cho khách');
+
+    expect(clipboard.copyText).toHaveBeenCalledWith(
+      expect.stringMatching(/1 × Cà phê rang xay: 150.000\s₫/),
+    );
+  });
+
+  test('names a masked buyer by username', async () => {
+    await openOrder({ externalId: '2701AB', customerName: 'N*****A', buyerUsername: 'lan_do_92' });
+
+    expect(screen.getByText('lan_do_92')).toBeOnTheScreen();
+  });
+
   test('deletes a cancelled order', async () => {
     await openOrder({ status: 'cancelled' });
 
@@ -85,6 +105,11 @@ describe('an order recorded in the debt book', () => {
     expect(['Về Đang giao', 'Mã QR', 'Ghi vào sổ nợ'].filter(queryControl)).toEqual([]);
   });
 
+  test('shows no COD to collect', async () => {
+    await expectLabelledAmount('Đã ghi vào sổ nợ: 150.000 ₫');
+    expect(screen.queryByLabelText(/^Thu hộ/)).toBeNull();
+  });
+
   test('leads to its debt, which leads back to it', async () => {
     await press('Xem sổ nợ', '+150.000 ₫', 'Xem đơn hàng');
 
@@ -105,4 +130,111 @@ describe('an order recorded in the debt book', () => {
 
     await expectText(/Ghi chú: Khách quen/);
   });
+});
+
+describe('the lead of the order detail', () => {
+  test.each([
+    [{ status: 'shipping' }, 'Thu hộ (COD)'],
+    [{ status: 'completed', courier: 'GHN' }, 'GHN đang giữ'],
+    [{ status: 'cancelled' }, 'Giá trị đơn đã huỷ'],
+    [{ prepaid: 150_000 }, 'Khách đã trả đủ'],
+    [{ channel: 'shopee', externalId: '2701AB', prepaid: 150_000 }, 'Tổng đơn, sàn thu tiền'],
+  ])('of an order with %j is "%s"', async (overrides, expected) => {
+    await openOrder(overrides);
+
+    await expectLabelledAmount(`${expected}: 150.000 ₫`);
+  });
+});
+
+describe('delivery', () => {
+  test('takes no courier and no further tap in a shop that uses none', async () => {
+    const app = await openOrder();
+
+    await press('Giao hàng');
+
+    const { status, courier } = await readOrder(app);
+    expect([status, courier]).toEqual(['shipping', undefined]);
+  });
+
+  test('takes the last courier', async () => {
+    const app = await openOrder({}, { settings: { lastCourier: 'GHN' } });
+
+    await press('Giao hàng');
+
+    expect(await readOrder(app)).toMatchObject({ status: 'shipping', courier: 'GHN' });
+  });
+
+  test('takes a typed courier', async () => {
+    const app = await openOrder();
+
+    await press('Khác…');
+    await fill({ 'Tên đơn vị hoặc người giao': 'Anh Tư' });
+    await press('Lưu', 'Giao hàng');
+
+    expect(await readOrder(app)).toMatchObject({ courier: 'Anh Tư' });
+  });
+
+  test('stores a typed tracking number', async () => {
+    const app = await openOrder({ status: 'shipping' });
+
+    await press('Mã vận đơn');
+    await fill({ 'Mã vận đơn': 'S100200301' });
+    await press('Lưu');
+
+    expect(await readOrder(app)).toMatchObject({ trackingNumber: 'S100200301' });
+  });
+
+  test('offers the earlier completion day of a reopened order', async () => {
+    const app = await openOrder({ status: 'completed' });
+
+    await press('Về Đang giao', 'Chuyển về Đang giao', 'Hoàn thành', 'Giữ ngày 05/01/2027');
+
+    expect(await readOrder(app)).toMatchObject({ completedAt: '2027-01-05T03:00:00.000Z' });
+  });
+});
+
+describe('cancelling', () => {
+  test('stores the reason and the return fee', async () => {
+    const app = await openOrder({ status: 'shipping' });
+
+    await press('Huỷ đơn', 'Khách không nhận');
+    await fill({ 'Phí hoàn': '15k' });
+    await press('Xác nhận huỷ');
+
+    expect(await readOrder(app)).toMatchObject({ cancelReason: 'refused', returnFee: 15_000 });
+  });
+
+  test('refuses a return fee that it cannot read', async () => {
+    await openOrder({ status: 'shipping' });
+
+    await press('Huỷ đơn');
+    await fill({ 'Phí hoàn': '15.00' });
+    await press('Xác nhận huỷ');
+
+    await expectText(/Không đọc được số tiền/);
+  });
+
+  test('removes the courier text', async () => {
+    await openOrder({ status: 'cancelled' });
+
+    expect(queryControl('Sao chép cho shipper')).toBeNull();
+  });
+
+  test('is reverted only after a warning about the return fee', async () => {
+    await openOrder({ status: 'cancelled', returnFee: 15_000 });
+
+    await press('Khôi phục đơn');
+
+    await expectText(/Phí hoàn 15\.000\s₫ sẽ bị xoá khỏi sổ chi/);
+  });
+});
+
+test('"Ghi vào sổ nợ" names the customer before it records the debt', async () => {
+  const customers = [createCustomer({ name: 'Trần Văn Bình', phone: null })];
+  const { readStoredLedger } = await openOrder({ status: 'completed' }, { customers });
+
+  await press('Ghi vào sổ nợ', 'Trần Văn Bình');
+
+  await expectText('Ghi nợ cho Trần Văn Bình?');
+  expect((await readStoredLedger()).debtEntries.size).toBe(0);
 });

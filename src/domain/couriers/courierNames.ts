@@ -1,3 +1,4 @@
+import { assertMaxLength } from '../assertions';
 import type { Ledger, RecordGroup } from '../ledger/types';
 import { MAX_NAME_LENGTH } from '../limits';
 import { memoizeByReference } from '../memoizeByReference';
@@ -24,8 +25,6 @@ export function listCouriers({ orders, settings }: Ledger): string[] {
 export function normalizeCourier(ledger: Ledger, text: string): string {
   const name = normalizeText(text);
   if (name === '') throw new UserFacingError('couriers.errors.nameRequired');
-  if (name.length > MAX_NAME_LENGTH) {
-    throw new UserFacingError('common.validation.tooLong', { maxLength: MAX_NAME_LENGTH });
-  }
+  assertMaxLength(name, MAX_NAME_LENGTH);
   return listCouriers(ledger).find((courier) => foldText(courier) === foldText(name)) ?? name;
 }

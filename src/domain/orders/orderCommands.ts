@@ -9,7 +9,7 @@ import { UserFacingError } from '../UserFacingError';
 import { findOrder } from './lookup';
 import { formatOrderCode } from './orderCode';
 import { assertUnlocked } from './orderLocks';
-import { findAmountsError, normalizeTrackingNumber } from './orderRules';
+import { assertFieldLimits, findAmountsError, normalizeTrackingNumber } from './orderRules';
 import { listAllowedStatuses, moveOrderToStatus } from './statusTransitions';
 import { calculateOrderTotals, type OrderAmounts } from './totals';
 import type { Channel, Order, OrderItem, OrderStatus } from './types';
@@ -39,7 +39,7 @@ function normalizeFields(input: OrderInput, { createId }: CommandContext): Order
   const amountsError = findAmountsError(input);
   if (amountsError) throw amountsError;
   const trackingNumber = normalizeTrackingNumber(input.trackingNumber ?? '');
-  return {
+  const fields = {
     channel: input.channel,
     customerName,
     phone: parseOptionalPhone(input.phone),
@@ -57,6 +57,8 @@ function normalizeFields(input: OrderInput, { createId }: CommandContext): Order
     })),
     ...(trackingNumber !== '' && { trackingNumber }),
   };
+  assertFieldLimits(fields);
+  return fields;
 }
 
 export function addOrder(

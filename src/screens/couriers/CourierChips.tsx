@@ -55,7 +55,7 @@ export function CourierChips({ courier, onSelect }: CourierChipsProps): ReactEle
     <Field label={t('couriers.label')}>
       <ChipGroup
         label={t('couriers.label')}
-        values={[NO_COURIER, ...typedCouriers, ...couriers, OTHER_COURIER]}
+        values={[NO_COURIER, ...couriers, ...typedCouriers, OTHER_COURIER]}
         selectedValue={courier ?? NO_COURIER}
         onSelect={selectValue}
         getLabel={getLabel}

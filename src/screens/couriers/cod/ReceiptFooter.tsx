@@ -54,7 +54,11 @@ export function ReceiptFooter({ courier, settlement }: ReceiptFooterProps): Reac
       execute(
         receiveCod,
         { courier, amount, orderIds: selectedOrders.map(({ id }) => id) },
-        { undoMessage: t('cod.received', values), onSuccess: settlement.clear },
+        {
+          undoMessage: t('cod.received', values),
+          undoDetail: `${courier} · ${t('orders.orderCount', { orderCount })}`,
+          onSuccess: settlement.clear,
+        },
       );
     if (shopShare <= totals.codTotal * MAX_USUAL_FEE_RATIO) return void save();
     confirm({

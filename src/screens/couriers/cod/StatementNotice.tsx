@@ -16,6 +16,7 @@ import {
 } from '../../../domain/couriers/statementProblems';
 import { formatMessage } from '../../../formatters/formatMessage';
 import { useLedger } from '../../../hooks/useLedger';
+import { formatOrderName } from '../../orders/status/formatStatusChange';
 
 interface ProblemSheetProps {
   readonly problems: readonly StatementProblem[];
@@ -42,7 +43,7 @@ function ProblemSheet({ problems, onOpenOrder }: ProblemSheetProps): ReactElemen
           onPress={order ? () => openOrder(order.id) : undefined}
         >
           <AppText variant="emphasis" numberOfLines={2}>
-            {order ? `${order.code} · ${order.customerName}` : t('cod.statement.noOrder')}
+            {order ? formatOrderName(order) : t('cod.statement.noOrder')}
           </AppText>
           {reason ? <Caption color="text">{formatMessage(reason)}</Caption> : null}
           <Caption numberOfLines={4}>

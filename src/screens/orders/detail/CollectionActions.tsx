@@ -9,6 +9,7 @@ import { calculateOrderTotals } from '../../../domain/orders/totals';
 import type { Order } from '../../../domain/orders/types';
 import { useCommand } from '../../../hooks/useCommand';
 import { useOpenPaymentQr } from '../../payments/PaymentQrSheet';
+import { formatOrderName } from '../status/formatStatusChange';
 import { RecordDebtSheet } from './RecordDebtSheet';
 
 /** The ways to collect an order's COD amount. */
@@ -26,7 +27,8 @@ export function CollectionActions({ order }: { order: Order }): ReactElement {
       purpose: order.code,
       onReceived: () =>
         execute(markOrderPaid, order.id, {
-          undoMessage: t('orders.detail.paidOrder', { code: order.code }),
+          undoMessage: t('orders.detail.paid'),
+          undoDetail: formatOrderName(order),
         }),
     });
   }

@@ -24,7 +24,7 @@ export function DeliveryCard({ order }: { order: Order }): ReactElement {
     returnFee && t('orders.detail.returnFee', { amount: formatMoney(returnFee) }),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 
   return (
     <Card gap={4}>
@@ -40,7 +40,7 @@ export function DeliveryCard({ order }: { order: Order }): ReactElement {
         <MenuRow
           icon="truck-outline"
           title={t('couriers.label')}
-          subtitle={courier ?? t('couriers.none')}
+          subtitle={courier ?? t('orders.detail.noCourier')}
           onPress={
             order.codReceiptId === undefined
               ? () => openSheet(<CourierSheet order={order} />)

@@ -7,7 +7,7 @@ import { DashedLine } from '../../../components/DashedLine';
 import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
 import { formatMoney } from '../../../domain/money';
 import { calculateLineTotal, calculateOrderTotals } from '../../../domain/orders/totals';
-import { formatItem } from '../../../formatters/formatCourierSummary';
+import { formatItem } from '../../../formatters/orderText';
 import { OrderTotalLines } from '../OrderTotalLines';
 import { getLeadKind, type OrderPartProps } from './OrderSummary';
 

@@ -8,21 +8,26 @@ import { WrapRow } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import type { Order } from '../../../domain/orders/types';
 import { formatPhone } from '../../../domain/phone';
-import { formatCourierSummary } from '../../../formatters/formatCourierSummary';
+import {
+  formatBuyerConfirmation,
+  formatBuyerName,
+  formatCourierText,
+} from '../../../formatters/orderText';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useDialPhone } from '../../../hooks/useDialPhone';
-import { useSetting } from '../../../hooks/useLedger';
+import { useLedger } from '../../../hooks/useLedger';
 import { ChannelBadge } from '../badges';
 
 export function RecipientCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const shopName = useSetting('shopName');
+  const ledger = useLedger();
   const copyText = useCopyText();
   const dialPhone = useDialPhone();
-  const { phone, status, customerName, externalId } = order;
-  const name = order.buyerUsername ?? customerName;
+  const { phone, status, customerName, externalId, buyerUsername } = order;
+  const name = formatBuyerName(order);
   const details = [
     externalId && `${t('orders.detail.externalId')}: ${externalId}`,
+    buyerUsername && buyerUsername !== name && `${t('orders.detail.buyer')}: ${buyerUsername}`,
     name !== customerName && `${t('orders.courier.recipient')}: ${customerName}`,
     order.address,
     order.note && `${t('common.note')}: ${order.note}`,
@@ -56,8 +61,18 @@ export function RecipientCard({ order }: { order: Order }): ReactElement {
             variant="tinted"
             icon="content-copy"
             label={t('orders.detail.copy')}
+            onPress={() => copyText(formatCourierText(ledger, [order]), t('orders.detail.copied'))}
+          />
+          <Button
+            isExpanded
+            variant="tinted"
+            icon="message-check-outline"
+            label={t('orders.detail.copyConfirmation')}
             onPress={() =>
-              copyText(formatCourierSummary(order, shopName), t('orders.detail.copied'))
+              copyText(
+                formatBuyerConfirmation(ledger, order),
+                t('orders.detail.confirmationCopied', { code: order.code }),
+              )
             }
           />
         </WrapRow>

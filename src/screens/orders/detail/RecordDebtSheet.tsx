@@ -55,7 +55,11 @@ export function RecordDebtSheet({ order }: { order: Order }): ReactElement {
         execute(
           recordOrderAsDebt,
           { orderId: order.id, customerId: customer?.id ?? null, note },
-          { undoMessage: t('orders.debt.recordedFor', values), onSuccess: close },
+          {
+            undoMessage: t('orders.debt.recorded', values),
+            undoDetail: values.name,
+            onSuccess: close,
+          },
         ),
     });
   }

@@ -13,6 +13,7 @@ import type { Order } from '../../../domain/orders/types';
 import { useCommand } from '../../../hooks/useCommand';
 import { CourierChips } from '../../couriers/CourierChips';
 import { SingleFieldSheet } from '../../shared/SingleFieldSheet';
+import { formatOrderName } from '../status/formatStatusChange';
 
 export function TrackingNumberSheet({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +25,8 @@ export function TrackingNumberSheet({ order }: { order: Order }): ReactElement {
       setTrackingNumbers,
       [{ orderId: order.id, trackingNumber: normalizeTrackingNumber(text) }],
       {
-        undoMessage: t('orders.detail.trackingNumberSaved', { code: order.code }),
+        undoMessage: t('orders.detail.trackingNumberSaved'),
+        undoDetail: formatOrderName(order),
         onSuccess: close,
       },
     );
@@ -48,11 +50,15 @@ export function CourierSheet({ order }: { order: Order }): ReactElement {
   const { execute } = useCommand();
 
   function saveCourier(courier: CourierChoice): void {
-    const values = { code: order.code, courier: courier ?? t('couriers.none') };
+    const values = { courier: courier ?? t('couriers.none') };
     void execute(
       setCourier,
       { orderId: order.id, courier },
-      { undoMessage: t('orders.detail.courierSaved', values), onSuccess: close },
+      {
+        undoMessage: t('orders.detail.courierSaved', values),
+        undoDetail: formatOrderName(order),
+        onSuccess: close,
+      },
     );
   }
 

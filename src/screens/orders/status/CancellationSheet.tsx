@@ -9,9 +9,9 @@ import { FormSheet } from '../../../components/sheets/FormSheet';
 import { useCloseSheet } from '../../../components/sheets/SheetProvider';
 import { cancelOrders, updateCancellation } from '../../../domain/couriers/returns';
 import { formatInteger, parseAmount } from '../../../domain/money';
-import { CANCEL_REASONS, type Order } from '../../../domain/orders/types';
+import { CANCEL_REASONS, type CancelReason, type Order } from '../../../domain/orders/types';
 import { useCommand } from '../../../hooks/useCommand';
-import { formatStatusChange } from './formatStatusChange';
+import { formatOrderName, formatStatusChange } from './formatStatusChange';
 
 interface CancellationSheetProps {
   /** Orders to cancel, or one cancelled order whose reason and fee are edited. */
@@ -19,17 +19,13 @@ interface CancellationSheetProps {
   readonly onSaved?: () => void;
 }
 
-const REASON_CHOICES = [...CANCEL_REASONS, 'none'] as const;
-
 export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): ReactElement {
   const { t } = useTranslation();
   const close = useCloseSheet();
   const { execute, isSaving } = useCommand();
   const editedOrder = orders.find(({ status }) => status === 'cancelled');
   const initialFeeText = editedOrder?.returnFee ? formatInteger(editedOrder.returnFee) : '';
-  const [reason, setReason] = useState<(typeof REASON_CHOICES)[number]>(
-    editedOrder?.cancelReason ?? 'none',
-  );
+  const [reason, setReason] = useState<CancelReason | 'none'>(editedOrder?.cancelReason ?? 'none');
   const [feeText, setFeeText] = useState(initialFeeText);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const returnFee = feeText.trim() === '' ? 0 : parseAmount(feeText);
@@ -51,13 +47,17 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
       void execute(
         updateCancellation,
         { ...cancellation, orderId: editedOrder.id },
-        { undoMessage: t('orders.cancel.updated', { code: editedOrder.code }), onSuccess },
+        {
+          undoMessage: t('orders.cancel.updated'),
+          undoDetail: formatOrderName(editedOrder),
+          onSuccess,
+        },
       );
     } else {
       void execute(
         cancelOrders,
         { ...cancellation, orderIds: orders.map(({ id }) => id) },
-        { undoMessage: formatStatusChange(orders, 'cancelled'), onSuccess },
+        { ...formatStatusChange(orders, 'cancelled'), onSuccess },
       );
     }
   }
@@ -78,12 +78,10 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
       <Field label={t('orders.cancel.reason')}>
         <ChipGroup
           label={t('orders.cancel.reason')}
-          values={REASON_CHOICES}
+          values={CANCEL_REASONS}
           selectedValue={reason}
-          onSelect={setReason}
-          getLabel={(value) =>
-            t(value === 'none' ? 'orders.cancel.noReason' : `orders.cancelReasons.${value}`)
-          }
+          onSelect={(value) => setReason(value === reason ? 'none' : value)}
+          getLabel={(value) => t(`orders.cancelReasons.${value as CancelReason}`)}
         />
       </Field>
       <AmountField

@@ -1,10 +1,23 @@
 import type { Order, OrderStatus } from '../../../domain/orders/types';
 import { translate } from '../../../locales/i18n';
 
-/** Returns the toast that follows a status change. */
-export function formatStatusChange(orders: readonly Order[], nextStatus: OrderStatus): string {
+export function formatOrderName({ code, customerName }: Order): string {
+  return `${code} · ${customerName}`;
+}
+
+/** Returns the two lines of the toast that follows a status change. */
+export function formatStatusChange(
+  orders: readonly Order[],
+  nextStatus: OrderStatus,
+): { undoMessage: string; undoDetail?: string } {
   const status = translate(`orders.statuses.${nextStatus}`);
-  return orders.length === 1
-    ? translate('orders.status.changedOne', { status, code: orders[0]?.code })
-    : translate('orders.status.changedMany', { status, orderCount: orders.length });
+  const [order] = orders;
+  return order !== undefined && orders.length === 1
+    ? {
+        undoMessage: translate('orders.status.changed', { status }),
+        undoDetail: formatOrderName(order),
+      }
+    : {
+        undoMessage: translate('orders.status.changedMany', { status, orderCount: orders.length }),
+      };
 }

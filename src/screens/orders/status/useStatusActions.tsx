@@ -43,8 +43,7 @@ export function useStatusActions(orders: readonly Order[], onChanged?: () => voi
 
   function save<Input>(status: OrderStatus, command: Command<Input>, input: Input): void {
     setLastStatus(status);
-    const undoMessage = formatStatusChange(orders, status);
-    void execute(command, input, { undoMessage, onSuccess: onChanged });
+    void execute(command, input, { ...formatStatusChange(orders, status), onSuccess: onChanged });
   }
 
   function complete(courier?: CourierChoice): void {
