@@ -1,18 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
-import { fillPaperRows } from '../support/flows';
+import { createDebtorLedger, fillPaperRows } from '../support/flows';
 import {
   expectLabelledAmount,
   expectText,
   fill,
   fireAndSettle,
+  pickDate,
   press,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
-async function openImport() {
-  const app = await renderApp();
+async function openImport(options) {
+  const app = await renderApp(options);
   await press('Nhập từ sổ giấy');
   return app;
 }
@@ -60,22 +61,107 @@ test('pasted lines become rows that can be saved', async () => {
   await expectLabelledAmount('Tổng tiền khách nợ: 1.450.000 ₫');
 });
 
-test('a pasted line without an amount is kept and highlighted', async () => {
+test('a flagged line shows its original text and the cause', async () => {
   await openImport();
 
-  await pasteLines('Anh Huy hai trăm');
+  await pasteLines('Chị Mai 250k (đã trả)');
 
-  expect(screen.getByLabelText('Tên khách, dòng 1')).toHaveDisplayValue('Anh Huy hai trăm');
-  await expectText('Dòng 1: Chưa có số tiền');
+  await expectText('Dòng gốc: “Chị Mai 250k (đã trả)”');
+  await expectText(/^Dòng 1: Có vẻ khách đã trả/);
 });
 
-test('amounts under 1.000 can be read as thousands', async () => {
+test('a flagged line can be saved once its amount is typed', async () => {
   await openImport();
-  await pasteLines('Mai 250\nLan 5000');
+  await pasteLines('Anh Sơn nợ 500k đưa 200');
 
+  await fill({ 'Số tiền, dòng 1': '300000' });
+  await press('Lưu tất cả');
+
+  await expectLabelledAmount('Tổng tiền khách nợ: 300.000 ₫');
+});
+
+test('reading a list as thousands can be undone', async () => {
+  await openImport();
+  await pasteLines('Mai 350\nLan 1250');
   await press('Đọc là nghìn đồng');
+  await expectLabelledAmount('2 khách: 1.600.000 ₫');
 
-  await expectLabelledAmount('2 khách: 255.000 ₫');
+  await press('Hoàn tác');
+
+  await expectLabelledAmount('2 khách: 1.600 ₫');
+});
+
+test('a repeated name blocks the save until it is answered', async () => {
+  await openImport();
+  await pasteLines('Cô Ba 100k\nco ba 50k');
+
+  await press('Lưu tất cả');
+
+  await expectText('Còn 1 dòng cần sửa hoặc xoá. Chưa lưu dòng nào.');
+});
+
+test.each([
+  [/^Cùng khách, cộng vào Cô Ba/, 1],
+  ['Khách khác', 2],
+])('the answer %s to a repeated name saves %d customers', async (answer, customerCount) => {
+  await openImport();
+  await pasteLines('Cô Ba 100k\nCô Ba 50k');
+
+  await press(answer, 'Lưu tất cả');
+
+  await expectText(`${customerCount} khách còn nợ`);
+});
+
+test('all repeated names can be answered at once', async () => {
+  await openImport({ ledger: createDebtorLedger() });
+  await pasteLines('Cô Ba 100k\nCô Ba 50k\nnguyen thi mai 20k');
+
+  await press('Đều cùng khách', 'Lưu tất cả');
+
+  await expectText('2 khách còn nợ');
+});
+
+test('old debts are aged from the day of the list', async () => {
+  await openImport();
+  await pasteLines('Mai 250k');
+  await press(/^Nợ từ ngày/);
+  await pickDate('01/08/2026');
+
+  await press('Lưu tất cả', 'Báo cáo nợ', /^Trên 90 ngày/);
+
+  await expectLabelledAmount('Nợ trên 90 ngày: 250.000 ₫');
+});
+
+test('undo puts a removed row back in its position', async () => {
+  await openImport();
+  await pasteLines('Mai 250k\nLan 100k');
+
+  await press('Xoá dòng 1', 'Hoàn tác');
+
+  expect(screen.getByLabelText('Tên khách, dòng 1')).toHaveDisplayValue('Mai');
+});
+
+test('the list in progress comes back after a restart', async () => {
+  const { backend, deviceStorage } = await openImport();
+  await pasteLines('Mai 350\nLan 1250');
+  await press('Đọc là nghìn đồng');
+  screen.unmount();
+
+  await renderApp({ backend, deviceStorage });
+
+  await expectLabelledAmount('2 khách: 1.600.000 ₫');
+});
+
+test('a saved list does not come back after a restart', async () => {
+  const { backend, deviceStorage } = await openImport();
+  await pasteLines('Mai 250k');
+  await press('Lưu tất cả');
+  screen.unmount();
+
+  await renderApp({ backend, deviceStorage });
+
+  await expectLabelledAmount('Tổng tiền khách nợ: 250.000 ₫');
+  expect(screen.queryByText('Lưu tất cả')).toBeNull();
 });
 
 test('saving an amount under 1.000 asks first', async () => {
@@ -89,7 +175,8 @@ test('saving an amount under 1.000 asks first', async () => {
 
 test('a failed save of a long list shows the invalid row from its end', async () => {
   await openImport();
-  await pasteLines(`${'Mai 250k\n'.repeat(99)}Anh Huy`);
+  const lines = Array.from({ length: 99 }, (_, index) => `Phòng ${index + 1} 250k`);
+  await pasteLines([...lines, 'Anh Huy'].join('\n'));
 
   await press('Lưu tất cả');
 

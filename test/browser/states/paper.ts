@@ -5,8 +5,27 @@ const pasteDebts = [
   fill({ 'Danh sách khách nợ': 'Trần Văn Bình 0900000002 3tr2\n0900000004 645k\nChú Tư 860' }),
 ];
 
+function pasteList(text) {
+  return [
+    press('Nhập từ sổ giấy', 'Dán danh sách'),
+    fill({ 'Danh sách khách nợ': text }),
+    press('Đưa vào bảng'),
+  ];
+}
+
 export const STATES = {
   'paper-import': ['empty', press('Nhập từ sổ giấy')],
   'paper-paste': ['empty', ...pasteDebts],
   'paper-import-invalid': ['empty', ...pasteDebts, press('Đưa vào bảng'), waitForText('Dòng 2')],
+  'paper-import-thousands': [
+    'empty',
+    ...pasteList('Cô Ba 350\nChú Tư 1.200 tiền gạo\nAnh Huy 50.000'),
+    press('Đọc là nghìn đồng'),
+  ],
+  'paper-import-flagged': ['empty', ...pasteList('Chị Mai 250k (đã trả)\nChú Tư 1 triệu hai')],
+  'paper-import-repeated': [
+    'sample',
+    ...pasteList('Nguyễn Thị Mai 250k\nCô Chín 100k\nco chin 50k'),
+    waitForText('Khách khác'),
+  ],
 };

@@ -1,85 +1,141 @@
 import { parseAmount } from '../../money';
 import { findPhone } from '../../phone';
-import { foldCharacters, foldText } from '../../search';
+import { tokenizeLine, type Token } from './tokenizeLine';
+import { createUnreadDebt, type ListUnit, type PaperDebt, type PaperFault } from './types';
+import {
+  isDigitWord,
+  isFillerStart,
+  isFillerWord,
+  isGoodsWord,
+  isHonorific,
+  isMagnitudeWord,
+  isNumberLabel,
+} from './vocabulary';
+import { isAboutPayment, isNamePosition, isNumberWord } from './wordRules';
 
-export interface PaperDebt {
-  readonly name: string;
-  readonly phone: string | null;
-  /** Null when the line has no amount or several. `name` then keeps the unread text. */
-  readonly amount: number | null;
+const BIRTH_RANK = /^(?:[2-9]|10)$/;
+const HOUSE_NUMBER = /^[a-z]?\d{1,4}[a-c]?$/;
+const YEAR = /^20[1-3]\d$/;
+const MAX_UNIT_COUNT = 99_999;
+
+/** Replaces the phone with a tab. A number that lacks a digit must not borrow one from the amount. */
+function extractPhone(line: string): { phone: string | null; text: string } {
+  const match = findPhone(line);
+  if (match === null) return { phone: null, text: line };
+  const { phone, textBefore, textAfter } = match;
+  const phoneText = line.slice(textBefore.length, line.length - textAfter.length);
+  if (/\d{7}\D\d/.test(phoneText) || /^\.\d/.test(textAfter)) return { phone: null, text: line };
+  const textWithoutDash = `${textBefore.replace(/[-–]$/, '')}\t${textAfter.replace(/^(?: [-–] |[-–])/, '')}`;
+  return { phone, text: textWithoutDash.trim() };
 }
 
-const LIST_MARKER =
-  /^\s*(?:\d{1,4}(?:[.)/:]\s+|[.)](?=[^\d\s])|\s+-\s+(?=\D)|[\t;,|](?=\D))|[-–•*+]\s*)/;
-// These patterns run on folded text.
-const THOUSANDS = /\d+(?:[.,]\d+)* ?(?:k\d?|nghin|ngan)/;
-// After a space, a bare number continues the amount only at the end: "1 triệu 2", not "1tr 2 bao".
-const MILLIONS =
-  /\d+(?:[.,]\d+)* ?(?:trieu|tr|ty)(?: ?\d{1,3} ?(?:k|nghin|ngan)|\d{1,3}| \d{1,3}(?= *(?:\t|$))| ruoi)?/;
-// One group after a space must be round: "phòng 12 250" is a room and an amount.
-const GROUPED_DIGITS = /\d{1,3}(?:(?:[.,]\d{3})+(?:[.,]00)?|(?: \d{3}){2,}| [05]00)/;
-const BARE_DIGITS = /\d{4,}(?:[.,]00)?/;
-const CURRENCY = /(?: ?(?:₫|vnd|dong|d))?/;
-const AMOUNT = new RegExp(
-  `(?<![\\w/]|\\d[.,])(?:${[THOUSANDS, MILLIONS, GROUPED_DIGITS, BARE_DIGITS].map(({ source }) => source).join('|')})${CURRENCY.source}(?![\\w/]|[.,]\\d)`,
-  'g',
-);
-const TRAILING_SMALL_AMOUNT = /(?<![\w/]|\d[.,-])\d{1,3}(?: ?[₫d])?(?=[\s.;,|]*$)/g;
-/** A phone number that lacks a digit or its leading zero, or a year. */
-const NOT_AN_AMOUNT = /^0\d|^[35789]\d{5}(?!000)\d{3}$|^20[1-9]\d$/;
-/** Beside an amount, these mean that it is not simply what is owed. They need their accents. */
-const QUALIFIER = /\d ?(?:trăm|chục|củ|xị)|\+|(?:^|\s)(?:[x×*] ?\d|(?:trả|dư|thừa)(?=$|[\s:]))/;
-/** A name, which folds to the same text as the unit "tỷ". */
-const NAME_TY = /[Tt][ýí]/g;
-/** In "Cô 7" the digit is the birth rank that serves as the name. */
-const RANK_NAME = /^(?:anh|chi|co|chu|bac|ba|ong|di|cau|mo|thim|duong|em) (?:\d|10)(?= |$)/;
-const SEPARATORS = /^[\s"'.,;:|=–-]+|[\s"'.,;:|=–-]+$/g;
-const FILLER_WORDS = /(?:^|\s)(?:còn nợ|còn thiếu|nợ|thiếu|còn|sđt|sdt|đt)$/;
-
-function cleanName(text: string): string {
-  const name = text
-    .replace(/\(\s*\)/g, '')
-    .replace(/\s+/g, ' ')
-    .replace(SEPARATORS, '');
-  const nameWithoutFiller = name.replace(FILLER_WORDS, '');
-  return nameWithoutFiller === name || nameWithoutFiller === ''
-    ? name
-    : cleanName(nameWithoutFiller);
+/** Tokenizes `text`, and turns the number of "Cô 7" or "phòng 12" into a word of the name. */
+function tokenizeWithNameNumbers(text: string): Token[] {
+  const tokens = tokenizeLine(text);
+  for (let index = 1; index < tokens.length; index++) {
+    const { text: previousWord, end: previousEnd } = tokens[index - 1] as Token;
+    const { text: tokenText, start } = tokens[index] as Token;
+    // "7 250 000" is one token, of which only the first group can belong to the name.
+    const firstGroup = tokenText.replace(/(?: \d{3}){2,}\D*$/, '');
+    const isRank = index === 1 && isHonorific(previousWord) && BIRTH_RANK.test(firstGroup);
+    const isLabelled = isNumberLabel(previousWord) && HOUSE_NUMBER.test(firstGroup);
+    if (text.slice(previousEnd, start) !== ' ' || !(isRank || isLabelled)) continue;
+    const end = start + firstGroup.length;
+    const word: Token = { kind: 'word', text: firstGroup, start, end };
+    tokens.splice(index, tokens.length, word, ...tokenizeLine(text, end));
+  }
+  return tokens;
 }
 
-function maskText(text: string): string {
-  return '_'.repeat(text.length);
+function isKnownWord({ text }: Token): boolean {
+  return isFillerWord(text) || isGoodsWord(text);
 }
 
-function findSoleAmount(text: string): RegExpMatchArray | null {
-  const foldedText = foldCharacters(text.replace(NAME_TY, maskText)).replace(RANK_NAME, maskText);
-  const matches = [...foldedText.matchAll(AMOUNT)];
-  const candidates = matches.length > 0 ? matches : [...foldedText.matchAll(TRAILING_SMALL_AMOUNT)];
-  const [match] = candidates;
-  if (match === undefined || candidates.length > 1 || QUALIFIER.test(text)) return null;
-  const isNegative = /\s[-−]$/.test(text.slice(0, match.index));
-  const isFollowedByNumber = /^\W*\d+\W*$/.test(foldedText.slice(match.index + match[0].length));
-  const isOtherNumber = NOT_AN_AMOUNT.test(match[0].replace(/[. ](?=\d{3})/g, ''));
-  return isNegative || isFollowedByNumber || isOtherNumber ? null : match;
+/** Where a name must stand, "Thieu" and "Tong" are names, and "Tổng" labels a total. */
+function canStartFiller(words: readonly Token[], index: number): boolean {
+  const { text } = words[index] as Token;
+  if (isNamePosition(words, index)) return /^(?:n[ợo]|c[òo]n|thiếu|số)$/.test(text);
+  return isFillerStart(text) || /^tiền$/.test(text);
 }
 
-export function removeListMarker(line: string): string {
-  return line.replace(LIST_MARKER, '').trim();
+/** Returns the index of the filler that ends `words`, as in "Mai còn nợ tiền gạo", or their count. */
+function findFillerIndex(words: readonly Token[]): number {
+  const index = words.findIndex(
+    (_, wordIndex) => canStartFiller(words, wordIndex) && words.slice(wordIndex).every(isKnownWord),
+  );
+  return index < 0 ? words.length : index;
 }
 
-/** Reads a name, a phone and an amount, in any order, from one NFC line of free text. */
-export function parsePaperLine(line: string): PaperDebt {
-  const content = removeListMarker(line.replace(/\u00a0/g, ' '));
-  const phoneMatch = findPhone(content);
-  const phone = phoneMatch?.phone ?? null;
-  const text = phoneMatch
-    ? `${cleanName(phoneMatch.textBefore)}\t${phoneMatch.textAfter.replace(/^[,;|)]/, '')}`.trim()
-    : content;
+function sliceTokens(text: string, tokens: readonly Token[]): string {
+  const slice = text.slice(tokens[0]?.start ?? 0, tokens.at(-1)?.end ?? 0).replace(/\s+/g, ' ');
+  return /\([^)]*$/.test(slice) ? `${slice})` : slice;
+}
 
-  const match = findSoleAmount(text);
-  const amount = match && parseAmount(foldText(match[0]));
-  if (match === null || amount === null) return { name: cleanName(text), phone, amount: null };
-  const start = match.index ?? 0;
-  const nameParts = [text.slice(0, start), text.slice(start + match[0].length)].map(cleanName);
-  return { name: nameParts.join(' ').trim(), phone, amount };
+function readName(text: string, words: readonly Token[]): string {
+  return sliceTokens(text, words.slice(0, findFillerIndex(words)));
+}
+
+export function hasOwnUnit(numberText: string): boolean {
+  return /[^\d., ]/.test(numberText);
+}
+
+function readAmount(numberText: string, unit: ListUnit | null): number | null {
+  const amount = parseAmount(numberText);
+  if (hasOwnUnit(numberText)) return amount;
+  // A leading zero, or a large number that is not round, is a broken phone or several amounts.
+  const isUneven = amount !== null && amount >= 10_000_000 && amount % 500 !== 0;
+  if (numberText.startsWith('0') || isUneven) return null;
+  if (unit === null) return YEAR.test(numberText) ? null : amount;
+  // "250.000" under a title that says thousands was probably written in full.
+  const contradictsUnit = amount !== null && amount > MAX_UNIT_COUNT;
+  return contradictsUnit ? null : parseAmount(`${numberText} ${unit}`);
+}
+
+function findTokenFault(text: string, tokens: readonly Token[], index: number): PaperFault | null {
+  const { kind, text: tokenText } = tokens[index] as Token;
+  if (kind === 'sign') return 'sign';
+  if (kind === 'symbol') return /\d/.test(tokenText) ? 'extraNumber' : 'unknownText';
+  if (isAboutPayment(text, tokens, index)) return 'payment';
+  const continuesNumber =
+    tokens[index - 1]?.kind === 'number' && (isDigitWord(tokenText) || isMagnitudeWord(tokenText));
+  return continuesNumber || isNumberWord(tokens, index) ? 'extraNumber' : null;
+}
+
+/**
+ * Reads one NFC line. It is accepted only when each token is part of the name, the phone, the one
+ * amount or known filler. `unit` applies to an amount that has none of its own.
+ */
+export function parsePaperLine(line: string, unit: ListUnit | null): PaperDebt {
+  const { phone, text } = extractPhone(line);
+  const tokens = tokenizeWithNameNumbers(text);
+  const faults = tokens.map((_, index) => findTokenFault(text, tokens, index));
+  const leadingWordCount = tokens.findIndex(({ kind }, index) => kind !== 'word' || faults[index]);
+  const leadingWords = leadingWordCount < 0 ? tokens : tokens.slice(0, leadingWordCount);
+  const leadingName = readName(text, leadingWords);
+  const flagLine = (fault: PaperFault): PaperDebt => ({
+    ...createUnreadDebt(line, fault),
+    name: leadingName,
+    phone,
+  });
+
+  const tokenFault = faults.includes('payment') ? 'payment' : faults.find(Boolean);
+  if (tokenFault) return flagLine(tokenFault);
+  const [number, ...otherNumbers] = tokens.filter(({ kind }) => kind === 'number');
+  if (number === undefined) return flagLine('noAmount');
+  if (otherNumbers.length > 0) return flagLine('extraNumber');
+  const amount = readAmount(number.text, unit);
+  if (amount === null) return flagLine('unclearAmount');
+
+  const trailingWords = tokens.slice(leadingWords.length + 1);
+  const [nameWords, otherWords] =
+    leadingName === '' ? [trailingWords, leadingWords] : [leadingWords, trailingWords];
+  const name = readName(text, nameWords);
+  if (name === '' && phone === null) return flagLine('noName');
+  const filler = [...nameWords.slice(findFillerIndex(nameWords)), ...otherWords];
+  if (!filler.every(isKnownWord)) return flagLine('unknownText');
+
+  const goods = filler.filter((word) => !isFillerWord(word.text));
+  const note = goods.map((word) => word.text).join(' ');
+  const hasUnit = unit !== null || hasOwnUnit(number.text);
+  return { name, phone, amount, hasUnit, note, line, fault: null };
 }

@@ -12,18 +12,35 @@ import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { useShowToast } from '../../../components/Toast';
 import { TotalsLine } from '../../../components/TotalsBox';
 import {
+  countDebtors,
+  matchDebtors,
+  type MatchedRow,
+} from '../../../domain/debts/paper/matchDebtors';
+import {
+  appendBlankRow,
+  appendPastedRows,
+  mapRows,
+  removeRow,
+  restoreRow,
+} from '../../../domain/debts/paper/paperList';
+import {
   findPaperRowErrors,
   getPaperAmount,
-  hasSmallAmount,
   isBlankRow,
   PAPER_FIELDS,
+  type PaperRow,
 } from '../../../domain/debts/paper/paperRows';
+import { isReadAsThousands } from '../../../domain/debts/paper/thousands';
 import { MAX_PAPER_ROW_COUNT } from '../../../domain/limits';
 import { formatInteger, formatMoney, sumAmounts } from '../../../domain/money';
+import { useAppData } from '../../../hooks/useLedger';
+import { useToday } from '../../../hooks/useToday';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
+import { DateField } from '../../shared/DateField';
+import { PaperNotices } from './PaperNotices';
 import { PaperRowCard, type FocusRequest } from './PaperRowCard';
 import { PasteDebtsSheet } from './PasteDebtsSheet';
-import { usePaperRows, type KeyedPaperRow } from './usePaperRows';
+import { usePaperList } from './usePaperList';
 import { useSavePaperRows } from './useSavePaperRows';
 
 /** The list keeps this many rows mounted. A row further down cannot be focused from here. */
@@ -33,41 +50,73 @@ export function PaperImportScreen(): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
-  const { rows, changeField, removeRow, addBlankRow, addPastedRows, convertSmallAmounts } =
-    usePaperRows();
+  const today = useToday();
+  // Not subscribed: after the save, each row would match the customer that it has just created.
+  const [ledger] = useState(useAppData().session.getLedger);
+  const { list, setList, discardDraft } = usePaperList();
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [visibleKeys, setVisibleKeys] = useState<ReadonlySet<number> | null>(null);
   const [focusRequest, setFocusRequest] = useState<FocusRequest | null>(null);
   const clearFocusRequest = (): void => setFocusRequest(null);
 
-  const focusNextRow = (rowNumber: number, nextRowKey: number | undefined): void => {
-    if (rowNumber >= MAX_PAPER_ROW_COUNT) {
-      showToast({
-        message: t('debts.paper.tooManyRows', { limit: formatInteger(MAX_PAPER_ROW_COUNT) }),
-        isError: true,
-      });
-    } else {
-      setFocusRequest({ key: nextRowKey ?? addBlankRow(), field: 'name' });
-    }
-  };
+  function changeRow(key: number, updateRow: (row: PaperRow) => PaperRow): void {
+    setList((current) => mapRows(current, (row) => (row.key === key ? updateRow(row) : row)));
+  }
 
-  function showInvalidRows(invalidRows: KeyedPaperRow[]): void {
-    const firstRow = invalidRows[0] as KeyedPaperRow;
-    const errors = findPaperRowErrors(firstRow);
-    setAreErrorsShown(true);
-    if (rows.length > MOUNTED_ROW_COUNT) setVisibleKeys(new Set(invalidRows.map(({ key }) => key)));
-    setFocusRequest({
-      key: firstRow.key,
-      field: PAPER_FIELDS.find((field) => field in errors) ?? 'name',
+  function removeRowWithUndo(row: PaperRow, rowNumber: number): void {
+    setList((current) => removeRow(current, row.key));
+    if (isBlankRow(row)) return;
+    showToast({
+      message: t('debts.paper.rowRemoved', { rowNumber, name: row.name }).trim(),
+      action: {
+        label: t('common.undo'),
+        onPress: () => setList((current) => restoreRow(current, row)),
+      },
     });
   }
 
-  const filledRows = rows.filter((row) => !isBlankRow(row));
-  const { saveRows, isSaving } = useSavePaperRows(filledRows, showInvalidRows);
-  const smallAmountCount = filledRows.filter(hasSmallAmount).length;
-  const visibleRows = rows
-    .map((row, index) => ({ row, rowNumber: index + 1 }))
-    .filter(({ row }) => visibleKeys?.has(row.key) ?? true);
+  const nextKey = list.nextKey;
+  function focusNextRow(rowNumber: number, nextRowKey: number | undefined): void {
+    if (rowNumber >= MAX_PAPER_ROW_COUNT) {
+      const limit = formatInteger(MAX_PAPER_ROW_COUNT);
+      showToast({ message: t('debts.paper.tooManyRows', { limit }), isError: true });
+      return;
+    }
+    if (nextRowKey === undefined) setList(appendBlankRow);
+    setFocusRequest({ key: nextRowKey ?? nextKey, field: 'name' });
+  }
+
+  function showInvalidRows(invalidMatches: MatchedRow[]): void {
+    const { row: firstRow } = invalidMatches[0] as MatchedRow;
+    const errors = findPaperRowErrors(firstRow);
+    const field = PAPER_FIELDS.find((name) => name in errors);
+    setAreErrorsShown(true);
+    // Without a field to focus, only the filter brings the row into view.
+    if (list.rows.length > MOUNTED_ROW_COUNT || field === undefined) {
+      setVisibleKeys(new Set(invalidMatches.map(({ row }) => row.key)));
+    }
+    if (field !== undefined) setFocusRequest({ key: firstRow.key, field });
+  }
+
+  const matches = matchDebtors(ledger, list.rows);
+  const filledMatches = matches.filter(({ row }) => !isBlankRow(row));
+  const visibleMatches = matches.filter(({ row }) => visibleKeys?.has(row.key) ?? true);
+  const isListInThousands = list.rows.some(isReadAsThousands);
+  const { saveRows, isSaving } = useSavePaperRows({
+    filledMatches,
+    day: list.day,
+    onInvalid: showInvalidRows,
+    onSaved: discardDraft,
+  });
+
+  function openPasteSheet(): void {
+    openSheet(
+      <PasteDebtsSheet
+        filledRowCount={filledMatches.length}
+        onRead={(debts) => setList((current) => appendPastedRows(current, debts))}
+      />,
+    );
+  }
 
   const listHeader = (
     <Column>
@@ -78,30 +127,32 @@ export function PaperImportScreen(): ReactElement {
           actions={[{ label: t('debts.paper.showAll'), onPress: () => setVisibleKeys(null) }]}
         />
       ) : (
-        <Button
-          variant="tinted"
-          icon="clipboard-text-outline"
-          label={t('debts.paper.paste')}
-          onPress={() =>
-            openSheet(<PasteDebtsSheet filledRowCount={filledRows.length} onRead={addPastedRows} />)
-          }
-        />
+        <>
+          <Button
+            variant="tinted"
+            icon="clipboard-text-outline"
+            label={t('debts.paper.paste')}
+            onPress={openPasteSheet}
+          />
+          <DateField
+            label={t('debts.paper.day')}
+            day={list.day ?? today}
+            onPick={(day) => setList((current) => ({ ...current, day }))}
+          />
+        </>
       )}
-      {smallAmountCount > 0 ? (
-        <Notice
-          tone="warning"
-          message={t('debts.paper.smallAmounts', { rowCount: smallAmountCount })}
-          actions={[{ label: t('debts.paper.readAsThousands'), onPress: convertSmallAmounts }]}
-        />
-      ) : null}
+      <PaperNotices
+        matches={filledMatches}
+        onMapRows={(updateRow) => setList((current) => mapRows(current, updateRow))}
+      />
     </Column>
   );
   const footer = (
     <>
       <TotalsLine
         isStrong
-        label={t('common.customerCount', { customerCount: filledRows.length })}
-        value={formatMoney(sumAmounts(filledRows, getPaperAmount))}
+        label={t('common.customerCount', { customerCount: countDebtors(filledMatches) })}
+        value={formatMoney(sumAmounts(list.rows, getPaperAmount))}
       />
       <Button label={t('debts.paper.saveAll')} isLoading={isSaving} onPress={saveRows} />
     </>
@@ -118,7 +169,7 @@ export function PaperImportScreen(): ReactElement {
           removeClippedSubviews={false}
           keyboardDismissMode="none"
           contentContainerStyle={styles.list}
-          data={visibleRows}
+          data={visibleMatches}
           keyExtractor={({ row }) => String(row.key)}
           ListHeaderComponent={listHeader}
           ListFooterComponent={
@@ -127,20 +178,23 @@ export function PaperImportScreen(): ReactElement {
                 variant="tinted"
                 icon="plus"
                 label={t('debts.paper.addRow')}
-                onPress={() => focusNextRow(rows.length, undefined)}
+                onPress={() => focusNextRow(list.rows.length, undefined)}
               />
             )
           }
           renderItem={({ item, index }) => (
             <PaperRowCard
-              {...item}
+              row={item.row}
+              rowNumber={item.rowNumber}
+              match={item.candidates.length > 0 ? item : null}
+              isListInThousands={isListInThousands}
               areErrorsShown={areErrorsShown}
               focusRequest={focusRequest?.key === item.row.key ? focusRequest : null}
               onFocusHandled={clearFocusRequest}
-              onChange={changeField}
-              onRemove={removeRow}
+              onChange={changeRow}
+              onRemove={removeRowWithUndo}
               nextRowKey={
-                visibleRows[index + 1]?.row.key ?? (visibleKeys ? item.row.key : undefined)
+                visibleMatches[index + 1]?.row.key ?? (visibleKeys ? item.row.key : undefined)
               }
               onFinish={focusNextRow}
             />

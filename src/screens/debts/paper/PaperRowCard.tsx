@@ -2,23 +2,20 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { Caption } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { FieldError } from '../../../components/fields/Field';
 import { AmountField, TextField, type TextFieldProps } from '../../../components/fields/TextField';
 import { IconButton } from '../../../components/IconButton';
 import { Fill, Row, WrapRow } from '../../../components/layout';
-import { findSimilarCustomers } from '../../../domain/debts/overview';
+import type { MatchedRow } from '../../../domain/debts/paper/matchDebtors';
 import {
+  editRow,
   findPaperRowErrors,
-  getPaperAmount,
-  hasSmallAmount,
   type PaperField,
+  type PaperRow,
 } from '../../../domain/debts/paper/paperRows';
-import { formatMoney } from '../../../domain/money';
-import { formatMessage } from '../../../formatters/formatMessage';
-import { useLedger } from '../../../hooks/useLedger';
-import type { KeyedPaperRow } from './usePaperRows';
+import { isSuspiciouslySmall } from '../../../domain/debts/paper/thousands';
+import { DebtorQuestion } from './DebtorQuestion';
+import { PaperRowRemarks } from './PaperRowRemarks';
 
 export interface FocusRequest {
   readonly key: number;
@@ -26,14 +23,18 @@ export interface FocusRequest {
 }
 
 interface PaperRowCardProps {
-  readonly row: KeyedPaperRow;
+  readonly row: PaperRow;
   readonly rowNumber: number;
+  /** Set only on a row whose name or phone is repeated. */
+  readonly match: MatchedRow | null;
+  /** A pasted row shows its errors regardless. */
   readonly areErrorsShown: boolean;
+  readonly isListInThousands: boolean;
   /** Set only on the row that must take the focus. */
   readonly focusRequest: FocusRequest | null;
   readonly onFocusHandled: () => void;
-  readonly onChange: (key: number, field: PaperField, text: string) => void;
-  readonly onRemove: (key: number) => void;
+  readonly onChange: (key: number, updateRow: (row: PaperRow) => PaperRow) => void;
+  readonly onRemove: (row: PaperRow, rowNumber: number) => void;
   readonly nextRowKey: number | undefined;
   /** Called on the return key of the row's last field. */
   readonly onFinish: (rowNumber: number, nextRowKey: number | undefined) => void;
@@ -44,7 +45,9 @@ const HALF_WIDTH = { flexGrow: 1, flexBasis: 132 };
 export function PaperRowCard({
   row,
   rowNumber,
+  match,
   areErrorsShown,
+  isListInThousands,
   focusRequest,
   onFocusHandled,
   onChange,
@@ -53,7 +56,6 @@ export function PaperRowCard({
   onFinish,
 }: PaperRowCardProps): ReactElement {
   const { t } = useTranslation();
-  const ledger = useLedger();
   const nameInput = useRef<TextInput>(null);
   const phoneInput = useRef<TextInput>(null);
   const amountInput = useRef<TextInput>(null);
@@ -65,10 +67,9 @@ export function PaperRowCard({
     onFocusHandled();
   }, [focusRequest, onFocusHandled]);
 
-  const errors = areErrorsShown || row.isPasted ? findPaperRowErrors(row) : {};
-  const messages = Object.values(errors).map(formatMessage);
-  const isAmountSmall = hasSmallAmount(row);
-  const isSimilar = findSimilarCustomers(ledger, row.name, row.phone).length > 0;
+  const errors = areErrorsShown || row.source ? findPaperRowErrors(row) : {};
+  const isUnanswered = match?.debtorId === null;
+  const isInvalid = Object.keys(errors).length > 0 || (areErrorsShown && isUnanswered);
 
   function getFieldProps(field: PaperField, label: string): TextFieldProps {
     return {
@@ -77,16 +78,13 @@ export function PaperRowCard({
       value: row[field],
       isInvalid: field in errors,
       enterKeyHint: 'next',
-      onChangeText: (text) => onChange(row.key, field, text),
+      onChangeText: (text) => onChange(row.key, (currentRow) => editRow(currentRow, field, text)),
     };
   }
 
-  const warningHighlight = isAmountSmall ? 'warning' : undefined;
+  const warningHighlight = isSuspiciouslySmall(row) || isUnanswered ? 'warning' : undefined;
   return (
-    <Card
-      highlight={messages.length > 0 ? 'danger' : warningHighlight}
-      style={{ paddingHorizontal: 12 }}
-    >
+    <Card highlight={isInvalid ? 'danger' : warningHighlight} style={{ paddingHorizontal: 12 }}>
       <Row gap={0} style={{ alignItems: 'flex-end' }}>
         <Fill>
           <TextField
@@ -101,7 +99,7 @@ export function PaperRowCard({
           variant="plain"
           icon="close"
           label={t('debts.paper.removeRow', { rowNumber })}
-          onPress={() => onRemove(row.key)}
+          onPress={() => onRemove(row, rowNumber)}
         />
       </Row>
       <WrapRow>
@@ -122,15 +120,18 @@ export function PaperRowCard({
           />
         </Fill>
       </WrapRow>
-      {messages.map((message) => (
-        <FieldError key={message} message={t('debts.paper.rowError', { rowNumber, message })} />
-      ))}
-      {isAmountSmall ? (
-        <Caption color="warning">
-          {t('debts.paper.smallAmount', { amount: formatMoney(getPaperAmount(row)) })}
-        </Caption>
+      <PaperRowRemarks
+        row={row}
+        rowNumber={rowNumber}
+        errors={errors}
+        isListInThousands={isListInThousands}
+      />
+      {match ? (
+        <DebtorQuestion
+          match={match}
+          onAnswer={(debtorId) => onChange(row.key, (currentRow) => ({ ...currentRow, debtorId }))}
+        />
       ) : null}
-      {isSimilar ? <Caption color="warning">{t('debts.paper.similar')}</Caption> : null}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toPaperRow, type PaperRow } from '../../../domain/debts/paper/paperRows';
+import type { PaperDebt } from '../../../domain/debts/paper/types';
 import { parsePaperDebts, splitPaperLines } from '../../../domain/debts/parsePaperDebts';
 import { MAX_PAPER_ROW_COUNT } from '../../../domain/limits';
 import { formatInteger } from '../../../domain/money';
@@ -9,7 +9,7 @@ import { PasteSheet } from '../../shared/PasteSheet';
 
 interface PasteDebtsSheetProps {
   readonly filledRowCount: number;
-  readonly onRead: (rows: PaperRow[]) => void;
+  readonly onRead: (debts: PaperDebt[]) => void;
 }
 
 export function PasteDebtsSheet({ filledRowCount, onRead }: PasteDebtsSheetProps): ReactElement {
@@ -21,10 +21,10 @@ export function PasteDebtsSheet({ filledRowCount, onRead }: PasteDebtsSheetProps
     });
     // Counting lines first refuses a huge paste without parsing it.
     if (splitPaperLines(text).length > 2 * MAX_PAPER_ROW_COUNT) return limitMessage;
-    const rows = parsePaperDebts(text).map(toPaperRow);
-    if (rows.length === 0) return t('debts.paper.pasteEmpty');
-    if (filledRowCount + rows.length > MAX_PAPER_ROW_COUNT) return limitMessage;
-    onRead(rows);
+    const debts = parsePaperDebts(text);
+    if (debts.length === 0) return t('debts.paper.pasteEmpty');
+    if (filledRowCount + debts.length > MAX_PAPER_ROW_COUNT) return limitMessage;
+    onRead(debts);
     return null;
   }
 

@@ -3,53 +3,77 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../../components/sheets/ConfirmSheet';
 import { useShowToast } from '../../../components/Toast';
-import { addCustomers } from '../../../domain/debts/customerCommands';
-import {
-  findPaperRowErrors,
-  hasSmallAmount,
-  toCustomerInput,
-} from '../../../domain/debts/paper/paperRows';
+import type { Day } from '../../../domain/calendar';
+import { addPaperDebts } from '../../../domain/debts/paper/addPaperDebts';
+import { countDebtors, type MatchedRow } from '../../../domain/debts/paper/matchDebtors';
+import { findPaperRowErrors } from '../../../domain/debts/paper/paperRows';
+import { isBelowThousand, isSuspiciouslySmall } from '../../../domain/debts/paper/thousands';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import type { KeyedPaperRow } from './usePaperRows';
 
-/** Saves all of `filledRows` in one commit, or none of them. */
-export function useSavePaperRows(
-  filledRows: readonly KeyedPaperRow[],
-  onInvalid: (invalidRows: KeyedPaperRow[]) => void,
-): { isSaving: boolean; saveRows: () => void } {
+interface SavePaperRowsOptions {
+  readonly filledMatches: readonly MatchedRow[];
+  readonly day: Day | null;
+  readonly onInvalid: (invalidMatches: MatchedRow[]) => void;
+  readonly onSaved: () => void;
+}
+
+function isInvalid({ row, debtorId }: MatchedRow): boolean {
+  return debtorId === null || Object.keys(findPaperRowErrors(row)).length > 0;
+}
+
+/** Saves all of `filledMatches` in one commit, or none of them. */
+export function useSavePaperRows({
+  filledMatches,
+  day,
+  onInvalid,
+  onSaved,
+}: SavePaperRowsOptions): {
+  isSaving: boolean;
+  saveRows: () => void;
+} {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useShowToast();
   const { execute, isSaving } = useCommand();
-  const allowLeaving = useLeaveGuard(filledRows.length > 0);
+  const allowLeaving = useLeaveGuard(filledMatches.length > 0);
 
   function commitRows(): void {
-    void execute(addCustomers, filledRows.map(toCustomerInput), {
-      undoMessage: t('debts.paper.saved', { customerCount: filledRows.length }),
-      onSuccess: () => {
-        allowLeaving();
-        navigation.goBack();
+    const rows = filledMatches.map(({ row, debtorId }) => ({ row, debtorId: debtorId as string }));
+    void execute(
+      addPaperDebts,
+      { rows, day },
+      {
+        undoMessage: t('debts.paper.saved', { customerCount: countDebtors(filledMatches) }),
+        onSuccess: () => {
+          onSaved();
+          allowLeaving();
+          navigation.goBack();
+        },
       },
-    });
+    );
   }
 
   function saveRows(): void {
-    const invalidRows = filledRows.filter((row) => Object.keys(findPaperRowErrors(row)).length > 0);
-    const smallAmountCount = filledRows.filter(hasSmallAmount).length;
-    if (filledRows.length === 0) {
+    const invalidMatches = filledMatches.filter(isInvalid);
+    const smallRows = filledMatches.map(({ row }) => row).filter(isSuspiciouslySmall);
+    if (filledMatches.length === 0) {
       showToast({ message: t('debts.paper.nothingToSave'), isError: true });
-    } else if (invalidRows.length > 0) {
+    } else if (invalidMatches.length > 0) {
       showToast({
-        message: t('debts.paper.invalidRows', { rowCount: invalidRows.length }),
+        message: t('debts.paper.invalidRows', { rowCount: invalidMatches.length }),
         isError: true,
       });
-      onInvalid(invalidRows);
-    } else if (smallAmountCount > 0) {
+      onInvalid(invalidMatches);
+    } else if (smallRows.length > 0) {
       confirm({
-        title: t('debts.paper.keepSmallTitle'),
-        message: t('debts.paper.smallAmounts', { rowCount: smallAmountCount }),
+        title: t(
+          smallRows.some(isBelowThousand)
+            ? 'debts.paper.keepSmallTitle'
+            : 'debts.paper.keepBareTitle',
+        ),
+        message: t('debts.paper.smallRows', { rowCount: smallRows.length }),
         confirmLabel: t('debts.paper.keepSmall'),
         cancelLabel: t('debts.paper.keepSmallCancel'),
         variant: 'primary',

@@ -1,0 +1,57 @@
+import { foldText } from '../../search';
+import type { ListUnit } from './types';
+
+// These patterns run on folded text.
+const UNIT = String.raw`(?:(nghin|ngan|k|x? ?1[., ]?000|000)|(trieu|tr))? ?(?:dong|vnd|d|₫)?`;
+const UNIT_LABEL = String.raw`(?:don vi(?: tinh| tien)?|dvt|dv|(?:tinh|ghi) (?:bang|theo))\W*`;
+const UNIT_STATEMENTS = [
+  new RegExp(`\\b${UNIT_LABEL}(?:la )?${UNIT}(?!\\w)`),
+  new RegExp(`\\( ?${UNIT} ?\\)`),
+  /(?:^|\b(?:tien|no)\W+)(?:(nghin|ngan)|(trieu)) (?:dong|vnd|d)\b/,
+];
+const DATE =
+  /\b\d\d?(?:\/|[/.-]\d\d?[/.-])(?:20)?\d\d?\b|\b(?:thang|quy|ngay|t) ?\d\d?(?:\/\d+)*\b|\b20[1-3]\d\b/g;
+const TITLE_START =
+  /^(?:so (?:ghi )?no|danh sach|ds|cong no|khach (?:hang )?(?:con )?(?:no|thieu)|bang (?:ke|theo doi|cong no))\b/;
+const HEADING_WORD =
+  /^(?:stt|ho|va|ten|khach|hang|sdt|so|dien|thoai|tien|no|cu|con|thieu|chua|da|tra|thu|thanh|toan|xong|het|roi|ghi|chu|nam|tinh|den)$/;
+/** Without one of these, heading words can be a name, such as "Thu Hằng". */
+const HEADING_KEYWORD = /\b(?:ten|khach|no|chua|da|xong|roi)\b|^so tien$/;
+const PAID =
+  /\b(?:(?:da|no|tien|khach) (?:tra|thu|thanh toan)|(?<!chua )(?:tra|thu) (?:no|tien|roi)|xong|het no)\b/;
+
+export interface PaperHeading {
+  /** The amounts below it are, or may be, payments. */
+  readonly isAboutPayment: boolean;
+}
+
+function findUnitStatement(text: string): RegExpExecArray | undefined {
+  return UNIT_STATEMENTS.map((pattern) => pattern.exec(text)).find((match) => match !== null);
+}
+
+/** Returns the unit that a heading states, null for đồng, and undefined when it states none. */
+export function readStatedUnit(line: string): ListUnit | null | undefined {
+  const match = findUnitStatement(foldText(line));
+  if (match === undefined) return undefined;
+  if (match[1] !== undefined) return 'k';
+  return match[2] === undefined ? null : 'tr';
+}
+
+/** Returns null unless `line` is a title, a unit statement or a header separated by spaces. */
+export function readHeading(line: string, isAboveTable: boolean): PaperHeading | null {
+  const foldedLine = foldText(line);
+  const unitText = findUnitStatement(foldedLine)?.[0];
+  const text = foldedLine.replace(unitText ?? '', ' ').replace(DATE, ' ');
+  // A date or a unit is part of a heading, but any other number is somebody's debt.
+  if (/\d/.test(text)) return null;
+  const words = text.split(/[^a-z]+/).filter((word) => word !== '');
+  const phrase = words.join(' ');
+  const hasOnlyHeadingWords = words.every((word) => HEADING_WORD.test(word));
+  const isHeading =
+    isAboveTable ||
+    (unitText !== undefined && !/^\([\d., ]*\)$/.test(unitText)) ||
+    TITLE_START.test(phrase) ||
+    (words.length === 0 && /^(?:thang|quy|ngay)|\//.test(foldedLine)) ||
+    (hasOnlyHeadingWords && HEADING_KEYWORD.test(phrase));
+  return isHeading ? { isAboutPayment: PAID.test(phrase) } : null;
+}

@@ -1,0 +1,100 @@
+import { parseAmount } from '../../money';
+import { findPhone, isValidPhone, normalizePhone } from '../../phone';
+import { foldText } from '../../search';
+import { parsePaperLine } from './parsePaperLine';
+import { tokenizeLine } from './tokenizeLine';
+import { flagDebt, type ListUnit, type PaperDebt, type PaperFault } from './types';
+import { isAboutPayment } from './wordRules';
+
+type ColumnRole = 'ignored' | 'name' | 'phone' | 'balance' | 'paid' | 'debt' | 'note';
+
+export interface PaperTable {
+  readonly separator: RegExp;
+  readonly roles: readonly ColumnRole[];
+}
+
+/** The first pattern that matches a folded header gives its role. Any other column is a note. */
+const ROLE_PATTERNS: readonly (readonly [ColumnRole, RegExp])[] = [
+  ['ignored', /^(?:stt|tt|#|no\.|(?:so )?thu tu|ma\b.*|dia chi|(?:ngay )?(?:hen|han)\b.*)$/],
+  ['ignored', /^(?:ngay(?: (?:no|mua|ghi|thang).*)?|date|so luong|sl|don gia)$/],
+  ['name', /^(?:(?:ho (?:va |& )?)?ten(?: kh| khach(?: hang| no)?)?|khach(?: hang| no)?|kh)$/],
+  ['name', /^(?:(?:ten )?nguoi (?:no|mua)|name|customer)$/],
+  ['phone', /^(?:sdt|dt|(?:so )?dien thoai|so dt|lien (?:lac|he)|zalo|phone)\b/],
+  ['balance', /\b(?:con (?:no|lai|thieu|phai)|no con|cuoi ky|chua (?:tra|thu|thanh toan))\b/],
+  ['balance', /^(?:con|du no|balance)(?: ?\(.*\))?$/],
+  ['debt', /\bphai (?:tra|thu)\b/],
+  ['paid', /\b(?:tra|thu|thanh toan|da tt|coc|gui|dua|ck|bot|giam|paid)\b/],
+  ['debt', /\b(?:tien|no|thieu|tong|amount|debt)\b/],
+];
+const CELL_SEPARATORS = [/\t/, /;/, /\|/, /,(?=(?:[^"]*"[^"]*")*[^"]*$)/];
+const EMPTY_CELL = /^(?:[-–]|0 ?[₫đd]?)?$/;
+const DATE = /\b\d\d?\/\d\d?(?:\/\d{2,4})?\b/g;
+
+function splitCells(line: string, separator: RegExp): string[] {
+  return line.split(separator).map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
+}
+
+function getRole(header: string): ColumnRole {
+  return ROLE_PATTERNS.find(([, pattern]) => pattern.test(foldText(header)))?.[0] ?? 'note';
+}
+
+/** Returns null unless `line` is a header row: it has a name column and holds no amount. */
+export function readTableHeader(line: string): PaperTable | null {
+  for (const separator of CELL_SEPARATORS) {
+    const cells = splitCells(line, separator);
+    const roles = cells.map(getRole);
+    const hasAmount = cells.some((cell) => parseAmount(cell) !== null);
+    if (cells.length > 1 && roles.includes('name') && !hasAmount) return { separator, roles };
+  }
+  return null;
+}
+
+function readPhoneCell(cell: string): string {
+  // A spreadsheet drops the leading zero of a phone that it takes for a number.
+  if (/^[35789]\d{8}$/.test(cell)) return `0${cell}`;
+  return isValidPhone(cell) ? normalizePhone(cell) : cell;
+}
+
+function findNoteFault(note: string): PaperFault | null {
+  // A leading word keeps the first word of the note from being read as a name.
+  const text = `note ${note.replace(DATE, '')}`;
+  const tokens = tokenizeLine(text);
+  if (tokens.some((_, index) => isAboutPayment(text, tokens, index))) return 'payment';
+  if (/\d/.test(text)) return 'extraNumber';
+  return tokens.every(({ kind }) => kind === 'word') ? null : 'unknownText';
+}
+
+export function parseTableRow(line: string, table: PaperTable, unit: ListUnit | null): PaperDebt {
+  const cells = splitCells(line, table.separator);
+  const listCells = (role: ColumnRole): string[] =>
+    cells.filter((cell, index) => table.roles[index] === role && !EMPTY_CELL.test(cell));
+  const name = listCells('name').join(' ');
+  const hasSurplusCell = cells.slice(table.roles.length).some((cell) => cell !== '');
+  if (name === '' || cells.length === 1 || hasSurplusCell) {
+    // Outside its columns, an amount could be the one that was paid.
+    const debt = parsePaperLine(line, unit);
+    const isDoubtful = debt.fault === null && table.roles.includes('paid');
+    return isDoubtful ? flagDebt(debt, 'payment') : debt;
+  }
+
+  const hasBalance = table.roles.includes('balance');
+  const amountCells = listCells(hasBalance ? 'balance' : 'debt');
+  const note = listCells('note').join(', ');
+  const [phoneCell] = listCells('phone');
+  const rowDebt = parsePaperLine([name, ...amountCells].join('\t'), unit);
+  const debt = {
+    ...rowDebt,
+    phone: phoneCell ? readPhoneCell(phoneCell) : (findPhone(line)?.phone ?? null),
+    note: note || rowDebt.note,
+    line,
+  };
+  // A balance column already allows for a paid amount, but not for a mark such as "x".
+  const isPaid = listCells('paid').some((cell) => !hasBalance || parseAmount(cell) === null);
+  if (isPaid) return flagDebt(debt, 'payment');
+  if (amountCells.length === 0) return flagDebt(debt, 'noAmount');
+  const phoneInNote = findPhone(note);
+  const noteFault = findNoteFault(
+    phoneInNote ? phoneInNote.textBefore + phoneInNote.textAfter : note,
+  );
+  return noteFault ? flagDebt(debt, noteFault) : debt;
+}
