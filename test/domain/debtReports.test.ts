@@ -157,6 +157,19 @@ describe('createStatement', () => {
     });
   });
 
+  test('sinceSettled restarts after an overpayment', () => {
+    const overpaidEntries = [
+      createDebt({ amount: 95_000, occurredAt: getNoon('2026-11-01') }),
+      createPayment({ amount: 100_000, occurredAt: getNoon('2026-11-02') }),
+      createDebt({ amount: 70_000, occurredAt: getNoon('2026-12-31') }),
+    ];
+
+    expect(createStatement(overpaidEntries, 'sinceSettled', TODAY)).toMatchObject({
+      openingBalance: -5_000,
+      lines: { length: 1 },
+    });
+  });
+
   test('formats as text', () => {
     const text = formatStatement(createStatement(entries, 'thisMonth', TODAY), {
       shopName: 'Cô Ba',

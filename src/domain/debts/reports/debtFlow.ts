@@ -13,7 +13,7 @@ export interface DebtFlow {
 }
 
 /** Walks each customer's entries from the newest, so a recent range costs little. */
-function listEntriesInRange(ledger: Ledger, { start, end }: InstantRange): DebtEntry[] {
+export function listEntriesInRange(ledger: Ledger, { start, end }: InstantRange): DebtEntry[] {
   const entriesInRange: DebtEntry[] = [];
   getDebtOverview(ledger).summaries.forEach(({ id, lastEntryAt }) => {
     if (lastEntryAt === null || lastEntryAt < start) return;

@@ -19,8 +19,8 @@ function findStartIndex(history: HistoryLine[], range: StatementRange, today: Da
     return history.filter(({ entry }) => entry.occurredAt < start).length;
   }
   // The last line is skipped, so that a customer who has just paid sees what was settled.
-  const earlierBalances = history.slice(0, -1).map(({ balanceAfter }) => balanceAfter);
-  return earlierBalances.lastIndexOf(0) + 1;
+  const settledFlags = history.slice(0, -1).map(({ balanceAfter }) => balanceAfter <= 0);
+  return settledFlags.lastIndexOf(true) + 1;
 }
 
 export function createStatement(
