@@ -1,6 +1,6 @@
 import { QRPay } from 'vietnam-qr-pay';
 
-import { searchBanks } from '../../src/domain/debts/bank/banks';
+import { getBankName, searchBanks } from '../../src/domain/debts/bank/banks';
 import { createVietQrPayload } from '../../src/domain/debts/createVietQrPayload';
 import cases from '../fixtures/text-input.json';
 
@@ -26,7 +26,7 @@ test('createVietQrPayload folds the purpose to at most 25 ASCII characters', () 
   expect(new QRPay(payload).additionalData.purpose).toBe('Dang Thi Mai tra no thang');
 });
 
-test.each([{ amount: 0 }, { amount: 1.5 }, { bankBin: '9704' }, { accountNumber: '12AB34' }])(
+test.each([{ amount: 0 }, { amount: 1.5 }, { bankBin: '9704' }, { accountNumber: '12#B34' }])(
   'createVietQrPayload throws for %j',
   (overrides) => {
     expect(() => createVietQrPayload({ ...INPUT, ...overrides })).toThrow(RangeError);
@@ -35,4 +35,33 @@ test.each([{ amount: 0 }, { amount: 1.5 }, { bankBin: '9704' }, { accountNumber:
 
 test.each(['vietcombank', 'VCB', 'ngoai thuong'])('searchBanks(%s) finds Vietcombank', (query) => {
   expect(searchBanks(query).map(({ bin }) => bin)).toContain('970436');
+});
+
+test.each([
+  ['Nguyễn Thị Phương Thảo trả nợ', 'Nguyen Thi Phuong Thao'],
+  ['a'.repeat(30), 'aaaaaaaaaaaaaaaaaaaaaaaaa'],
+])('createVietQrPayload cuts the purpose %s between words where it can', (purpose, expected) => {
+  const payload = createVietQrPayload({ ...INPUT, purpose });
+
+  expect(new QRPay(payload).additionalData.purpose).toBe(expected);
+});
+
+test('createVietQrPayload accepts letters in the account number', () => {
+  const payload = createVietQrPayload({ ...INPUT, accountNumber: 'COBA 0042' });
+
+  expect(new QRPay(payload).consumer.bankNumber).toBe('COBA0042');
+});
+
+test('getBankName returns the name of the row that was picked, for every bank', () => {
+  expect(searchBanks('').filter(({ bin, shortName }) => getBankName(bin) !== shortName)).toEqual(
+    [],
+  );
+});
+
+test.each([
+  ['LienVietPostBank', 'LPBank'],
+  ['Ocean Bank', 'MBV'],
+  ['DongA Bank', 'Vikki Bank'],
+])('searchBanks finds the retired name %s under %s', (query, shortName) => {
+  expect(searchBanks(query)).toMatchObject([{ shortName }]);
 });

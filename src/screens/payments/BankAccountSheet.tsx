@@ -30,7 +30,7 @@ function AccountTestSheet({ onDone }: BankAccountSheetProps): ReactElement {
   const { t } = useTranslation();
   const close = useCloseSheet();
 
-  function finish(): void {
+  function closeTestSheet(): void {
     close();
     onDone?.();
   }
@@ -38,7 +38,7 @@ function AccountTestSheet({ onDone }: BankAccountSheetProps): ReactElement {
   return (
     <Sheet
       title={t('collection.bank.testTitle')}
-      footer={<Button label={t('common.done')} onPress={finish} />}
+      footer={<Button label={t('common.done')} onPress={closeTestSheet} />}
     >
       <Notice message={t('collection.bank.testMessage')} />
       <PaymentCard
@@ -62,7 +62,7 @@ export function BankAccountSheet({ onDone }: BankAccountSheetProps): ReactElemen
   });
   const { field: bank, fieldState: bankState } = useController({ control, name: 'bankBin' });
 
-  const save = handleSubmit((values) =>
+  const saveAccount = handleSubmit((values) =>
     execute(
       updateSettings,
       { bankAccount: normalizeBankAccount(values) },
@@ -80,7 +80,9 @@ export function BankAccountSheet({ onDone }: BankAccountSheetProps): ReactElemen
       title={t('collection.bank.title')}
       subtitle={t('collection.bank.subtitle')}
       isDirty={formState.isDirty}
-      footer={<Button label={t('collection.bank.save')} isLoading={isSaving} onPress={save} />}
+      footer={
+        <Button label={t('collection.bank.save')} isLoading={isSaving} onPress={saveAccount} />
+      }
     >
       <PickerField
         isRequired
@@ -94,7 +96,7 @@ export function BankAccountSheet({ onDone }: BankAccountSheetProps): ReactElemen
         control={control}
         name="accountNumber"
         label={t('collection.bank.accountNumber')}
-        inputMode="numeric"
+        autoCapitalize="characters"
       />
       <FormField
         isRequired

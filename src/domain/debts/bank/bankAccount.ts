@@ -8,7 +8,7 @@ import { truncateText } from '../../text';
 
 export const BANK_BIN_PATTERN = /^\d{6}$/;
 /** VietQR holds at most 19 characters. */
-export const ACCOUNT_NUMBER_PATTERN = /^\d{4,19}$/;
+export const ACCOUNT_NUMBER_PATTERN = /^[A-Za-z0-9]{4,19}$/;
 
 export function normalizeAccountNumber(text: string): string {
   return text.replace(/[\s.-]/g, '');
@@ -20,7 +20,7 @@ export const bankAccountSchema = object({
     .matches(BANK_BIN_PATTERN, { key: 'collection.bank.errors.bankRequired' }),
   accountNumber: string()
     .defined()
-    .test('digits', { key: 'collection.bank.errors.accountNumber' }, (text) =>
+    .test('characters', { key: 'collection.bank.errors.accountNumber' }, (text) =>
       ACCOUNT_NUMBER_PATTERN.test(normalizeAccountNumber(text)),
     ),
   holderName: createRequiredTextSchema(MAX_NAME_LENGTH, {

@@ -9,14 +9,35 @@ export interface Bank {
   readonly name: string;
 }
 
-const RECEIVING_BANKS = Banks.filter(
-  (bank) => bank.vietQRStatus !== VietQRStatus.NOT_SUPPORTED,
-).map(({ bin, shortName, name, code, keywords = '' }) => ({
-  bin,
-  shortName,
-  name,
-  searchKey: createSearchKey([shortName, shortName.replace(/ /g, ''), name, code, keywords]),
-}));
+const LISTED_BANKS = Banks.filter((bank) => bank.vietQRStatus !== VietQRStatus.NOT_SUPPORTED);
+
+/** The library lists a renamed bank twice under one BIN. The retired row is deprecated or less supported. */
+function isRetired(bank: (typeof Banks)[number]): boolean {
+  return LISTED_BANKS.some(
+    (other) =>
+      other !== bank &&
+      other.bin === bank.bin &&
+      (bank.deprecated === true || (!other.deprecated && other.vietQRStatus > bank.vietQRStatus)),
+  );
+}
+
+/** A retired name still finds the bank. */
+function createBankSearchKey(bin: string): string {
+  const names = LISTED_BANKS.filter((bank) => bank.bin === bin).flatMap(
+    ({ shortName, name, code, keywords = '' }) => [
+      shortName,
+      shortName.replace(/ /g, ''),
+      name,
+      code,
+      keywords,
+    ],
+  );
+  return createSearchKey(names);
+}
+
+const RECEIVING_BANKS = LISTED_BANKS.filter((bank) => !isRetired(bank)).map(
+  ({ bin, shortName, name }) => ({ bin, shortName, name, searchKey: createBankSearchKey(bin) }),
+);
 
 export function searchBanks(query: string): Bank[] {
   const isMatch = createSearchMatcher(query);
