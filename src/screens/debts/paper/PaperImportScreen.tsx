@@ -67,7 +67,8 @@ export function PaperImportScreen(): ReactElement {
     setList((current) => removeRow(current, row.key));
     if (isBlankRow(row)) return;
     showToast({
-      message: t('debts.paper.rowRemoved', { rowNumber, name: row.name }).trim(),
+      message: t('debts.paper.rowRemoved', { rowNumber }),
+      detail: row.name || row.source?.line,
       action: {
         label: t('common.undo'),
         onPress: () => setList((current) => restoreRow(current, row)),
