@@ -2,13 +2,18 @@ import { useShowToast } from '../components/Toast';
 import { useAction } from './useAction';
 import { useServices } from './useServices';
 
-export function useCopyText(): (text: string, successMessage: string) => void {
+export function useCopyText(): (
+  text: string,
+  successMessage: string,
+  onCopied?: () => void,
+) => void {
   const { clipboard } = useServices();
   const showToast = useShowToast();
   const { run } = useAction('common.errors.copyFailed');
-  return (text, successMessage) =>
+  return (text, successMessage, onCopied) =>
     run(async () => {
       await clipboard.copyText(text);
       showToast({ message: successMessage });
+      onCopied?.();
     });
 }

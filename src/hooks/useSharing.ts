@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+
 import { UserFacingError } from '../domain/UserFacingError';
 import type { Worksheet } from '../domain/Worksheet';
 import { writeSpreadsheet, XLSX_MIME_TYPE } from '../files/writeSpreadsheet';
@@ -18,6 +20,7 @@ interface Sharing {
   readonly isSharing: boolean;
   readonly shareText: (text: string) => void;
   readonly shareFile: (sharedFile: SharedFile) => void;
+  readonly shareImage: (fileName: string, view: View | null, onPresented?: () => void) => void;
   readonly shareSpreadsheet: (
     fileName: string,
     createWorksheets: () => Worksheet[],
@@ -36,16 +39,23 @@ export function useSharing(): Sharing {
       await yieldToEventLoop();
       const file = files.createCacheFile(fileName);
       await write(file);
-      if ((await sharing.shareFile(file, mimeType)) === 'unavailable') {
+      const result = await sharing.shareFile(file, mimeType);
+      if (result === 'unavailable') {
         throw new UserFacingError('common.errors.sharingUnavailable', { fileName });
       }
-      onPresented?.();
+      if (result === 'presented') onPresented?.();
     });
 
   return {
     isSharing: fileAction.isRunning,
-    shareText: (text) => textAction.run(() => sharing.shareText(text)),
+    shareText: (text) => textAction.run(async () => void (await sharing.shareText(text))),
     shareFile,
+    shareImage: (fileName, view, onPresented) => {
+      if (view === null) return;
+      const write = async (file: CacheFile): Promise<void> =>
+        file.append(await sharing.captureImage(view));
+      shareFile({ fileName, mimeType: 'image/png', write, onPresented });
+    },
     shareSpreadsheet: (fileName, createWorksheets, onPresented) =>
       shareFile({
         fileName,

@@ -96,10 +96,28 @@ test('shareFile passes the URI and the type to the share sheet', async () => {
   });
 });
 
-test('shareText treats a dismissed share sheet as done', async () => {
-  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+test.each([
+  ['dismissedAction', 'dismissed'],
+  ['sharedAction', undefined],
+])('shareText maps the reply %s to %s', async (action, expected) => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action });
 
-  await expect(sharing.shareText('Chào')).resolves.toBeUndefined();
+  expect(await sharing.shareText('Chào')).toBe(expected);
+});
+
+test('shareFile offers no "Save Image" for an image on iOS, and uses expo-sharing on Android', async () => {
+  isAvailableAsync.mockResolvedValue(true);
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+  await sharing.shareFile({ name: 'a.png', uri: 'file:///cache/a.png' }, 'image/png');
+
+  const iosArguments = [
+    { url: 'file:///cache/a.png' },
+    { excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'] },
+  ];
+  expect([Share.share.mock.calls, shareAsync.mock.calls.length]).toEqual(
+    Platform.select({ ios: [[iosArguments], 0], android: [[], 1] }),
+  );
 });
 
 test('captureImage decodes the base64 reply', async () => {
