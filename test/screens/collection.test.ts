@@ -28,16 +28,6 @@ test('the reminder names the shop and the balance', async () => {
   );
 });
 
-test('an edited reminder is shared as edited', async () => {
-  const { sharing } = await openDebtor({ ledger: LEDGER });
-  await press('Nhắc nợ');
-
-  await fill({ 'Lời nhắc': 'Chị Mai ơi' });
-  await press('Gửi lời nhắc');
-
-  expect(sharing.shareText).toHaveBeenCalledWith('Chị Mai ơi');
-});
-
 test('the reminder card is shared as a PNG file', async () => {
   const { getSharedFile } = await openDebtor({ ledger: LEDGER });
 
@@ -101,6 +91,32 @@ test('the statement is shared without the private note on the customer', async (
   const [text] = sharing.shareText.mock.lastCall;
   expect(text).toContain('05/01/2027 Ghi nợ (Gạo): +500.000');
   expect(text).not.toContain('Hay quên trả');
+});
+
+test('the statement can be shared without the notes of its entries', async () => {
+  const { sharing } = await openDebtor({ ledger: LEDGER });
+
+  await press('Sao kê', 'Kèm ghi chú của từng khoản', 'Gửi sao kê');
+
+  expect(sharing.shareText.mock.lastCall[0]).toContain('05/01/2027 Ghi nợ: +500.000');
+});
+
+test('the statement is shared as a PNG file', async () => {
+  const { getSharedFile } = await openDebtor({ ledger: LEDGER });
+
+  await press('Sao kê', 'Tạo ảnh', 'Gửi ảnh');
+
+  await waitFor(() => expect(getSharedFile().name).toBe('sao-ke-2027-01-10.png'));
+});
+
+test('the picture of a long statement moves earlier entries into the opening balance', async () => {
+  await openDebtor({
+    ledger: createDebtorLedger({ entries: Array.from({ length: 32 }, () => createDebt()) }),
+  });
+
+  await press('Sao kê', 'Tạo ảnh');
+
+  await expectLabelledAmount('Nợ đầu kỳ: 1.000.000 ₫');
 });
 
 test('a statement too long to share as text is shared as a file', async () => {

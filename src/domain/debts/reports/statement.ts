@@ -36,3 +36,18 @@ export function createStatement(
     closingBalance: history.at(-1)?.balanceAfter ?? 0,
   };
 }
+
+export function removeNotes(statement: Statement): Statement {
+  const lines = statement.lines.map((line) => ({ ...line, entry: { ...line.entry, note: '' } }));
+  return { ...statement, lines };
+}
+
+/** The earlier lines move into the opening balance, so the statement still adds up. */
+export function keepLatestLines(statement: Statement, lineCount: number): Statement {
+  const lastOmittedLine = statement.lines.at(-lineCount - 1);
+  return {
+    ...statement,
+    openingBalance: lastOmittedLine?.balanceAfter ?? statement.openingBalance,
+    lines: statement.lines.slice(-lineCount),
+  };
+}

@@ -9,11 +9,14 @@ import { Column, WrapRow } from '../../../components/layout';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/sheets/Sheet';
+import { useOpenSheet } from '../../../components/sheets/SheetProvider';
+import { ToggleRow } from '../../../components/ToggleRow';
 import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
 import { formatDate, getDay } from '../../../domain/calendar';
 import { getEntries } from '../../../domain/debts/lookup';
 import {
   createStatement,
+  removeNotes,
   STATEMENT_RANGES,
   type StatementRange,
 } from '../../../domain/debts/reports/statement';
@@ -25,6 +28,7 @@ import { useSharing } from '../../../hooks/useSharing';
 import { useToday } from '../../../hooks/useToday';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import { HistoryLineContent } from './HistoryLineContent';
+import { StatementImageSheet } from './StatementImageSheet';
 
 /** Android cannot pass much more than this to another app, so a longer statement goes as a file. */
 const MAX_SHARED_TEXT_LENGTH = 50_000;
@@ -40,13 +44,16 @@ export function StatementSheet({
   const today = useToday();
   const shopName = useSetting('shopName');
   const entries = useLedgerValue((ledger) => getEntries(ledger, customerId));
+  const openSheet = useOpenSheet();
   const copyText = useCopyText();
   const { shareText, shareFile, isSharing } = useSharing();
   const [range, setRange] = useState<StatementRange>('sinceSettled');
-  const statement = createStatement(entries, range, today);
+  const [areNotesIncluded, setAreNotesIncluded] = useState(true);
+  const fullStatement = createStatement(entries, range, today);
+  const statement = areNotesIncluded ? fullStatement : removeNotes(fullStatement);
   const createText = (): string => formatStatement(statement, { shopName, customerName, today });
 
-  function share(): void {
+  function shareStatement(): void {
     const text = createText();
     if (text.length <= MAX_SHARED_TEXT_LENGTH) shareText(text);
     else
@@ -83,6 +90,13 @@ export function StatementSheet({
               value={formatMoney(statement.closingBalance)}
             />
           </TotalsBox>
+          {fullStatement.lines.some(({ entry }) => entry.note !== '') ? (
+            <ToggleRow
+              label={t('collection.statement.includeNotes')}
+              isOn={areNotesIncluded}
+              onChange={setAreNotesIncluded}
+            />
+          ) : null}
         </Column>
       }
       ListEmptyComponent={<Caption align="center">{t('collection.statement.empty')}</Caption>}
@@ -95,22 +109,32 @@ export function StatementSheet({
     />
   );
   const footer = (
-    <WrapRow>
+    <>
+      <WrapRow>
+        <Button
+          isExpanded
+          variant="tinted"
+          icon="content-copy"
+          label={t('collection.statement.copy')}
+          onPress={() => copyText(createText(), t('collection.statement.copied'))}
+        />
+        <Button
+          isExpanded
+          variant="tinted"
+          icon="image-outline"
+          label={t('collection.statement.asImage')}
+          onPress={() =>
+            openSheet(<StatementImageSheet statement={statement} customerName={customerName} />)
+          }
+        />
+      </WrapRow>
       <Button
-        isExpanded
-        variant="secondary"
-        icon="content-copy"
-        label={t('collection.statement.copy')}
-        onPress={() => copyText(createText(), t('collection.statement.copied'))}
-      />
-      <Button
-        isExpanded
         icon="share-variant"
         label={t('collection.statement.share')}
         isLoading={isSharing}
-        onPress={share}
+        onPress={shareStatement}
       />
-    </WrapRow>
+    </>
   );
   return (
     <Sheet
