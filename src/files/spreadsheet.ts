@@ -1,7 +1,8 @@
-import type { CellObject, WorkBook } from '@e965/xlsx';
+import type { CellObject, Range, WorkBook, WorkSheet } from '@e965/xlsx';
 
 import { MAX_SPREADSHEET_ROW_COUNT } from '../domain/limits';
 import { formatInteger } from '../domain/money';
+import { SHEET_BREAK } from '../domain/sheetBreak';
 import { UserFacingError } from '../domain/UserFacingError';
 import { loadSheetJs, type SheetJs } from './loadSheetJs';
 import { assertCompleteCsv, assertSpreadsheetSize, assertUnzippedSize } from './spreadsheetChecks';
@@ -56,44 +57,51 @@ function formatCell({ SSF }: SheetJs, cell: CellObject | undefined, date1904: bo
   return Number.isInteger(value) ? String(value) : value.toFixed(6);
 }
 
-/** Returns each sheet as text, the one with the most cells first. */
-function readSheets(sheetJs: SheetJs, workbook: WorkBook): string[][][] {
-  const date1904 = workbook.Workbook?.WBProps?.date1904 === true;
-  const countCells = (rows: string[][]): number =>
-    rows.reduce((count, cells) => count + cells.length, 0);
-  return Object.values(workbook.Sheets)
-    .map((sheet) =>
-      Array.from(sheet['!data'] ?? [], (cells: CellObject[] | undefined) =>
-        Array.from(cells?.slice(0, MAX_COLUMN_COUNT) ?? [], (cell) =>
-          formatCell(sheetJs, cell, date1904),
-        ),
-      ),
-    )
-    .sort((left, right) => countCells(right) - countCells(left));
+/** Only the top cell of a merge holds its value, as when an order's id spans the order's rows. */
+function fillMergedCells(rows: string[][], merges: readonly Range[]): void {
+  // Overlapping merges are invalid, and would otherwise cost time without bound.
+  let remainingCellCount = rows.length * MAX_COLUMN_COUNT;
+  for (const { s: start, e: end } of merges) {
+    const value = start.c === end.c ? rows[start.r]?.[start.c] : undefined;
+    if (!value) continue;
+    for (const cells of rows.slice(start.r + 1, end.r + 1)) {
+      if (--remainingCellCount < 0) throw new UserFacingError('orderImport.errors.damaged');
+      while (cells.length < start.c) cells.push('');
+      cells[start.c] = value;
+    }
+  }
 }
 
-/** Returns the widest row, which in an export is the header. */
-function findWidestRow(rows: string[][]): string[] {
-  return rows.reduce((widest, cells) => (cells.length > widest.length ? cells : widest), []);
-}
-
-/** Returns the largest sheet of an .xlsx or .csv file as text. Index 0 is the file's row 1. */
-export async function readSpreadsheetRows(bytes: Uint8Array): Promise<string[][]> {
-  assertSpreadsheetSize(bytes.length);
-  const content = isZip(bytes) ? bytes : decodeUtf8(bytes);
-  const sheetJs = await loadSheetJs();
-  const [rows = [], ...otherSheets] = readSheets(sheetJs, readWorkbook(sheetJs, content));
-
+function readSheet(sheetJs: SheetJs, sheet: WorkSheet | undefined, date1904: boolean): string[][] {
+  const rows = Array.from(sheet?.['!data'] ?? [], (cells: CellObject[] | undefined) =>
+    Array.from(cells?.slice(0, MAX_COLUMN_COUNT) ?? [], (cell) =>
+      formatCell(sheetJs, cell, date1904),
+    ),
+  );
   if (rows.slice(MAX_SPREADSHEET_ROW_COUNT).some((cells) => cells.join('').trim() !== '')) {
     const limit = formatInteger(MAX_SPREADSHEET_ROW_COUNT);
     throw new UserFacingError('orderImport.errors.tooManyRows', { limit });
   }
-  const header = findWidestRow(rows);
-  if (
-    otherSheets.some((sheet) => sheet.length > 1 && findWidestRow(sheet).join() === header.join())
-  ) {
-    throw new UserFacingError('orderImport.errors.severalSheets');
-  }
-  if (typeof content === 'string') assertCompleteCsv(content, header.length);
+  fillMergedCells(rows, sheet?.['!merges'] ?? []);
   return rows.slice(0, MAX_SPREADSHEET_ROW_COUNT);
+}
+
+/** Returns every sheet of an .xlsx or .csv file as text, with a `SHEET_BREAK` row between two. */
+export async function readSpreadsheetRows(bytes: Uint8Array): Promise<string[][]> {
+  assertSpreadsheetSize(bytes.length);
+  const content = isZip(bytes) ? bytes : decodeUtf8(bytes);
+  const sheetJs = await loadSheetJs();
+  const { SheetNames, Sheets, Workbook } = readWorkbook(sheetJs, content);
+  const date1904 = Workbook?.WBProps?.date1904 === true;
+  const rows = SheetNames.flatMap((name, index) => [
+    ...(index > 0 ? [[SHEET_BREAK]] : []),
+    ...readSheet(sheetJs, Sheets[name], date1904),
+  ]);
+  if (typeof content === 'string') {
+    assertCompleteCsv(
+      content,
+      rows.reduce((width, cells) => Math.max(width, cells.length), 0),
+    );
+  }
+  return rows;
 }

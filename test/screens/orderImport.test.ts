@@ -6,7 +6,7 @@ import { renderApp } from '../support/renderApp';
 describe('the order import', () => {
   async function pickFile(content = readFileSync('test/fixtures/marketplace/shopee.xlsx')) {
     const app = await renderApp();
-    app.setPickedFile(content);
+    app.setPickedFiles(content);
     await press('Đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp');
     return app;
   }
@@ -47,7 +47,7 @@ describe('the order import', () => {
   test('refuses a file above 20 MB without reading it', async () => {
     const { files } = await renderApp();
     const readBytes = jest.fn();
-    files.pickFile.mockResolvedValue({ byteCount: 21 * 1024 * 1024, readBytes });
+    files.pickFiles.mockResolvedValue([{ name: 'a.xlsx', byteCount: 21 * 1024 * 1024, readBytes }]);
 
     await press('Đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp');
 

@@ -1,71 +1,75 @@
 import { groupBy } from '../lists';
-import type { Message } from '../Message';
 import { UserFacingError } from '../UserFacingError';
-import { assembleOrder } from './assembleOrder';
-import { detectDateOrder, type DateOrder } from './cellDates';
-import type { ExportFormat } from './formats';
-import { readOrderLine, type OrderLine } from './readOrderLine';
-import { readTable, type ExportRow } from './readTable';
+import { assembleOrder } from './reading/assembleOrder';
+import { detectDateOrder } from './reading/cellDates';
+import { assertUnroundedIds, requireChannel } from './reading/fileChecks';
+import { findOrphanRows } from './reading/findOrphanRows';
+import { assertNoStrayRow, findTables } from './reading/findTables';
+import { ORDER_FORMATS, type OrderFormat } from './reading/orderFormats';
+import { readOrderLine, type OrderLine } from './reading/readOrderLine';
+import {
+  catchRowError,
+  skipRow,
+  skipWholeOrder,
+  sortSkippedRows,
+  type RowResult,
+} from './reading/rowErrors';
+import type { Rows, Table } from './reading/TableFormat';
 import type { ExportedOrder, OrderExport, SkippedRow } from './types';
 
-/** Returns the refusal in place of throwing it. Any other error is a defect and propagates. */
-function catchRefusal<Result>(read: () => Result): Result | UserFacingError {
-  try {
-    return read();
-  } catch (error) {
-    if (error instanceof UserFacingError) return error;
-    throw error;
-  }
-}
+/** No shop's dearest product costs less, so smaller prices are in another currency. */
+const MIN_HIGHEST_PRICE = 1_000;
 
-/** Returns the order, or all of its rows as skipped: a partial order would have a wrong total. */
-function readOrder(
-  rows: readonly ExportRow[],
-  format: ExportFormat,
-  dateOrder: DateOrder,
-): ExportedOrder | SkippedRow[] {
-  if (rows.some(({ blockIndex }) => blockIndex !== rows[0]?.blockIndex)) {
-    return rows.map(({ rowNumber }) => ({
-      rowNumber,
-      reason: { key: 'orderImport.skip.repeated' },
-    }));
-  }
-  const results = rows.map((row) => catchRefusal(() => readOrderLine(row, format, dateOrder)));
-  const invalidRow = rows.find((_row, index) => results[index] instanceof UserFacingError);
-  if (invalidRow) {
-    const siblingReason: Message = {
-      key: 'orderImport.skip.sibling',
-      values: {
-        rowNumber: invalidRow.rowNumber,
-      },
-    };
-    return rows.map(({ rowNumber }, index) => {
-      const result = results[index];
-      return {
-        rowNumber,
-        reason: result instanceof UserFacingError ? result : siblingReason,
-      };
+function assertPricesInDong(results: readonly RowResult<OrderLine>[]): void {
+  const pricedLines = results.filter(({ value }) => value && value.line.unitPrice > 0);
+  const [first] = pricedLines;
+  if (
+    first?.value &&
+    pricedLines.every(({ value }) => value && value.line.unitPrice < MIN_HIGHEST_PRICE)
+  ) {
+    throw new UserFacingError('orderImport.errors.otherCurrency', {
+      value: first.value.line.unitPrice,
+      rowNumber: first.row.rowNumber,
     });
   }
-  const order = catchRefusal(() =>
-    assembleOrder(rows[0] as ExportRow, results as OrderLine[], format.channel),
-  );
-  if (!(order instanceof UserFacingError)) return order;
-  return rows.map(({ rowNumber }) => ({ rowNumber, reason: order }));
 }
 
-/** Reads a Shopee or TikTok Shop export. Throws `UserFacingError` when `rows` is neither. */
-export function parseOrderExport(rows: readonly (readonly string[])[]): OrderExport {
-  const { format, dataRows } = readTable(rows);
-  const dateOrder = detectDateOrder(dataRows, format.channel);
-  const results = [...groupBy(dataRows, (row) => row.externalId).values()].map((group) =>
-    readOrder(group, format, dateOrder),
+function readTable({ format, rows }: Table<OrderFormat>): RowResult<OrderLine>[] {
+  assertUnroundedIds(rows);
+  const dateOrder = detectDateOrder(rows, format);
+  const results = rows.map((row) =>
+    catchRowError(row, () => readOrderLine(row, format, dateOrder)),
   );
-  return {
-    channel: format.channel,
-    orders: results.flatMap((result) => (Array.isArray(result) ? [] : [result])),
-    skippedRows: results
-      .flatMap((result) => (Array.isArray(result) ? result : []))
-      .sort((left, right) => left.rowNumber - right.rowNumber),
-  };
+  assertPricesInDong(results);
+  return results;
+}
+
+/** Reads a Shopee or TikTok Shop order export. Throws `UserFacingError` when `rows` is neither. */
+export function parseOrderExport(rows: Rows): OrderExport {
+  const tables = findTables(rows, ORDER_FORMATS);
+  const channel = requireChannel(tables);
+  assertNoStrayRow(rows);
+  const orphansById = new Map(tables.flatMap((table) => [...findOrphanRows(table.rows)]));
+  const orders: ExportedOrder[] = [];
+  const skippedRows: SkippedRow[][] = [];
+
+  groupBy(tables.flatMap(readTable), ({ row }) => row.externalId).forEach((results, externalId) => {
+    const faultyRow = results.find(({ reason }) => reason)?.row ?? orphansById.get(externalId);
+    if (faultyRow) {
+      skippedRows.push(skipWholeOrder(results, faultyRow));
+      return;
+    }
+    try {
+      orders.push(
+        assembleOrder(
+          results.map(({ value }) => value as OrderLine),
+          channel,
+        ),
+      );
+    } catch (error) {
+      if (!(error instanceof UserFacingError)) throw error;
+      skippedRows.push(results.map(({ row }) => skipRow(row, error)));
+    }
+  });
+  return { channel, orders, skippedRows: sortSkippedRows(skippedRows.flat()) };
 }

@@ -1,75 +1,71 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Caption, SectionTitle } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { DashedLine } from '../../../components/DashedLine';
 import { EmptyState } from '../../../components/EmptyState';
 import { Column } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
-import { ScreenList } from '../../../components/screen/ScreenList';
-import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
-import { formatDate } from '../../../domain/calendar';
-import { importOrders } from '../../../domain/marketplace/importOrders';
-import { formatInteger, formatMoney } from '../../../domain/money';
-import { formatMessage } from '../../../formatters/formatMessage';
+import { commitImport, type ImportPlan } from '../../../domain/marketplace/importing/importPlan';
+import { countExportRecords } from '../../../domain/marketplace/importing/importSummary';
+import { formatInteger } from '../../../domain/money';
 import { useCommand } from '../../../hooks/useCommand';
 import type { Commit } from '../../../state/LedgerSession';
-import type { ImportPreview } from './useOrderFile';
+import { FilesCard } from './FileRows';
+import { OrderTotals, PayoutTotals } from './ImportTotals';
+import type { ImportPreview } from './previewImport';
+import { PreviewList } from './PreviewList';
 
-const COUNT_NAMES = ['newCount', 'updatedCount', 'unchangedCount'] as const;
+/** Returns null when there is nothing to save. */
+function getConfirmLabel(
+  { summary, conflicts, changes }: ImportPlan,
+  acceptedCount: number,
+  t: TFunction,
+): string | null {
+  const orderCount = summary.orders.newCount + summary.orders.updatedCount;
+  const payoutCount = summary.payouts.newCount;
+  const values = { orderCount: formatInteger(orderCount), payoutCount: formatInteger(payoutCount) };
+  if (orderCount > 0)
+    return t(payoutCount > 0 ? 'orderImport.confirmBoth' : 'orderImport.confirm', values);
+  if (payoutCount > 0) return t('orderImport.confirmPayouts', values);
+  const hasChoices = acceptedCount > 0 || (conflicts.length > 0 && changes.length > 0);
+  return hasChoices ? t('orderImport.confirmChoices') : null;
+}
 
-function ImportTotals({ orderExport, summary }: ImportPreview): ReactElement {
+/** Says why files without a conflict give nothing to save. */
+function NothingToSaveNotice({ exports }: Pick<ImportPlan, 'exports'>): ReactElement {
   const { t } = useTranslation();
-  const { dayRange } = summary;
+  const hasRecords = exports.some((content) => countExportRecords(content) > 0);
+  if (exports.every(({ skippedRows }) => skippedRows.length === 0)) {
+    return <Notice message={t(hasRecords ? 'orderImport.nothingNew' : 'orderImport.noRows')} />;
+  }
   return (
-    <TotalsBox>
-      <TotalsLine
-        label={t('orders.form.channel')}
-        value={t(`orders.channels.${orderExport.channel}`)}
-      />
-      {dayRange ? (
-        <>
-          <TotalsLine label={t('orderImport.firstDay')} value={formatDate(dayRange.first)} />
-          <TotalsLine label={t('orderImport.lastDay')} value={formatDate(dayRange.last)} />
-        </>
-      ) : null}
-      <DashedLine />
-      {COUNT_NAMES.map((countName) => (
-        <TotalsLine
-          key={countName}
-          label={t(`orderImport.${countName}`)}
-          value={formatInteger(summary[countName])}
-        />
-      ))}
-      <DashedLine />
-      <TotalsLine
-        isStrong
-        label={t('orderImport.completedRevenue')}
-        value={formatMoney(summary.completedRevenue)}
-      />
-    </TotalsBox>
+    <Notice
+      tone="warning"
+      message={t(hasRecords ? 'orderImport.nothingNewInReadRows' : 'orderImport.allSkipped')}
+    />
   );
 }
 
-/** Shows what a file will change, saves it on confirmation, and then offers to undo it. */
+interface ImportPreviewProps {
+  readonly preview: ImportPreview;
+  readonly onPickFiles: () => void;
+}
+
+/** Shows what the files will change, saves it on confirmation, and then offers to undo it. */
 export function ImportPreviewScreen({
-  preview,
-  onPickFile,
-}: {
-  preview: ImportPreview;
-  onPickFile: () => void;
-}): ReactElement {
+  preview: { files, plan },
+  onPickFiles,
+}: ImportPreviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { execute, undo, isSaving } = useCommand();
   const [commit, setCommit] = useState<Commit | null>(null);
-  const { orderExport, summary } = preview;
-  const { skippedRows } = orderExport;
-  const changedCount = summary.newCount + summary.updatedCount;
+  const [acceptedOrderIds, setAcceptedOrderIds] = useState<ReadonlySet<string>>(new Set());
+  const confirmLabel = getConfirmLabel(plan, acceptedOrderIds.size, t);
 
   const footer = commit ? (
     <>
@@ -83,18 +79,20 @@ export function ImportPreviewScreen({
     </>
   ) : (
     <>
-      {changedCount > 0 ? (
+      {confirmLabel === null ? null : (
         <Button
-          label={t('orderImport.confirm', { orderCount: formatInteger(changedCount) })}
+          label={confirmLabel}
           isLoading={isSaving}
-          onPress={() => execute(importOrders, orderExport, { onSuccess: setCommit })}
+          onPress={() =>
+            execute(commitImport, { plan, acceptedOrderIds }, { onSuccess: setCommit })
+          }
         />
-      ) : null}
+      )}
       <Button
-        variant="link"
+        variant={confirmLabel === null ? 'tinted' : 'link'}
         label={t('orderImport.pickAnother')}
         isDisabled={isSaving}
-        onPress={onPickFile}
+        onPress={onPickFiles}
       />
     </>
   );
@@ -103,13 +101,12 @@ export function ImportPreviewScreen({
       {commit ? (
         <EmptyState icon="check" tone="success" title={t('orderImport.doneTitle')} />
       ) : null}
-      {changedCount === 0 ? <Notice message={t('orderImport.nothingNew')} /> : null}
-      <ImportTotals {...preview} />
-      {skippedRows.length > 0 ? (
-        <SectionTitle color="warning">
-          {t('orderImport.skipped', { rowCount: formatInteger(skippedRows.length) })}
-        </SectionTitle>
+      {confirmLabel === null && plan.conflicts.length === 0 ? (
+        <NothingToSaveNotice exports={plan.exports} />
       ) : null}
+      <FilesCard files={files} />
+      <OrderTotals orders={plan.summary.orders} />
+      <PayoutTotals payouts={plan.summary.payouts} />
     </Column>
   );
 
@@ -118,16 +115,14 @@ export function ImportPreviewScreen({
       header={<BackHeader title={t('orderImport.title')} />}
       footer={footer}
       renderList={() => (
-        <ScreenList
-          data={skippedRows}
-          keyExtractor={({ rowNumber }) => String(rowNumber)}
-          ListHeaderComponent={listHeader}
-          renderItem={({ item: { rowNumber, reason } }) => (
-            <Column gap={0} style={{ marginTop: 10 }}>
-              <AppText variant="label">{t('orderImport.skippedRow', { rowNumber })}</AppText>
-              <Caption>{formatMessage(reason)}</Caption>
-            </Column>
-          )}
+        <PreviewList
+          // The result starts at the top, wherever the preview was scrolled to.
+          key={commit ? 'result' : 'preview'}
+          header={listHeader}
+          files={files}
+          conflicts={commit ? [] : plan.conflicts}
+          acceptedOrderIds={acceptedOrderIds}
+          onChangeAccepted={setAcceptedOrderIds}
         />
       )}
     />

@@ -1,7 +1,6 @@
-import { getStartOfDay, isValidDay, type Day, type Instant } from '../calendar';
-import { UserFacingError } from '../UserFacingError';
-import type { ExportRow } from './readTable';
-import type { MarketplaceChannel } from './types';
+import { getStartOfDay, isValidDay, type Day, type Instant } from '../../calendar';
+import { UserFacingError } from '../../UserFacingError';
+import { getCell, type ExportRow, type TableFormat } from './TableFormat';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -30,7 +29,7 @@ const NAMED_MONTH = new RegExp(
 const SERIAL_NUMBER = /^[45]\d{4}(?:[.,]\d+)?$/;
 const SERIAL_EPOCH = '1899-12-30';
 const SECONDS_PER_DAY = 24 * 60 * 60;
-const DATE_COLUMNS = ['createdAt', 'completedAt', 'deliveredAt'] as const;
+const DATE_COLUMNS = ['createdAt', 'completedAt', 'deliveredAt', 'day'];
 
 function readDayAndMonth(text: string): [first: number, second: number] | null {
   const match = YEAR_LAST.exec(text);
@@ -39,25 +38,22 @@ function readDayAndMonth(text: string): [first: number, second: number] | null {
 
 /** A Shopee order id starts with the order's date as yyMMdd. */
 function inferFromOrderId(row: ExportRow): DateOrder | undefined {
-  const [first, second] = readDayAndMonth(row.getCell('createdAt')) ?? [];
+  const [first, second] = readDayAndMonth(getCell(row, 'createdAt')) ?? [];
   const month = Number(row.externalId.slice(2, 4));
   if (first === second) return undefined;
   if (month === second) return 'dayFirst';
   return month === first ? 'monthFirst' : undefined;
 }
 
-/** Decides once for the whole file whether 03/12/2026 is in December or in March. */
-export function detectDateOrder(
-  rows: readonly ExportRow[],
-  channel: MarketplaceChannel,
-): DateOrder {
+/** Decides once for a whole table whether 03/12/2026 is in December or in March. */
+export function detectDateOrder(rows: readonly ExportRow[], format: TableFormat): DateOrder {
   const pairs = rows
-    .flatMap((row) => DATE_COLUMNS.map((column) => readDayAndMonth(row.getCell(column))))
+    .flatMap((row) => DATE_COLUMNS.map((column) => readDayAndMonth(getCell(row, column))))
     .filter((pair) => pair !== null);
   // Excel set to month first turns days up to 12 into swapped date cells, and leaves the rest as text.
-  const hasDateCells = rows.some((row) => YEAR_FIRST.test(row.getCell('createdAt')));
+  const hasDateCells = rows.some((row) => YEAR_FIRST.test(getCell(row, 'createdAt')));
   if (
-    channel === 'tiktok' &&
+    format.isDayFirst &&
     hasDateCells &&
     pairs.length > 0 &&
     pairs.every(([first]) => first > 12)
@@ -66,9 +62,10 @@ export function detectDateOrder(
   }
   if (pairs.some(([first]) => first > 12)) return 'dayFirst';
   if (pairs.some(([, second]) => second > 12)) return 'monthFirst';
-  // TikTok Shop writes the day first. Shopee writes the year first, so its file was saved again.
-  if (channel === 'tiktok' || pairs.every(([first, second]) => first === second)) return 'dayFirst';
-  const dateOrder = rows.map(inferFromOrderId).find((candidate) => candidate !== undefined);
+  if (format.isDayFirst || pairs.every(([first, second]) => first === second)) return 'dayFirst';
+  // The platform wrote the year first, so the file was saved again in an unknown locale.
+  const dateOrder =
+    format.channel === 'shopee' ? rows.map(inferFromOrderId).find(Boolean) : undefined;
   if (dateOrder === undefined) throw new UserFacingError('orderImport.errors.ambiguousDates');
   return dateOrder;
 }
@@ -96,14 +93,20 @@ function addSeconds(day: Day, secondCount: number): Instant {
   return new Date(Date.parse(getStartOfDay(day)) + secondCount * 1000).toISOString();
 }
 
-/** Reads a Vietnam date with an optional time. Returns null when `text` is not one. */
+/** Reads a Vietnam date with an optional time. Returns null unless `text` is one from 2000 on. */
 export function parseCellInstant(text: string, dateOrder: DateOrder): Instant | null {
   if (SERIAL_NUMBER.test(text))
     return addSeconds(SERIAL_EPOCH, Math.round(Number(text.replace(',', '.')) * SECONDS_PER_DAY));
   const [year, month = '', dayOfMonth = '', hourText = '0', minute = '0', second = '0', meridiem] =
     matchDateTime(text, dateOrder) ?? [];
   const day = `${year}-${month.padStart(2, '0')}-${dayOfMonth.padStart(2, '0')}`;
-  if (!isValidDay(day) || Number(hourText) > 23 || Number(minute) > 59 || Number(second) > 59) {
+  if (
+    !day.startsWith('20') ||
+    !isValidDay(day) ||
+    Number(hourText) > 23 ||
+    Number(minute) > 59 ||
+    Number(second) > 59
+  ) {
     return null;
   }
   const afternoonHours = /pm|ch/i.test(meridiem ?? '') ? 12 : 0;

@@ -1,0 +1,39 @@
+import { formatDate, getDay, getDayRange, type Day, type Instant } from '../../calendar';
+import { formatInteger, sumAmounts } from '../../money';
+import { UserFacingError } from '../../UserFacingError';
+import type { PlatformExport } from '../types';
+import { countExportRecords } from './importSummary';
+
+/** A year of monthly order and income files from both platforms is 48. */
+const MAX_FILE_COUNT = 50;
+/** Orders and payouts of one import, which are all in memory until it is saved. */
+const MAX_RECORD_COUNT = 50_000;
+
+export function assertFileCount(fileCount: number): void {
+  if (fileCount > MAX_FILE_COUNT)
+    throw new UserFacingError('orderImport.errors.tooManyFiles', { limit: MAX_FILE_COUNT });
+}
+
+export function assertRecordCount(exports: readonly PlatformExport[]): void {
+  if (sumAmounts(exports, countExportRecords) > MAX_RECORD_COUNT) {
+    throw new UserFacingError('orderImport.errors.tooManyRecords', {
+      limit: formatInteger(MAX_RECORD_COUNT),
+    });
+  }
+}
+
+function findFutureDay(content: PlatformExport, today: Day): Day | undefined {
+  if ('payouts' in content) return content.payouts.find(({ day }) => day > today)?.day;
+  const { end } = getDayRange(today);
+  const order = content.orders.find(
+    ({ createdAt, completedAt }) => createdAt >= end || (completedAt ?? '') >= end,
+  );
+  return order && getDay(order.completedAt ?? order.createdAt);
+}
+
+/** A future date means a swapped day and month, or a wrong clock. Either would misplace revenue. */
+export function assertNoFutureDay(content: PlatformExport, now: Instant): void {
+  const day = findFutureDay(content, getDay(now));
+  if (day !== undefined)
+    throw new UserFacingError('orderImport.errors.futureDate', { date: formatDate(day) });
+}

@@ -1,0 +1,28 @@
+import { sumAmounts } from '../../money';
+import type { ExportedPayout, PayoutAmounts } from '../types';
+
+export function sumPayouts(payouts: readonly PayoutAmounts[]): PayoutAmounts {
+  return {
+    amount: sumAmounts(payouts, (payout) => payout.amount),
+    withheldVat: sumAmounts(payouts, (payout) => payout.withheldVat),
+    withheldPit: sumAmounts(payouts, (payout) => payout.withheldPit),
+  };
+}
+
+/** Identifies a payout within one channel. */
+export function getPayoutKey({ externalId, day }: ExportedPayout): string {
+  return `${externalId}/${day}`;
+}
+
+/**
+ * Of two files' figures for one payout, returns those that sum more rows. The amounts break a tie,
+ * so that the order of the files has no effect. Returns `left` when both are equal.
+ */
+export function chooseFullerPayout(left: ExportedPayout, right: ExportedPayout): ExportedPayout {
+  const lead =
+    (right.rowCount ?? 1) - (left.rowCount ?? 1) ||
+    right.amount - left.amount ||
+    right.withheldVat - left.withheldVat ||
+    right.withheldPit - left.withheldPit;
+  return lead > 0 ? right : left;
+}
