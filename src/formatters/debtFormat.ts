@@ -4,7 +4,7 @@ import type { DebtEntry } from '../domain/debts/types';
 import { formatInteger, formatMoney } from '../domain/money';
 import { translate } from '../locales/i18n';
 
-export function formatSignedAmount(entry: DebtEntry): string {
+export function formatSignedAmount(entry: Pick<DebtEntry, 'type' | 'amount'>): string {
   const signedAmount = getSignedAmount(entry);
   return (signedAmount > 0 ? '+' : '') + formatMoney(signedAmount);
 }

@@ -1,12 +1,11 @@
 import type { Day } from '../../calendar';
-import { putRecord } from '../../ledger/changes';
 import type { CommandContext, Ledger, LedgerChange } from '../../ledger/types';
-import { MAX_TEXT_LENGTH } from '../../limits';
-import { formatPhone, parseOptionalPhone } from '../../phone';
+import { parseOptionalPhone } from '../../phone';
 import { buildCustomer } from '../customerCommands';
+import { combineDetails } from '../customerDetails';
 import { buildEntry } from '../entryCommands';
-import { requireCustomer } from '../lookup';
-import type { Customer } from '../types';
+import { getEntries, requireCustomer } from '../lookup';
+import { reviseAccount } from '../reviseAccount';
 import { getRowDebtorId } from './matchDebtors';
 import { getPaperAmount, type PaperRow } from './paperRows';
 
@@ -17,38 +16,33 @@ interface PaperDebtsInput {
   readonly day: Day | null;
 }
 
-/** A row's phone fills an empty one. One that differs is kept in the private note. */
-function addPhone(customer: Customer, phoneText: string): Customer {
-  const phone = parseOptionalPhone(phoneText);
-  if (phone === null || phone === customer.phone) return customer;
-  if (customer.phone === null) return { ...customer, phone };
-  const note = `${customer.note}\n${formatPhone(phone)}`.trim();
-  const canAppend = !customer.note.includes(formatPhone(phone)) && note.length <= MAX_TEXT_LENGTH;
-  return canAppend ? { ...customer, note } : customer;
-}
-
 /** Records each row as an opening balance of its debtor. */
 export function addPaperDebts(
   ledger: Ledger,
   { rows, day }: PaperDebtsInput,
   context: CommandContext,
 ): LedgerChange[] {
-  const customersByDebtorId = new Map<string, Customer>();
-  const entryChanges = rows.map(({ row, debtorId }) => {
-    const customer =
-      debtorId === getRowDebtorId(row)
-        ? buildCustomer({ name: row.name, phone: row.phone, note: '' }, context)
-        : addPhone(
-            customersByDebtorId.get(debtorId) ?? requireCustomer(ledger, debtorId),
-            row.phone,
-          );
-    customersByDebtorId.set(debtorId, { ...customer, updatedAt: context.now });
-    const fields = { amount: getPaperAmount(row), note: row.note, day };
-    const entry = buildEntry({ customerId: customer.id, kind: 'opening', ...fields }, context);
-    return putRecord('debtEntries', entry);
+  const rowsByDebtorId = new Map<string, PaperRow[]>();
+  for (const { row, debtorId } of rows) {
+    rowsByDebtorId.set(debtorId, [...(rowsByDebtorId.get(debtorId) ?? []), row]);
+  }
+
+  return [...rowsByDebtorId].flatMap(([debtorId, debtorRows]) => {
+    const firstRow = debtorRows[0] as PaperRow;
+    const debtor =
+      debtorId === getRowDebtorId(firstRow)
+        ? buildCustomer({ name: firstRow.name, phone: firstRow.phone, note: '' }, context)
+        : requireCustomer(ledger, debtorId);
+    const phones = new Set(debtorRows.map(({ phone }) => parseOptionalPhone(phone)));
+    const customer = [...phones].reduce(
+      (combined, phone) => combineDetails(combined, { phone, note: '' }),
+      debtor,
+    );
+    const entries = getEntries(ledger, customer.id);
+    const openingEntries = debtorRows.map((row) => {
+      const fields = { amount: getPaperAmount(row), note: row.note, day };
+      return buildEntry({ customerId: customer.id, kind: 'opening', ...fields }, context, entries);
+    });
+    return reviseAccount(ledger, customer, [...entries, ...openingEntries], context.now);
   });
-  const customerChanges = [...customersByDebtorId.values()].map((customer) =>
-    putRecord('customers', customer),
-  );
-  return [...customerChanges, ...entryChanges];
 }

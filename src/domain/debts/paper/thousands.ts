@@ -1,4 +1,5 @@
 import { formatInteger } from '../../money';
+import { isSuspiciouslySmall } from '../customerForm';
 import { getPaperAmount, type PaperRow } from './paperRows';
 
 const THOUSAND = 1_000;
@@ -11,11 +12,11 @@ export function isBareAmount(row: PaperRow): boolean {
 }
 
 export function isBelowThousand(row: PaperRow): boolean {
-  return getPaperAmount(row) > 0 && getPaperAmount(row) < THOUSAND;
+  return isSuspiciouslySmall(getPaperAmount(row));
 }
 
 /** Such an amount is saved only after a question. */
-export function isSuspiciouslySmall(row: PaperRow): boolean {
+export function hasDoubtfulAmount(row: PaperRow): boolean {
   return isBelowThousand(row) || (isBareAmount(row) && getPaperAmount(row) < MIN_USUAL_AMOUNT);
 }
 

@@ -1,6 +1,6 @@
 import { addDays, getDay, getStartOfDay, type Day } from '../../calendar';
 import type { Ledger } from '../../ledger/types';
-import { getDebtOverview } from '../overview';
+import { getDebtOverview, listDueCustomers } from '../overview';
 import type { Customer, CustomerSummary } from '../types';
 
 /** A debtor without a promised day is silent after this many days without an entry. */
@@ -13,13 +13,11 @@ const REMINDER_INTERVAL_DAY_COUNT = 7;
  * does not change the order, so that no row moves while the owner goes down the list.
  */
 export function listCustomersToRemind(ledger: Ledger, today: Day): CustomerSummary[] {
-  const { debtorSummaries } = getDebtOverview(ledger);
+  const overview = getDebtOverview(ledger);
   const silenceEnd = getStartOfDay(addDays(today, 1 - SILENT_DAY_COUNT));
   return [
-    ...debtorSummaries.filter(
-      ({ customer: { dueDay } }) => dueDay !== undefined && dueDay <= today,
-    ),
-    ...debtorSummaries.filter(
+    ...listDueCustomers(overview, today),
+    ...overview.debtorSummaries.filter(
       ({ customer, lastEntryAt }) =>
         customer.dueDay === undefined && (lastEntryAt ?? '') < silenceEnd,
     ),

@@ -7,7 +7,7 @@ import type { PaperRow } from '../../../domain/debts/paper/paperRows';
 import {
   couldBeInThousands,
   isReadAsThousands,
-  isSuspiciouslySmall,
+  hasDoubtfulAmount,
   readAsThousands,
   restoreWrittenAmount,
 } from '../../../domain/debts/paper/thousands';
@@ -24,7 +24,7 @@ export function PaperNotices({ matches, onMapRows }: PaperNoticesProps): ReactEl
   const convertedCount = rows.filter(isReadAsThousands).length;
   const convertibleRows = rows.filter(couldBeInThousands);
   const shouldOfferThousands =
-    convertedCount > 0 ? convertibleRows.length > 0 : convertibleRows.some(isSuspiciouslySmall);
+    convertedCount > 0 ? convertibleRows.length > 0 : convertibleRows.some(hasDoubtfulAmount);
   const openMatches = matches.filter(({ debtorId }) => debtorId === null);
 
   function answerAll(getDebtorId: (match: MatchedRow) => string | undefined): void {

@@ -8,7 +8,7 @@ import {
   type PaperRow,
   type PaperRowErrors,
 } from '../../../domain/debts/paper/paperRows';
-import { isBareAmount, isSuspiciouslySmall } from '../../../domain/debts/paper/thousands';
+import { isBareAmount, hasDoubtfulAmount } from '../../../domain/debts/paper/thousands';
 import { formatMoney } from '../../../domain/money';
 import { formatMessage } from '../../../formatters/formatMessage';
 
@@ -34,7 +34,7 @@ export function PaperRowRemarks({
       ? [t(`debts.paper.faults.${source.fault}`)]
       : Object.values(errors).map(formatMessage);
   const amount = formatMoney(getPaperAmount(row));
-  const isSmall = isSuspiciouslySmall(row);
+  const isSmall = hasDoubtfulAmount(row);
   return (
     <>
       {source && (source.fault || messages.length > 0) ? (
