@@ -6,6 +6,7 @@ import { cancelOrders } from '../../src/domain/couriers/returns';
 import { completeOrders, setCourier, shipOrders } from '../../src/domain/couriers/shippingCommands';
 import { deleteCustomer } from '../../src/domain/debts/customerCommands';
 import { listRecords } from '../../src/domain/ledger/records';
+import { commitImport } from '../../src/domain/marketplace/importing/importPlan';
 import { sumAmounts } from '../../src/domain/money';
 import {
   changeOrderStatuses,
@@ -17,10 +18,24 @@ import { recordOrderAsDebt } from '../../src/domain/orders/recordOrderAsDebt';
 import { calculateOrderTotals } from '../../src/domain/orders/totals';
 import { UserFacingError } from '../../src/domain/UserFacingError';
 import { readBackup, writeBackup } from '../support/backups';
+import { parseShopeeRows, planExports } from '../support/exports';
 import { createParcel, createParcelLedger } from '../support/parcels';
 import { createOrderInput, runCommand } from '../support/records';
 
 const getFirstId = (collection) => listRecords(collection)[0]?.id ?? '';
+
+/** Shopee reports as cancelled or completed the parcels that were typed by hand as `orderIds`. */
+function createImportInput(ledger, orderIds, amount) {
+  const rows = orderIds.map((orderId) => ({
+    'Mã đơn hàng': `261203AAAA000${orderId.at(-1)}`,
+    'Mã vận đơn': `S10020030${orderId.at(-1)}`,
+    'Trạng Thái Đơn Hàng': amount === 0 ? 'Đã hủy' : 'Hoàn thành',
+  }));
+  return {
+    plan: planExports(ledger, parseShopeeRows(...rows)),
+    acceptedOrderIds: new Set(orderIds),
+  };
+}
 
 /** Each returns a command and its input. */
 const ACTIONS = [
@@ -39,12 +54,14 @@ const ACTIONS = [
   ({ orderIds: [orderId] }) => [markOrderPaid, orderId],
   ({ orderIds: [orderId] }) => [recordOrderAsDebt, { orderId, customerId: null, note: '' }],
   ({ orderIds: [orderId] }) => [deleteOrder, orderId],
+  ({ orderIds, amount }, ledger) => [commitImport, createImportInput(ledger, orderIds, amount)],
   (_step, ledger) => [deleteCodReceipt, getFirstId(ledger.codReceipts)],
   (_step, ledger) => [deleteCustomer, getFirstId(ledger.customers)],
 ];
 
 const INITIAL_LEDGER = createParcelLedger(
-  createParcel(4, 100_000, { status: 'shipping' }),
+  createParcel(4, 100_000, { status: 'shipping', channel: 'shopee' }),
+  createParcel(6, 200_000, { channel: 'shopee' }),
   createParcel(5, 150_000, { status: 'pending', courier: undefined }),
 );
 
@@ -59,7 +76,7 @@ function applyStep(ledger, step) {
 
 const stepArbitrary = fc.record({
   actionIndex: fc.nat(ACTIONS.length - 1),
-  orderIds: fc.array(fc.constantFrom('order1', 'order2', 'order3', 'order4', 'order5'), {
+  orderIds: fc.array(fc.constantFrom('order1', 'order2', 'order4', 'order5', 'order6'), {
     minLength: 1,
     maxLength: 2,
   }),

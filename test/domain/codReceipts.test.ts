@@ -19,6 +19,7 @@ import {
 } from '../../src/domain/orders/orderCommands';
 import { recordOrderAsDebt } from '../../src/domain/orders/recordOrderAsDebt';
 import { getErrorMessage } from '../support/errors';
+import { importTogether, parseShopeeRows } from '../support/exports';
 import { createParcel, createParcelLedger } from '../support/parcels';
 import { createOrderInput, runCommand } from '../support/records';
 
@@ -138,6 +139,18 @@ describe('a settled order', () => {
     const corrected = runCommand(ledger, correctCodReceipt, { receiptId, day: '2026-12-31' });
 
     expect(listFeeAmounts(corrected)).toEqual([]);
+  });
+});
+
+test('an import leaves the status and amounts of a settled order that was typed by hand', () => {
+  const typedOrder = createParcel(4, 100_000, { channel: 'shopee' });
+  const ledger = receive(80_000, ['order4'], createParcelLedger(typedOrder));
+  const file = parseShopeeRows({ 'Mã vận đơn': 'S100200304', 'Trạng Thái Đơn Hàng': 'Đã hủy' });
+
+  expect(findOrder(importTogether(ledger, [file], ['order4']), 'order4')).toMatchObject({
+    status: 'completed',
+    items: [{ unitPrice: 80_000 }],
+    prepaid: 0,
   });
 });
 

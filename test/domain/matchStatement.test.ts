@@ -1,6 +1,7 @@
 import { assertListsParcels, getStatementMatch } from '../../src/domain/couriers/matchStatement';
 import { listStatementProblems } from '../../src/domain/couriers/statementProblems';
 import { readStatementRows, splitStatementText } from '../../src/domain/couriers/statementRows';
+import { SHEET_BREAK } from '../../src/domain/sheetBreak';
 import { formatMessage } from '../../src/formatters/formatMessage';
 import { getErrorMessage } from '../support/errors';
 import { createParcel, createParcelLedger } from '../support/parcels';
@@ -90,6 +91,14 @@ test.each([
   const problems = listStatementProblems(ledger, matchText('S100200304 100.000', ledger));
 
   expect(problems.map(({ reason }) => formatMessage(reason))).toEqual([expected]);
+});
+
+test("a sheet does not inherit the previous sheet's columns or row numbers", () => {
+  const table = [['Khai giá', 'Tiền COD'], [SHEET_BREAK], ['S100200301', '460000']];
+
+  expect(readStatementRows(table)).toEqual([
+    { rowNumber: 1, cells: ['S100200301', '460000'], codCells: [] },
+  ]);
 });
 
 test('text without a parcel is refused', () => {

@@ -1,11 +1,12 @@
 import { MAX_SPREADSHEET_ROW_COUNT } from '../limits';
 import { formatInteger } from '../money';
 import { foldText } from '../search';
+import { isSheetBreak } from '../sheetBreak';
 import { UserFacingError } from '../UserFacingError';
 
 /** A row of a courier's statement that may describe a parcel. */
 export interface StatementRow {
-  /** Starts at 1. */
+  /** Starts at 1 in each sheet. */
   readonly rowNumber: number;
   readonly cells: readonly string[];
   /** The cells under a COD heading. Empty when the statement has none. */
@@ -63,7 +64,14 @@ function isHeader(cells: readonly string[]): boolean {
 export function readStatementRows(table: StatementTable): StatementRow[] {
   let codColumns: boolean[] = [];
   let valueColumns: boolean[] = [];
+  let sheetBreakIndex = -1;
   return table.flatMap((rawCells, index) => {
+    if (isSheetBreak(rawCells)) {
+      codColumns = [];
+      valueColumns = [];
+      sheetBreakIndex = index;
+      return [];
+    }
     if (isHeader(rawCells)) {
       const headings = rawCells.map(foldText);
       codColumns = headings.map((heading) => COD_HEADING.test(heading));
@@ -73,6 +81,6 @@ export function readStatementRows(table: StatementTable): StatementRow[] {
     const trimmedCells = rawCells.map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
     const cells = trimmedCells.filter((cell, column) => cell !== '' && !valueColumns[column]);
     const codCells = trimmedCells.filter((_cell, column) => codColumns[column]);
-    return cells.length === 0 ? [] : { rowNumber: index + 1, cells, codCells };
+    return cells.length === 0 ? [] : { rowNumber: index - sheetBreakIndex, cells, codCells };
   });
 }

@@ -35,7 +35,7 @@ function ProblemSheet({ problems, onOpenOrder }: ProblemSheetProps): ReactElemen
   const list = (
     <ScreenList
       data={problems}
-      keyExtractor={({ row }) => String(row.rowNumber)}
+      keyExtractor={(_problem, index) => String(index)}
       renderItem={({ item: { row, order, reason } }) => (
         <ListRow
           role={order ? 'button' : undefined}

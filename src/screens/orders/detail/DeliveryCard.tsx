@@ -16,9 +16,9 @@ export function DeliveryCard({ order }: { order: Order }): ReactElement {
   const { status, courier, trackingNumber, cancelReason, returnFee } = order;
   const isCancelled = status === 'cancelled';
   // A pending order takes its courier beside the button that ships it.
-  const hasCourierRow = isCancelled
-    ? courier !== undefined
-    : status !== 'pending' && order.externalId === undefined;
+  const hasCourierRow =
+    courier !== undefined ||
+    (!isCancelled && status !== 'pending' && order.externalId === undefined);
   const cancellationText = [
     cancelReason && t(`orders.cancelReasons.${cancelReason}`),
     returnFee && t('orders.detail.returnFee', { amount: formatMoney(returnFee) }),

@@ -10,6 +10,7 @@ import { findOrder } from '../../../domain/orders/lookup';
 import { isOrderLocked } from '../../../domain/orders/orderLocks';
 import { useLedger } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
+import { PayoutCard } from '../import/PayoutCard';
 import { StatusButtons } from '../StatusButtons';
 import { CollectionActions } from './CollectionActions';
 import { DeliveryCard } from './DeliveryCard';
@@ -42,6 +43,7 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactE
       <AfterFirstPaint>
         <DeliveryCard order={order} />
         <OrderReceipt order={order} codState={codState} />
+        <PayoutCard order={order} />
         <StatusHistory order={order} />
       </AfterFirstPaint>
     </FormLayout>
