@@ -211,6 +211,10 @@ describe('an overview with a debtor, an overdue debtor and a settled customer', 
     expect(NAMES.filter(queryControl)).toEqual(['Đỗ Lan']);
   });
 
+  test('counts the customer to remind', async () => {
+    expect(await findControl('Nhắc nợ (1)')).toBeOnTheScreen();
+  });
+
   test('marks the customer who is overdue', async () => {
     expect(await findControl('Trần Bình')).toHaveTextContent(/Quá hạn 3 ngày/);
   });

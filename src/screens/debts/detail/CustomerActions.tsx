@@ -10,7 +10,7 @@ import { useToday } from '../../../hooks/useToday';
 import { useOpenPaymentQr } from '../../payments/PaymentQrSheet';
 import { createBalanceRequest } from '../../payments/paymentRequest';
 import { AmountSheet } from '../entry/AmountSheet';
-import { ReminderSheet } from './ReminderSheet';
+import { ReminderSheet } from '../reminders/ReminderSheet';
 import { StatementSheet } from './StatementSheet';
 
 export function CustomerActions({
@@ -62,9 +62,7 @@ export function CustomerActions({
               variant="tinted"
               icon="message-text-outline"
               label={t('collection.reminder.title')}
-              onPress={() =>
-                openSheet(<ReminderSheet customerName={customer.name} balance={balance} />)
-              }
+              onPress={() => openSheet(<ReminderSheet customer={customer} balance={balance} />)}
             />
             <Button
               isExpanded

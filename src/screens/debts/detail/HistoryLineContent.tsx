@@ -4,7 +4,7 @@ import { AmountText } from '../../../components/AmountText';
 import { AppText, Caption } from '../../../components/AppText';
 import { SplitRow } from '../../../components/layout';
 import type { HistoryLine } from '../../../domain/debts/history';
-import { getEntryKind, type AccountEntry, type DebtEntry } from '../../../domain/debts/types';
+import { getEntryKind, type AccountEntry } from '../../../domain/debts/types';
 import { formatSignedAmount } from '../../../formatters/debtFormat';
 import { CUSTOMER_WORDING, type AccountWording } from '../accountWording';
 import { ENTRY_APPEARANCES } from '../entryAppearance';
@@ -24,9 +24,7 @@ export function HistoryLineContent({
   const kind = getEntryKind(entry);
   const amounts = (
     <>
-      <AmountText color={ENTRY_APPEARANCES[kind].color}>
-        {formatSignedAmount(entry as DebtEntry)}
-      </AmountText>
+      <AmountText color={ENTRY_APPEARANCES[kind].color}>{formatSignedAmount(entry)}</AmountText>
       <AmountText variant="caption" color="textSecondary">
         {wording.formatBalance(balanceAfter)}
       </AmountText>

@@ -78,7 +78,7 @@ export function useCorrection(): CorrectionRunner {
     const onConfirm = (): Promise<void> =>
       execute(command, input, {
         undoMessage,
-        undoDetail: [...notices, name].join('\n'),
+        undoDetail: [name, ...notices].join('\n'),
         onSuccess,
       });
     if (question === undefined && notices.length === 0) {

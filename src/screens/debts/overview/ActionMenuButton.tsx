@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,11 +7,17 @@ import type { QuickAction } from '../../../components/QuickActions';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 
-/** Holds the quick actions where their row would push the list off the screen. */
+/** Holds the quick actions and today's figures where they would push the list off the screen. */
 export function ActionMenuButton({ actions }: { actions: readonly QuickAction[] }): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const options = actions.map(({ icon, label, accessibleName, onPress }) => ({
+  const navigation = useNavigation();
+  const dayAction: QuickAction = {
+    icon: 'calendar-today',
+    label: t('debts.day.title'),
+    onPress: () => navigation.navigate('DayEntries', { filter: 'payment' }),
+  };
+  const options = [dayAction, ...actions].map(({ icon, label, accessibleName, onPress }) => ({
     icon,
     tone: 'info' as const,
     title: accessibleName ?? label,

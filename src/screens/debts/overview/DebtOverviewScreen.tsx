@@ -26,8 +26,8 @@ import { OverviewFilters, type CustomerFilter } from './OverviewFilters';
 import { SearchResultRow } from './SearchResultRow';
 import { useOverviewActions } from './useOverviewActions';
 
-/** Below this window height, measured at the font scale, the actions would hide every customer. */
-const MIN_HEIGHT_FOR_ACTIONS = 540;
+/** A window lower than this, divided by the font scale, has no room for a customer under the full header. */
+const MIN_FULL_HEADER_HEIGHT = 500;
 
 export function DebtOverviewScreen(): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function DebtOverviewScreen(): ReactElement {
   const ledger = useDeferredLedger();
   const today = useToday();
   const { height, fontScale } = useWindowDimensions();
-  const actions = useOverviewActions();
+  const actions = useOverviewActions(ledger, today);
   const [filter, setFilter] = useState<CustomerFilter>('owing');
   const [sortKey, setSortKey] = useState<CustomerSortKey>('balance');
   const [query, setQuery] = useState('');
@@ -44,7 +44,8 @@ export function DebtOverviewScreen(): ReactElement {
   const summaries = listCustomers(overview, { sortKey, isOwingOnly: filter === 'owing', query });
   const hasCustomers = overview.summaries.length > 0;
   const isSearching = query.trim() !== '';
-  const isCramped = height / fontScale < MIN_HEIGHT_FOR_ACTIONS && summaries.length > 0;
+  const isCramped = height / fontScale < MIN_FULL_HEADER_HEIGHT && summaries.length > 0;
+  const hasFullHeader = hasCustomers && !isCramped;
   const clearSearch = (): void => setQuery('');
   const backupBanner = <BackupBanner ledger={ledger} today={today} />;
 
@@ -75,8 +76,8 @@ export function DebtOverviewScreen(): ReactElement {
       {/* While searching, the results need the room that the keyboard leaves. */}
       {isSearching ? null : (
         <>
-          <OverviewCard ledger={ledger} today={today} />
-          {hasCustomers && !isCramped ? <QuickActions actions={actions} /> : null}
+          <OverviewCard ledger={ledger} today={today} showsToday={hasFullHeader} />
+          {hasFullHeader ? <QuickActions actions={actions} /> : null}
           {isCramped ? null : backupBanner}
         </>
       )}

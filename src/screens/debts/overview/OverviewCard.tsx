@@ -44,7 +44,13 @@ function TodayFigure({ label, amount, filter }: TodayFigureProps): ReactElement 
   );
 }
 
-export function OverviewCard({ ledger, today }: { ledger: Ledger; today: Day }): ReactElement {
+interface OverviewCardProps {
+  readonly ledger: Ledger;
+  readonly today: Day;
+  readonly showsToday: boolean;
+}
+
+export function OverviewCard({ ledger, today, showsToday }: OverviewCardProps): ReactElement {
   const { t } = useTranslation();
   const { totalOutstanding, debtorSummaries } = getDebtOverview(ledger);
   const { newDebt, collected } = calculateDebtFlow(ledger, getDayRange(today));
@@ -56,7 +62,7 @@ export function OverviewCard({ ledger, today }: { ledger: Ledger; today: Day }):
         customerCount: formatInteger(debtorSummaries.length),
       })}
     >
-      {ledger.customers.size > 0 ? (
+      {showsToday ? (
         <WrapRow>
           <TodayFigure label={t('debts.overview.debtToday')} amount={newDebt} filter="debt" />
           <TodayFigure
