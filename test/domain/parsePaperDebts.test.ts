@@ -56,9 +56,8 @@ test.each(
   Chị Trâm, bich tram, Út 5 Tý, anh thang, anh tien, minh tien, anh thieu, Thanh Toàn, Anh Hoàn,
   Lê Văn Hoàn, Anh Huy, Chị Nhàn, chi nhan, Anh Đông, Chị Xoan, Phòng 12, Chị Mai căn 1204,
   Anh Tú phòng A12, Chị Mai (bún bò), Mai con bà Tư, H'Hen Niê, Vợ anh Sáu, Chị Lan gần chợ,
-  Chú Bảy xe ôm, Cô Tám bán cá, A. Tuấn, Công nợ chị Mai, Chị Hằng, Thu Hằng, Anh Nam, Tiến, Chị Thuỷ`.split(
-    /,\s*/,
-  ),
+  Chú Bảy xe ôm, Cô Tám bán cá, A. Tuấn, Công nợ chị Mai, Chị Hằng, Thu Hằng, Anh Nam, Tiến, Chị Thuỷ,
+  Minh Nhan, Dong Van Nam, Cô ba, Lê Văn Hai`.split(/,\s*/),
 )('parsePaperDebts accepts the name %s', (name) => {
   expect(parsePaperDebts(`${name} 250k`)).toMatchObject([{ name, amount: 250_000 }]);
 });
@@ -68,6 +67,9 @@ test.each([
   ['Cô 7 250 000', 'Cô 7', 250_000],
   ['Phòng 101 200 000', 'Phòng 101', 200_000],
   ['Lan Anh 2 500 000', 'Lan Anh', 2_500_000],
+  ['Thắng 50', 'Thắng', 50],
+  ['Thắng 10', 'Thắng', 10],
+  ['Quý 40', 'Quý', 40],
   ['Mai 1 234 567', 'Mai', 1_234_567],
   ['Anh Tống 1 triệu 2', 'Anh Tống', 1_200_000],
   ['MAI 1 TRIỆU RƯỠI', 'MAI', 1_500_000],
@@ -94,12 +96,14 @@ const FLAGGED_LINES = {
     Mai ck 250k; mai chuyen khoan 250k; Mai cọc 100k; mai dua 200k; Mai dư 50k; Mai Dư 50k;
     Mai thừa 20k; Mai 250k xong; Mai 250k hết nợ; Mai 250k x; mai gui 200k; Mai ứng 200k;
     mai thanh toan 250k; Mai đã TT 250k; Mình nợ chị Mai 250k; Mai hoàn 50k; Mai bớt 50k;
-    250k chị Mai trả; mai da nhan 50k; Mai âm 50k; Trả Mai 250k; tra mai 250k; mai nhan 50k roi`,
+    250k chị Mai trả; mai da nhan 50k; Mai âm 50k; Trả Mai 250k; tra mai 250k; mai nhan 50k roi;
+    Mai góp 100k; chi mai dong 200k; Mai nhan 200k; Mai ko còn nợ 250k; Mai T.toán 250k; Mai lãi 20k`,
   extraNumber: `Mai 250k 100k; Mai 12/10 50k; Mai 1tr 2 bao gạo; Mai 2 thùng bia 250k; Mai 2x350k;
     Mai 2 trăm 50 nghìn; Mai hai trăm 50; Mai triệu 2; Mai 2 trăm; Mai 3 củ; Mai 250 rưỡi;
     mai 1 trieu hai; Mai 1 triệu 50; Huy sn 1990; Mai 900000001 250k; Sen 120 150 200; Sen 120 500;
     Phong 120 50; Mai khoảng 250k; Mai tháng 10; mai thang 10; Mai 0900000001 0900000002 250k;
-    Lan 09000001 12,500; Lan 090000001 1 triệu 2; Mai 250n; Mai 5kg; Mai 200-300k`,
+    Lan 09000001 12,500; Lan 090000001 1 triệu 2; Mai 250n; Mai 5kg; Mai 200-300k; Chị Mai hai 50k;
+    Chi Mai tram 50; Thứ 2; Thang 10`,
   sign: 'Mai -50k; Mai: - 50k; Mai −50k; Mai +50k; -250k Mai; Mai 250-; Mai (250.000); Mai 0900000001 -50k',
   unclearAmount:
     'Mai 12,5; Mai 1.25.000; Mai 090000001; Mai 912.345.678; Sen 120,150,200; Mai 2026',
@@ -131,6 +135,7 @@ test.each([
   'Tên\tSố tiền\nMai\t-500.000',
   'Tên\tSố tiền\nMai\thai trăm',
   'Tên\tSố tiền\nMai (đã trả)\t500k',
+  'Hằng nợ 2020',
   'Tên Nợ Trả\nMai 200',
   'Đã trả:\nMai 200k',
   'Danh sách khách đã trả\nTên\tSố tiền\nMai\t200k',

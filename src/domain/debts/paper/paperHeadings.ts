@@ -1,6 +1,9 @@
 import { foldText } from '../../search';
 import type { ListUnit } from './types';
 
+// This pattern needs the accents, because "Thắng 10" is a debt.
+const PERIOD =
+  /(?:th[áa]ng ?(?:1[0-2]|0?\d)|ngày ?\d\d?|qu[ýíy] ?[1-4]|\bt(?:1[0-2]|\d))(?:\/\d+)*(?![.,]?\w)/gi;
 // These patterns run on folded text.
 const UNIT = String.raw`(?:(nghin|ngan|k|x? ?1[., ]?000|000)|(trieu|tr))? ?(?:dong|vnd|d|₫)?`;
 const UNIT_LABEL = String.raw`(?:don vi(?: tinh| tien)?|dvt|dv|(?:tinh|ghi) (?:bang|theo))\W*`;
@@ -9,14 +12,14 @@ const UNIT_STATEMENTS = [
   new RegExp(`\\( ?${UNIT} ?\\)`),
   /(?:^|\b(?:tien|no)\W+)(?:(nghin|ngan)|(trieu)) (?:dong|vnd|d)\b/,
 ];
-const DATE =
-  /\b\d\d?(?:\/|[/.-]\d\d?[/.-])(?:20)?\d\d?\b|\b(?:thang|quy|ngay|t) ?\d\d?(?:\/\d+)*\b|\b20[1-3]\d\b/g;
+const DATE = /\b\d\d?(?:\/|[/.-]\d\d?[/.-])(?:20)?\d\d?\b|\b20[1-3]\d\b/g;
 const TITLE_START =
   /^(?:so (?:ghi )?no|danh sach|ds|cong no|khach (?:hang )?(?:con )?(?:no|thieu)|bang (?:ke|theo doi|cong no))\b/;
 const HEADING_WORD =
   /^(?:stt|ho|va|ten|khach|hang|sdt|so|dien|thoai|tien|no|cu|con|thieu|chua|da|tra|thu|thanh|toan|xong|het|roi|ghi|chu|nam|tinh|den)$/;
-/** Without one of these, heading words can be a name, such as "Thu Hằng". */
-const HEADING_KEYWORD = /\b(?:ten|khach|no|chua|da|xong|roi)\b|^so tien$/;
+/** Heading words that start otherwise can be a name, such as "Thu Hằng". */
+const HEADING_START =
+  /^(?:stt|ho (?:va )?ten|ten|khach|no|so tien|con no|chua|da|xong|het|tra roi)\b/;
 const PAID =
   /\b(?:(?:da|no|tien|khach) (?:tra|thu|thanh toan)|(?<!chua )(?:tra|thu) (?:no|tien|roi)|xong|het no)\b/;
 
@@ -39,7 +42,7 @@ export function readStatedUnit(line: string): ListUnit | null | undefined {
 
 /** Returns null unless `line` is a title, a unit statement or a header separated by spaces. */
 export function readHeading(line: string, isAboveTable: boolean): PaperHeading | null {
-  const foldedLine = foldText(line);
+  const foldedLine = foldText(line.replace(PERIOD, ' '));
   const unitText = findUnitStatement(foldedLine)?.[0];
   const text = foldedLine.replace(unitText ?? '', ' ').replace(DATE, ' ');
   // A date or a unit is part of a heading, but any other number is somebody's debt.
@@ -51,7 +54,7 @@ export function readHeading(line: string, isAboveTable: boolean): PaperHeading |
     isAboveTable ||
     (unitText !== undefined && !/^\([\d., ]*\)$/.test(unitText)) ||
     TITLE_START.test(phrase) ||
-    (words.length === 0 && /^(?:thang|quy|ngay)|\//.test(foldedLine)) ||
-    (hasOnlyHeadingWords && HEADING_KEYWORD.test(phrase));
+    (words.length === 0 && /^(?:tháng|ngày)|\//i.test(line)) ||
+    (hasOnlyHeadingWords && HEADING_START.test(phrase));
   return isHeading ? { isAboutPayment: PAID.test(phrase) } : null;
 }

@@ -16,6 +16,8 @@ import { isAboutPayment, isNamePosition, isNumberWord } from './wordRules';
 const BIRTH_RANK = /^(?:[2-9]|10)$/;
 const HOUSE_NUMBER = /^[a-z]?\d{1,4}[a-c]?$/;
 const YEAR = /^20[1-3]\d$/;
+/** No name, phone and amount are longer together. */
+const MAX_ROW_LENGTH = 160;
 const MAX_UNIT_COUNT = 99_999;
 
 /** Replaces the phone with a tab. A number that lacks a digit must not borrow one from the amount. */
@@ -42,7 +44,7 @@ function tokenizeWithNameNumbers(text: string): Token[] {
     if (text.slice(previousEnd, start) !== ' ' || !(isRank || isLabelled)) continue;
     const end = start + firstGroup.length;
     const word: Token = { kind: 'word', text: firstGroup, start, end };
-    tokens.splice(index, tokens.length, word, ...tokenizeLine(text, end));
+    tokens.splice(index, 1, word, ...tokenizeLine(text.slice(0, start + tokenText.length), end));
   }
   return tokens;
 }
@@ -54,7 +56,7 @@ function isKnownWord({ text }: Token): boolean {
 /** Where a name must stand, "Thieu" and "Tong" are names, and "Tổng" labels a total. */
 function canStartFiller(words: readonly Token[], index: number): boolean {
   const { text } = words[index] as Token;
-  if (isNamePosition(words, index)) return /^(?:n[ợo]|c[òo]n|thiếu|số)$/.test(text);
+  if (isNamePosition(words, index)) return /^(?:n[ợo]|c[òo]n|thiếu|s[ốổ])$/.test(text);
   return isFillerStart(text) || /^tiền$/.test(text);
 }
 
@@ -98,7 +100,7 @@ function findTokenFault(text: string, tokens: readonly Token[], index: number): 
   if (isAboutPayment(text, tokens, index)) return 'payment';
   const continuesNumber =
     tokens[index - 1]?.kind === 'number' && (isDigitWord(tokenText) || isMagnitudeWord(tokenText));
-  return continuesNumber || isNumberWord(tokens, index) ? 'extraNumber' : null;
+  return continuesNumber || isNumberWord(text, tokens, index) ? 'extraNumber' : null;
 }
 
 /**
@@ -106,6 +108,7 @@ function findTokenFault(text: string, tokens: readonly Token[], index: number): 
  * amount or known filler. `unit` applies to an amount that has none of its own.
  */
 export function parsePaperLine(line: string, unit: ListUnit | null): PaperDebt {
+  if (line.length > MAX_ROW_LENGTH) return createUnreadDebt(line, 'unknownText');
   const { phone, text } = extractPhone(line);
   const tokens = tokenizeWithNameNumbers(text);
   const faults = tokens.map((_, index) => findTokenFault(text, tokens, index));

@@ -2,9 +2,12 @@ import { tokenizeLine } from './tokenizeLine';
 import { flagDebt, type PaperDebt } from './types';
 import { isTotalStart, isTotalWord } from './vocabulary';
 
+const MAX_LABEL_LENGTH = 60;
+
 /** A "certain" label is no name. A "possible" one may be a customer, such as "Tổng kho Minh". */
 function classifyLabel(line: string): 'certain' | 'possible' | null {
-  const words = tokenizeLine(line).flatMap(({ kind, text }) => (kind === 'word' ? [text] : []));
+  const tokens = tokenizeLine(line.slice(0, MAX_LABEL_LENGTH));
+  const words = tokens.flatMap(({ kind, text }) => (kind === 'word' ? [text] : []));
   const [firstWord = ''] = words;
   const startsLikeTotal =
     /^(?:tổng|cộng)$/.test(firstWord) ||

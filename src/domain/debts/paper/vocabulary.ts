@@ -34,18 +34,22 @@ export const isPaymentPhrase = createVocabulary(
   `gửi, gởi, cọc, ck, tt, dtt, đtt, xong, rồi, hết, bớt, xoá, xóa, gạch, trước, ok, done, paid, x,
   thanh toán, tất toán, chuyển khoản, tiền mặt, đã trả, đã thu, đã đưa, đã nhận, đã chuyển,
   đã đóng, đã giao, đã nộp, trả lại, trả góp, trả dư, hoàn tiền, hoàn lại, tạm ứng, không nợ,
-  ko nợ, k nợ, không còn, mình nợ, tôi nợ, tiệm nợ, shop nợ, mình thiếu, momo`,
+  ko nợ, k nợ, không còn, mình nợ, tôi nợ, tiệm nợ, shop nợ, mình thiếu, momo, góp, bank,
+  ckhoan, đãtrả, t toán, quyết toán, thanh lý, lấy lại, sạch nợ, dứt nợ, ko còn, k còn`,
 );
 
 /** Payment words whose spelling without accents is a common name, such as "Nhan" or "Hoan". */
 export const isAccentedPaymentWord = createExactVocabulary(
-  'trả, đưa, đã, nhận, chuyển, đóng, nộp, hoàn, thối, trừ, giảm, ứng, huỷ, hủy, đủ, âm',
+  'trả, đưa, đã, nhận, chuyển, đóng, nộp, hoàn, thối, trừ, giảm, ứng, huỷ, hủy, đủ, âm, trã, miễn, tặng, bù, cấn, lãi',
 );
 
 /** Payment words that are names too. Their position in the line decides. */
 export const isAmbiguousPaymentWord = createVocabulary(
-  'thu, dư, thừa, tra, dua, da, chuyen, nop, tru, giam, ung, am',
+  'thu, dư, thừa, tra, dua, da, chuyen, nop, tru, giam, ung, am, dong, hoan, nhan',
 );
+
+/** The ambiguous payment words that are common anywhere in a name. */
+export const isCommonNameWord = createExactVocabulary('thu, dong, hoan, nhan');
 
 /** After an ambiguous payment word, one of these makes it a verb: "thu tiền", "tra no". */
 export const isPaymentObject = createVocabulary('tiền, nợ, thêm, của, được, cho');
@@ -65,7 +69,7 @@ export const isCertainMagnitudeWord = createExactVocabulary(
 
 /** Makes the number after it an estimate or a date. */
 export const isNumberModifier = createExactVocabulary(
-  'khoảng, khoang, tầm, chừng, gần, hơn, cỡ, tháng, ngày, ngay, tuần, đợt, lần, sn',
+  'khoảng, khoang, tầm, chừng, gần, hơn, cỡ, tháng, ngày, ngay, tuần, đợt, lần, sn, thứ, quyển, cuốn, đô, usd',
 );
 
 /** Starts the text that follows a name: "còn nợ", "mua gạo". */
@@ -88,5 +92,5 @@ export const isTotalWord = createVocabulary(
 
 export const isTotalStart = createVocabulary(
   `tổng cộng, tổng nợ, tổng số, tổng tiền, tổng kết, tổng tháng, tất cả, toàn bộ, cả thảy, cộng dồn,
-  cộng lại, cộng trang, mang sang, tạm tính, tc, total, sum`,
+  cộng lại, cộng trang, mang sang, tạm tính, tổng hợp, tổng khách, t cộng, tc, total, sum`,
 );

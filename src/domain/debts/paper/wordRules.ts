@@ -3,6 +3,7 @@ import {
   isAccentedPaymentWord,
   isAmbiguousPaymentWord,
   isCertainMagnitudeWord,
+  isCommonNameWord,
   isDigitWord,
   isHonorific,
   isMagnitudeWord,
@@ -27,19 +28,26 @@ export function isNamePosition(tokens: readonly Token[], index: number): boolean
   return index === 0 || followsHonorific || followsPrefix;
 }
 
-/** "Thu" is also a middle name, as in "Ngọc Thu Hà", and ends names such as "Hoài Thu". */
-function isThuInName(line: string, tokens: readonly Token[], index: number): boolean {
-  const { text, start } = tokens[index] as Token;
-  if (text !== 'thu' || tokens[index - 1]?.kind !== 'word') return false;
-  const isCapitalizedName = line.startsWith('Thu', start) && !isHonorific(getWord(tokens, 0));
+function isCapitalized(line: string, token: Token | undefined): boolean {
+  if (token?.kind !== 'word') return false;
+  const word = line.slice(token.start, token.end);
+  return word !== token.text && word.slice(1) === token.text.slice(1);
+}
+
+/** True of "Thu" in "Ngọc Thu Hà" and "Hoài Thu", but not in "Hoài thu" or "Chị Mai Thu". */
+function continuesName(line: string, tokens: readonly Token[], index: number): boolean {
+  if (!isCommonNameWord(getWord(tokens, index)) || getWord(tokens, index - 1) === '') return false;
   const nextWord = getWord(tokens, index + 1);
-  return isCapitalizedName || (nextWord !== '' && !isPaymentObject(nextWord));
+  const isInCapitalizedName =
+    isCapitalized(line, tokens[index]) && !isHonorific(getWord(tokens, 0));
+  return isInCapitalizedName || (nextWord !== '' && !isPaymentObject(nextWord));
 }
 
 /** "Thu Hà" and "Tra My" are names, but "thu chị Mai" and "tra Mai" are payments. */
 function startsName(word: string, nextWord: string): boolean {
   if (word === 'tra') return /^(?:my|mi|giang)$/.test(nextWord);
-  return /^(?:thu|d[ưu])$/.test(word) && !isHonorific(nextWord) && !isPaymentObject(nextWord);
+  const canBeName = isCommonNameWord(word) || /^d[ưu]$/.test(word);
+  return canBeName && !isHonorific(nextWord) && !isPaymentObject(nextWord);
 }
 
 export function isAboutPayment(line: string, tokens: readonly Token[], index: number): boolean {
@@ -50,17 +58,23 @@ export function isAboutPayment(line: string, tokens: readonly Token[], index: nu
   if (isAccentedPaymentWord(word)) return !/^hoàn$/.test(word) || !isNamePosition(tokens, index);
   if (!isAmbiguousPaymentWord(word)) return false;
   if (index === 0) return nextWord !== '' && !startsName(word, nextWord);
-  return !isNamePosition(tokens, index) && !isThuInName(line, tokens, index);
+  return !isNamePosition(tokens, index) && !continuesName(line, tokens, index);
 }
 
 /** Tells whether the word is part of a number. "Cô Ba" and "anh Triệu" are names. */
-export function isNumberWord(tokens: readonly Token[], index: number): boolean {
+export function isNumberWord(line: string, tokens: readonly Token[], index: number): boolean {
   const word = getWord(tokens, index);
   const nextToken = tokens[index + 1];
   if (isCertainMagnitudeWord(word)) return true;
   if (isDigitWord(word) && isMagnitudeWord(getWord(tokens, index + 1))) return true;
   if (nextToken?.kind !== 'number') return false;
   if (/^tri[ệe]u$/.test(word)) return !isNamePosition(tokens, index);
+  if (isDigitWord(word) || isMagnitudeWord(word)) {
+    // "Mai hai 50" may mean 250, whereas "Mai Hai" and "cô hai" are names.
+    const breaksCapitalization =
+      isCapitalized(line, tokens[index - 1]) && !isCapitalized(line, tokens[index]);
+    return breaksCapitalization && !isNamePosition(tokens, index);
+  }
   // Without its accent, "tháng" is also the name "Thắng".
   const isMonth = word === 'thang' && Number(nextToken.text) <= 12;
   return isMonth || isNumberModifier(word);
