@@ -10,8 +10,8 @@ import {
   press,
   pressTwice,
 } from '../support/interactions';
-import { openOrder, openOrderList } from '../support/orderFlows';
-import { createOrder } from '../support/records';
+import { openOrder, openOrderList, pasteMessage } from '../support/orderFlows';
+import { createCustomer, createOrder } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 describe('the order form', () => {
@@ -67,6 +67,132 @@ describe('the order form', () => {
     expect(values).toEqual(['Đỗ Lan', '0900 000 002', '5/12 Trần Phú']);
   });
 
+  test('says which fields a pasted message lacks', async () => {
+    await openOrderList([]);
+    await press('Thêm đơn hàng');
+
+    await pasteMessage('0900000002');
+
+    await expectText('Không thấy tên, địa chỉ');
+  });
+
+  test("clears a repeated order's address when another recipient is pasted", async () => {
+    await openOrder();
+    await press('Tuỳ chọn khác', 'Tạo đơn tương tự');
+
+    await pasteMessage('Đỗ Lan 0900000002');
+
+    expect(screen.getByLabelText('Địa chỉ giao hàng')).toHaveDisplayValue('');
+  });
+
+  test("clears a repeated order's address when a customer without one is picked", async () => {
+    await openOrder({}, { customers: [createCustomer({ name: 'Trần Bình', phone: null })] });
+    await press('Tuỳ chọn khác', 'Tạo đơn tương tự');
+
+    await fill({ 'Tên khách': 'binh' });
+    await press('Trần Bình');
+
+    expect(screen.getByLabelText('Địa chỉ giao hàng')).toHaveDisplayValue('');
+  });
+
+  test('adds a proposed product only when it is confirmed', async () => {
+    await openOrderList([createOrder()]);
+    await press('Thêm đơn hàng');
+
+    await pasteMessage('Đỗ Lan 0900000002\nlấy 2 gói cà phê');
+    await expectLabelledAmount('Tiền hàng: 0 ₫');
+    await press('Thêm 1 món vào đơn');
+
+    await expectLabelledAmount('Tiền hàng: 300.000 ₫');
+  });
+
+  test('warns about a phone that refused a parcel', async () => {
+    await openOrderList([createOrder({ status: 'cancelled', cancelReason: 'refused' })]);
+    await press('Thêm đơn hàng');
+
+    await fill({ 'Số điện thoại': '+84 900 000 001' });
+
+    await expectText('Số này đã không nhận hàng 1 lần.');
+  });
+
+  test('asks before it saves a discount above the goods value', async () => {
+    const { readStoredLedger } = await renderApp();
+    await fillNewOrder();
+
+    await fill({ 'Giảm giá': '200000' });
+    await press('Lưu đơn', 'Sửa lại');
+
+    expect(listOrders((await readStoredLedger()).orders)).toEqual([]);
+  });
+
+  test('saves a confirmed discount above the goods value with a goods value of 0', async () => {
+    await renderApp();
+    await fillNewOrder();
+
+    await fill({ 'Giảm giá': '200000' });
+    await press('Lưu đơn', 'Vẫn lưu');
+
+    await expectText('Đã lưu đơn DH0001');
+    await expectLabelledAmount('Tiền hàng: 0 ₫');
+  });
+
+  test('keeps only the channel and the shipping terms for the next order', async () => {
+    const { readStoredLedger } = await renderApp();
+    await fillNewOrder();
+    await press('Zalo', 'Shop trả ship');
+    await fill({
+      'Phí ship': '30000',
+      'Khách trả trước': '50000',
+      'Địa chỉ giao hàng': '12 Lê Lợi',
+    });
+
+    await press('Lưu và thêm đơn');
+    await fill({ 'Tên khách': 'Bình', 'Tên sản phẩm, món 1': 'Trà', 'Đơn giá, món 1': '20000' });
+    await press('Lưu đơn');
+
+    expect(listOrders((await readStoredLedger()).orders)[0]).toMatchObject({
+      code: 'DH0002',
+      channel: 'zalo',
+      shippingFee: 30_000,
+      shippingPaidBy: 'shop',
+      prepaid: 0,
+      address: '',
+    });
+  });
+
+  test('brings back a new order after a restart', async () => {
+    const { backend, deviceStorage } = await renderApp();
+    await fillNewOrder();
+
+    screen.unmount();
+    await renderApp({ backend, deviceStorage });
+
+    await expectLabelledAmount('Tiền hàng: 150.000 ₫');
+  });
+
+  test('asks before it discards an order that was brought back', async () => {
+    const { backend, deviceStorage } = await renderApp();
+    await fillNewOrder();
+    screen.unmount();
+    await renderApp({ backend, deviceStorage });
+
+    await press('Quay lại');
+
+    await expectText('Bỏ phần đang nhập?');
+  });
+
+  test.each(['Lưu đơn', 'Lưu và thêm đơn'])('brings nothing back after "%s"', async (label) => {
+    const { backend, deviceStorage } = await renderApp();
+    await fillNewOrder();
+    await press(label);
+
+    screen.unmount();
+    await renderApp({ backend, deviceStorage });
+
+    await expectText('Chưa có khách nợ');
+    expect(screen.queryByLabelText('Địa chỉ giao hàng')).toBeNull();
+  });
+
   test("fills an earlier customer's address from a suggestion", async () => {
     await openOrderList([createOrder()]);
     await press('Thêm đơn hàng');
@@ -101,12 +227,12 @@ describe('the order form', () => {
   });
 
   test('saves a tracking number on an existing order', async () => {
-    await openOrder();
+    const { readStoredLedger } = await openOrder();
     await press('Tuỳ chọn khác', 'Sửa đơn');
 
     await fill({ 'Mã vận đơn': 'GHN123' });
     await press('Lưu đơn');
 
-    await expectText(/Mã vận đơn: GHN123/);
+    expect(listOrders((await readStoredLedger()).orders)[0].trackingNumber).toBe('GHN123');
   });
 });

@@ -1,4 +1,4 @@
-import { press } from './interactions';
+import { fill, press } from './interactions';
 import { createLedger, createOrder } from './records';
 import { renderApp } from './renderApp';
 
@@ -6,6 +6,12 @@ export async function openOrderList(orders, records) {
   const app = await renderApp({ ledger: createLedger({ orders, ...records }) });
   await press('Đơn hàng');
   return app;
+}
+
+export async function pasteMessage(text) {
+  await press('Dán tin nhắn');
+  await fill({ 'Tin nhắn của khách': text });
+  await press('Điền vào đơn');
 }
 
 export async function openOrder(overrides, records) {

@@ -32,6 +32,14 @@ export const listOrders = memoizeByReference((orders: Collection<Order>): readon
   concatenate(listOrderGroups(orders).map(listGroupOrders)),
 );
 
+/** Oldest first, which is the order in which a batch is packed. A missing order is left out. */
+export function listOrdersById(orders: Collection<Order>, orderIds: ReadonlySet<string>): Order[] {
+  if (orderIds.size === 0) return [];
+  return listOrders(orders)
+    .filter(({ id }) => orderIds.has(id))
+    .reverse();
+}
+
 export function findOrder(ledger: Ledger, orderId: string): Order | undefined {
   return findRecord(ledger.orders, orderId);
 }

@@ -73,17 +73,18 @@ export function readOrderForm(values: OrderFormValues): OrderInput {
   };
 }
 
+function createItemFormValues(item: OrderInput['items'][number]): ItemFormValues {
+  const { productName, quantity, unitPrice } = item;
+  return { productName, quantity: String(quantity), unitPrice: formatInteger(unitPrice) };
+}
+
 export function createOrderFormValues(order: Order): OrderFormValues {
   return {
     channel: order.channel,
     customerName: order.customerName,
     phone: formatPhone(order.phone ?? ''),
     address: order.address,
-    items: order.items.map(({ productName, quantity, unitPrice }) => ({
-      productName,
-      quantity: String(quantity),
-      unitPrice: formatInteger(unitPrice),
-    })),
+    items: order.items.map(createItemFormValues),
     discount: formatAmountField(order.discount),
     shippingFee: formatAmountField(order.shippingFee),
     shippingPaidBy: order.shippingPaidBy,
@@ -96,6 +97,28 @@ export function createOrderFormValues(order: Order): OrderFormValues {
 /** Leaves out what belongs to one delivery only: the payment received and the tracking number. */
 export function copyOrderFormValues(order: Order): OrderFormValues {
   return { ...createOrderFormValues(order), prepaid: '', trackingNumber: '' };
+}
+
+/** The next order of the night usually has the same channel and shipping terms. */
+export function createNextFormValues(values: OrderFormValues): OrderFormValues {
+  const { channel, shippingFee, shippingPaidBy } = values;
+  return { ...BLANK_ORDER_FORM, channel, shippingFee, shippingPaidBy };
+}
+
+/** Replaces the blank lines. A product that is already listed takes the new quantity. */
+export function addFormItems(
+  items: readonly ItemFormValues[],
+  newItems: OrderInput['items'],
+): ItemFormValues[] {
+  const filledItems = items.filter((item) => (item.productName + item.unitPrice).trim() !== '');
+  const updatedItems = filledItems.map((item) => {
+    const newItem = newItems.find(({ productName }) => productName === item.productName);
+    return newItem ? { ...item, quantity: String(newItem.quantity) } : item;
+  });
+  const addedItems = newItems.filter(
+    ({ productName }) => !filledItems.some((item) => item.productName === productName),
+  );
+  return [...updatedItems, ...addedItems.map(createItemFormValues)];
 }
 
 const itemSchema = object({

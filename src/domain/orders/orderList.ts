@@ -1,3 +1,4 @@
+import { getDay, getDayRange, isInRange, type Day, type InstantRange } from '../calendar';
 import type { Collection } from '../ledger/types';
 import { concatenate, groupBy } from '../lists';
 import { memoizeByReference } from '../memoizeByReference';
@@ -17,6 +18,7 @@ export const getOrderSearchKey = memoizeByReference((order: Order): string =>
       ...order.items.map((item) => item.productName),
       order.code,
       order.externalId ?? '',
+      order.buyerUsername ?? '',
       order.trackingNumber ?? '',
     ],
     order.phone,
@@ -32,13 +34,20 @@ export interface OrderFilter {
   readonly query: string;
   readonly channel: ChannelFilter;
   readonly status: StatusFilter;
+  /** Of `createdAt`. Null means any time. */
+  readonly range: InstantRange | null;
 }
 
-export const NO_ORDER_FILTER: OrderFilter = { query: '', channel: 'all', status: 'all' };
+export const NO_ORDER_FILTER: OrderFilter = {
+  query: '',
+  channel: 'all',
+  status: 'all',
+  range: null,
+};
 
 export interface OrderList {
   readonly orders: readonly Order[];
-  /** Of the orders that match the query and the channel. */
+  /** Of the orders that match the query, the channel and the range. */
   readonly countsByStatus: Readonly<Record<StatusFilter, number>>;
 }
 
@@ -80,13 +89,22 @@ function searchOrders(
   );
 }
 
+/** Returns `orders` itself, with its cached lists, unless `range` covers only part of its month. */
+function limitToRange(orders: readonly Order[], range: InstantRange | null): readonly Order[] {
+  const [newest, oldest] = [orders[0], orders.at(-1)];
+  if (range === null || newest === undefined || oldest === undefined) return orders;
+  if (isInRange(newest.createdAt, range) && isInRange(oldest.createdAt, range)) return orders;
+  if (newest.createdAt < range.start || oldest.createdAt >= range.end) return NO_ORDERS.all;
+  return orders.filter((order) => isInRange(order.createdAt, range));
+}
+
 export function filterOrders(
   orders: Collection<Order>,
-  { query, channel, status }: OrderFilter,
+  { query, channel, status, range }: OrderFilter,
 ): OrderList {
   const isMatch = query.trim() === '' ? null : createSearchMatcher(query);
   const monthlyLists = listOrderGroups(orders)
-    .map(listGroupOrders)
+    .map((group) => limitToRange(listGroupOrders(group), range))
     .map((monthOrders) =>
       isMatch === null
         ? (indexByChannel(monthOrders).get(channel) ?? NO_ORDERS)
@@ -97,6 +115,35 @@ export function filterOrders(
     monthlyLists.forEach((lists) => (countsByStatus[filter] += lists[filter].length));
   }
   return { orders: concatenate(monthlyLists.map((lists) => lists[status])), countsByStatus };
+}
+
+export interface DaySummary {
+  readonly day: Day;
+  /** `orderCount` and `total` leave out the cancelled orders. */
+  readonly orderCount: number;
+  readonly total: number;
+  readonly cancelledCount: number;
+}
+
+/**
+ * Returns the summary of the day that starts at `index` of `orders`, which are newest first, or
+ * null in the middle of a day. The list calls it for the rows on screen only.
+ */
+export function summarizeDayAt(orders: readonly Order[], index: number): DaySummary | null {
+  const day = getDay((orders[index] as Order).createdAt);
+  const range = getDayRange(day);
+  const isInDay = (order?: Order): boolean =>
+    order !== undefined && isInRange(order.createdAt, range);
+  if (isInDay(orders[index - 1])) return null;
+  let end = index;
+  while (isInDay(orders[end])) end++;
+  const activeOrders = orders.slice(index, end).filter(({ status }) => status !== 'cancelled');
+  return {
+    day,
+    orderCount: activeOrders.length,
+    total: sumAmounts(activeOrders, (order) => calculateOrderTotals(order).total),
+    cancelledCount: end - index - activeOrders.length,
+  };
 }
 
 export function sumCod(orders: readonly Order[]): number {

@@ -25,8 +25,13 @@ function listClauses(segments: readonly Segment[]): Clause[] {
   );
 }
 
-/** Finds the recipient in a chat message. A field that is absent or uncertain is null. */
-export function parseOrderMessage(text: string): OrderMessage {
+interface MessageParts {
+  readonly recipient: OrderMessage;
+  /** What remains of the message without its address, which may name products. */
+  readonly otherClauses: readonly Clause[];
+}
+
+export function splitOrderMessage(text: string): MessageParts {
   const segments = splitMessage(text.slice(0, MAX_MESSAGE_LENGTH).normalize('NFC'));
   const clauses = listClauses(segments);
   const phone = findRecipientPhone(segments);
@@ -34,9 +39,15 @@ export function parseOrderMessage(text: string): OrderMessage {
   const address = findAddress(clauses, name, phone !== null);
   // Without a phone or an address, a few plain words are more likely chat than a name.
   const hasName = name && (name.field === 'name' || phone !== null || address !== undefined);
-  return {
+  const recipient = {
     customerName: hasName ? joinClauses([name]) : null,
     phone,
     address: address ? joinClauses(address) : null,
   };
+  return { recipient, otherClauses: clauses.filter((clause) => !address?.includes(clause)) };
+}
+
+/** Finds the recipient in a chat message. A field that is absent or uncertain is null. */
+export function parseOrderMessage(text: string): OrderMessage {
+  return splitOrderMessage(text).recipient;
 }

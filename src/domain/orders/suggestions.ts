@@ -48,18 +48,22 @@ export function suggestCustomers(ledger: Ledger, query: string): CustomerSuggest
   return [...suggestions.values()];
 }
 
-interface CatalogEntry {
+export interface CatalogEntry {
   readonly searchKey: string;
   readonly item: OrderItem;
 }
 
+const getProductSearchKey = memoizeByReference((item: OrderItem): string =>
+  createSearchKey([item.productName]),
+);
+
 /** Lists each product once, most recently ordered first, with its latest price. */
-const getProductCatalog = memoizeByReference((orders: readonly Order[]): CatalogEntry[] => {
+export const getProductCatalog = memoizeByReference((orders: readonly Order[]): CatalogEntry[] => {
   const entries = new Map<string, CatalogEntry>();
   orders.forEach((order) =>
     order.items.forEach((item) => {
       if (entries.has(item.productName)) return;
-      entries.set(item.productName, { searchKey: createSearchKey([item.productName]), item });
+      entries.set(item.productName, { searchKey: getProductSearchKey(item), item });
     }),
   );
   return [...entries.values()];

@@ -17,7 +17,7 @@ const STATUS_TONES: Record<OrderStatus, Tone> = {
   pending: 'warning',
   shipping: 'info',
   completed: 'success',
-  cancelled: 'neutral',
+  cancelled: 'danger',
 };
 
 export function ChannelBadge({ channel }: { channel: Channel }): ReactElement {

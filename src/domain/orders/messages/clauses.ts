@@ -64,9 +64,11 @@ function isChatInAddress(tokens: readonly Token[], index: number): boolean {
   const [previous, token, next] = [tokens[index - 1], tokens[index] as Token, tokens[index + 1]];
   if (isKind(previous, 'division', 'site', 'ambiguous')) return false;
   if (token.kind === 'chat') return token.words.length > 1 || !isCapitalized(token.words[0]);
+  const isAfterWard = isKind(previous, 'number') && isKind(tokens[index - 2], 'division');
   return (
     token.kind === 'product' &&
-    (isQuantity(tokens, index - 1) ||
+    (isAfterWard ||
+      isQuantity(tokens, index - 1) ||
       isKind(previous, 'district', 'province') ||
       isKind(next, 'product'))
   );

@@ -50,6 +50,7 @@ export function ItemCard({ index, onRemove }: ItemCardProps): ReactElement {
     return (
       <View style={styles.stepButton}>
         <IconButton
+          isRepeatable
           variant="plain"
           icon={step < 0 ? 'minus' : 'plus'}
           label={label}

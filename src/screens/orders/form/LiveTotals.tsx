@@ -1,23 +1,81 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { AmountText } from '../../../components/AmountText';
+import { AppText } from '../../../components/AppText';
 import { FieldError } from '../../../components/fields/Field';
-import { Column } from '../../../components/layout';
+import { WrapRow } from '../../../components/layout';
+import { formatMoney } from '../../../domain/money';
 import { readOrderForm, type OrderFormValues } from '../../../domain/orders/orderForm';
 import { createTotalLimitError } from '../../../domain/orders/orderRules';
-import { isTotalWithinLimit } from '../../../domain/orders/totals';
-import { CodLine, OrderTotalLines } from '../OrderTotalLines';
+import { calculateOrderTotals, isTotalWithinLimit } from '../../../domain/orders/totals';
 
-/** Shrinks to the COD line while the keyboard needs the room. */
-export function LiveTotals({ control }: { control: Control<OrderFormValues> }): ReactElement {
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const order = readOrderForm(useWatch({ control }) as OrderFormValues);
-  if (!isTotalWithinLimit(order)) return <FieldError message={createTotalLimitError()} />;
+interface TotalCellProps {
+  readonly label: string;
+  readonly accessibleLabel?: string;
+  readonly amount: number;
+  readonly isStrong?: boolean;
+}
+
+function TotalCell({
+  label,
+  accessibleLabel,
+  amount,
+  isStrong = false,
+}: TotalCellProps): ReactElement {
+  const value = formatMoney(amount);
   return (
-    <Column gap={2}>
-      {isKeyboardVisible ? null : <OrderTotalLines order={order} />}
-      <CodLine order={order} />
-    </Column>
+    <View
+      accessible
+      role="group"
+      aria-label={`${accessibleLabel ?? label}: ${value}`}
+      style={isStrong ? styles.lastCell : styles.cell}
+    >
+      <AppText variant="badge" weight="regular" color="textSecondary" isCompact>
+        {label}
+      </AppText>
+      <AmountText
+        variant={isStrong ? 'label' : 'caption'}
+        weight={isStrong ? 'bold' : 'semiBold'}
+        color={isStrong ? 'primary' : 'text'}
+      >
+        {value}
+      </AmountText>
+    </View>
   );
 }
+
+/** The four totals in one row, which is low enough to stay above the keyboard. */
+export function LiveTotals({ control }: { control: Control<OrderFormValues> }): ReactElement {
+  const { t } = useTranslation();
+  const order = readOrderForm(useWatch({ control }) as OrderFormValues);
+  if (!isTotalWithinLimit(order)) return <FieldError message={createTotalLimitError()} />;
+  const { goodsValue, total, cod } = calculateOrderTotals(order);
+  return (
+    <WrapRow gap={4} style={styles.row}>
+      <TotalCell label={t('orders.totals.goods')} amount={goodsValue} />
+      <TotalCell
+        label={t(
+          order.shippingPaidBy === 'shop' ? 'orders.form.shopShipping' : 'orders.form.shippingFee',
+        )}
+        accessibleLabel={t(`orders.totals.shipping.${order.shippingPaidBy}`)}
+        amount={order.shippingFee}
+      />
+      <TotalCell label={t('orders.totals.total')} amount={total} />
+      <TotalCell
+        isStrong
+        label={t('orders.form.cod')}
+        accessibleLabel={t('orders.totals.cod')}
+        amount={cod}
+      />
+    </WrapRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  cell: { flexGrow: 1, alignItems: 'flex-start' },
+  lastCell: { marginLeft: 'auto', alignItems: 'flex-end' },
+});

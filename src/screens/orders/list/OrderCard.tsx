@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AmountText } from '../../../components/AmountText';
 import { AppText, Caption } from '../../../components/AppText';
@@ -7,26 +8,39 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { SplitRow, WrapRow } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
+import type { CodState } from '../../../domain/couriers/codState';
 import { formatMoney } from '../../../domain/money';
 import { calculateOrderTotals } from '../../../domain/orders/totals';
 import type { Order, OrderItem } from '../../../domain/orders/types';
-import { formatItem } from '../../../formatters/formatCourierSummary';
+import { formatBuyerName, formatItem } from '../../../formatters/orderText';
 import { ChannelBadge, StatusBadge } from '../badges';
+import { CodCaption } from './CodCaption';
 
 interface OrderCardProps {
   readonly order: Order;
+  readonly codState: CodState;
   /** Undefined outside selection mode. */
   readonly isSelected: boolean | undefined;
   readonly onOpen: (orderId: string) => void;
   readonly onToggle: (orderId: string) => void;
 }
 
-export function OrderCard({ order, isSelected, onOpen, onToggle }: OrderCardProps): ReactElement {
+export function OrderCard({
+  order,
+  codState,
+  isSelected,
+  onOpen,
+  onToggle,
+}: OrderCardProps): ReactElement {
   const { t } = useTranslation();
-  const { total, cod } = calculateOrderTotals(order);
   const isSelecting = isSelected !== undefined;
   const item = formatItem(order.items[0] as OrderItem);
   const itemCount = order.items.length - 1;
+  const details = [
+    order.cancelReason && t(`orders.cancelReasons.${order.cancelReason}`),
+    order.externalId,
+    itemCount === 0 ? item : t('orders.list.moreItems', { item, itemCount }),
+  ];
   return (
     <Touchable
       role={isSelecting ? 'checkbox' : 'button'}
@@ -35,7 +49,7 @@ export function OrderCard({ order, isSelected, onOpen, onToggle }: OrderCardProp
       onAccessibilityAction={() => onToggle(order.id)}
       onPress={() => (isSelecting ? onToggle(order.id) : onOpen(order.id))}
       onLongPress={() => onToggle(order.id)}
-      style={{ marginTop: 12 }}
+      style={{ marginTop: 10 }}
     >
       <Card gap={6} highlight={isSelected ? 'primary' : undefined}>
         <WrapRow style={{ justifyContent: 'space-between' }}>
@@ -51,23 +65,22 @@ export function OrderCard({ order, isSelected, onOpen, onToggle }: OrderCardProp
           </WrapRow>
           <StatusBadge status={order.status} />
         </WrapRow>
-        <SplitRow
-          trailing={
-            <>
-              <AmountText>{formatMoney(total)}</AmountText>
-              <AmountText variant="caption" color="textSecondary">
-                {t('orders.list.cod', { amount: formatMoney(cod) })}
+        <View>
+          <SplitRow
+            trailing={
+              <AmountText color={order.status === 'cancelled' ? 'textSecondary' : 'text'}>
+                {formatMoney(calculateOrderTotals(order).total)}
               </AmountText>
-            </>
-          }
-        >
-          <AppText variant="emphasis" numberOfLines={2}>
-            {order.customerName}
-          </AppText>
-          <Caption numberOfLines={1}>
-            {itemCount === 0 ? item : t('orders.list.moreItems', { item, itemCount })}
-          </Caption>
-        </SplitRow>
+            }
+          >
+            <AppText variant="emphasis" numberOfLines={2}>
+              {formatBuyerName(order)}
+            </AppText>
+          </SplitRow>
+          <SplitRow trailing={<CodCaption order={order} codState={codState} />}>
+            <Caption numberOfLines={1}>{details.filter(Boolean).join(' · ')}</Caption>
+          </SplitRow>
+        </View>
       </Card>
     </Touchable>
   );

@@ -1,138 +1,126 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Button } from '../../../components/Button';
-import { EmptyState, NoSearchResult } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
+import { Column, Row } from '../../../components/layout';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenList } from '../../../components/screen/ScreenList';
-import { listOrders } from '../../../domain/orders/lookup';
+import { getCodState } from '../../../domain/couriers/codState';
+import { formatInteger } from '../../../domain/money';
+import { getDateFilterRange, type DateFilter } from '../../../domain/orders/dateFilter';
+import { listOrdersById } from '../../../domain/orders/lookup';
 import { filterOrders, NO_ORDER_FILTER } from '../../../domain/orders/orderList';
 import { useDeferredLedger } from '../../../hooks/useLedger';
-import { SCREEN_MARGIN } from '../../../theme/metrics';
-import { createStylesHook } from '../../../theme/theme';
+import { useToday } from '../../../hooks/useToday';
 import { TabHeader } from '../../shared/TabHeader';
-import { StatusButtons } from '../StatusButtons';
+import { DateFilterButton } from './DateFilterButton';
+import { DayHeading } from './DayHeading';
 import { OrderCard } from './OrderCard';
 import { OrderFilters } from './OrderFilters';
+import { OrderListActions } from './OrderListActions';
+import { OrderListEmptyState } from './OrderListEmptyState';
+import { SelectionBar } from './SelectionBar';
 import { useOrderSelection } from './useOrderSelection';
 
 export function OrderListScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
-  const { orders: orderGroups } = useDeferredLedger();
-  const orders = listOrders(orderGroups);
-  const [filter, setFilter] = useState(NO_ORDER_FILTER);
-  const list = filterOrders(orderGroups, filter);
-  const { selectedOrders, selectedIds, toggleOrder, selectAll, clearSelection } = useOrderSelection(
-    list.orders,
-  );
-  const isSelecting = selectedOrders.length > 0;
+  const ledger = useDeferredLedger();
+  const today = useToday();
+  const [listFilter, setListFilter] = useState(NO_ORDER_FILTER);
+  const [dateFilter, setDateFilter] = useState<DateFilter>('all');
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { selectedIds, toggleOrder, selectOrders, endSelection } = useOrderSelection();
+  const filter = { ...listFilter, range: getDateFilterRange(dateFilter, today) };
+  const list = filterOrders(ledger.orders, filter);
+  const hasOrders = ledger.orders.size > 0;
+  const selectedOrders =
+    hasOrders && selectedIds ? listOrdersById(ledger.orders, selectedIds) : null;
 
   const openOrder = (orderId: string): void => navigation.navigate('OrderDetail', { orderId });
-  const openForm = (): void => navigation.navigate('OrderForm', {});
-  const openImport = (): void => navigation.navigate('OrderImport');
 
-  function renderEmptyState(): ReactElement {
-    if (orders.length === 0) {
-      return (
-        <EmptyState title={t('orders.list.emptyTitle')} message={t('orders.list.emptyMessage')}>
-          <Button icon="plus" label={t('orders.add')} onPress={openForm} />
-          <Button
-            variant="secondary"
-            icon="file-import-outline"
-            label={t('orderImport.title')}
-            onPress={openImport}
-          />
-        </EmptyState>
-      );
-    }
-    if (filter.query.trim() !== '' && list.countsByStatus.all === 0)
-      return <NoSearchResult query={filter.query} />;
-    return (
-      <EmptyState
-        title={t('orders.list.filterEmptyTitle')}
-        message={t('orders.list.filterEmptyMessage')}
-      >
-        <Button
-          variant="secondary"
-          label={t('orders.list.clearFilters')}
-          onPress={() => setFilter(NO_ORDER_FILTER)}
-        />
-      </EmptyState>
-    );
+  function clearFilters(): void {
+    setListFilter(NO_ORDER_FILTER);
+    setDateFilter('all');
   }
 
   const selectionActions = (
     <>
-      <IconButton icon="check-all" label={t('orders.list.selectAll')} onPress={selectAll} />
-      <IconButton icon="close" label={t('orders.list.endSelection')} onPress={clearSelection} />
+      <IconButton
+        icon="check-all"
+        label={t('orders.list.selectAll')}
+        onPress={() => selectOrders(list.orders)}
+      />
+      <IconButton icon="close" label={t('orders.list.endSelection')} onPress={endSelection} />
     </>
   );
-  const listActions = (
-    <>
-      <IconButton
-        icon="chart-bar"
-        label={t('orders.report.title')}
-        onPress={() => navigation.navigate('OrderReport')}
-      />
-      <IconButton icon="file-import-outline" label={t('orderImport.title')} onPress={openImport} />
-    </>
+  const dateButton = <DateFilterButton filter={dateFilter} onChange={setDateFilter} />;
+  const listHeader = (
+    <Column>
+      {/* Search results need the room that the keyboard leaves. */}
+      {selectedOrders || isKeyboardVisible ? null : (
+        <OrderListActions onSelect={() => selectOrders([])} />
+      )}
+      {selectedOrders && dateFilter !== 'all' ? <Row>{dateButton}</Row> : null}
+      <OrderFilters filter={filter} list={list} onChange={setListFilter} />
+    </Column>
+  );
+  const footer = selectedOrders && (
+    <SelectionBar
+      selectedOrders={selectedOrders}
+      listedOrders={list.orders}
+      onStatusChanged={endSelection}
+    />
   );
 
   return (
-    <Screen>
-      {isSelecting ? (
+    <Screen footer={footer}>
+      {selectedOrders ? (
         <TabHeader
-          title={t('orders.list.selectedCount', { orderCount: selectedOrders.length })}
+          title={t('orders.list.selectedCount', {
+            orderCount: formatInteger(selectedOrders.length),
+          })}
           actions={selectionActions}
         />
       ) : (
-        <TabHeader
-          title={t('common.tabs.orders')}
-          actions={orders.length > 0 ? listActions : null}
-        />
+        <TabHeader title={t('common.tabs.orders')} actions={hasOrders ? dateButton : null} />
       )}
       <ScreenList
         initialNumToRender={5}
         data={list.orders}
         filterKey={JSON.stringify(filter)}
         keyExtractor={(order) => order.id}
-        ListHeaderComponent={
-          orders.length > 0 ? (
-            <OrderFilters filter={filter} list={list} onChange={setFilter} />
-          ) : null
-        }
-        ListEmptyComponent={renderEmptyState()}
-        renderItem={({ item: order }) => (
-          <OrderCard
-            order={order}
-            isSelected={isSelecting ? selectedIds.has(order.id) : undefined}
-            onOpen={openOrder}
-            onToggle={toggleOrder}
+        ListHeaderComponent={hasOrders ? listHeader : null}
+        ListEmptyComponent={
+          <OrderListEmptyState
+            hasOrders={hasOrders}
+            filter={filter}
+            onClearFilters={clearFilters}
           />
+        }
+        renderItem={({ item: order, index }) => (
+          <>
+            <DayHeading orders={list.orders} index={index} today={today} />
+            <OrderCard
+              order={order}
+              codState={getCodState(ledger, order)}
+              isSelected={selectedIds?.has(order.id)}
+              onOpen={openOrder}
+              onToggle={toggleOrder}
+            />
+          </>
         )}
       />
-      {isSelecting ? (
-        <View style={styles.selectionBar}>
-          <StatusButtons orders={selectedOrders} onChanged={clearSelection} />
-        </View>
-      ) : null}
-      {orders.length > 0 && !isSelecting ? (
-        <IconButton variant="floating" icon="plus" label={t('orders.add')} onPress={openForm} />
+      {hasOrders && !selectedOrders ? (
+        <IconButton
+          variant="floating"
+          icon="plus"
+          label={t('orders.add')}
+          onPress={() => navigation.navigate('OrderForm', {})}
+        />
       ) : null}
     </Screen>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  selectionBar: {
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 12,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-}));

@@ -1,37 +1,33 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useAndroidBackButton } from '../../../components/useAndroidBackButton';
 import type { Order } from '../../../domain/orders/types';
 
 interface OrderSelection {
-  /** Only listed orders count, so that a filter cannot hide what a status change will move. */
-  readonly selectedOrders: readonly Order[];
-  readonly selectedIds: ReadonlySet<string>;
+  /** Null outside selection mode. It is kept across searches, filters and other screens. */
+  readonly selectedIds: ReadonlySet<string> | null;
   readonly toggleOrder: (orderId: string) => void;
-  readonly selectAll: () => void;
-  readonly clearSelection: () => void;
+  /** Starts selection mode if it is off. */
+  readonly selectOrders: (orders: readonly Order[]) => void;
+  readonly endSelection: () => void;
 }
 
-const NO_IDS: ReadonlySet<string> = new Set();
+export function useOrderSelection(): OrderSelection {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const isFocused = useIsFocused();
+  const endSelection = (): void => setSelectedIds(null);
+  useAndroidBackButton(endSelection, isFocused && selectedIds !== null);
 
-export function useOrderSelection(listedOrders: readonly Order[]): OrderSelection {
-  const [selectedIds, setSelectedIds] = useState(NO_IDS);
-  const selectedOrders =
-    selectedIds.size === 0 ? [] : listedOrders.filter((order) => selectedIds.has(order.id));
-  const clearSelection = (): void => setSelectedIds(NO_IDS);
-  // Leaving the tab ends the selection, which frees the back button for the next screen.
-  useFocusEffect(() => clearSelection);
-  useAndroidBackButton(clearSelection, selectedOrders.length > 0);
-
-  const toggleOrder = (orderId: string): void => {
+  const toggleOrder = (orderId: string): void =>
     setSelectedIds((currentIds) => {
       const ids = new Set(currentIds);
       if (!ids.delete(orderId)) ids.add(orderId);
       return ids;
     });
-  };
 
-  const selectAll = (): void => setSelectedIds(new Set(listedOrders.map((order) => order.id)));
-  return { selectedOrders, selectedIds, toggleOrder, selectAll, clearSelection };
+  const selectOrders = (orders: readonly Order[]): void =>
+    setSelectedIds((currentIds) => new Set([...(currentIds ?? []), ...orders.map(({ id }) => id)]));
+
+  return { selectedIds, toggleOrder, selectOrders, endSelection };
 }

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../../components/sheets/ConfirmSheet';
+import { useShowToast } from '../../../components/Toast';
+import { findPutRecord } from '../../../domain/ledger/changes';
+import { formatMoney, sumAmounts } from '../../../domain/money';
+import { addOrder, updateOrder, type OrderInput } from '../../../domain/orders/orderCommands';
+import {
+  calculateLineTotal,
+  calculateOrderTotals,
+  isTotalWithinLimit,
+} from '../../../domain/orders/totals';
+import type { Order } from '../../../domain/orders/types';
+import { useCommand } from '../../../hooks/useCommand';
+import type { Commit } from '../../../state/LedgerSession';
+
+interface OrderSaver {
+  readonly isSaving: boolean;
+  /** Asks first when the discount is above the goods value. */
+  readonly saveOrder: (input: OrderInput, onSaved: (order: Order) => void) => void;
+}
+
+export function useSaveOrder(editedOrder: Order | undefined, isLocked: boolean): OrderSaver {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const showToast = useShowToast();
+  const { execute, isSaving } = useCommand();
+
+  const saveOrder: OrderSaver['saveOrder'] = (input, onSaved) => {
+    function onSuccess({ changes }: Commit): void {
+      const order = findPutRecord(changes, 'orders');
+      if (order === undefined) return;
+      showToast({
+        message: t('orders.form.saved', { code: order.code }),
+        detail: order.customerName,
+      });
+      onSaved(order);
+    }
+
+    function commitOrder(): void {
+      if (editedOrder === undefined) void execute(addOrder, input, { onSuccess });
+      else void execute(updateOrder, { ...input, orderId: editedOrder.id }, { onSuccess });
+    }
+
+    // The command refuses a total above the limit, and a locked order's amounts cannot change.
+    if (isLocked || !isTotalWithinLimit(input)) return commitOrder();
+    const subtotal = sumAmounts(input.items, calculateLineTotal);
+    if (input.discount <= subtotal) return commitOrder();
+    confirm({
+      title: t('orders.form.discountTitle'),
+      message: t('orders.form.discountMessage', {
+        subtotal: formatMoney(subtotal),
+        discount: formatMoney(input.discount),
+        cod: formatMoney(calculateOrderTotals(input).cod),
+      }),
+      confirmLabel: t('orders.form.discountConfirm'),
+      cancelLabel: t('orders.form.discountCancel'),
+      onConfirm: commitOrder,
+    });
+  };
+
+  return { isSaving, saveOrder };
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Caption } from '../../../components/AppText';
+import { WrapRow } from '../../../components/layout';
+import type { Day } from '../../../domain/calendar';
+import { formatInteger, formatMoney } from '../../../domain/money';
+import { summarizeDayAt } from '../../../domain/orders/orderList';
+import type { Order } from '../../../domain/orders/types';
+import { formatDayHeading } from '../../../formatters/dateFormat';
+
+interface DayHeadingProps {
+  readonly orders: readonly Order[];
+  readonly index: number;
+  readonly today: Day;
+}
+
+/** Draws nothing unless the order at `index` is the first of its day. */
+export function DayHeading({ orders, index, today }: DayHeadingProps): ReactElement | null {
+  const { t } = useTranslation();
+  const summary = summarizeDayAt(orders, index);
+  if (summary === null) return null;
+  const { day, orderCount, total, cancelledCount } = summary;
+  const figures = [
+    orderCount > 0 &&
+      t('orders.list.daySummary', {
+        orderCount: formatInteger(orderCount),
+        amount: formatMoney(total),
+      }),
+    cancelledCount > 0 &&
+      t('orders.list.dayCancelled', { orderCount: formatInteger(cancelledCount) }),
+  ];
+  return (
+    <WrapRow style={styles.heading}>
+      <Caption role="heading" weight="semiBold">
+        {formatDayHeading(day, today)}
+      </Caption>
+      <Caption isCompact>{figures.filter(Boolean).join(' · ')}</Caption>
+    </WrapRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between', rowGap: 0, marginTop: 14 },
+});

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QuickActions } from '../../../components/QuickActions';
+
+export function OrderListActions({ onSelect }: { onSelect: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <QuickActions
+      actions={[
+        { icon: 'playlist-check', label: t('orders.list.select'), onPress: onSelect },
+        {
+          icon: 'cash-clock',
+          label: t('orders.list.codAction'),
+          onPress: () => navigation.navigate('Cod'),
+        },
+        {
+          icon: 'tray-arrow-down',
+          label: t('orders.list.importAction'),
+          accessibleName: t('orderImport.title'),
+          onPress: () => navigation.navigate('OrderImport'),
+        },
+        {
+          icon: 'chart-bar',
+          label: t('orders.list.reportAction'),
+          accessibleName: t('orders.report.title'),
+          onPress: () => navigation.navigate('OrderReport'),
+        },
+      ]}
+    />
+  );
+}
