@@ -21,10 +21,3 @@ export function formatDueDay(dueDay: Day, today: Day): string {
   if (overdueDayCount === 0) return translate('debts.due.today');
   return translate('debts.due.overdue', { dayCount: formatInteger(overdueDayCount) });
 }
-
-export function formatReminderMessage(shopName: string, balance: number): string {
-  return translate('collection.reminder.message', {
-    shopName: shopName || translate('collection.reminder.defaultShopName'),
-    amount: formatMoney(balance),
-  });
-}
