@@ -72,7 +72,7 @@ describe('the order list', () => {
   test('filters by a span of days', async () => {
     await openOrderList(DATED_ORDERS);
 
-    await press(/^Lọc theo ngày đặt/, 'Chọn khoảng ngày', 'Đến ngày');
+    await press(/^Lọc theo ngày đặt/, 'Chọn khoảng ngày', /^Đến ngày/);
     await pickDate('02/01/2027');
     await press('Xem đơn');
 
