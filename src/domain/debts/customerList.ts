@@ -5,7 +5,7 @@ import { findPhone, formatPhone } from '../phone';
 import { compareText, normalizeText } from '../text';
 import { sortEntries } from './lookup';
 import { getFoldedName, searchCustomers, type DebtOverview } from './overview';
-import type { CustomerSummary } from './types';
+import type { CustomerSummary, DebtEntry } from './types';
 
 export const CUSTOMER_SORT_KEYS = ['balance', 'recent', 'name', 'oldestDebt'] as const;
 export type CustomerSortKey = (typeof CUSTOMER_SORT_KEYS)[number];
@@ -15,8 +15,10 @@ const END_OF_TIME: Instant = '9999-12-31T23:59:59.999Z';
 /** Payments settle the oldest debt first, so a balance consists of the newest debts. */
 const getOldestUnpaidAt = memoizeByReference(({ entries, balance }: CustomerSummary): Instant => {
   if (balance <= 0) return END_OF_TIME;
+  const history = sortEntries(entries);
   let unpaidAmount = balance;
-  for (const { type, amount, occurredAt } of [...sortEntries(entries)].reverse()) {
+  for (let index = history.length - 1; index >= 0; index--) {
+    const { type, amount, occurredAt } = history[index] as DebtEntry;
     if (type !== 'payment') unpaidAmount -= amount;
     if (unpaidAmount <= 0) return occurredAt;
   }

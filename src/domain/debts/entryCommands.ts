@@ -1,7 +1,9 @@
 import { getDay, type Instant } from '../calendar';
 import { putRecord } from '../ledger/changes';
+import { getGroup } from '../ledger/records';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
 import { UserFacingError } from '../UserFacingError';
+import { summarizeEntries } from './balance';
 import { settlePromise } from './duePromise';
 import { buildAccountEntry, editEntry, moveOpeningBack, type EntryFields } from './entryFields';
 import { compareEntries } from './entryOrder';
@@ -53,16 +55,16 @@ function reviseEntry(
 
 /** The latest sale or payment corrects nothing, so it can only settle the promised day. */
 function appendEntry(
+  ledger: Ledger,
   customer: Customer,
-  entries: readonly DebtEntry[],
   entry: DebtEntry,
   now: Instant,
 ): LedgerChange[] {
+  const changes = [putRecord('debtEntries', entry)];
+  if (customer.dueDay === undefined) return changes;
+  const entries = getEntries(ledger, customer.id);
   const nextCustomer = settlePromise(customer, entries, [...entries, entry]);
-  const entryChange = putRecord('debtEntries', entry);
-  return nextCustomer === customer
-    ? [entryChange]
-    : [entryChange, touchCustomer(nextCustomer, now)];
+  return nextCustomer === customer ? changes : [...changes, touchCustomer(nextCustomer, now)];
 }
 
 export function addEntry(
@@ -71,11 +73,12 @@ export function addEntry(
   context: CommandContext,
 ): LedgerChange[] {
   const customer = requireCustomer(ledger, input.customerId);
-  const entries = getEntries(ledger, customer.id);
-  const entry = buildEntry(input, context, entries);
-  const isLatest = entry.occurredAt >= (entries.at(-1)?.occurredAt ?? '');
-  return isLatest && !entry.isWriteOff
-    ? appendEntry(customer, entries, entry, context.now)
+  // An entry made now needs no position, which spares sorting a long history at the counter.
+  const needsPosition = input.day !== null || input.kind === 'opening';
+  const entry = buildEntry(input, context, needsPosition ? getEntries(ledger, customer.id) : []);
+  const { lastEntryAt } = summarizeEntries(getGroup(ledger.debtEntries, customer.id));
+  return entry.occurredAt >= (lastEntryAt ?? '') && !entry.isWriteOff
+    ? appendEntry(ledger, customer, entry, context.now)
     : reviseEntry(ledger, entry, context.now, input.shouldMoveOpening);
 }
 

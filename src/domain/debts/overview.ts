@@ -1,7 +1,7 @@
 import type { Day } from '../calendar';
 import { createIncrementalSort } from '../createIncrementalSort';
 import { getGroup, listRecords } from '../ledger/records';
-import type { Collection, Ledger, RecordGroup } from '../ledger/types';
+import type { Collection, Ledger } from '../ledger/types';
 import { memoizeByReference, memoizeByReferences } from '../memoizeByReference';
 import { sumAmounts } from '../money';
 import { normalizePhone } from '../phone';
@@ -20,14 +20,23 @@ export interface DebtOverview {
   readonly totalOutstanding: number;
 }
 
-const summarizeCustomer = memoizeByReferences(
-  (customer: Customer, entries: RecordGroup<DebtEntry>): CustomerSummary => ({
-    id: customer.id,
-    customer,
-    entries,
-    ...summarizeEntries(entries),
-  }),
-);
+const listCustomerRecords = memoizeByReference(listRecords<Customer>);
+
+let previousSummaries: readonly CustomerSummary[] = [];
+
+/** Reuses the previous call's unchanged summaries by index, which is faster than a cache lookup. */
+function summarizeCustomers(
+  customers: Collection<Customer>,
+  debtEntries: Collection<DebtEntry>,
+): readonly CustomerSummary[] {
+  previousSummaries = listCustomerRecords(customers).map((customer, index) => {
+    const previous = previousSummaries[index];
+    const entries = getGroup(debtEntries, customer.id);
+    if (previous?.customer === customer && previous.entries === entries) return previous;
+    return { id: customer.id, customer, entries, ...summarizeEntries(entries) };
+  });
+  return previousSummaries;
+}
 
 const sortByBalance = createIncrementalSort<CustomerSummary>(
   (left, right) =>
@@ -38,9 +47,7 @@ const sortByBalance = createIncrementalSort<CustomerSummary>(
 
 const summarizeDebts = memoizeByReferences(
   (customers: Collection<Customer>, entries: Collection<DebtEntry>): DebtOverview => {
-    const unsortedSummaries = listRecords(customers).map((customer) =>
-      summarizeCustomer(customer, getGroup(entries, customer.id)),
-    );
+    const unsortedSummaries = summarizeCustomers(customers, entries);
     const summaries = sortByBalance(unsortedSummaries);
     const debtorSummaries = summaries.filter(({ balance }) => balance > 0);
     const totalOutstanding = sumAmounts(debtorSummaries, ({ balance }) => balance);

@@ -7,7 +7,7 @@ import { getEntries } from './lookup';
 import type { Customer, DebtEntry } from './types';
 import { fitWriteOffs } from './writeOffs';
 
-/** An entry has no `updatedAt`, so its customer's tells the backup reminder of a correction. */
+/** Stores `customer` as changed at `now`. */
 export function touchCustomer(customer: Customer, now: Instant): LedgerChange {
   return putRecord('customers', { ...customer, updatedAt: now });
 }
