@@ -1,13 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Pressable,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createTapFilter } from './doubleTap';
+import { tapFilter } from './doubleTap';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   readonly style?: StyleProp<ViewStyle>;
@@ -17,17 +11,6 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
 }
 
 const PRESSED_STYLE = { opacity: 0.6 };
-
-/** Shared by all controls, because a second tap lands on whatever the first one put there. */
-const acceptTap = createTapFilter();
-
-function acceptPress(event: GestureResponderEvent, isRepeatable: boolean): boolean {
-  const { pageX, pageY, timestamp } = event.nativeEvent;
-  // A press by TalkBack or a hardware keyboard has no position.
-  if (!pageX && !pageY) return true;
-  // The time of the touch, not of this call, which a slow render delays. Browsers spell it timeStamp.
-  return acceptTap({ x: pageX, y: pageY, timestamp: timestamp ?? event.timeStamp, isRepeatable });
-}
 
 /**
  * The base of everything that can be tapped, so that each has a role and a pressed state, and
@@ -44,7 +27,7 @@ export function Touchable({
       role="button"
       style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
       onPress={(event) => {
-        if (acceptPress(event, isRepeatable)) onPress?.(event);
+        if (tapFilter.acceptPress(event, isRepeatable)) onPress?.(event);
       }}
       {...pressableProps}
     />

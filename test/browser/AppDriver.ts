@@ -37,18 +37,21 @@ class AppDriver {
     }
   }
 
-  /**
-   * Clicks twice at one point. The page's clock is paused and stepped, so that on any machine the
-   * second click comes 200 ms later and lands on what the first one rendered.
-   */
-  async doubleTap(name, { widthFraction = 0.5 } = {}) {
-    const { clock, mouse } = this.page;
+  async doubleTap(name, options) {
     const control = this.getControl(name);
     await control.click({ trial: true });
-    const { x, y, width, height } = await control.boundingBox();
+    await this.doubleTapAt(await control.boundingBox(), options);
+  }
+
+  /**
+   * Clicks twice at one point of a box. The page's clock is paused and stepped, so that on any
+   * machine the second click comes 200 ms later and lands on what the first one rendered.
+   */
+  async doubleTapAt({ x, y, width, height }, { widthFraction = 0.5, heightFraction = 0.5 } = {}) {
+    const { clock, mouse } = this.page;
     await clock.pauseAt((await this.page.evaluate(() => Date.now())) + 5_000);
     for (let clickCount = 0; clickCount < 2; clickCount++) {
-      await mouse.click(x + width * widthFraction, y + height / 2);
+      await mouse.click(x + width * widthFraction, y + height * heightFraction);
       for (let stepCount = 0; stepCount < 10; stepCount++) await clock.runFor(20);
     }
     await clock.resume();

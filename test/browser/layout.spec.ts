@@ -4,6 +4,7 @@ import axe from 'axe-core';
 import { CRASH_STATE, enterState, STATES, waitForPaint } from './allStates';
 import { test } from './AppDriver';
 import { enlargeText, SMALL_VIEWPORT } from './displays';
+import { findCoveredControls } from './findCoveredControls';
 
 /** Returns the text that leaves the screen sideways, and the amounts that are cut short or wrapped. */
 function findOverflowingText(page) {
@@ -52,6 +53,7 @@ for (const name of Object.keys(STATES)) {
 
     test('is accessible in both themes and fits 320 dp at font scale 2', async ({ app, page }) => {
       await enterState(app, name);
+      expect.soft(await findCoveredControls(page)).toEqual([]);
       for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
         await waitForPaint(page);

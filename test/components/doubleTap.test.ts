@@ -1,9 +1,9 @@
 import { createTapFilter } from '../../src/components/doubleTap';
 
 function filterTaps(...taps) {
-  const acceptTap = createTapFilter();
-  return taps.map((tap) =>
-    acceptTap({ x: 100, y: 100, timestamp: 0, isRepeatable: false, ...tap }),
+  const { acceptPress } = createTapFilter();
+  return taps.map(({ x = 100, y = 100, timestamp = 0, isRepeatable = false }) =>
+    acceptPress({ nativeEvent: { pageX: x, pageY: y, timestamp } }, isRepeatable),
   );
 }
 

@@ -6,6 +6,7 @@ import { useColors } from '../../theme/theme';
 import { FONT_FAMILIES, MAX_COMPACT_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
 import { usePillStyles } from './Field';
 import { RevealFieldContext } from './RevealFieldContext';
+import { useSecondTapBlur } from './useSecondTapBlur';
 
 export interface PillInputProps extends TextInputProps {
   readonly ref?: Ref<TextInput>;
@@ -46,10 +47,12 @@ export function PillInput({
   const [isFocused, setIsFocused] = useState(false);
   const pill = useRef<View>(null);
   const revealField = use(RevealFieldContext);
+  const { recordTouch, blurAfterSecondTap } = useSecondTapBlur();
   const hasNextField = inputProps.enterKeyHint === 'next';
   return (
     <View
       ref={pill}
+      onStartShouldSetResponderCapture={inputProps.autoFocus ? undefined : recordTouch}
       style={[pillStyles.pill, isFocused && pillStyles.focused, isInvalid && pillStyles.invalid]}
     >
       {leading}
@@ -68,6 +71,7 @@ export function PillInput({
           setIsFocused(true);
           revealField?.(pill.current);
           onFocus?.(event);
+          blurAfterSecondTap(event);
         }}
         onBlur={(event) => {
           setIsFocused(false);

@@ -15,7 +15,7 @@ interface ScreenToastProps {
 
 const FLOATING_BUTTON_INSET = FLOATING_BUTTON_SIZE + 12;
 /** With less width or more text than this, the toast goes above the floating button, not beside it. */
-const SIDE_BY_SIDE_LIMITS = { minWidth: 375, maxLineLength: 40 };
+const SIDE_BY_SIDE_LIMITS = { minWidth: 375, maxLineLength: 22 };
 
 /** Places the toast at the bottom of a screen's content, clear of what is pinned there. */
 export function ScreenToast({

@@ -36,6 +36,6 @@ export function SearchSheet<Item>({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+  search: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12 },
   list: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
 });

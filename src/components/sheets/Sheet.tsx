@@ -117,7 +117,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
   },
-  header: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  header: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 4 },
   handle: {
     alignSelf: 'center',
     width: 40,

@@ -56,5 +56,5 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
-  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+  content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
 });
