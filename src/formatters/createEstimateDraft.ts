@@ -1,29 +1,46 @@
+import type { Localizable } from '../domain/Message';
 import type { TaxEstimateDraft } from '../domain/tax/estimateCommands';
-import { getTaxRuleSet } from '../domain/tax/ruleSets';
-import type { TaxFigures, TaxForm } from '../domain/tax/taxForm';
+import type { PeriodEstimate, YearFigures } from '../domain/tax/yearFigures';
+import { translate } from '../locales/i18n';
 import { formatMessage } from './formatMessage';
 
+/** `estimateTax` takes the annual revenue as final. The labels say so only where it is. */
+function formatStepLabel(label: Localizable, isForecast: boolean, hasEnded: boolean): string {
+  const key = typeof label === 'string' ? null : label.key;
+  if (key === 'tax.annualRevenue' && isForecast) return translate('tax.forecast');
+  if (key === 'tax.steps.exempt' && isForecast) return translate('tax.steps.exemptByForecast');
+  if (key === 'tax.steps.exempt' && !hasEnded) return translate('tax.steps.exemptSoFar');
+  return formatMessage(label);
+}
+
 /** Translates the steps, so that a saved estimate keeps its wording. */
-export function createEstimateDraft(form: TaxForm, figures: TaxFigures): TaxEstimateDraft {
-  const { input, result, withheldTax } = figures;
+export function createEstimateDraft(
+  { year, hasEnded, ruleSet, taxYear, revenue, withheld }: YearFigures,
+  { period, input, result, isForecast }: PeriodEstimate,
+): TaxEstimateDraft {
+  const { orderCount, orders, counter, credit } = revenue.recorded[period];
+  // Withheld tax is settled by the year.
+  const withheldTax = period === 'year' ? withheld.vat + withheld.pit : 0;
   return {
-    year: form.year,
-    period: form.period,
-    sector: form.sector,
-    method: form.method,
-    revenueSource: form.revenueSource,
+    year,
+    period,
+    sector: input.sector,
+    method: input.method,
+    revenueSource: taxYear.revenueSource,
     revenue: input.revenue,
-    costs: form.method === 'income' ? input.costs : 0,
+    costs: input.method === 'income' ? input.costs : 0,
     annualRevenue: input.annualRevenue,
     vat: result.vat,
     pit: result.pit,
     pitReduction: result.pitReduction,
     withheldTax,
-    ruleVersion: getTaxRuleSet(form.year).version,
+    ruleVersion: ruleSet.version,
     steps: result.steps.map(({ label, formula, value }) => ({
-      label: formatMessage(label),
+      label: formatStepLabel(label, isForecast, hasEnded),
       formula: formatMessage(formula),
       value,
     })),
+    ...(revenue.typed === null && { revenueLines: { orderCount, orders, counter, credit } }),
+    ...(withheldTax > 0 && { withheld }),
   };
 }

@@ -1,98 +1,146 @@
-import { object, type ObjectSchema } from 'yup';
-
-import { addDays, formatDate, getDay, type Day } from '../domain/calendar';
-import { createTextSchema } from '../domain/fieldSchemas';
-import { MAX_NAME_LENGTH, MAX_REFERENCE_LENGTH, MAX_TEXT_LENGTH } from '../domain/limits';
-import { sumAmounts } from '../domain/money';
-import { getOrderRevenue, type CompletedOrder } from '../domain/orders/revenue';
-import { getPeriodRange, type YearPeriod } from '../domain/tax/period';
-import type { PeriodOrders, TaxFigures, TaxForm } from '../domain/tax/taxForm';
+import type { Day } from '../domain/calendar';
+import { sumCashItems } from '../domain/cash/cashBook';
+import { EXPENSE_CATEGORIES } from '../domain/cash/types';
+import { calculateNetPit } from '../domain/tax/estimateTax';
 import type { RevenueBookHeader } from '../domain/tax/types';
-import { compareText, normalizeText } from '../domain/text';
-import type { Worksheet } from '../domain/Worksheet';
+import type { PeriodEstimate } from '../domain/tax/yearFigures';
+import type { Worksheet, WorksheetCell } from '../domain/Worksheet';
 import { translate } from '../locales/i18n';
+import type { BookRow } from './bookRows';
+import type { RevenueBookContent } from './revenueBookContent';
 import { formatPeriod } from './taxFormat';
 
-export interface RevenueBookContent extends YearPeriod {
-  readonly orders: readonly CompletedOrder[];
-  /** Revenue without orders: what the owner added, or the whole of a manual figure. */
-  readonly otherRevenue: number;
+// The forms of Circular 152/2025/TT-BTC.
+
+type Cells = readonly WorksheetCell[];
+
+const LABELS = translate('tax.revenueBook', { returnObjects: true });
+
+function createVoucherCells({ reference, day, description, amount }: BookRow): Cells {
+  return [reference, { day }, description, amount];
 }
 
-export const revenueBookHeaderSchema: ObjectSchema<RevenueBookHeader> = object({
-  householdName: createTextSchema(MAX_NAME_LENGTH),
-  address: createTextSchema(MAX_TEXT_LENGTH),
-  taxCode: createTextSchema(MAX_REFERENCE_LENGTH),
-  businessLocation: createTextSchema(MAX_TEXT_LENGTH),
-});
-
-export function normalizeRevenueBookHeader(header: RevenueBookHeader): RevenueBookHeader {
-  return {
-    householdName: normalizeText(header.householdName),
-    address: normalizeText(header.address),
-    taxCode: normalizeText(header.taxCode),
-    businessLocation: normalizeText(header.businessLocation),
-  };
+function createTotalCells(label: string, amount: number): Cells {
+  return ['', '', label, amount];
 }
 
-/** The content adds up to the revenue on screen, so a manual figure has no order rows. */
-export function selectRevenueBookContent(
-  { year, period, revenueSource }: TaxForm,
-  orders: PeriodOrders,
-  figures: TaxFigures,
-): RevenueBookContent {
-  if (revenueSource === 'manual')
-    return { year, period, orders: [], otherRevenue: figures.input.revenue };
-  return { year, period, orders: orders.completedOrders, otherRevenue: figures.otherRevenue };
+function listPitRows({ result }: PeriodEstimate): Cells[] {
+  const { pit, pitReduction } = result;
+  return [
+    createTotalCells(translate('tax.pit'), pit),
+    ...(pitReduction > 0 ? [createTotalCells(translate('tax.pitReduction'), -pitReduction)] : []),
+  ];
 }
 
-export function calculateRevenueBookTotal(content: RevenueBookContent): number {
-  return sumAmounts(content.orders, getOrderRevenue) + content.otherRevenue;
+function listS1aRows({ revenueRows }: RevenueBookContent): Cells[] {
+  return [
+    LABELS.columns,
+    ...revenueRows.map(({ day, description, amount }) => [{ day }, description, amount]),
+    ['', LABELS.total, sumCashItems(revenueRows)],
+  ];
 }
 
-/** Lays the period's revenue out as form S1a-HKD. */
-export function createRevenueBook(
+function listSectorRows({ revenueRows, sectorLabel, estimate }: RevenueBookContent): Cells[] {
+  return [
+    LABELS.voucherColumns,
+    ['', '', translate('tax.revenueBook.sectorHeading', { sector: sectorLabel })],
+    ...revenueRows.map(createVoucherCells),
+    createTotalCells(LABELS.sectorTotal, sumCashItems(revenueRows)),
+    createTotalCells(translate('tax.vat'), estimate.result.vat),
+  ];
+}
+
+function listS2aRows(content: RevenueBookContent): Cells[] {
+  const { result } = content.estimate;
+  return [
+    ...listSectorRows(content),
+    ...listPitRows(content.estimate),
+    createTotalCells(LABELS.vatPayable, result.vat),
+    createTotalCells(LABELS.pitPayable, calculateNetPit(result)),
+  ];
+}
+
+function listS2bRows(content: RevenueBookContent): Cells[] {
+  return [
+    ...listSectorRows(content),
+    createTotalCells(LABELS.vatPayable, content.estimate.result.vat),
+  ];
+}
+
+function listS2cRows({ revenueRows, costRows, estimate }: RevenueBookContent): Cells[] {
+  const revenue = sumCashItems(revenueRows);
+  const costs = sumCashItems(costRows);
+  return [
+    LABELS.voucherColumns,
+    createTotalCells(LABELS.income.revenue, revenue),
+    ...revenueRows.map(createVoucherCells),
+    createTotalCells(LABELS.income.costs, costs),
+    ...EXPENSE_CATEGORIES.flatMap((category) => {
+      const rows = costRows.filter((row) => row.category === category);
+      return [
+        createTotalCells(LABELS.costRows[category], sumCashItems(rows)),
+        ...rows.map(createVoucherCells),
+      ];
+    }),
+    createTotalCells(LABELS.income.difference, revenue - costs),
+    ...listPitRows(estimate),
+    createTotalCells(LABELS.income.pitPayable, calculateNetPit(estimate.result)),
+  ];
+}
+
+const VOUCHER_COLUMN_WIDTHS = [22, 14, 60, 32];
+
+const FORMS = {
+  'S1a-HKD': { title: LABELS.title, columnWidths: [22, 60, 32], listRows: listS1aRows },
+  'S2a-HKD': { title: LABELS.title, columnWidths: VOUCHER_COLUMN_WIDTHS, listRows: listS2aRows },
+  'S2b-HKD': { title: LABELS.title, columnWidths: VOUCHER_COLUMN_WIDTHS, listRows: listS2bRows },
+  'S2c-HKD': {
+    title: LABELS.income.title,
+    columnWidths: VOUCHER_COLUMN_WIDTHS,
+    listRows: listS2cRows,
+  },
+};
+
+const FORM_CODES = {
+  exempt: ['S1a-HKD'],
+  revenue: ['S2a-HKD'],
+  income: ['S2b-HKD', 'S2c-HKD'],
+} as const;
+
+export function getBookKind({ isExempt, input }: PeriodEstimate): keyof typeof FORM_CODES {
+  return isExempt ? 'exempt' : input.method;
+}
+
+/** Returns a worksheet for each form that the household keeps. */
+export function createRevenueBooks(
   content: RevenueBookContent,
   header: RevenueBookHeader,
   today: Day,
-): Worksheet {
-  const labels = translate('tax.revenueBook', { returnObjects: true });
-  const channelLabels = translate('orders.channels', { returnObjects: true });
-  const orderRows = [...content.orders]
-    .sort((left, right) => compareText(left.completedAt, right.completedAt))
-    .map((order) => [
-      formatDate(getDay(order.completedAt)),
-      `${order.customerName} - ${order.code} (${channelLabels[order.channel]})`,
-      getOrderRevenue(order),
-    ]);
-  const lastDay = addDays(getDay(getPeriodRange(content).end), -1);
-  const otherRow = [
-    formatDate(lastDay < today ? lastDay : today),
-    labels.otherRevenue,
-    content.otherRevenue,
-  ];
+): Worksheet[] {
   const [year, month, day] = today.split('-');
-  return {
-    name: labels.formCode,
-    columnWidths: [22, 56, 32],
-    rows: [
-      [`${labels.fields.householdName}:`, header.householdName, labels.formName],
-      [`${labels.fields.address}:`, header.address, labels.formSource],
-      [`${labels.fields.taxCode}:`, header.taxCode],
-      [],
-      ['', labels.title],
-      [`${labels.fields.businessLocation}:`, header.businessLocation],
-      [`${labels.period}:`, formatPeriod(content)],
-      [`${labels.unit}:`, labels.unitName],
-      [],
-      labels.columns,
-      ...orderRows,
-      ...(content.otherRevenue > 0 ? [otherRow] : []),
-      ['', labels.total, calculateRevenueBookTotal(content)],
-      [],
-      ['', '', translate('tax.revenueBook.signedOn', { day, month, year })],
-      ['', '', labels.signer],
-      ['', '', labels.signature],
-    ],
-  };
+  return FORM_CODES[getBookKind(content.estimate)].map((code) => {
+    const { title, columnWidths, listRows } = FORMS[code];
+    const padding = columnWidths.slice(3).map(() => '');
+    const formName = translate('tax.revenueBook.formNumber', { code });
+    return {
+      name: code,
+      columnWidths,
+      rows: [
+        [`${LABELS.fields.householdName}:`, header.householdName, ...padding, formName],
+        [`${LABELS.fields.address}:`, header.address, ...padding, LABELS.formSource],
+        [`${LABELS.fields.taxCode}:`, header.taxCode],
+        [],
+        ['', ...padding, title],
+        [`${LABELS.fields.businessLocation}:`, header.businessLocation],
+        [`${LABELS.period}:`, formatPeriod(content)],
+        [`${LABELS.unit}:`, LABELS.unitName],
+        [],
+        ...listRows(content),
+        [],
+        ['', '', ...padding, translate('tax.revenueBook.signedOn', { day, month, year })],
+        ['', '', ...padding, LABELS.signer],
+        ['', '', ...padding, LABELS.signature],
+      ],
+    };
+  });
 }

@@ -1,26 +1,86 @@
-import { createDay, formatDate } from '../domain/calendar';
-import { getAnnualReportDeadline, getQuarterNumber, type YearPeriod } from '../domain/tax/period';
-import type { TaxMethod } from '../domain/tax/types';
+import { formatDate } from '../domain/calendar';
+import type { RevenueLines } from '../domain/cash/revenue';
+import { Decimal, formatInteger, formatMoney } from '../domain/money';
+import type { Duty } from '../domain/tax/duties';
+import { getQuarterNumber, type YearPeriod } from '../domain/tax/period';
+import { findThresholdQuarter, getThresholdStatus } from '../domain/tax/threshold';
+import type { YearFigures } from '../domain/tax/yearFigures';
 import { translate } from '../locales/i18n';
 
 export function formatPeriod({ year, period }: YearPeriod): string {
   return translate('tax.periodOfYear', { period: translate(`tax.periods.${period}`), year });
 }
 
-/** Gives the statutory day. Days off are announced yearly, so the text states that rule. */
-export function formatFilingDeadline(
-  { year, period }: YearPeriod,
-  method: TaxMethod,
-  isExempt: boolean,
-): string {
-  const annualDate = formatDate(getAnnualReportDeadline(year));
-  if (isExempt) return translate('tax.deadline.exempt', { year, date: annualDate });
-  if (period !== 'year') {
-    // Day 0 of a month is the last day of the month before it.
-    const date = formatDate(createDay(year, getQuarterNumber(period) * 3 + 2, 0));
-    return translate('tax.deadline.quarter', { date });
+/** Formats a threshold or a limit as it is spoken. */
+export function formatBillions(amount: number): string {
+  const billions = new Decimal(amount).dividedBy(1e9).toFixed().replace('.', ',');
+  return translate('tax.billions', { billions });
+}
+
+/** Lets a formula wrap only before an operator, so that none ends a line or stands alone on one. */
+export function bindOperators(formula: string): string {
+  return formula.replace(/ ([×÷+−≤]) /g, ' $1\u00a0');
+}
+
+function listCountedSources({ revenue }: YearFigures): string[] {
+  if (revenue.typed !== null) return [translate('tax.counted.typed')];
+  return (['orders', 'counter', 'credit'] as const)
+    .filter((source) => revenue.recorded.year[source] > 0)
+    .map((source) => translate(`tax.counted.${source}`));
+}
+
+/** States what is known about the year against the threshold, and no more. */
+export function formatThresholdStatus(figures: YearFigures): string {
+  const { year, revenue, ruleSet, undecidedCredit } = figures;
+  const status = getThresholdStatus(figures);
+  const quarter = findThresholdQuarter(figures);
+  const values = {
+    year,
+    threshold: formatBillions(ruleSet.annualExemptRevenue),
+    revenue: formatMoney(revenue.amounts.year),
+    sources: listCountedSources(figures).join(', '),
+    credit: formatMoney(undecidedCredit),
+    forecast: formatMoney(revenue.forecast ?? 0),
+  };
+  if (status === 'passed' && quarter !== null) {
+    return translate('tax.status.passedInQuarter', {
+      ...values,
+      quarter: getQuarterNumber(quarter),
+    });
   }
-  if (method === 'revenue') return translate('tax.deadline.yearByRevenue', { date: annualDate });
-  const settlementDate = formatDate(createDay(year + 1, 3, 31));
-  return translate('tax.deadline.yearByIncome', { date: annualDate, settlementDate });
+  const sentence = translate(`tax.status.${status}`, values);
+  const hasForecast = status === 'notPassedYet' && revenue.forecast !== null;
+  return hasForecast ? `${sentence} ${translate('tax.status.forecast', values)}` : sentence;
+}
+
+export function formatDuty(duty: Duty, year: number): { title: string; deadline: string } {
+  const quarter = 'quarter' in duty ? getQuarterNumber(duty.quarter) : '';
+  return {
+    title: translate(`tax.duties.${duty.kind}`, { year, quarter }),
+    deadline: translate('tax.duties.deadline', { date: formatDate(duty.deadline) }),
+  };
+}
+
+interface RevenueLine {
+  readonly source: 'orders' | 'counter' | 'credit';
+  readonly label: string;
+  readonly amount: number;
+}
+
+/** The line of orders is always there, and the others only with an amount. */
+export function listRevenueLines({
+  orderCount,
+  orders,
+  counter,
+  credit,
+}: RevenueLines): RevenueLine[] {
+  const ordersLabel = translate('cash.recordCounts.orders', {
+    recordCount: formatInteger(orderCount),
+  });
+  const lines: RevenueLine[] = [
+    { source: 'orders', label: ordersLabel, amount: orders },
+    { source: 'counter', label: translate('tax.otherRevenue'), amount: counter },
+    { source: 'credit', label: translate('tax.creditSales'), amount: credit },
+  ];
+  return lines.filter(({ source, amount }) => source === 'orders' || amount > 0);
 }

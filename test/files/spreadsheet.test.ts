@@ -8,17 +8,10 @@ import { calculateGoodsValue } from '../../src/domain/orders/totals';
 import { readSpreadsheetRows } from '../../src/files/spreadsheet';
 import { writeSpreadsheet } from '../../src/files/writeSpreadsheet';
 import { createDebtBook } from '../../src/formatters/createDebtBook';
-import { createRevenueBook } from '../../src/formatters/revenueBook';
 import expected from '../fixtures/marketplace/expected.json';
 import { matchMessage } from '../support/errors';
 import { createWorkbook } from '../support/exports';
-import {
-  createCustomer,
-  createDebt,
-  createLedger,
-  createPayment,
-  createSale,
-} from '../support/records';
+import { createCustomer, createDebt, createLedger, createPayment } from '../support/records';
 
 function readFixture(fileName) {
   return new Uint8Array(readFileSync(`test/fixtures/marketplace/${fileName}`));
@@ -116,44 +109,6 @@ test.each([
   ],
 ])('%s is refused', async (_name, readFile, message) => {
   await expect(readFile()).rejects.toEqual(matchMessage(message));
-});
-
-describe('the revenue book', () => {
-  const header = {
-    householdName: 'Cô Ba',
-    address: '12 Lê Lợi',
-    taxCode: '0123456789',
-    businessLocation: '',
-  };
-  const orders = [
-    createSale(200_000, '2026-12-31T16:00:00.000Z', { code: 'DH0002' }),
-    createSale(100_000, '2026-10-01T03:00:00.000Z', { customerName: '=1+1' }),
-  ];
-  const book = createRevenueBook(
-    { year: 2026, period: 'Q4', orders, otherRevenue: 50_000 },
-    header,
-    '2027-01-10',
-  );
-
-  async function readBookSheet() {
-    return read(await writeSpreadsheet([book])).Sheets['S1a-HKD'];
-  }
-
-  test('has a row per order by date, one for other revenue, and a numeric total', async () => {
-    expect(utils.sheet_to_json(await readBookSheet(), { header: 1 }).slice(9, 14)).toEqual([
-      ['Ngày tháng', 'Diễn giải', 'Số tiền'],
-      ['01/10/2026', '=1+1 - DH0001 (Facebook)', 100_000],
-      ['31/12/2026', 'Nguyễn Thị Mai - DH0002 (Facebook)', 200_000],
-      ['31/12/2026', 'Doanh thu khác trong kỳ', 50_000],
-      ['', 'Tổng cộng', 350_000],
-    ]);
-  });
-
-  test('holds a customer named =1+1 as text and not as a formula', async () => {
-    const { t: type, f: formula } = (await readBookSheet()).B11;
-
-    expect({ type, formula }).toEqual({ type: 's', formula: undefined });
-  });
 });
 
 test('the debt book lists balances and entries, with phones as text', async () => {

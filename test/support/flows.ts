@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { fill, press } from './interactions';
 import { createCustomer, createDebt, createLedger } from './records';
 import { renderApp } from './renderApp';
@@ -41,7 +43,7 @@ export async function fillNewOrder() {
 }
 
 export async function enterManualRevenue(text) {
-  await press('Thuế', 'Xem năm 2026', 'Tự nhập');
+  await press('Thuế', 'Tự nhập');
   await fill({ 'Doanh thu': text });
 }
 
@@ -49,4 +51,14 @@ export async function deleteAllData(word = 'XOA') {
   await press('Xoá toàn bộ dữ liệu');
   await fill({ 'Gõ XOA để xác nhận': word });
   await press('Xoá hết');
+}
+
+/** Presses `choices` between the amount and the save button. */
+export async function recordSale(amount, ...choices) {
+  await press('Ghi doanh thu', ...String(amount).match(/000|\d/g), ...choices, /^Lưu [\d.]+\s₫$/);
+}
+
+export function restartApp({ backend }) {
+  screen.unmount();
+  return renderApp({ backend });
 }

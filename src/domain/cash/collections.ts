@@ -2,11 +2,13 @@ import { getMonth } from '../calendar';
 import type { CollectionDefinition } from '../ledger/CollectionDefinition';
 import {
   allowAbsent,
+  isBoolean,
   isDay,
   isInstant,
   isPositiveAmount,
   isReference,
   isText,
+  requireList,
   requireOneOf,
 } from '../ledger/fieldRules';
 import { EXPENSE_CATEGORIES, type CashEntry } from './types';
@@ -19,7 +21,10 @@ export const CASH_ENTRIES: CollectionDefinition<CashEntry> = {
     note: isText,
     day: isDay,
     createdAt: isInstant,
+    span: allowAbsent(requireOneOf(['day', 'month'])),
+    includedIds: allowAbsent(requireList(Infinity, isReference)),
     category: allowAbsent(requireOneOf(EXPENSE_CATEGORIES)),
+    hasVoucher: allowAbsent(isBoolean),
   },
   references: {},
   sumAmounts: ({ amount }) => amount,

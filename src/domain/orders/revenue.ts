@@ -1,4 +1,6 @@
 import { isInRange, type Instant, type InstantRange } from '../calendar';
+import type { Collection, RecordGroup } from '../ledger/types';
+import { concatenate } from '../lists';
 import { memoizeByReference } from '../memoizeByReference';
 import { sumAmounts } from '../money';
 import { calculateGoodsValue } from './totals';
@@ -21,4 +23,47 @@ export function calculateRevenue(orders: readonly Order[], range: InstantRange):
       order.completedAt !== null && isInRange(order.completedAt, range),
   );
   return { completedOrders, revenue: sumAmounts(completedOrders, getOrderRevenue) };
+}
+
+interface CompletionIndex {
+  readonly completedOrders: readonly CompletedOrder[];
+  readonly earliest: Instant;
+  readonly latest: Instant;
+}
+
+const indexCompletedOrders = memoizeByReference((group: RecordGroup<Order>): CompletionIndex => {
+  const completedOrders: CompletedOrder[] = [];
+  let earliest = '';
+  let latest = '';
+  group.forEach((order) => {
+    const { completedAt } = order;
+    if (completedAt === null) return;
+    completedOrders.push(order as CompletedOrder);
+    if (earliest === '' || completedAt < earliest) earliest = completedAt;
+    if (completedAt > latest) latest = completedAt;
+  });
+  return { completedOrders, earliest, latest };
+});
+
+/**
+ * In no defined order. Groups are months of creation, so an index of each group's completion
+ * instants decides which groups to read.
+ */
+export function listCompletedOrders(
+  orders: Collection<Order>,
+  range: InstantRange,
+): CompletedOrder[] {
+  return concatenate(
+    [...orders.values()]
+      .map(indexCompletedOrders)
+      .filter(({ earliest, latest }) => latest >= range.start && earliest < range.end)
+      .map(({ completedOrders }) =>
+        completedOrders.filter(({ completedAt }) => isInRange(completedAt, range)),
+      ),
+  );
+}
+
+/** A marketplace withholds tax from these orders. */
+export function isPlatformOrder({ channel }: Order): boolean {
+  return channel === 'shopee' || channel === 'tiktok';
 }

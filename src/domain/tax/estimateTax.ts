@@ -33,8 +33,12 @@ export interface TaxResult extends TaxAmounts {
   readonly steps: readonly ResultStep[];
 }
 
-export function calculateTaxTotal({ vat, pit, pitReduction }: TaxAmounts): number {
-  return vat + pit - pitReduction;
+export function calculateNetPit({ pit, pitReduction }: TaxAmounts): number {
+  return pit - pitReduction;
+}
+
+export function calculateTaxTotal(amounts: TaxAmounts): number {
+  return amounts.vat + calculateNetPit(amounts);
 }
 
 export function isExempt(annualRevenue: number, ruleSet: TaxRuleSet): boolean {

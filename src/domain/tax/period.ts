@@ -1,21 +1,14 @@
-import {
-  addMonths,
-  createDay,
-  getMonthRange,
-  getYear,
-  getYearRange,
-  type Day,
-  type InstantRange,
-} from '../calendar';
-import { FIRST_TAX_YEAR, type TaxPeriod } from './types';
+import { addMonths, createDay, getYear, type Day } from '../calendar';
+import { getYearSpan, type MonthSpan } from '../cash/months';
+import { FIRST_TAX_YEAR, type Quarter, type TaxPeriod } from './types';
 
 export interface YearPeriod {
   readonly year: number;
   readonly period: TaxPeriod;
 }
 
-export function getQuarterNumber(period: TaxPeriod): number {
-  return Number(period.slice(1));
+export function getQuarterNumber(quarter: Quarter): number {
+  return Number(quarter.slice(1));
 }
 
 /** A phone whose clock is before the first rule set gets that rule set's year. */
@@ -29,9 +22,13 @@ export function listTaxYears(today: Day): number[] {
   return Array.from({ length: lastYear - FIRST_TAX_YEAR + 1 }, (_, index) => lastYear - index);
 }
 
-export function getPeriodRange({ year, period }: YearPeriod): InstantRange {
-  if (period === 'year') return getYearRange(year);
-  return getMonthRange(addMonths(`${year}-01`, (getQuarterNumber(period) - 1) * 3), 3);
+export function getPeriodSpan({ year, period }: YearPeriod): MonthSpan {
+  if (period === 'year') return getYearSpan(year);
+  return { firstMonth: addMonths(`${year}-01`, (getQuarterNumber(period) - 1) * 3), monthCount: 3 };
+}
+
+export function mapQuarters<Value>(getValue: (quarter: Quarter) => Value): Record<Quarter, Value> {
+  return { Q1: getValue('Q1'), Q2: getValue('Q2'), Q3: getValue('Q3'), Q4: getValue('Q4') };
 }
 
 /** In January, last year's revenue is due to be reported. */

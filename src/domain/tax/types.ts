@@ -1,6 +1,10 @@
 import type { Instant } from '../calendar';
+import type { RevenueLines } from '../cash/revenue';
 
-export const TAX_PERIODS = ['year', 'Q1', 'Q2', 'Q3', 'Q4'] as const;
+export const QUARTERS = ['Q1', 'Q2', 'Q3', 'Q4'] as const;
+export type Quarter = (typeof QUARTERS)[number];
+
+export const TAX_PERIODS = ['year', ...QUARTERS] as const;
 export type TaxPeriod = (typeof TAX_PERIODS)[number];
 
 export const SECTOR_KEYS = ['distribution', 'services', 'production', 'other'] as const;
@@ -20,6 +24,14 @@ export interface TaxStep {
   readonly value: number;
 }
 
+/** What marketplaces withheld in a year. Each tax is credited or refunded on its own. */
+export interface WithheldTax {
+  readonly vat: number;
+  readonly pit: number;
+  /** True when some of it comes from the sector's rates and not from a file or the owner. */
+  readonly isEstimate: boolean;
+}
+
 /** A saved snapshot. It never changes when orders or rules do. */
 export interface TaxEstimate {
   readonly id: string;
@@ -34,13 +46,18 @@ export interface TaxEstimate {
   readonly vat: number;
   readonly pit: number;
   readonly pitReduction: number;
+  /** Both taxes together. */
   readonly withheldTax: number;
   readonly ruleVersion: string;
   readonly steps: readonly TaxStep[];
   readonly createdAt: Instant;
+  /** Absent for typed revenue, and in an estimate of format 1. */
+  readonly revenueLines?: RevenueLines;
+  /** Splits `withheldTax`. An estimate of format 1 has only the sum. */
+  readonly withheld?: WithheldTax;
 }
 
-/** The header fields of form S1a-HKD. Each may be empty. */
+/** The header fields that the forms of the books share. Each may be empty. */
 export interface RevenueBookHeader {
   readonly householdName: string;
   readonly address: string;
@@ -48,10 +65,21 @@ export interface RevenueBookHeader {
   readonly businessLocation: string;
 }
 
-/** What the owner has chosen and typed on the Tax tab for one year. */
-export interface TaxYear {
+export type PeriodAmounts = { readonly [Period in TaxPeriod]?: number };
+
+/** What the owner has chosen and typed on the Tax tab for one year. An absent amount has its default. */
+export interface TaxYearInputs {
+  readonly revenueSource: RevenueSource;
+  readonly isVatReduced?: boolean;
+  readonly typedRevenue?: PeriodAmounts;
+  readonly typedCosts?: PeriodAmounts;
+  readonly forecast?: number;
+  readonly withheldVat?: number;
+  readonly withheldPit?: number;
+}
+
+export interface TaxYear extends TaxYearInputs {
   /** The year as text. */
   readonly id: string;
-  readonly revenueSource: RevenueSource;
   readonly createdAt: Instant;
 }

@@ -1,0 +1,49 @@
+import type { InstantRange } from '../calendar';
+import { listCourierFees, listReturnFees } from '../couriers/courierExpenses';
+import type { Ledger } from '../ledger/types';
+import type { Localizable } from '../Message';
+import type { DerivedExpense } from './DerivedExpense';
+import { getCashEntries } from './lookup';
+import { getSpanRange, listMonths, type MonthSpan } from './months';
+import type { CashEntry, CashItem, ExpenseCategory } from './types';
+
+interface Deductibility {
+  readonly category: ExpenseCategory;
+  readonly hasVoucher: boolean;
+}
+
+interface ExpenseSource extends Deductibility {
+  readonly list: (ledger: Ledger, range: InstantRange) => readonly DerivedExpense[];
+}
+
+/** Spending that other records hold. A new source also needs its label and its icon. */
+const EXPENSE_SOURCES = {
+  courierFees: { list: listCourierFees, category: 'services', hasVoucher: true },
+  returnFees: { list: listReturnFees, category: 'services', hasVoucher: true },
+} satisfies Record<string, ExpenseSource>;
+
+type DerivedSource = keyof typeof EXPENSE_SOURCES;
+
+export type Expense = Deductibility &
+  (
+    | (CashItem<'expenses'> & { readonly entry: CashEntry })
+    | (CashItem<DerivedSource> & { readonly description: Localizable })
+  );
+
+export function listExpenses(ledger: Ledger, span: MonthSpan): Expense[] {
+  const typedExpenses = listMonths(span)
+    .flatMap((month) => getCashEntries(ledger, month).filter(({ type }) => type === 'expense'))
+    .map((entry): Expense => {
+      const { id, day, amount, category = 'other', hasVoucher = false } = entry;
+      return { source: 'expenses', id, day, amount, category, hasVoucher, entry };
+    });
+  const derivedExpenses = (Object.keys(EXPENSE_SOURCES) as DerivedSource[]).flatMap((source) => {
+    const { list, ...deductibility }: ExpenseSource = EXPENSE_SOURCES[source];
+    return list(ledger, getSpanRange(span)).map((expense): Expense => ({
+      source,
+      ...expense,
+      ...deductibility,
+    }));
+  });
+  return [...typedExpenses, ...derivedExpenses];
+}

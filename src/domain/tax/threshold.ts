@@ -1,0 +1,44 @@
+import { sumAmounts } from '../money';
+import { isExempt } from './estimateTax';
+import { listBlankQuarters } from './periodAmounts';
+import { getTaxRuleSet } from './ruleSets';
+import { QUARTERS, type Quarter } from './types';
+import type { YearFigures } from './yearFigures';
+
+/** What is known about a year's revenue against the exemption threshold. */
+export type ThresholdStatus =
+  | 'noRevenue'
+  | 'exempt'
+  /** Below it, but more revenue can follow. */
+  | 'notPassedYet'
+  | 'forecastPasses'
+  /** Below it without the credit sales that await the owner's answer, and above it with them. */
+  | 'dependsOnCredit'
+  | 'passed';
+
+export function getThresholdStatus(figures: YearFigures): ThresholdStatus {
+  const { ruleSet, hasEnded, undecidedCredit } = figures;
+  const { amounts, forecast, typed } = figures.revenue;
+  if (!isExempt(amounts.year, ruleSet)) return 'passed';
+  if (!isExempt(amounts.year + undecidedCredit, ruleSet)) return 'dependsOnCredit';
+  if (forecast !== null && !isExempt(forecast, ruleSet)) return 'forecastPasses';
+  if (amounts.year === 0 && typed === null) return 'noRevenue';
+  return hasEnded && forecast === null ? 'exempt' : 'notPassedYet';
+}
+
+/** Null when the threshold has not been passed, or when blank quarters hide where it was. */
+export function findThresholdQuarter({ revenue, ruleSet }: YearFigures): Quarter | null {
+  const quarter = QUARTERS.find((_, index) => {
+    const revenueSoFar = sumAmounts(QUARTERS.slice(0, index + 1), (key) => revenue.amounts[key]);
+    return !isExempt(revenueSoFar, ruleSet);
+  });
+  if (quarter === undefined) return null;
+  const blankQuarters = revenue.typed === null ? [] : listBlankQuarters(revenue.typed);
+  return blankQuarters.some((blankQuarter) => blankQuarter <= quarter) ? null : quarter;
+}
+
+/** Returns next year's limit when the known revenue rules the revenue method out for that year. */
+export function findExceededMethodLimit({ year, revenue, ruleSet }: YearFigures): number | null {
+  const nextLimit = getTaxRuleSet(year + 1).revenueMethodLimit;
+  return revenue.amounts.year > Math.max(ruleSet.revenueMethodLimit, nextLimit) ? nextLimit : null;
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Caption } from '../../components/AppText';
+import { WrapRow } from '../../components/layout';
+import type { Day } from '../../domain/calendar';
+import type { CashTotals } from '../../domain/cash/cashBook';
+import { formatInteger } from '../../domain/money';
+import { formatDayHeading } from '../../formatters/dateFormat';
+
+interface CashDayHeadingProps {
+  readonly day: Day;
+  readonly today: Day;
+  readonly totals?: CashTotals;
+}
+
+export function CashDayHeading({ day, today, totals }: CashDayHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  const amounts = [
+    totals?.revenue && t('cash.dayRevenue', { amount: formatInteger(totals.revenue) }),
+    totals?.spending && t('cash.daySpending', { amount: formatInteger(totals.spending) }),
+  ].filter(Boolean);
+  return (
+    <WrapRow style={{ marginTop: 16, rowGap: 0, justifyContent: 'space-between' }}>
+      <Caption role="heading" weight="semiBold">
+        {formatDayHeading(day, today)}
+      </Caption>
+      {amounts.length > 0 ? <Caption isCompact>{amounts.join(' · ')}</Caption> : null}
+    </WrapRow>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../../components/sheets/ConfirmSheet';
+import { useCloseSheet } from '../../../components/sheets/SheetProvider';
+import type { Day } from '../../../domain/calendar';
+import type { CashEntryInput } from '../../../domain/cash/cashCommands';
+import type { CashEntry, SaleSpan } from '../../../domain/cash/types';
+import type { Command } from '../../../domain/ledger/types';
+import { formatMoney } from '../../../domain/money';
+import { formatEntryPeriod } from '../../../formatters/cashFormat';
+import { useCommand } from '../../../hooks/useCommand';
+import { useKeypadAmount, type KeypadAmount } from '../../../hooks/useKeypadAmount';
+import { useServices } from '../../../hooks/useServices';
+import { useToday } from '../../../hooks/useToday';
+
+export interface CashEntrySheetProps {
+  /** The entry to edit. Without it, saving adds one. */
+  readonly entry?: CashEntry;
+  readonly onSaved?: (day: Day) => void;
+}
+
+export interface CashEntryForm {
+  readonly keypad: KeypadAmount;
+  readonly input: CashEntryInput;
+  readonly isDirty: boolean;
+  readonly isSaving: boolean;
+  readonly setNote: (note: string) => void;
+  readonly setDay: (day: Day | null) => void;
+  /** Confirms an edit, saves, and closes the sheet. */
+  readonly saveEntry: <Input extends CashEntryInput>(
+    command: Command<Input>,
+    input: Input,
+    span?: SaleSpan,
+  ) => void;
+}
+
+/** The fields that a sale and an expense share. */
+export function useCashEntryForm(
+  type: CashEntry['type'],
+  { entry, onSaved }: CashEntrySheetProps,
+): CashEntryForm {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const close = useCloseSheet();
+  const confirm = useConfirm();
+  const today = useToday();
+  const { execute, isSaving } = useCommand();
+  const initial = { note: entry?.note ?? '', day: entry?.day ?? null };
+  const keypad = useKeypadAmount(entry?.amount ?? 0);
+  const [note, setNote] = useState(initial.note);
+  const [day, setDay] = useState(initial.day);
+  const amount = formatMoney(keypad.amount);
+
+  const saveEntry: CashEntryForm['saveEntry'] = (command, input, span) => {
+    const commitEntry = (): Promise<void> =>
+      execute(command, input, {
+        undoMessage: entry ? t('debts.entry.updated') : t(`cash.${type}.saved`, { amount }),
+        undoDetail: t('cash.savedFor', { period: formatEntryPeriod({ span, day: day ?? today }) }),
+        onSuccess: () => {
+          haptics.playTick();
+          close();
+          onSaved?.(day ?? today);
+        },
+      });
+    if (entry === undefined) return void commitEntry();
+    confirm({
+      title: t('debts.entry.editConfirmTitle'),
+      message:
+        entry.amount === keypad.amount
+          ? t('cash.editSameAmountMessage')
+          : t('cash.editMessage', { previousAmount: formatMoney(entry.amount), amount }),
+      confirmLabel: t('debts.entry.editConfirm'),
+      variant: 'primary',
+      onConfirm: commitEntry,
+    });
+  };
+
+  return {
+    keypad,
+    input: { entryId: entry?.id, amount: keypad.amount, note, day },
+    isDirty: keypad.isDirty || note !== initial.note || day !== initial.day,
+    isSaving,
+    setNote,
+    setDay,
+    saveEntry,
+  };
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components/Notice';
+import { formatMoney } from '../../../domain/money';
+import { findExceededMethodLimit, getThresholdStatus } from '../../../domain/tax/threshold';
+import type { PeriodEstimate, YearFigures } from '../../../domain/tax/yearFigures';
+import { formatBillions } from '../../../formatters/taxFormat';
+import { ThresholdNotice } from './ThresholdNotice';
+
+export interface EstimateProps {
+  readonly figures: YearFigures;
+  readonly estimate: PeriodEstimate;
+}
+
+/** A household that owes no tax can claim back all that a marketplace withheld. */
+export function RefundNotice({ figures }: { figures: YearFigures }): ReactElement | null {
+  const { t } = useTranslation();
+  const { vat, pit, isEstimate } = figures.withheld;
+  const status = getThresholdStatus(figures);
+  if (vat + pit === 0 || status === 'passed') return null;
+  const amounts = t('tax.withheld.amounts', { vat: formatMoney(vat), pit: formatMoney(pit) });
+  const message = t(status === 'exempt' ? 'tax.withheld.refund' : 'tax.withheld.possibleRefund', {
+    amounts: isEstimate ? t('tax.withheld.estimated', { amounts }) : amounts,
+  });
+  return <Notice tone="success" icon="cash-refund" message={message} />;
+}
+
+/** What the owner must know to read the figure above. */
+export function ResultNotices({ figures, estimate }: EstimateProps): ReactElement {
+  const { t } = useTranslation();
+  const { input, isExempt } = estimate;
+  const lacksCosts =
+    input.method === 'income' && input.costs === 0 && input.revenue > 0 && !isExempt;
+  return (
+    <>
+      {lacksCosts ? <Notice tone="warning" message={t('tax.noCosts')} /> : null}
+      {getThresholdStatus(figures) === 'passed' ? null : <ThresholdNotice figures={figures} />}
+    </>
+  );
+}
+
+export function MethodNotices({ figures, estimate }: EstimateProps): ReactElement {
+  const { t } = useTranslation();
+  const { incomeMethodSaving: saving, input, period, isExempt } = estimate;
+  const exceededLimit = findExceededMethodLimit(figures);
+  const isProvisional = input.method === 'income' && period !== 'year' && !isExempt;
+
+  function formatComparison(amount: number): string {
+    const cheaperMethod = amount > 0 ? 'income' : 'revenue';
+    const comparison = t(`tax.cheaper.${amount === 0 ? 'equal' : cheaperMethod}`, {
+      amount: formatMoney(Math.abs(amount)),
+    });
+    return `${comparison} ${t('tax.incomeMethodBinds')}`;
+  }
+
+  return (
+    <>
+      {saving === null ? null : <Notice icon="scale-balance" message={formatComparison(saving)} />}
+      {isProvisional ? <Notice tone="neutral" message={t('tax.provisionalPit')} /> : null}
+      {exceededLimit === null ? null : (
+        <Notice message={t('tax.aboveMethodLimit', { limit: formatBillions(exceededLimit) })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import type { IconName } from '../../../components/Icon';
+import { Notice } from '../../../components/Notice';
+import { getThresholdStatus, type ThresholdStatus } from '../../../domain/tax/threshold';
+import type { YearFigures } from '../../../domain/tax/yearFigures';
+import { formatThresholdStatus } from '../../../formatters/taxFormat';
+import type { Tone } from '../../../theme/colors';
+
+const APPEARANCES: Record<ThresholdStatus, { tone: Tone; icon: IconName }> = {
+  noRevenue: { tone: 'info', icon: 'pencil-plus-outline' },
+  exempt: { tone: 'success', icon: 'check-circle-outline' },
+  notPassedYet: { tone: 'info', icon: 'chart-line' },
+  forecastPasses: { tone: 'warning', icon: 'trending-up' },
+  dependsOnCredit: { tone: 'warning', icon: 'help-circle-outline' },
+  passed: { tone: 'warning', icon: 'calendar-clock' },
+};
+
+export function ThresholdNotice({ figures }: { figures: YearFigures }): ReactElement {
+  return (
+    <Notice
+      {...APPEARANCES[getThresholdStatus(figures)]}
+      message={formatThresholdStatus(figures)}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Caption, SectionTitle } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import type { IconName } from '../../../components/Icon';
+import { MenuRow } from '../../../components/MenuRow';
+import { formatPercent } from '../../../domain/money';
+import { listDuties, type Duty } from '../../../domain/tax/duties';
+import { getThresholdStatus } from '../../../domain/tax/threshold';
+import { formatDuty } from '../../../formatters/taxFormat';
+import type { EstimateProps } from '../estimate/EstimateNotices';
+
+const DUTY_ICONS: Record<Duty['kind'], IconName> = {
+  annualReport: 'file-document-outline',
+  quarterlyReturn: 'file-document-edit-outline',
+  eInvoices: 'receipt-text-outline',
+  settlement: 'file-check-outline',
+};
+
+export function DutiesCard({
+  figures,
+  estimate,
+  wasAboveLastYear,
+}: EstimateProps & { wasAboveLastYear: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const status = getThresholdStatus(figures);
+  const canStillPass = status !== 'passed' && status !== 'exempt' && !wasAboveLastYear;
+  const rate = formatPercent(figures.ruleSet.pitReductionRate);
+  const notes = [
+    wasAboveLastYear && t('tax.duties.aboveLastYear'),
+    canStillPass && t('tax.duties.ifNotPassed'),
+    estimate.result.pitReduction > 0 && t('tax.duties.reduction', { rate }),
+    t('tax.deadline.dayOff'),
+  ];
+  return (
+    <Card>
+      <SectionTitle>{t('tax.duties.title')}</SectionTitle>
+      {listDuties(figures, wasAboveLastYear).map((duty) => {
+        const { title, deadline } = formatDuty(duty, figures.year);
+        return (
+          <MenuRow
+            key={title}
+            icon={DUTY_ICONS[duty.kind]}
+            tone="info"
+            title={title}
+            subtitle={deadline}
+          />
+        );
+      })}
+      <Caption>{notes.filter(Boolean).join(' ')}</Caption>
+    </Card>
+  );
+}

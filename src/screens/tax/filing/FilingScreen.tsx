@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Caption } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { MenuRow } from '../../../components/MenuRow';
+import { FormLayout } from '../../../components/screen/FormLayout';
+import { BackHeader } from '../../../components/screen/ScreenHeader';
+import { useOpenSheet } from '../../../components/sheets/SheetProvider';
+import { wasAboveThresholdLastYear } from '../../../domain/tax/duties';
+import { estimatePeriod, getYearFigures } from '../../../domain/tax/yearFigures';
+import { getBookKind } from '../../../formatters/revenueBook';
+import { useLedger } from '../../../hooks/useLedger';
+import { useToday } from '../../../hooks/useToday';
+import type { ScreenProps } from '../../../navigation/routes';
+import { CreditQuestion } from '../../cash/CreditQuestion';
+import { ThresholdNotice } from '../estimate/ThresholdNotice';
+import { TypedYearConflict } from '../inputs/TypedRevenue';
+import { DutiesCard } from './DutiesCard';
+import { QuarterRevenueCard } from './QuarterRevenueCard';
+import { RevenueBookSheet } from './RevenueBookSheet';
+import { WithheldTaxCard } from './WithheldTaxCard';
+
+export function FilingScreen({ route }: ScreenProps<'Filing'>): ReactElement {
+  const { year } = route.params;
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const today = useToday();
+  const openSheet = useOpenSheet();
+  const figures = getYearFigures(ledger, year, today);
+  const estimate = estimatePeriod(figures, 'year');
+  const { withheld } = figures;
+  const bookKind = getBookKind(estimate);
+  return (
+    <FormLayout header={<BackHeader title={t('tax.filing.title', { year })} />}>
+      <ThresholdNotice figures={figures} />
+      <CreditQuestion uncountedCredit={figures.undecidedCredit} />
+      <TypedYearConflict figures={figures} />
+      <DutiesCard
+        figures={figures}
+        estimate={estimate}
+        wasAboveLastYear={wasAboveThresholdLastYear(ledger, year, today)}
+      />
+      <QuarterRevenueCard figures={figures} />
+      {withheld.vat + withheld.pit > 0 ? (
+        <WithheldTaxCard due={estimate.result} withheld={withheld} />
+      ) : null}
+      <Card>
+        <MenuRow
+          icon="file-excel-outline"
+          tone="info"
+          title={t(`tax.revenueBook.names.${bookKind}`)}
+          subtitle={t(`tax.revenueBook.households.${bookKind}`)}
+          onPress={() => openSheet(<RevenueBookSheet figures={figures} estimate={estimate} />)}
+        />
+      </Card>
+      <Caption align="center">{t('tax.disclaimer')}</Caption>
+    </FormLayout>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Caption, SectionTitle } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { findThresholdQuarter } from '../../../domain/tax/threshold';
+import { QUARTERS, type Quarter, type TaxPeriod } from '../../../domain/tax/types';
+import type { YearFigures } from '../../../domain/tax/yearFigures';
+import { isShareOfYear, splitRevenueByChannel } from '../../../domain/tax/yearRevenue';
+import { formatBillions } from '../../../formatters/taxFormat';
+import { AmountTable, type AmountRow } from './AmountTable';
+
+export function QuarterRevenueCard({ figures }: { figures: YearFigures }): ReactElement {
+  const { t } = useTranslation();
+  const { revenue, ruleSet } = figures;
+  const thresholdQuarter = findThresholdQuarter(figures);
+
+  function createRow(period: TaxPeriod): AmountRow {
+    const { direct, platform } = splitRevenueByChannel(revenue, period);
+    return { label: t(`tax.periods.${period}`), amounts: [direct, platform] };
+  }
+
+  function getBadge(quarter: Quarter): AmountRow['badge'] {
+    if (quarter === thresholdQuarter) {
+      const threshold = formatBillions(ruleSet.annualExemptRevenue);
+      return { label: t('tax.filing.passed', { threshold }), tone: 'warning' };
+    }
+    if (revenue.typed === null || revenue.typed[quarter] !== undefined) return undefined;
+    return { label: t(isShareOfYear(revenue, quarter) ? 'tax.filing.share' : 'tax.filing.blank') };
+  }
+
+  return (
+    <Card>
+      <SectionTitle>{t('tax.filing.quarters')}</SectionTitle>
+      <AmountTable
+        columns={t('tax.filing.columns', { returnObjects: true })}
+        rows={QUARTERS.map((quarter) => ({ ...createRow(quarter), badge: getBadge(quarter) }))}
+        totals={[createRow('year')]}
+      />
+      {revenue.recorded.year.platform > 0 ? (
+        <Caption>{t('tax.filing.platformNote')}</Caption>
+      ) : null}
+    </Card>
+  );
+}

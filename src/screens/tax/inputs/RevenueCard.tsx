@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Caption } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Column } from '../../../components/layout';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { formatMoney } from '../../../domain/money';
+import { getQuarterNumber } from '../../../domain/tax/period';
+import { setTaxChoices } from '../../../domain/tax/taxYearCommands';
+import { findThresholdQuarter } from '../../../domain/tax/threshold';
+import { REVENUE_SOURCES } from '../../../domain/tax/types';
+import type { YearFigures } from '../../../domain/tax/yearFigures';
+import { CreditQuestion } from '../../cash/CreditQuestion';
+import type { EstimateProps } from '../estimate/EstimateNotices';
+import { RecordedRevenue } from './RecordedRevenue';
+import { StoredAmountField } from './StoredAmountField';
+import { TypedRevenue } from './TypedRevenue';
+import { useQueuedCommand } from './useQueuedCommand';
+
+function ThresholdBar({ figures }: { figures: YearFigures }): ReactElement {
+  const { t } = useTranslation();
+  const threshold = figures.ruleSet.annualExemptRevenue;
+  const revenue = figures.revenue.amounts.year;
+  const quarter = findThresholdQuarter(figures);
+  const isExceeded = revenue > threshold;
+  const message =
+    quarter === null
+      ? t(isExceeded ? 'tax.threshold.exceeded' : 'tax.threshold.remaining', {
+          amount: formatMoney(Math.abs(threshold - revenue)),
+          threshold: formatMoney(threshold),
+        })
+      : t('tax.threshold.exceededInQuarter', { quarter: getQuarterNumber(quarter) });
+  return (
+    <Column gap={6}>
+      <ProgressBar
+        label={t('tax.threshold.label')}
+        progress={revenue / threshold}
+        color={isExceeded ? 'warning' : 'primary'}
+      />
+      <Caption>{message}</Caption>
+    </Column>
+  );
+}
+
+function ForecastField({ figures }: { figures: YearFigures }): ReactElement | null {
+  const { t } = useTranslation();
+  const { year, taxYear, revenue } = figures;
+  if (revenue.forecast === null) return null;
+  const isTooLow = (taxYear.forecast ?? Infinity) < revenue.amounts.year;
+  return (
+    <StoredAmountField
+      label={t('tax.forecast')}
+      hint={t('tax.forecastHint')}
+      error={
+        isTooLow
+          ? t('tax.forecastTooLow', { revenue: formatMoney(revenue.amounts.year) })
+          : undefined
+      }
+      taxYear={taxYear}
+      field={{ year, name: 'forecast' }}
+      defaultAmount={revenue.forecast}
+    />
+  );
+}
+
+export function RevenueCard(props: EstimateProps): ReactElement {
+  const { t } = useTranslation();
+  const execute = useQueuedCommand();
+  const { figures } = props;
+  const { year, taxYear } = figures;
+  return (
+    <Card gap={12}>
+      <SegmentedControl
+        label={t('tax.source')}
+        values={REVENUE_SOURCES}
+        selectedValue={taxYear.revenueSource}
+        onSelect={(revenueSource) => execute(setTaxChoices, { year, revenueSource })}
+        getLabel={(source) => t(`tax.sources.${source}`)}
+      />
+      {taxYear.revenueSource === 'orders' ? (
+        <RecordedRevenue {...props} />
+      ) : (
+        <TypedRevenue {...props} />
+      )}
+      <CreditQuestion uncountedCredit={figures.undecidedCredit} />
+      <ThresholdBar figures={figures} />
+      <ForecastField figures={figures} />
+    </Card>
+  );
+}

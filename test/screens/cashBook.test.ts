@@ -1,0 +1,176 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { listRecords } from '../../src/domain/ledger/records';
+import { readSpreadsheetRows } from '../../src/files/spreadsheet';
+import { addExpense, addSale } from '../support/cashRecords';
+import { createDebtorLedger, recordSale } from '../support/flows';
+import {
+  expectLabelledAmount,
+  expectText,
+  fill,
+  pickDate,
+  press,
+  pressTwice,
+} from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+
+const LEDGER = addExpense(addSale(EMPTY_LEDGER, '2027-01-09', 5_000), '2027-01-08', 2_000);
+
+async function openCashBook(ledger = LEDGER) {
+  const app = await renderApp({ ledger });
+  await press('Thuế', 'Sổ thu chi');
+  return app;
+}
+
+async function readEntries({ readStoredLedger }) {
+  return listRecords((await readStoredLedger()).cashEntries);
+}
+
+test('two taps, the digits and save record a sale today, while the tab shows last year', async () => {
+  const app = await renderApp();
+
+  await press('Thuế', 'Ghi doanh thu', '7', '000', 'Lưu 7.000 ₫');
+
+  expect(await readEntries(app)).toMatchObject([
+    { type: 'sale', amount: 7_000, day: '2027-01-10' },
+  ]);
+});
+
+test('a double tap on save records one sale', async () => {
+  const app = await openCashBook(EMPTY_LEDGER);
+  await press('Ghi doanh thu', '7');
+
+  await pressTwice('Lưu 7 ₫');
+
+  await expectLabelledAmount('Doanh thu: 7 ₫');
+  expect(await readEntries(app)).toHaveLength(1);
+});
+
+test('a sum on the keypad is saved as its result', async () => {
+  await openCashBook(EMPTY_LEDGER);
+
+  await press('Ghi doanh thu', '2', 'Nhân', '3', 'Cộng', '4', 'Lưu 10 ₫');
+
+  await expectLabelledAmount('Doanh thu: 10 ₫');
+});
+
+test('saving without an amount shows a message', async () => {
+  await openCashBook();
+
+  await press('Ghi chi', 'Lưu 0 ₫');
+
+  await expectText('Chưa có số tiền');
+});
+
+test('an expense is stored with its category, note and voucher', async () => {
+  const app = await openCashBook(EMPTY_LEDGER);
+  await press('Ghi chi', '9', 'Lãi vay', 'Có chứng từ');
+  await fill({ 'Ghi chú': 'Ngân hàng' });
+
+  await press('Lưu 9 ₫');
+
+  expect(await readEntries(app)).toMatchObject([
+    { type: 'expense', amount: 9, category: 'interest', note: 'Ngân hàng', hasVoucher: true },
+  ]);
+});
+
+test('the book moves to the month of a back-dated entry', async () => {
+  await openCashBook();
+  await press('Ghi doanh thu', '7', /^Ngày:/);
+  await pickDate('20/11/2026');
+
+  await press('Lưu 7 ₫');
+
+  await expectText('Tháng 11/2026');
+});
+
+test('the month shows the difference of revenue and spending', async () => {
+  await openCashBook();
+
+  await expectLabelledAmount('Thu trừ chi: 3.000 ₫');
+});
+
+test('a month without records says so', async () => {
+  await openCashBook();
+
+  await press('Kỳ trước');
+
+  await expectText('Tháng này chưa có khoản nào');
+});
+
+test('an entry can be edited', async () => {
+  await openCashBook();
+
+  await press(/^Bán tại quầy/, 'Sửa', '8', '000', 'Lưu 8.000 ₫', 'Lưu thay đổi');
+
+  await expectLabelledAmount('Doanh thu: 8.000 ₫');
+});
+
+test('an entry can be deleted', async () => {
+  await openCashBook();
+
+  await press(/^Nhập hàng/, 'Xoá', 'Xoá khoản');
+
+  await expectLabelledAmount('Chi: 0 ₫');
+});
+
+test('a deletion can be undone', async () => {
+  await openCashBook();
+
+  await press(/^Nhập hàng/, 'Xoá', 'Xoá khoản', 'Hoàn tác');
+
+  await expectLabelledAmount('Chi: 2.000 ₫');
+});
+
+test.each([
+  [/^Đã gồm/, 'Doanh thu: 9.000 ₫'],
+  [/^Chưa gồm/, 'Doanh thu: 14.000 ₫'],
+])('a month\'s total over an existing day, answered %s, gives "%s"', async (answer, expected) => {
+  await openCashBook();
+
+  await recordSale(9_000, 'Cả tháng');
+  await press(answer);
+
+  await expectLabelledAmount(expected);
+});
+
+test("a sale inside a recorded day's total adds nothing", async () => {
+  await openCashBook(addSale(EMPTY_LEDGER, '2027-01-10', 9_000, { span: 'day' }));
+
+  await recordSale(1_000);
+  await press(/^Đã nằm trong số tổng/);
+
+  await expectText(/9\.000 trừ 1\.000 đã ghi riêng/);
+  await expectLabelledAmount('Doanh thu: 9.000 ₫');
+});
+
+test("a day's credit sales lead to their customer", async () => {
+  await openCashBook(createDebtorLedger({ settings: { areCreditSalesInCounterTotals: false } }));
+
+  await press(/^Bán thiếu/, /^Nguyễn Thị Mai/);
+
+  await expectText('Thu tiền');
+});
+
+test('the year view lists each month', async () => {
+  await openCashBook();
+
+  await press('Tuỳ chọn khác', 'Xem cả năm');
+
+  await expectLabelledAmount('01/2027, Doanh thu 5.000 ₫, Chi 2.000 ₫');
+});
+
+test('the export totals the month', async () => {
+  const { getSharedFile } = await openCashBook();
+
+  await press('Tuỳ chọn khác', 'Xuất Excel');
+
+  const { bytes } = await waitFor(getSharedFile);
+  expect(await readSpreadsheetRows(new Uint8Array(bytes))).toContainEqual([
+    '',
+    'Tổng cộng',
+    '5000',
+    '2000',
+  ]);
+});
