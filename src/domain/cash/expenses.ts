@@ -1,6 +1,7 @@
 import type { InstantRange } from '../calendar';
 import { listCourierFees, listReturnFees } from '../couriers/courierExpenses';
 import type { Ledger } from '../ledger/types';
+import { listPlatformFees } from '../marketplace/payouts/platformFees';
 import type { Localizable } from '../Message';
 import type { DerivedExpense } from './DerivedExpense';
 import { getCashEntries } from './lookup';
@@ -20,6 +21,7 @@ interface ExpenseSource extends Deductibility {
 const EXPENSE_SOURCES = {
   courierFees: { list: listCourierFees, category: 'services', hasVoucher: true },
   returnFees: { list: listReturnFees, category: 'services', hasVoucher: true },
+  platformFees: { list: listPlatformFees, category: 'services', hasVoucher: true },
 } satisfies Record<string, ExpenseSource>;
 
 type DerivedSource = keyof typeof EXPENSE_SOURCES;

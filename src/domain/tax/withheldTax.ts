@@ -1,28 +1,39 @@
 import { getYearRange } from '../calendar';
 import type { Ledger } from '../ledger/types';
+import { getRecordedWithholding } from '../marketplace/payouts/withholding';
 import { Decimal, roundAmount, sumAmounts } from '../money';
 import { getOrderRevenue, isPlatformOrder, listCompletedOrders } from '../orders/revenue';
+import type { Order } from '../orders/types';
 import { calculateNetPit, type TaxAmounts } from './estimateTax';
 import { getSector, getTaxRuleSet } from './ruleSets';
 import { getTaxYear } from './taxYearCommands';
 import type { SectorKey, WithheldTax } from './types';
 
+export interface Withholding {
+  readonly withheld: WithheldTax;
+  /** Payouts whose order is not in the ledger. Their tax counts, and their revenue is unknown. */
+  readonly unmatchedPayoutCount: number;
+}
+
 /** Typed amounts come first, then income files, then the sector's rates on the other platform orders. */
-export function getWithheldTax(ledger: Ledger, year: number, sector: SectorKey): WithheldTax {
+export function getWithholding(ledger: Ledger, year: number, sector: SectorKey): Withholding {
   const { withheldVat, withheldPit } = getTaxYear(ledger, year);
   const { vatRate, pitRevenueRate } = getSector(getTaxRuleSet(year), sector);
   const range = getYearRange(year);
-  const reported = { vat: 0, pit: 0 };
-  const uncoveredOrders = listCompletedOrders(ledger.orders, range).filter(isPlatformOrder);
-  const uncoveredRevenue = sumAmounts(uncoveredOrders, getOrderRevenue);
+  const orders = listCompletedOrders(ledger.orders, range);
+  const recorded = getRecordedWithholding(ledger, range, orders);
+  const sumPlatformRevenue = (someOrders: readonly Order[]): number =>
+    sumAmounts(someOrders.filter(isPlatformOrder), getOrderRevenue);
+  const uncoveredRevenue = sumPlatformRevenue(orders) - sumPlatformRevenue(recorded.coveredOrders);
   // Refunds in an income file can give back more than its year withheld.
-  const addEstimate = (reportedAmount: number, rate: number): number =>
-    Math.max(reportedAmount + roundAmount(new Decimal(uncoveredRevenue).times(rate)), 0);
-  return {
-    vat: withheldVat ?? addEstimate(reported.vat, vatRate),
-    pit: withheldPit ?? addEstimate(reported.pit, pitRevenueRate),
+  const addEstimate = (recordedAmount: number, rate: number): number =>
+    Math.max(recordedAmount + roundAmount(new Decimal(uncoveredRevenue).times(rate)), 0);
+  const withheld = {
+    vat: withheldVat ?? addEstimate(recorded.withheldVat, vatRate),
+    pit: withheldPit ?? addEstimate(recorded.withheldPit, pitRevenueRate),
     isEstimate: uncoveredRevenue > 0 && (withheldVat === undefined || withheldPit === undefined),
   };
+  return { withheld, unmatchedPayoutCount: recorded.unmatchedPayouts.length };
 }
 
 type TaxPair = Pick<WithheldTax, 'vat' | 'pit'>;

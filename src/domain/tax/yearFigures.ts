@@ -8,12 +8,12 @@ import { getPeriodSpan, mapQuarters } from './period';
 import { completePeriodAmounts, type QuarterAmounts } from './periodAmounts';
 import { getTaxRuleSet, type TaxRuleSet } from './ruleSets';
 import { getTaxYear } from './taxYearCommands';
-import type { SectorKey, TaxMethod, TaxPeriod, TaxYearInputs, WithheldTax } from './types';
-import { getWithheldTax } from './withheldTax';
+import type { SectorKey, TaxMethod, TaxPeriod, TaxYearInputs } from './types';
+import { getWithholding, type Withholding } from './withheldTax';
 import { getYearRevenue, type YearRevenue } from './yearRevenue';
 
 /** All that a year's estimates, duties and books are calculated from. */
-export interface YearFigures {
+export interface YearFigures extends Withholding {
   readonly year: number;
   readonly hasEnded: boolean;
   readonly ruleSet: TaxRuleSet;
@@ -24,7 +24,6 @@ export interface YearFigures {
   /** Credit sales that do not count because the owner has not answered the question about them. */
   readonly undecidedCredit: number;
   readonly costs: Record<TaxPeriod, number>;
-  readonly withheld: WithheldTax;
 }
 
 export interface PeriodEstimate {
@@ -68,7 +67,7 @@ export function getYearFigures(ledger: Ledger, year: number, today: Day): YearFi
     revenue,
     undecidedCredit: isCreditUndecided ? revenue.recorded.year.uncountedCredit : 0,
     costs: completePeriodAmounts(taxYear.typedCosts ?? {}, recordedCosts, revenue.amounts),
-    withheld: getWithheldTax(ledger, year, sector),
+    ...getWithholding(ledger, year, sector),
   };
 }
 

@@ -9,6 +9,7 @@ const SOURCE_ICONS: Record<Exclude<CashSource, 'expenses'>, IconName> = {
   orders: 'package-variant-closed',
   courierFees: 'truck-fast-outline',
   returnFees: 'keyboard-return',
+  platformFees: 'percent-outline',
 };
 
 const CATEGORY_ICONS: Record<ExpenseCategory, IconName> = {

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
-import { formatMoney } from '../../../domain/money';
+import { formatInteger, formatMoney } from '../../../domain/money';
 import { findExceededMethodLimit, getThresholdStatus } from '../../../domain/tax/threshold';
 import type { PeriodEstimate, YearFigures } from '../../../domain/tax/yearFigures';
 import { formatBillions } from '../../../formatters/taxFormat';
@@ -24,6 +25,28 @@ export function RefundNotice({ figures }: { figures: YearFigures }): ReactElemen
     amounts: isEstimate ? t('tax.withheld.estimated', { amounts }) : amounts,
   });
   return <Notice tone="success" icon="cash-refund" message={message} />;
+}
+
+/** Such payouts show that the recorded revenue is incomplete. */
+export function MissingOrdersNotice({ figures }: { figures: YearFigures }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (figures.unmatchedPayoutCount === 0 || figures.revenue.typed !== null) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="file-alert-outline"
+      message={t('tax.withheld.missingOrders', {
+        payoutCount: formatInteger(figures.unmatchedPayoutCount),
+      })}
+      actions={[
+        {
+          label: t('tax.withheld.importOrders'),
+          onPress: () => navigation.navigate('OrderImport'),
+        },
+      ]}
+    />
+  );
 }
 
 /** What the owner must know to read the figure above. */

@@ -14,6 +14,7 @@ import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
 import type { ScreenProps } from '../../../navigation/routes';
 import { CreditQuestion } from '../../cash/CreditQuestion';
+import { MissingOrdersNotice } from '../estimate/EstimateNotices';
 import { ThresholdNotice } from '../estimate/ThresholdNotice';
 import { TypedYearConflict } from '../inputs/TypedRevenue';
 import { DutiesCard } from './DutiesCard';
@@ -35,6 +36,7 @@ export function FilingScreen({ route }: ScreenProps<'Filing'>): ReactElement {
     <FormLayout header={<BackHeader title={t('tax.filing.title', { year })} />}>
       <ThresholdNotice figures={figures} />
       <CreditQuestion uncountedCredit={figures.undecidedCredit} />
+      <MissingOrdersNotice figures={figures} />
       <TypedYearConflict figures={figures} />
       <DutiesCard
         figures={figures}

@@ -13,7 +13,7 @@ import { findThresholdQuarter } from '../../../domain/tax/threshold';
 import { REVENUE_SOURCES } from '../../../domain/tax/types';
 import type { YearFigures } from '../../../domain/tax/yearFigures';
 import { CreditQuestion } from '../../cash/CreditQuestion';
-import type { EstimateProps } from '../estimate/EstimateNotices';
+import { MissingOrdersNotice, type EstimateProps } from '../estimate/EstimateNotices';
 import { RecordedRevenue } from './RecordedRevenue';
 import { StoredAmountField } from './StoredAmountField';
 import { TypedRevenue } from './TypedRevenue';
@@ -85,6 +85,7 @@ export function RevenueCard(props: EstimateProps): ReactElement {
         <TypedRevenue {...props} />
       )}
       <CreditQuestion uncountedCredit={figures.undecidedCredit} />
+      <MissingOrdersNotice figures={figures} />
       <ThresholdBar figures={figures} />
       <ForecastField figures={figures} />
     </Card>
