@@ -17,6 +17,8 @@ export interface MenuRowProps {
   readonly leading?: ReactNode;
   /** Replaces the chevron. */
   readonly trailing?: ReactNode;
+  /** Makes the row one of a set of radio buttons. */
+  readonly isChecked?: boolean;
   /** A row without it is read-only. */
   readonly onPress?: () => void;
 }
@@ -29,6 +31,7 @@ export function MenuRow({
   leading,
   onPress,
   trailing,
+  isChecked,
 }: MenuRowProps): ReactElement {
   const content = (
     <>
@@ -39,18 +42,26 @@ export function MenuRow({
         </AppText>
         {subtitle ? <Caption isCompact>{subtitle}</Caption> : null}
       </Fill>
-      {trailing === undefined && onPress ? (
-        <Icon name="chevron-right" color="textSecondary" />
-      ) : (
-        trailing
-      )}
+      {trailing === undefined && onPress ? <RowIndicator isChecked={isChecked} /> : trailing}
     </>
   );
   if (onPress === undefined) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
     </Touchable>
+  );
+}
+
+function RowIndicator({ isChecked }: Pick<MenuRowProps, 'isChecked'>): ReactElement {
+  if (isChecked) return <Icon name="radiobox-marked" color="primary" />;
+  return (
+    <Icon name={isChecked === false ? 'radiobox-blank' : 'chevron-right'} color="textSecondary" />
   );
 }
 

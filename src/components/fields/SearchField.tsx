@@ -10,9 +10,15 @@ interface SearchFieldProps {
   readonly label: string;
   readonly query: string;
   readonly onChangeQuery: (query: string) => void;
+  readonly onFocusChange?: (isFocused: boolean) => void;
 }
 
-export function SearchField({ label, query, onChangeQuery }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  query,
+  onChangeQuery,
+  onFocusChange,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const clearButton = (
     <View style={{ marginRight: -12 }}>
@@ -31,6 +37,8 @@ export function SearchField({ label, query, onChangeQuery }: SearchFieldProps): 
       placeholder={label}
       value={query}
       onChangeText={onChangeQuery}
+      onFocus={() => onFocusChange?.(true)}
+      onBlur={() => onFocusChange?.(false)}
       enterKeyHint="search"
       autoCapitalize="none"
       leading={<Icon name="magnify" color="textSecondary" />}
