@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,17 +10,20 @@ import { ThemeProvider } from 'styled-components/native';
 
 import { SheetProvider } from './components/sheets/SheetProvider';
 import { ToastProvider } from './components/Toast';
+import type { ThemePreference } from './domain/ledger/settings';
 import { useAppTheme } from './hooks/useAppTheme';
 import { useBackgroundWork } from './hooks/useBackgroundWork';
-import { AppDataContext } from './hooks/useLedger';
-import { ServicesContext } from './hooks/useServices';
+import { AppDataContext, useSetting } from './hooks/useLedger';
+import { ServicesContext, useServices } from './hooks/useServices';
 import { i18n } from './locales/i18n';
 import { AppNavigator } from './navigation/AppNavigator';
 import { CrashScreen } from './screens/startup/CrashScreen';
 import { LoadingScreen } from './screens/startup/LoadingScreen';
 import { RecoveryScreen } from './screens/startup/RecoveryScreen';
+import { TimeoutScreen } from './screens/startup/TimeoutScreen';
+import { useOpenedLedger } from './screens/startup/useOpenedLedger';
 import type { Services } from './services/Services';
-import { openLedger, type OpenedLedger } from './state/openLedger';
+import type { OpenProblem } from './state/openLedger';
 import { FONT_SOURCES } from './theme/fonts';
 import { lightTheme } from './theme/theme';
 
@@ -33,62 +36,76 @@ function RunningApp(): ReactElement {
   );
 }
 
-function OpenedApp({
-  opened,
-  onReopen,
+function ThemedRoot({
+  preference,
+  children,
 }: {
-  opened: OpenedLedger;
-  onReopen: () => void;
+  preference: ThemePreference;
+  children: ReactNode;
 }): ReactElement {
-  const theme = useAppTheme();
+  const theme = useAppTheme(preference);
   return (
     <ThemeProvider theme={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <ToastProvider>
-        {opened.problem === null ? (
-          <RunningApp />
-        ) : (
-          <SheetProvider>
-            <RecoveryScreen
-              problem={opened.problem}
-              snapshot={opened.latestSnapshot}
-              onReopen={onReopen}
-            />
-          </SheetProvider>
-        )}
-      </ToastProvider>
+      <ToastProvider>{children}</ToastProvider>
+    </ThemeProvider>
+  );
+}
+
+function OpenedApp({
+  problem,
+  onReopen,
+}: {
+  problem: OpenProblem | null;
+  onReopen: () => void;
+}): ReactElement {
+  return (
+    <ThemedRoot preference={useSetting('theme')}>
+      {problem === null ? (
+        <RunningApp />
+      ) : (
+        <SheetProvider>
+          <RecoveryScreen problem={problem} onReopen={onReopen} />
+        </SheetProvider>
+      )}
+    </ThemedRoot>
+  );
+}
+
+function Startup(): ReactElement {
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const { opened, hasTimedOut, reopen } = useOpenedLedger(useServices());
+
+  // Without its font the app is still usable, in the system font.
+  if (opened !== null && (areFontsLoaded || fontError !== null || hasTimedOut)) {
+    return (
+      <AppDataContext value={opened.data}>
+        <OpenedApp problem={opened.problem} onReopen={reopen} />
+      </AppDataContext>
+    );
+  }
+  if (hasTimedOut) {
+    return (
+      <ThemedRoot preference="system">
+        <TimeoutScreen onRetry={reopen} />
+      </ThemedRoot>
+    );
+  }
+  return (
+    <ThemeProvider theme={lightTheme}>
+      <LoadingScreen />
     </ThemeProvider>
   );
 }
 
 export function App({ services }: { services: Services }): ReactElement {
-  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const [opened, setOpened] = useState<OpenedLedger | null>(null);
-  useEffect(() => void openLedger(services).then(setOpened), [services]);
-
-  function reopen(): void {
-    // The loading screen also keeps a second press from opening the store twice at once.
-    setOpened(null);
-    void openLedger(services).then(setOpened);
-  }
-
-  // Without its font the app is still usable, in the system font.
-  const isReady = opened !== null && (areFontsLoaded || fontError !== null);
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={i18n}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>
-              {isReady ? (
-                <AppDataContext value={opened.data}>
-                  <OpenedApp opened={opened} onReopen={reopen} />
-                </AppDataContext>
-              ) : (
-                <ThemeProvider theme={lightTheme}>
-                  <LoadingScreen />
-                </ThemeProvider>
-              )}
+              <Startup />
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -1,25 +1,41 @@
 import type { Ledger, LedgerChange } from '../../src/domain/ledger/types';
-import type { LedgerStore, OpenResult } from '../../src/storage/LedgerStore';
+import type { DamagedLog, LedgerStore, OpenResult } from '../../src/storage/LedgerStore';
+import { INITIAL_VERSION, type LedgerVersion } from '../../src/storage/LedgerVersion';
 
 export class MemoryLedgerStore implements LedgerStore {
   isWriteFailing = false;
+  private version = INITIAL_VERSION;
 
   constructor(private ledger: Ledger | null = null) {}
 
   async open(): Promise<OpenResult> {
-    return this.ledger === null ? { status: 'empty' } : { status: 'opened', ledger: this.ledger };
+    const { ledger, version } = this;
+    return ledger === null ? { status: 'empty' } : { status: 'opened', ledger, version };
   }
 
-  commit(_changes: readonly LedgerChange[], nextLedger: Ledger): Promise<void> {
-    return this.replaceAll(nextLedger);
+  commit(
+    _changes: readonly LedgerChange[],
+    nextLedger: Ledger,
+    version: LedgerVersion,
+  ): Promise<void> {
+    return this.replaceAll(nextLedger, version);
   }
 
-  async replaceAll(ledger: Ledger): Promise<void> {
+  async replaceAll(ledger: Ledger, version: LedgerVersion): Promise<void> {
     if (this.isWriteFailing) throw new Error('Write rejected because isWriteFailing is true');
     this.ledger = ledger;
+    this.version = version;
   }
 
   async compact(): Promise<void> {
     // Only the latest ledger is held, so nothing is ever obsolete.
+  }
+
+  async listDamagedLogs(): Promise<DamagedLog[]> {
+    return [];
+  }
+
+  async removeOtherLogs(): Promise<void> {
+    // There are none.
   }
 }

@@ -1,7 +1,6 @@
 import { strToU8 } from 'fflate';
 
 import { createByteSource, type ByteSource } from '../../src/domain/ByteSource';
-import { requireText } from '../../src/domain/ledger/fieldRules';
 import type { SnapshotDirectory } from '../../src/storage/SnapshotDirectory';
 
 export class MemorySnapshotDirectory implements SnapshotDirectory {

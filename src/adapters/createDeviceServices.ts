@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import type { Services } from '../services/Services';
 import { PagedLedgerStore } from '../storage/PagedLedgerStore';
+import { backupDirectory } from './backupDirectory';
 import { clipboard } from './clipboard';
 import { contacts } from './contacts';
 import { files } from './files';
@@ -18,6 +20,7 @@ export function createDeviceServices(): Services {
     ledgerStore: new PagedLedgerStore(AsyncStorage),
     snapshotDirectory,
     deviceStorage: AsyncStorage,
+    backupDirectory: Platform.OS === 'android' ? backupDirectory : null,
     files,
     contacts,
     DatePicker: NativeDatePicker,

@@ -1,18 +1,42 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
+import { hasRecords } from '../domain/ledger/statistics';
 import { warmCaches } from '../domain/ledger/warmCaches';
 import { runInSlices } from '../state/runInSlices';
-import { scheduleSnapshots } from '../state/scheduleSnapshots';
-import { useAppData } from './useLedger';
+import { scheduleAllCopies } from '../state/scheduleCopies';
+import { useAppData, useDeviceValue, useLedgerValue } from './useLedger';
+import { useServices } from './useServices';
 
 const WARM_UP_DELAY_MILLISECONDS = 500;
 
-/** Starts the work that waits until the first screen is up: search keys and snapshots. */
-export function useBackgroundWork(): void {
-  const { session, snapshots } = useAppData();
+function useAutomaticCopies(): void {
+  const data = useAppData();
+  useEffect(() => {
+    const schedules = scheduleAllCopies(data);
+    // Timers stop in the background, and the process can end there.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') schedules.forEach((schedule) => schedule.flush());
+    });
+    return () => {
+      subscription.remove();
+      schedules.forEach((schedule) => schedule.stop());
+    };
+  }, [data]);
+}
 
-  useEffect(() => scheduleSnapshots(session, snapshots), [session, snapshots]);
+function useFirstUseRecord(): void {
+  const { deviceState } = useAppData();
+  const { clock } = useServices();
+  const isInUse = useLedgerValue(hasRecords);
+  const isRecorded = useDeviceValue('firstUsedAt') !== undefined;
+  useEffect(() => {
+    if (isInUse && !isRecorded) void deviceState.setValue('firstUsedAt', clock.getNow());
+  }, [isInUse, isRecorded, deviceState, clock]);
+}
 
+function useCacheWarmUp(): void {
+  const { session } = useAppData();
   useEffect(() => {
     const timer = setTimeout(
       () => runInSlices(warmCaches(session.getLedger())),
@@ -20,4 +44,11 @@ export function useBackgroundWork(): void {
     );
     return () => clearTimeout(timer);
   }, [session]);
+}
+
+/** Starts the work that waits until the first screen is up. */
+export function useBackgroundWork(): void {
+  useAutomaticCopies();
+  useFirstUseRecord();
+  useCacheWarmUp();
 }

@@ -3,6 +3,7 @@ import { createContext, startTransition, useEffect, useState, useSyncExternalSto
 import { useRequiredContext } from '../components/useRequiredContext';
 import type { Settings } from '../domain/ledger/settings';
 import type { Ledger } from '../domain/ledger/types';
+import type { DeviceValues } from '../state/DeviceState';
 import type { AppData } from '../state/openLedger';
 
 export const AppDataContext = createContext<AppData | null>(null);
@@ -36,4 +37,17 @@ export function useDeferredLedger(): Ledger {
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
   return useLedgerValue((ledger) => ledger.settings[name]);
+}
+
+export function useRevision(): number {
+  const { session } = useAppData();
+  return useSyncExternalStore(
+    session.subscribe,
+    () => session.getVersionedLedger().version.revision,
+  );
+}
+
+export function useDeviceValue<Name extends keyof DeviceValues>(name: Name): DeviceValues[Name] {
+  const { deviceState } = useAppData();
+  return useSyncExternalStore(deviceState.subscribe, () => deviceState.getValue(name));
 }

@@ -5,6 +5,7 @@ import type { ThemePreference } from '../domain/ledger/settings';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import type { LedgerStore } from '../storage/LedgerStore';
 import type { SnapshotDirectory } from '../storage/SnapshotDirectory';
+import type { BackupDirectoryService } from './BackupDirectoryService';
 import type { FileService } from './FileService';
 import type { SharingService } from './SharingService';
 
@@ -44,6 +45,8 @@ export interface Services {
   readonly snapshotDirectory: SnapshotDirectory;
   /** Holds drafts and the other values that belong to this installation. */
   readonly deviceStorage: KeyValueStorage;
+  /** Null where the platform keeps no grant to a directory across restarts. */
+  readonly backupDirectory: BackupDirectoryService | null;
   readonly files: FileService;
   readonly contacts: ContactService;
   /** Opened as a sheet. It closes itself after `onPick` or a cancel. */

@@ -1,13 +1,32 @@
+import type { SharedBackup } from '../domain/backup/backupReminder';
 import type { Instant } from '../domain/calendar';
+import type { PickedDirectory } from '../services/BackupDirectoryService';
 import { padJson, type KeyValueStorage } from '../storage/KeyValueStorage';
+import type { LedgerVersion } from '../storage/LedgerVersion';
 import { retryRead } from '../storage/retryRead';
 import { Observable } from './Observable';
 import { TaskQueue } from './TaskQueue';
 
 export type DraftName = 'paperDraft' | 'orderDraft';
 
+export interface DirectoryBackup {
+  readonly uri: string;
+  readonly createdAt: Instant;
+  readonly version: LedgerVersion;
+}
+
+export interface BackupDirectory extends PickedDirectory {
+  /** The files that this installation wrote, newest first. */
+  readonly backups: readonly DirectoryBackup[];
+  readonly partialFileUri?: string;
+  readonly problem?: 'inaccessible' | 'writeFailed';
+}
+
 export interface DeviceValues extends Partial<Record<DraftName, unknown>> {
+  /** When this installation first held a record. */
   readonly firstUsedAt?: Instant;
+  readonly unconfirmedBackup?: SharedBackup;
+  readonly backupDirectory?: BackupDirectory;
 }
 
 type ValueName = keyof DeviceValues;

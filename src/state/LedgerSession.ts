@@ -3,6 +3,12 @@ import { invertChanges } from '../domain/ledger/invertChanges';
 import type { Command, CommandContext, Ledger, LedgerChange } from '../domain/ledger/types';
 import { UserFacingError } from '../domain/UserFacingError';
 import type { LedgerStore } from '../storage/LedgerStore';
+import {
+  INITIAL_VERSION,
+  type LedgerVersion,
+  type VersionedLedger,
+} from '../storage/LedgerVersion';
+import { Observable } from './Observable';
 import { TaskQueue } from './TaskQueue';
 
 export interface Commit {
@@ -12,22 +18,31 @@ export interface Commit {
 }
 
 /** Holds the ledger in memory and serializes writes. Memory changes only after a write succeeds. */
-export class LedgerSession {
-  private readonly listeners = new Set<() => void>();
+export class LedgerSession extends Observable {
   private readonly queue = new TaskQueue();
+  private nextLineageId: string;
 
   constructor(
     private readonly store: LedgerStore,
     private ledger: Ledger,
     readonly createContext: () => CommandContext,
-  ) {}
+    private version = INITIAL_VERSION,
+  ) {
+    super();
+    this.nextLineageId = version.lineageId;
+  }
 
   readonly getLedger = (): Ledger => this.ledger;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly getVersionedLedger = (): VersionedLedger => ({
+    ledger: this.ledger,
+    version: this.version,
+  });
+
+  /** Makes the next commit begin a lineage, so that its snapshots replace no earlier ones. */
+  forkLineage(): void {
+    this.nextLineageId = this.createContext().createId();
+  }
 
   /** Runs `command` inside the write queue, so that it sees the latest ledger. */
   execute<Input>(command: Command<Input>, input: Input): Promise<Commit> {
@@ -36,8 +51,9 @@ export class LedgerSession {
       const changes = command(previousLedger, input, this.createContext());
       if (changes.length > 0) {
         const nextLedger = applyChanges(previousLedger, changes);
-        await this.store.commit(changes, nextLedger);
-        this.publish(nextLedger);
+        const version = this.createNextVersion(this.nextLineageId);
+        await this.store.commit(changes, nextLedger, version);
+        this.publishLedger(nextLedger, version);
         void this.queue.enqueue(() => this.store.compact(this.ledger));
       }
       return { changes, previousLedger, ledger: this.ledger };
@@ -53,16 +69,27 @@ export class LedgerSession {
   }
 
   /** Runs `createLedger` inside the write queue, and replaces all data with its result. */
-  replaceLedger(createLedger: (ledger: Ledger) => Ledger): Promise<void> {
+  replaceLedger(createLedger: (ledger: Ledger) => Ledger | Promise<Ledger>): Promise<void> {
     return this.queue.enqueue(async () => {
-      const nextLedger = createLedger(this.ledger);
-      await this.store.replaceAll(nextLedger);
-      this.publish(nextLedger);
+      const nextLedger = await createLedger(this.ledger);
+      const version = this.createNextVersion(this.createContext().createId());
+      await this.store.replaceAll(nextLedger, version);
+      this.publishLedger(nextLedger, version);
     });
   }
 
-  private publish(ledger: Ledger): void {
+  removeOtherLogs(): Promise<void> {
+    return this.queue.enqueue(() => this.store.removeOtherLogs());
+  }
+
+  private createNextVersion(lineageId: string): LedgerVersion {
+    return { lineageId, revision: this.version.revision + 1 };
+  }
+
+  private publishLedger(ledger: Ledger, version: LedgerVersion): void {
     this.ledger = ledger;
-    this.listeners.forEach((listener) => listener());
+    this.version = version;
+    this.nextLineageId = version.lineageId;
+    this.notifyListeners();
   }
 }

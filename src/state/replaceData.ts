@@ -4,17 +4,33 @@ import type { Ledger } from '../domain/ledger/types';
 import type { FileService } from '../services/FileService';
 import type { AppData } from './openLedger';
 
-/** Saves a snapshot of the current data first, so that a mistaken restore can be undone. */
-export function restoreLedger({ session, snapshots }: AppData, ledger: Ledger): Promise<void> {
-  return snapshots.saveBeforeRestore(session.getLedger, () =>
-    session.replaceLedger((currentLedger) => keepOrderNumber(ledger, currentLedger)),
-  );
+/** Rejects, and replaces nothing, unless the current data is in a snapshot first. */
+export async function restoreLedger(data: AppData, ledger: Ledger): Promise<void> {
+  const { session, snapshots, deviceState } = data;
+  await session.replaceLedger(async (currentLedger) => {
+    if (currentLedger !== ledger) await snapshots.saveBeforeRestore(session.getVersionedLedger());
+    return keepOrderNumber(ledger, currentLedger);
+  });
+  await deviceState.setValue('unconfirmedBackup', undefined);
+  // Until this snapshot exists, recovery would offer the replaced data. The schedule retries it.
+  await snapshots.saveDaily(session.getVersionedLedger).catch(() => undefined);
 }
 
-/** The ledger goes last, so that an interruption cannot leave copies behind an empty app. */
-export function deleteAllData({ session, snapshots }: AppData, files: FileService): Promise<void> {
-  return snapshots.removeAllBefore(() => {
-    files.clearCache();
-    return session.replaceLedger((currentLedger) => keepOrderNumber(EMPTY_LEDGER, currentLedger));
-  });
+/**
+ * Empties the ledger first, so a rejection means that every copy is still there. Resolves to
+ * `incomplete` when the ledger is empty but a copy, a draft or an old page may remain.
+ */
+export async function deleteAllData(
+  { session, snapshots, directoryBackups, deviceState }: AppData,
+  files: Pick<FileService, 'clearCache'>,
+): Promise<'complete' | 'incomplete'> {
+  await session.replaceLedger((currentLedger) => keepOrderNumber(EMPTY_LEDGER, currentLedger));
+  await directoryBackups?.forgetDirectory();
+  const removals = await Promise.allSettled([
+    session.removeOtherLogs(),
+    snapshots.removeAllSnapshots(),
+    deviceState.clearValues(),
+    Promise.resolve().then(files.clearCache),
+  ]);
+  return removals.every(({ status }) => status === 'fulfilled') ? 'complete' : 'incomplete';
 }

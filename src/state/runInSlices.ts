@@ -1,25 +1,21 @@
 import type { SlicedTask } from '../domain/SlicedTask';
+import { SliceTimer } from '../storage/SliceTimer';
 
 const SLICE_MILLISECONDS = 12;
 
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
+export { yieldToEventLoop } from '../storage/SliceTimer';
 
 /** Calls `visit` for each item, letting input and rendering run between slices of work. */
 export async function forEachInSlices<Item, Result>(
   items: Iterator<Item, Result>,
   visit: (item: Item) => void,
 ): Promise<Result> {
-  let sliceStart = Date.now();
+  const timer = new SliceTimer(SLICE_MILLISECONDS);
   try {
     for (let step = items.next(); ; step = items.next()) {
       if (step.done) return step.value;
       visit(step.value);
-      if (Date.now() - sliceStart >= SLICE_MILLISECONDS) {
-        await yieldToEventLoop();
-        sliceStart = Date.now();
-      }
+      if (timer.isElapsed()) await timer.startNextSlice();
     }
   } finally {
     // Lets an abandoned generator close its file.
@@ -29,7 +25,7 @@ export async function forEachInSlices<Item, Result>(
 
 export class TaskCancelledError extends Error {}
 
-interface SliceOptions {
+export interface SliceOptions {
   readonly onProgress?: (progress: number) => void;
   readonly signal?: { readonly aborted: boolean };
 }

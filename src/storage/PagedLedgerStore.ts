@@ -2,25 +2,34 @@ import { iterateRecordsAsChanges } from '../domain/ledger/ledger';
 import { countAllRecords } from '../domain/ledger/statistics';
 import type { Ledger, LedgerChange } from '../domain/ledger/types';
 import { NewerFormatError } from './changeCodec';
+import { createDamagedLog, surveyDamage } from './damagedLogs';
+import {
+  FIRST_HEAD,
+  HEAD_KEY,
+  isStalePageKey,
+  serializeHead,
+  STORE_FORMAT_VERSION,
+  type Head,
+} from './head';
 import type { KeyValueStorage } from './KeyValueStorage';
-import type { LedgerStore, OpenResult } from './LedgerStore';
+import type { DamagedLog, LedgerStore, OpenResult } from './LedgerStore';
+import type { LedgerVersion, VersionedLedger } from './LedgerVersion';
 import {
   appendToPage,
   FIRST_PAGE,
   getPageGeneration,
   getPageKey,
-  HEAD_KEY,
-  parseHead,
-  serializeChanges,
-  serializeHead,
+  serializeCommit,
   serializePage,
   splitIntoPages,
-  STORE_FORMAT_VERSION,
 } from './pageFormat';
 import { readLog, type LogPosition } from './readLog';
+import { retryRead } from './retryRead';
+import { SliceTimer } from './SliceTimer';
 
 /** 1 MB as UTF-16, and at most 1.5 MB as UTF-8: Android cannot read a value above 2 MB. */
 const MAX_COMMIT_LENGTH = 512 * 1024;
+const SLICE_MILLISECONDS = 12;
 
 /** The settings are one more record. */
 function countLiveChanges(ledger: Ledger): number {
@@ -36,108 +45,138 @@ export class PagedLedgerStore implements LedgerStore {
    * may have kept in part.
    */
   private isHeadDurable = false;
+  private isNewerFormat = false;
+  private hasStalePages = false;
   private hasCompactionFailed = false;
+  private openCount = 0;
 
   constructor(private readonly storage: KeyValueStorage) {}
 
   async open(): Promise<OpenResult> {
+    const openCount = ++this.openCount;
     this.position = null;
-    const reading = await readLog(this.storage).catch((error: unknown) => ({
-      status: 'failed' as const,
+    const reading = await retryRead(() => readLog(this.storage)).catch((error: unknown) => ({
       error,
     }));
-    if (reading.status === 'failed') {
-      return { status: reading.error instanceof NewerFormatError ? 'newerFormat' : 'unreadable' };
-    }
+    // A read that hung and ends after its retry must not move the position back.
+    if (openCount !== this.openCount) return { status: 'unreadable' };
+    this.isNewerFormat = 'error' in reading && reading.error instanceof NewerFormatError;
+    if ('error' in reading) return { status: this.isNewerFormat ? 'newerFormat' : 'unreadable' };
 
-    this.position = reading.position;
-    this.isHeadDurable =
-      reading.status === 'opened' && reading.formatVersion === STORE_FORMAT_VERSION;
-    await this.tryRemoveOtherGenerations(reading.position.generation);
-    if (reading.status === 'empty') return { status: 'empty' };
-    return { status: 'opened', ledger: reading.ledger };
+    const { ledger, position } = reading;
+    this.position = position;
+    this.hasStalePages = reading.hasStalePages;
+    this.isHeadDurable = ledger !== null && position.head.formatVersion === STORE_FORMAT_VERSION;
+    if (ledger === null) return { status: 'empty' };
+    return { status: 'opened', ledger, version: position.version };
   }
 
-  async commit(changes: readonly LedgerChange[], nextLedger: Ledger): Promise<void> {
-    if (this.position === null) throw new Error('commit requires a successful open');
+  async commit(
+    changes: readonly LedgerChange[],
+    nextLedger: Ledger,
+    version: LedgerVersion,
+  ): Promise<void> {
+    const { head, lastPage, changeCount } = this.requirePosition();
     if (changes.length === 0) return;
-    const content = serializeChanges(changes);
-    if (content.length > MAX_COMMIT_LENGTH) return this.replaceAll(nextLedger);
+    const content = serializeCommit(changes, version);
+    if (content.length > MAX_COMMIT_LENGTH) return this.replaceAll(nextLedger, version);
 
-    const { generation, lastPage, changeCount } = this.position;
     const page = appendToPage(lastPage, content);
-    await this.ensureDurableHead(generation);
-    await this.setItem(getPageKey(generation, page.index), serializePage(page));
-    this.position = { generation, lastPage: page, changeCount: changeCount + changes.length };
+    await this.ensureDurableHead(head);
+    await this.setItem(getPageKey(head.generation, page.index), serializePage(page));
+    this.position = { head, lastPage: page, changeCount: changeCount + changes.length, version };
   }
 
-  async replaceAll(ledger: Ledger): Promise<void> {
-    const position =
-      this.position === null
-        ? await this.writePages(await this.findUnusedGeneration(), ledger)
-        : await this.writeNextGeneration(this.position.generation, ledger);
+  async replaceAll(ledger: Ledger, version: LedgerVersion): Promise<void> {
+    if (this.isNewerFormat) throw new NewerFormatError('replaceAll would overwrite a newer format');
+    const position = await this.writePages(await this.prepareNextHead(), { ledger, version });
     // This write is the commit point.
-    await this.setItem(HEAD_KEY, serializeHead(position.generation));
+    await this.setItem(HEAD_KEY, serializeHead(position.head));
     this.position = position;
     this.isHeadDurable = true;
-    await this.tryRemoveOtherGenerations(position.generation);
+    // Stale pages are never read, and a later compaction removes them.
+    await this.removeStalePages(position.head).catch(() => undefined);
   }
 
   async compact(ledger: Ledger): Promise<void> {
     if (this.position === null || this.hasCompactionFailed) return;
+    const { head, changeCount, version } = this.position;
     const liveCount = countLiveChanges(ledger);
-    const obsoleteCount = this.position.changeCount - liveCount;
-    if (obsoleteCount <= liveCount) return;
-    await this.replaceAll(ledger).catch(() => {
+    const obsoleteCount = changeCount - liveCount;
+    try {
+      if (obsoleteCount > liveCount) await this.replaceAll(ledger, version);
+      else if (this.hasStalePages) await this.removeStalePages(head);
+    } catch {
       // The log is still whole. A full disk would fail again, so wait for the next start.
       this.hasCompactionFailed = true;
-    });
+    }
   }
 
-  private async writeNextGeneration(generation: number, ledger: Ledger): Promise<LogPosition> {
-    await this.ensureDurableHead(generation);
+  async listDamagedLogs(): Promise<DamagedLog[]> {
+    const { damagedGenerations } = this.position?.head ?? (await surveyDamage(this.storage));
+    return damagedGenerations.map((generation) => createDamagedLog(this.storage, generation));
+  }
+
+  async removeOtherLogs(): Promise<void> {
+    const position = this.requirePosition();
+    const head = { ...position.head, damagedGenerations: [] };
+    this.position = { ...position, head };
+    this.isHeadDurable = false;
+    await this.removeStalePages(head);
+  }
+
+  private requirePosition(): LogPosition {
+    if (this.position === null) throw new Error('This write requires a successful open');
+    return this.position;
+  }
+
+  private async prepareNextHead(): Promise<Head> {
+    if (this.position === null) {
+      const { unusedGeneration, damagedGenerations } = await surveyDamage(this.storage);
+      return { ...FIRST_HEAD, generation: unusedGeneration, damagedGenerations };
+    }
+    const { head } = this.position;
     // Pages left by a failed attempt would otherwise become the tail of the new generation.
-    await this.removeOtherGenerations(generation);
+    await this.removeStalePages(head);
+    return { ...head, generation: head.generation + 1 };
+  }
+
+  private async writePages(head: Head, { ledger, version }: VersionedLedger): Promise<LogPosition> {
+    const timer = new SliceTimer(SLICE_MILLISECONDS);
+    let lastPage = FIRST_PAGE;
     try {
-      return await this.writePages(generation + 1, ledger);
+      for (lastPage of splitIntoPages(iterateRecordsAsChanges(ledger), version)) {
+        await this.setItem(getPageKey(head.generation, lastPage.index), serializePage(lastPage));
+        if (timer.isElapsed()) await timer.startNextSlice();
+      }
     } catch (error) {
-      await this.tryRemoveOtherGenerations(generation);
+      // On a full disk, these pages would leave no room for a commit.
+      await this.removeKeys((key) => getPageGeneration(key) === head.generation).catch(
+        () => undefined,
+      );
       throw error;
     }
-  }
-
-  private async writePages(generation: number, ledger: Ledger): Promise<LogPosition> {
-    let lastPage = FIRST_PAGE;
-    for (const page of splitIntoPages(iterateRecordsAsChanges(ledger))) {
-      await this.setItem(getPageKey(generation, page.index), serializePage(page));
-      lastPage = page;
-    }
-    return { generation, lastPage, changeCount: countLiveChanges(ledger) };
-  }
-
-  private async findUnusedGeneration(): Promise<number> {
-    const head = parseHead((await this.storage.getItem(HEAD_KEY)) ?? '');
-    const generations = (await this.storage.getAllKeys()).map((key) => getPageGeneration(key) ?? 0);
-    return Math.max(head?.generation ?? 0, ...generations) + 1;
+    const basePageCount = lastPage.index + 1;
+    const changeCount = countLiveChanges(ledger);
+    return { head: { ...head, basePageCount }, lastPage, changeCount, version };
   }
 
   /** On iOS this also flushes a manifest whose last write failed. */
-  private async ensureDurableHead(generation: number): Promise<void> {
+  private async ensureDurableHead(head: Head): Promise<void> {
     if (this.isHeadDurable) return;
-    await this.setItem(HEAD_KEY, serializeHead(generation));
+    await this.setItem(HEAD_KEY, serializeHead(head));
     this.isHeadDurable = true;
   }
 
-  private async removeOtherGenerations(generation: number): Promise<void> {
-    const staleKeys = (await this.storage.getAllKeys()).filter(
-      (key) => (getPageGeneration(key) ?? generation) !== generation,
-    );
-    if (staleKeys.length > 0) await this.trackRejection(this.storage.multiRemove(staleKeys));
+  private async removeStalePages(head: Head): Promise<void> {
+    await this.ensureDurableHead(head);
+    await this.removeKeys((key) => isStalePageKey(key, head));
+    this.hasStalePages = false;
   }
 
-  /** Stale pages are never read, and the next open or replace-all removes them. */
-  private tryRemoveOtherGenerations(generation: number): Promise<void> {
-    return this.removeOtherGenerations(generation).catch(() => undefined);
+  private async removeKeys(isRemoved: (key: string) => boolean): Promise<void> {
+    const keys = (await this.storage.getAllKeys()).filter(isRemoved);
+    if (keys.length > 0) await this.trackRejection(this.storage.multiRemove(keys));
   }
 
   private setItem(key: string, value: string): Promise<void> {

@@ -1,19 +1,11 @@
 import type { LedgerChange } from '../domain/ledger/types';
 import { encodeChange, type StoredChange } from './changeCodec';
-
-export const STORE_FORMAT_VERSION = 2;
-export const HEAD_KEY = 'head';
+import { padJson } from './KeyValueStorage';
+import type { LedgerVersion } from './LedgerVersion';
 
 /** A page is full once its stored content has reached this many characters. */
 const FULL_PAGE_LENGTH = 32 * 1024;
-/** iOS keeps a value of this length in its own file, which it replaces atomically. */
-const MINIMUM_PAGE_LENGTH = 1025;
 const PAGE_KEY_PATTERN = /^page\/(\d+)\/\d+$/;
-
-export interface Head {
-  readonly formatVersion: number;
-  readonly generation: number;
-}
 
 export interface Page {
   readonly index: number;
@@ -21,23 +13,12 @@ export interface Page {
   readonly content: string;
 }
 
+/** Precedes the changes of one commit, or the records that a generation begins with. */
+type VersionMark = [tag: 'commit' | 'base', lineageId: string, revision: number];
+
+type PageItem = StoredChange | VersionMark;
+
 export const FIRST_PAGE: Page = { index: 0, content: '' };
-
-export function serializeHead(generation: number): string {
-  return JSON.stringify({ formatVersion: STORE_FORMAT_VERSION, generation } satisfies Head);
-}
-
-/** Returns null for text that is not a head. */
-export function parseHead(text: string): Head | null {
-  try {
-    const head = JSON.parse(text) as Head;
-    const isNewerFormat = head.formatVersion > STORE_FORMAT_VERSION;
-    const isKnownFormat = head.formatVersion >= 1 && Number.isInteger(head.generation);
-    return isNewerFormat || isKnownFormat ? head : null;
-  } catch {
-    return null;
-  }
-}
 
 export function getPageKey(generation: number, index: number): string {
   return `page/${generation}/${index}`;
@@ -49,8 +30,31 @@ export function getPageGeneration(key: string): number | null {
   return match === null ? null : Number(match[1]);
 }
 
-export function serializeChanges(changes: readonly LedgerChange[]): string {
-  return JSON.stringify(changes.map(encodeChange)).slice(1, -1);
+/** Returns the indexes of the generation's pages among `keys`, in ascending order. */
+export function listPageIndexes(keys: readonly string[], generation: number): number[] {
+  return keys
+    .filter((key) => getPageGeneration(key) === generation)
+    .map((key) => Number(key.split('/')[2]))
+    .sort((left, right) => left - right);
+}
+
+export function isVersionMark(item: PageItem): item is VersionMark {
+  return Array.isArray(item) && (item[0] === 'commit' || item[0] === 'base');
+}
+
+export function readVersionMark(mark: VersionMark): LedgerVersion {
+  return { lineageId: mark[1], revision: mark[2] };
+}
+
+function serializeItems(items: readonly PageItem[]): string {
+  return JSON.stringify(items).slice(1, -1);
+}
+
+export function serializeCommit(
+  changes: readonly LedgerChange[],
+  { lineageId, revision }: LedgerVersion,
+): string {
+  return serializeItems([['commit', lineageId, revision], ...changes.map(encodeChange)]);
 }
 
 function isPageFull(page: Page): boolean {
@@ -68,23 +72,26 @@ export function appendToPage(lastPage: Page, content: string): Page {
 }
 
 /** Lazy, so that a large ledger is serialized between writes and not all at once. */
-export function* splitIntoPages(changes: Iterable<LedgerChange>): Generator<Page> {
-  let page = FIRST_PAGE;
+export function* splitIntoPages(
+  changes: Iterable<LedgerChange>,
+  { lineageId, revision }: LedgerVersion,
+): Generator<Page> {
+  let page = appendToPage(FIRST_PAGE, serializeItems([['base', lineageId, revision]]));
   for (const change of changes) {
     if (isPageFull(page)) yield page;
-    page = appendToPage(page, serializeChanges([change]));
+    page = appendToPage(page, serializeItems([encodeChange(change)]));
   }
   yield page;
 }
 
 export function serializePage(page: Page): string {
-  return `[${page.content}]`.padEnd(MINIMUM_PAGE_LENGTH);
+  return padJson(`[${page.content}]`);
 }
 
 export function getPageContent(pageText: string): string {
   return pageText.trim().slice(1, -1);
 }
 
-export function parsePage(pageText: string): StoredChange[] {
-  return JSON.parse(pageText) as StoredChange[];
+export function parsePage(pageText: string): PageItem[] {
+  return JSON.parse(pageText) as PageItem[];
 }

@@ -1,96 +1,110 @@
 import { LedgerBuilder } from '../domain/ledger/applyChanges';
 import { EMPTY_LEDGER } from '../domain/ledger/ledger';
 import type { Ledger } from '../domain/ledger/types';
-import { createChangeDecoder, NewerFormatError } from './changeCodec';
+import { splitIntoChunks } from '../domain/SlicedTask';
+import { createChangeDecoder } from './changeCodec';
+import { FIRST_HEAD, HEAD_KEY, isStalePageKey, parseHead, type Head } from './head';
 import type { KeyValueStorage } from './KeyValueStorage';
+import { INITIAL_VERSION, type LedgerVersion } from './LedgerVersion';
 import {
   FIRST_PAGE,
   getPageContent,
   getPageGeneration,
   getPageKey,
-  HEAD_KEY,
-  parseHead,
+  isVersionMark,
+  listPageIndexes,
   parsePage,
-  STORE_FORMAT_VERSION,
+  readVersionMark,
   type Page,
 } from './pageFormat';
+import { SliceTimer } from './SliceTimer';
 
-const FIRST_GENERATION = 1;
+/** Longer than other slices, because each pause costs up to a frame of the start. */
+const SLICE_MILLISECONDS = 25;
+/** About 1 MB. The thread blocks while the native module's reply is converted. */
+const PAGES_PER_READ = 32;
 
 export interface LogPosition {
-  readonly generation: number;
+  readonly head: Head;
   readonly lastPage: Page;
   readonly changeCount: number;
+  readonly version: LedgerVersion;
 }
 
-export type LogReading =
-  | {
-      readonly status: 'opened';
-      readonly ledger: Ledger;
-      readonly position: LogPosition;
-      readonly formatVersion: number;
-    }
-  | { readonly status: 'empty'; readonly position: LogPosition };
+export interface LogReading {
+  /** Null in an empty store. */
+  readonly ledger: Ledger | null;
+  readonly position: LogPosition;
+  /** True when an interrupted replace-all has left pages behind. */
+  readonly hasStalePages: boolean;
+}
 
 const EMPTY_LOG: LogReading = {
-  status: 'empty',
-  position: { generation: FIRST_GENERATION, lastPage: FIRST_PAGE, changeCount: 0 },
+  ledger: null,
+  hasStalePages: false,
+  position: { head: FIRST_HEAD, lastPage: FIRST_PAGE, changeCount: 0, version: INITIAL_VERSION },
 };
 
-async function readPages(
-  storage: KeyValueStorage,
-  generation: number,
-  pageCount: number,
-): Promise<string[]> {
-  const keys = Array.from({ length: pageCount }, (_, index) => getPageKey(generation, index));
+async function readPages(storage: KeyValueStorage, keys: readonly string[]): Promise<string[]> {
   const textsByKey = new Map(await storage.multiGet(keys));
   return keys.map((key) => {
     const text = textsByKey.get(key);
-    if (!text) throw new RangeError(`Page ${key} is missing from ${pageCount} pages`);
+    if (!text) throw new RangeError(`Page ${key} is missing`);
     return text;
   });
+}
+
+async function replayPages(
+  storage: KeyValueStorage,
+  head: Head,
+  pageCount: number,
+): Promise<Pick<LogReading, 'ledger' | 'position'>> {
+  const keys = Array.from({ length: pageCount }, (_, index) => getPageKey(head.generation, index));
+  const builder = new LedgerBuilder(EMPTY_LEDGER);
+  const decodeChange = createChangeDecoder();
+  const timer = new SliceTimer(SLICE_MILLISECONDS);
+  let { version, changeCount } = EMPTY_LOG.position;
+  let lastPageText = '';
+
+  function applyPage(pageText: string): void {
+    parsePage(pageText).forEach((item) => {
+      if (isVersionMark(item)) {
+        version = readVersionMark(item);
+      } else {
+        builder.applyChange(decodeChange(item));
+        changeCount++;
+      }
+    });
+    lastPageText = pageText;
+  }
+
+  for (const batchKeys of splitIntoChunks(keys, PAGES_PER_READ)) {
+    for (const pageText of await readPages(storage, batchKeys)) {
+      if (timer.isElapsed()) await timer.startNextSlice();
+      applyPage(pageText);
+    }
+  }
+  const lastPage = { index: pageCount - 1, content: getPageContent(lastPageText) };
+  return { ledger: builder.buildLedger(), position: { head, lastPage, changeCount, version } };
 }
 
 /** Reads the current generation without writing. Throws when any part of it is damaged or newer. */
 export async function readLog(storage: KeyValueStorage): Promise<LogReading> {
   const headText = await storage.getItem(HEAD_KEY);
-  const pageGenerations = (await storage.getAllKeys()).map(getPageGeneration);
+  const keys = await storage.getAllKeys();
   if (headText === null) {
-    if (pageGenerations.every((generation) => generation === null)) return EMPTY_LOG;
+    if (keys.every((key) => getPageGeneration(key) === null)) return EMPTY_LOG;
     throw new Error(`Pages exist without the key ${HEAD_KEY}`);
   }
 
   const head = parseHead(headText);
   if (head === null) throw new SyntaxError(`Head ${headText} is not valid`);
-  if (head.formatVersion > STORE_FORMAT_VERSION) {
-    throw new NewerFormatError(
-      `formatVersion ${head.formatVersion} is above ${STORE_FORMAT_VERSION}`,
-    );
+  const pageCount = listPageIndexes(keys, head.generation).length;
+  // An interrupted first write leaves the first head without pages.
+  if (pageCount === 0 && head.generation === FIRST_HEAD.generation) return EMPTY_LOG;
+  if (pageCount === 0 || pageCount < head.basePageCount) {
+    throw new RangeError(`Generation ${head.generation} has only ${pageCount} pages`);
   }
-
-  const { generation } = head;
-  const pageCount = pageGenerations.filter((candidate) => candidate === generation).length;
-  if (pageCount === 0) {
-    // Only an interrupted first write leaves a head without pages.
-    if (generation === FIRST_GENERATION) return EMPTY_LOG;
-    throw new RangeError(`Generation ${generation} has no pages`);
-  }
-
-  const pageTexts = await readPages(storage, generation, pageCount);
-  const builder = new LedgerBuilder(EMPTY_LEDGER);
-  const decodeChange = createChangeDecoder();
-  let changeCount = 0;
-  for (const pageText of pageTexts) {
-    const changes = parsePage(pageText);
-    changes.forEach((change) => builder.applyChange(decodeChange(change)));
-    changeCount += changes.length;
-  }
-  const lastIndex = pageCount - 1;
-  const lastPage = { index: lastIndex, content: getPageContent(pageTexts[lastIndex] as string) };
-  return {
-    status: 'opened',
-    ledger: builder.buildLedger(),
-    formatVersion: head.formatVersion,
-    position: { generation, lastPage, changeCount },
-  };
+  const hasStalePages = keys.some((key) => isStalePageKey(key, head));
+  return { ...(await replayPages(storage, head, pageCount)), hasStalePages };
 }

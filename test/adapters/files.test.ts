@@ -43,6 +43,25 @@ test('pickFile measures the file itself, because the picker can leave its size o
   expect([file.byteCount, readText(await file.open())]).toEqual([3, 'abc']);
 });
 
+test("only iOS uses the picker's own copy, which Expo Go on Android cannot read", async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  await files.pickFiles();
+
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(
+    Platform.select({ ios: true, android: false }),
+  );
+});
+
+test('clearCache leaves no copy of a file that was opened', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: createPickerCopy('abc').uri }] });
+  await (await files.pickFile()).open();
+
+  files.clearCache();
+
+  expect(Paths.cache.list()).toEqual([]);
+});
+
 test('createCacheFile replaces an earlier file and appends each part', async () => {
   files.createCacheFile('a.txt').append('old');
 
@@ -73,11 +92,21 @@ test('a snapshot is appended to, renamed and read back', async () => {
   ]).toEqual([['daily-1.json'], 'ab']);
 });
 
-test('snapshots lie in the cache on iOS and in the documents on Android', () => {
+test('snapshots lie in the documents, which the system never purges', () => {
   snapshotDirectory.appendToFile('daily-1.json', 'a');
 
-  const parent = Platform.select({ ios: Paths.cache, android: Paths.document });
-  expect(new Directory(parent, 'ledger-snapshots').list()).toHaveLength(1);
+  expect(new Directory(Paths.document, 'ledger-snapshots').list()).toHaveLength(1);
+});
+
+test('a listing moves the snapshots of version 1.0.0 out of the cache', async () => {
+  const cachedFile = new File(Paths.cache, 'ledger-snapshots', 'daily-1.json');
+  cachedFile.create({ intermediates: true });
+  cachedFile.write('a');
+
+  const fileNames = await snapshotDirectory.listFileNames();
+
+  expect([fileNames, cachedFile.exists]).toEqual([['daily-1.json'], false]);
+  expect(readText(await snapshotDirectory.openFile('daily-1.json'))).toBe('a');
 });
 
 test('removeFile does nothing for a missing snapshot', () => {

@@ -79,6 +79,34 @@ test('acceptance 12: a downloaded backup file restores after delete all', async 
   });
 });
 
+test('the preview recovers a lost store from the snapshot of an earlier page load', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.pickFile('Đã có bản sao lưu?', 'test/fixtures/backup-v1.json');
+  await app.press('Khôi phục');
+  await app.waitForText('Đã khôi phục dữ liệu');
+
+  await page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => /^(head|page)/.test(key))
+      .forEach((key) => localStorage.removeItem(key)),
+  );
+  await page.reload();
+  await app.press(/^Lấy lại bản/, 'Khôi phục');
+
+  await app.expectLabelledAmount('Tổng tiền khách nợ: 300.000 ₫');
+});
+
+test('a wide window shows the preview at the width of a phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+
+  await app.open('sample');
+
+  expect((await page.getByRole('tablist').boundingBox()).width).toBe(430);
+});
+
 test('the QR code on a dark screen decodes to the account and the balance', async ({
   app,
   page,

@@ -75,3 +75,19 @@ test('the debug manifest gets INTERNET back', async () => {
     'android:name="android.permission.INTERNET" tools:node="replace"',
   );
 });
+
+test('iOS declares a scene manifest, without which the iOS 27 SDK does not launch the app', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+    expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }),
+  ]);
+});
+
+test("iOS includes the store in the device's own backup", () => {
+  expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+});
+
+test('an uninstall on Android offers to keep the data', () => {
+  expect(manifest.application[0].$['android:hasFragileUserData']).toBe('true');
+});

@@ -1,243 +1,216 @@
-import { MemoryLedgerStore } from '../../dev/standIns/MemoryLedgerStore';
-import { MemorySnapshotDirectory } from '../../dev/standIns/MemorySnapshotDirectory';
-import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
-import { listRecords } from '../../src/domain/ledger/records';
-import { updateSettings } from '../../src/domain/ledger/settings';
-import { openLedger } from '../../src/state/openLedger';
-import { deleteAllData, restoreLedger } from '../../src/state/replaceData';
-import { scheduleSnapshots } from '../../src/state/scheduleSnapshots';
-import { readBackup } from '../support/backups';
-import { createCustomer, createId, createLedger } from '../support/records';
+import { deleteRecord } from '../../src/domain/ledger/changes';
+import { putSettings } from '../../src/domain/ledger/settings';
+import { BACKUP_V1_TEXT } from '../support/backups';
+import { createLedgerWithIds, failMethod, listCustomerIds, startPhone } from '../support/Phone';
+import { putCustomer } from '../support/stores';
 
-const LEDGER = createLedger({ customers: [createCustomer()], settings: { nextOrderNumber: 50 } });
-const OTHER_LEDGER = createLedger({ customers: [createCustomer({ id: 'other' })] });
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
-async function openData(ledger = LEDGER, directory = new MemorySnapshotDirectory()) {
-  const store = new MemoryLedgerStore(ledger);
-  let now = '2027-01-10T03:00:00.000Z';
-  const { data, problem } = await openLedger({
-    ledgerStore: store,
-    snapshotDirectory: directory,
-    clock: { getNow: () => now },
-    ids: { createId },
-  });
-  const setDay = (day) => (now = `${day}T03:00:00.000Z`);
-  return {
-    ...data,
-    data,
-    problem,
-    store,
-    directory,
-    setDay,
-    async saveOnDays(...days) {
-      for (const day of days) {
-        setDay(day);
-        await data.snapshots.saveDailySnapshot(data.session.getLedger);
-      }
-    },
-    listSnapshots: async () =>
-      (await data.snapshots.listSnapshots()).map(
-        ({ kind, createdAt }) => `${kind} ${createdAt.slice(0, 10)}`,
-      ),
-  };
+async function listCopiedIds(phone) {
+  return (await phone.loadLocalLedgers()).map(listCustomerIds);
 }
 
-test('a snapshot is a backup of the ledger', async () => {
-  const { saveOnDays, directory } = await openData();
+async function loadLatestSnapshot(phone) {
+  return (await phone.loadLocalLedgers())[0];
+}
 
-  await saveOnDays('2027-01-10');
+describe('the automatic copy', () => {
+  test('holds 300 customers that were pasted after the first copy of the day', async () => {
+    const phone = await startPhone('a');
+    await phone.waitMinutes(1);
 
-  expect([...directory.texts.values()].map(readBackup)).toEqual([LEDGER]);
-});
+    await phone.addCustomers(...Array.from({ length: 300 }, (_, index) => `pasted${index}`));
+    await phone.waitMinutes(5);
 
-test('at most one snapshot is saved a day', async () => {
-  const { saveOnDays, listSnapshots } = await openData();
-
-  await saveOnDays('2027-01-10', '2027-01-10');
-
-  expect(await listSnapshots()).toEqual(['daily 2027-01-10']);
-});
-
-test('the latest three daily snapshots are kept', async () => {
-  const { saveOnDays, listSnapshots } = await openData();
-
-  await saveOnDays('2027-01-10', '2027-01-11', '2027-01-12', '2027-01-13');
-
-  expect(await listSnapshots()).toEqual([
-    'daily 2027-01-13',
-    'daily 2027-01-12',
-    'daily 2027-01-11',
-  ]);
-});
-
-test('a new snapshot is listed before three that a wrong clock dated later', async () => {
-  const { saveOnDays, listSnapshots } = await openData();
-
-  await saveOnDays('2099-01-01', '2099-01-02', '2099-01-03', '2027-01-10');
-
-  expect((await listSnapshots())[0]).toBe('daily 2027-01-10');
-});
-
-test('an empty ledger is never saved', async () => {
-  const { saveOnDays, listSnapshots } = await openData(EMPTY_LEDGER);
-
-  await saveOnDays('2027-01-10');
-
-  expect(await listSnapshots()).toEqual([]);
-});
-
-test('a write that fails halfway leaves only the earlier snapshots', async () => {
-  const { saveOnDays, directory } = await openData();
-  await saveOnDays('2027-01-10');
-  const textsBefore = new Map(directory.texts);
-  const appendToFile = directory.appendToFile.bind(directory);
-  jest.spyOn(directory, 'appendToFile').mockImplementation((fileName, text) => {
-    if (text.includes('debtEntries')) throw new Error('ENOSPC');
-    appendToFile(fileName, text);
+    expect(listCustomerIds(await loadLatestSnapshot(phone))).toHaveLength(301);
   });
 
-  await expect(saveOnDays('2027-01-11')).rejects.toThrow('ENOSPC');
+  test('is not postponed by changes that keep coming', async () => {
+    const phone = await startPhone('a');
+    await phone.waitMinutes(1);
 
-  expect(directory.texts).toEqual(textsBefore);
+    for (const id of ['b', 'c', 'd']) {
+      await phone.addCustomers(id);
+      await jest.advanceTimersByTimeAsync(2_000);
+    }
+
+    expect(listCustomerIds(await loadLatestSnapshot(phone))).toEqual(['a', 'b', 'c']);
+  });
+
+  test('of a ledger of 200,000 records starts within 4 minutes', async () => {
+    const phone = await startPhone();
+    await phone.waitMinutes(1);
+    const saveDaily = jest.spyOn(phone.data.snapshots, 'saveDaily').mockResolvedValue();
+
+    await phone.data.session.replaceLedger((ledger) => ({
+      ...ledger,
+      customers: new Map([['', { size: 200_000, values: () => [] }]]),
+    }));
+    await phone.waitMinutes(4);
+
+    expect(saveDaily).toHaveBeenCalledTimes(1);
+  });
+
+  test('holds a bank account that is the only change', async () => {
+    const phone = await startPhone();
+    const bankAccount = { bankBin: '970403', accountNumber: '0011012345678', holderName: 'BA' };
+
+    await phone.commitChanges([
+      putSettings({ ...phone.data.session.getLedger().settings, bankAccount }),
+    ]);
+    await phone.waitMinutes(5);
+
+    expect((await loadLatestSnapshot(phone)).settings.bankAccount).toEqual(bankAccount);
+  });
+
+  test('follows the deletion of the last customer', async () => {
+    const phone = await startPhone('a');
+    await phone.waitMinutes(5);
+
+    await phone.commitChanges([deleteRecord('customers', { id: 'a' })]);
+    await phone.waitMinutes(5);
+
+    expect(await listCopiedIds(phone)).toEqual([[], ['a']]);
+  });
+
+  test('is made after a start when the process ended before it', async () => {
+    const phone = await startPhone('a');
+
+    await phone.start();
+    await phone.waitMinutes(1);
+
+    expect(await listCopiedIds(phone)).toEqual([['a']]);
+  });
+
+  test('is not repeated on a later day without a change', async () => {
+    const phone = await startPhone('a');
+    await phone.waitMinutes(5);
+
+    phone.moveClock(1);
+    await phone.start();
+    await phone.waitMinutes(5);
+
+    expect(await listCopiedIds(phone)).toEqual([['a']]);
+  });
+
+  test('is not made of a ledger that was never used', async () => {
+    const phone = await startPhone();
+
+    await phone.waitMinutes(5);
+
+    expect(phone.snapshotDirectory.texts.size).toBe(0);
+  });
+
+  test('does not delay a save while it hangs', async () => {
+    const phone = await startPhone('a');
+    phone.snapshotDirectory.listFileNames = () => new Promise(() => undefined);
+    await phone.waitMinutes(1);
+
+    await phone.commitChanges([putCustomer('b')]);
+
+    expect(phone.getCustomerIds()).toEqual(['a', 'b']);
+  });
+
+  test('ignores the partial file of a crashed write', async () => {
+    const phone = await startPhone('a');
+    phone.snapshotDirectory.texts.set('partial.tmp', '{"app":');
+
+    await phone.waitMinutes(5);
+
+    expect(await listCopiedIds(phone)).toEqual([['a']]);
+  });
 });
 
-test('the partial file of a crashed write does not corrupt the next snapshot', async () => {
-  const { saveOnDays, directory } = await openData(
-    LEDGER,
-    new MemorySnapshotDirectory(new Map([['partial.tmp', '{"app":']])),
-  );
-
-  await saveOnDays('2027-01-10');
-
-  expect([...directory.texts.values()].map(readBackup)).toEqual([LEDGER]);
-});
-
-test('a snapshot excluded from the rotation outlives three newer ones', async () => {
-  const { saveOnDays, snapshots, listSnapshots } = await openData();
-  await saveOnDays('2027-01-10');
-  snapshots.excludeFromRotation((await snapshots.listSnapshots())[0]);
-
-  await saveOnDays('2027-01-11', '2027-01-12', '2027-01-13', '2027-01-14');
-
-  expect(await listSnapshots()).toContain('kept 2027-01-10');
-});
-
-test('a restore keeps one snapshot, of the data before the latest restore', async () => {
-  const { data, setDay, directory } = await openData();
-  await restoreLedger(data, OTHER_LEDGER);
-  setDay('2027-01-11');
-
-  await restoreLedger(data, LEDGER);
-
-  expect(
-    [...directory.texts.values()].map((text) =>
-      listRecords(readBackup(text).customers).map(({ id }) => id),
-    ),
-  ).toEqual([['other']]);
-});
-
-test('a failed restore keeps the snapshot from before the previous restore', async () => {
-  const { data, store, setDay, listSnapshots } = await openData();
-  await restoreLedger(data, OTHER_LEDGER);
-  setDay('2027-01-11');
-  store.isWriteFailing = true;
-
-  await expect(restoreLedger(data, LEDGER)).rejects.toThrow();
-
-  expect(await listSnapshots()).toContain('beforeRestore 2027-01-10');
-});
-
-test('restoring an older backup does not lower nextOrderNumber', async () => {
-  const { data, session } = await openData();
-
-  await restoreLedger(data, OTHER_LEDGER);
-
-  expect(session.getLedger().settings.nextOrderNumber).toBe(50);
-});
-
-test('deleteAllData removes the snapshots and the cache before the ledger', async () => {
-  const { data, store, saveOnDays, directory } = await openData();
-  await saveOnDays('2027-01-10');
-  const files = { clearCache: jest.fn() };
-  store.isWriteFailing = true;
-
-  await expect(deleteAllData(data, files)).rejects.toThrow();
-
-  expect([directory.texts.size, files.clearCache.mock.calls.length]).toEqual([0, 1]);
-});
-
-test('a snapshot requested during deleteAllData does not bring the data back', async () => {
-  const { data, saveOnDays, listSnapshots } = await openData();
-
-  await Promise.all([deleteAllData(data, { clearCache: jest.fn() }), saveOnDays('2027-01-10')]);
-
-  expect(await listSnapshots()).toEqual([]);
-});
-
-test('an empty store beside a snapshot opens with the problem "emptied"', async () => {
-  const { saveOnDays, directory } = await openData();
-  await saveOnDays('2027-01-10');
-
-  expect((await openData(null, directory)).problem).toBe('emptied');
-});
-
-describe('scheduleSnapshots', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
-  async function scheduleOnNextDay() {
-    const opened = await openData();
-    await opened.saveOnDays('2027-01-10');
-    opened.setDay('2027-01-11');
-    scheduleSnapshots(opened.session, opened.snapshots);
-    return opened;
+describe('when the automatic copy fails', () => {
+  async function failSecondCopy() {
+    const phone = await startPhone('a');
+    await phone.waitMinutes(5);
+    const repair = failMethod(phone.snapshotDirectory, 'renameFile');
+    await phone.addCustomers('b');
+    await phone.waitMinutes(5);
+    return { phone, repair };
   }
 
-  test('saves nothing when the data has not changed since the last snapshot', async () => {
-    const { listSnapshots } = await scheduleOnNextDay();
+  test('only the earlier file is on disk', async () => {
+    const { phone } = await failSecondCopy();
 
-    await jest.runAllTimersAsync();
-
-    expect(await listSnapshots()).toEqual(['daily 2027-01-10']);
+    expect([...phone.snapshotDirectory.texts.keys()]).toEqual([
+      expect.stringMatching(/^daily\.1\./),
+    ]);
   });
 
-  test('saves after a change', async () => {
-    const { session, listSnapshots } = await scheduleOnNextDay();
+  test('the failure is reported', async () => {
+    const { phone } = await failSecondCopy();
 
-    await session.execute(updateSettings, { shopName: 'Cô Ba' });
-    await jest.runAllTimersAsync();
-
-    expect(await listSnapshots()).toEqual(['daily 2027-01-11', 'daily 2027-01-10']);
+    expect(phone.data.snapshots.isFailing()).toBe(true);
   });
 
-  test('waits until the owner has stopped making changes', async () => {
-    const { session, listSnapshots } = await scheduleOnNextDay();
+  test('it is retried without another change, which ends the report', async () => {
+    const { phone, repair } = await failSecondCopy();
 
-    await jest.advanceTimersByTimeAsync(2_000);
-    await session.execute(updateSettings, { shopName: 'Cô Ba' });
-    await jest.advanceTimersByTimeAsync(2_000);
+    repair();
+    await phone.waitMinutes(1);
 
-    expect(await listSnapshots()).toEqual(['daily 2027-01-10']);
+    expect([(await listCopiedIds(phone))[0], phone.data.snapshots.isFailing()]).toEqual([
+      ['a', 'b'],
+      false,
+    ]);
+  });
+});
+
+describe('rotation', () => {
+  test('keeps the latest two snapshots and the last of each of three days', async () => {
+    const phone = await startPhone();
+
+    for (const ids of ['ab', 'cd', 'ef', 'ghi']) {
+      phone.moveClock(1);
+      for (const id of ids) {
+        await phone.addCustomers(id);
+        await phone.waitMinutes(5);
+      }
+    }
+
+    expect((await listCopiedIds(phone)).map((ids) => ids.at(-1))).toEqual(['i', 'h', 'f', 'd']);
   });
 
-  test('saves at a start after a restore, although the restored records are old', async () => {
-    const { data, session, snapshots, saveOnDays, setDay, listSnapshots } = await openData();
-    await saveOnDays('2027-01-10');
-    setDay('2027-01-11');
-    await restoreLedger(data, OTHER_LEDGER);
+  async function replaceLedger() {
+    const phone = await startPhone('replaced');
+    await phone.waitMinutes(5);
+    await phone.restore(createLedgerWithIds('restored'));
+    return phone;
+  }
 
-    scheduleSnapshots(session, snapshots);
-    await jest.runAllTimersAsync();
-
-    expect(await listSnapshots()).toContain('daily 2027-01-11');
+  test('keeps one copy of a replaced ledger, not two of the same version', async () => {
+    expect(await listCopiedIds(await replaceLedger())).toEqual([['restored'], ['replaced']]);
   });
 
-  test('saves at start when records are newer than the last snapshot', async () => {
-    const { session, snapshots, listSnapshots } = await openData();
+  test.each([
+    [31, true],
+    [32, false],
+  ])('after %i days of use, keeping a replaced ledger is %s', async (dayCount, isKept) => {
+    const phone = await replaceLedger();
 
-    scheduleSnapshots(session, snapshots);
-    await jest.runAllTimersAsync();
+    await phone.useForDays(dayCount);
 
-    expect(await listSnapshots()).toEqual(['daily 2027-01-10']);
+    expect((await listCopiedIds(phone)).flat().includes('replaced')).toBe(isKept);
+  });
+
+  test('keeps a replaced ledger when the clock jumps a year ahead', async () => {
+    const phone = await replaceLedger();
+
+    phone.moveClock(365);
+    await phone.useForDays(4);
+
+    expect(await listCopiedIds(phone)).toContainEqual(['replaced']);
+  });
+
+  test('never removes a format 1 snapshot that was promised until delete-all', async () => {
+    const phone = await startPhone();
+    phone.snapshotDirectory.texts.set('kept-1799000000000.json', BACKUP_V1_TEXT);
+
+    await phone.useForDays(40);
+
+    expect(await listCopiedIds(phone)).toContainEqual(['c1', 'c2']);
   });
 });

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { MemoryLedgerStore } from '../../dev/standIns/MemoryLedgerStore';
 import { deleteRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { INITIAL_VERSION } from '../../src/storage/LedgerVersion';
 import { PagedLedgerStore } from '../../src/storage/PagedLedgerStore';
 import { BACKENDS } from '../support/backends';
 import { ledgerArbitrary } from '../support/ledgerArbitrary';
@@ -75,8 +76,8 @@ describe.each([
     await fc.assert(
       fc.asyncProperty(ledgerArbitrary, ledgerArbitrary, async (first, second) => {
         const { store, reopen } = await openSubject();
-        await store.replaceAll(first);
-        await store.replaceAll(second);
+        await store.replaceAll(first, INITIAL_VERSION);
+        await store.replaceAll(second, INITIAL_VERSION);
         await store.compact(second);
 
         expect((await reopen()).ledger).toStrictEqual(second);

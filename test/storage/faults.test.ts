@@ -6,6 +6,7 @@ import { addCustomers } from '../../src/domain/debts/customerCommands';
 import { applyChanges } from '../../src/domain/ledger/applyChanges';
 import { deleteRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { INITIAL_VERSION } from '../../src/storage/LedgerVersion';
 import { BACKENDS } from '../support/backends';
 import { createContext } from '../support/records';
 import {
@@ -29,11 +30,11 @@ const PAPER_CHANGES = addCustomers(STORED_LEDGER, Array(1_000).fill(PAPER_ROW), 
 
 function createCommit(ledger, changes) {
   const nextLedger = applyChanges(ledger, changes);
-  return { nextLedger, write: (store) => store.commit(changes, nextLedger) };
+  return { nextLedger, write: (store) => store.commit(changes, nextLedger, INITIAL_VERSION) };
 }
 
 function createReplacement(nextLedger) {
-  return { nextLedger, write: (store) => store.replaceAll(nextLedger) };
+  return { nextLedger, write: (store) => store.replaceAll(nextLedger, INITIAL_VERSION) };
 }
 
 const OPERATIONS = {

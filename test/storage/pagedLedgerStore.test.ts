@@ -2,6 +2,7 @@ import { MemoryKeyValueStorage } from '../../dev/standIns/MemoryKeyValueStorage'
 import { deleteRecord, putRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import { countRecords } from '../../src/domain/ledger/records';
+import { INITIAL_VERSION } from '../../src/storage/LedgerVersion';
 import { PagedLedgerStore } from '../../src/storage/PagedLedgerStore';
 import { AndroidBackend } from '../support/backends';
 import { createCustomer, createDebt, createLedger } from '../support/records';
@@ -91,7 +92,9 @@ test('a replace-all that fills the disk frees its pages, so that a commit still 
   const ledger = createLedgerOfPages(2);
   const store = await createStore(backend, ledger);
   backend.capacity = backend.getUsedLength() + 34_000;
-  await expect(store.replaceAll(createLedgerOfPages(3))).rejects.toThrow('SQLITE_FULL');
+  await expect(store.replaceAll(createLedgerOfPages(3), INITIAL_VERSION)).rejects.toThrow(
+    'SQLITE_FULL',
+  );
 
   const nextLedger = await commitChanges(store, ledger, [putCustomer('new')]);
 
@@ -100,6 +103,7 @@ test('a replace-all that fills the disk frees its pages, so that a commit still 
 
 describe.each([
   ['a gap in the pages', 'unreadable', (values) => values.delete('page/2/1')],
+  ['a lost last page of its base', 'unreadable', (values) => values.delete('page/2/2')],
   ['an unparsable page', 'unreadable', (values) => values.set('page/2/1', '[{"type"')],
   ['a change without a tag', 'unreadable', (values) => values.set('page/2/1', '[{}]')],
   ['pages without a head', 'unreadable', (values) => values.delete('head')],
@@ -144,6 +148,18 @@ describe.each([
     expect(storage.values).toEqual(valuesBefore);
   });
 
+  if (status === 'newerFormat') {
+    test('is not overwritten by replaceAll', async () => {
+      const storage = await createDamagedStorage();
+      const valuesBefore = new Map(storage.values);
+
+      await expect(createStore(storage, createLedgerOfPages(1))).rejects.toThrow('newer format');
+
+      expect(storage.values).toEqual(valuesBefore);
+    });
+    return;
+  }
+
   test('recovers through replaceAll', async () => {
     const storage = await createDamagedStorage();
 
@@ -151,16 +167,133 @@ describe.each([
 
     expect(await reopenLedger(storage)).toEqual(createLedgerOfPages(1, 'recovered'));
   });
+
+  test('keeps its pages through the recovery and a later replaceAll', async () => {
+    const storage = await createDamagedStorage();
+    await createStore(storage, createLedgerOfPages(1, 'recovered'));
+
+    await createStore(storage, EMPTY_LEDGER);
+
+    expect(storage.values.get('page/2/0')).toContain('customer0');
+  });
 });
 
-test('an interrupted recovery removes none of the damaged pages', async () => {
+test('an interrupted recovery leaves exactly the damaged pages', async () => {
   const backend = new AndroidBackend();
   await createStore(backend, createLedgerOfPages(2));
   backend.rows.delete('head');
   const store = await createStore(backend);
+  // Steps 0 and 1 survey the store, and step 2 writes the first page.
   backend.faults.schedule(3, 'error');
 
-  await expect(store.replaceAll(createLedgerOfPages(2, 'recovered'))).rejects.toThrow();
+  await expect(
+    store.replaceAll(createLedgerOfPages(2, 'recovered'), INITIAL_VERSION),
+  ).rejects.toThrow();
 
-  expect([...backend.rows.keys()]).toEqual(['page/2/0', 'page/2/1', 'page/3/0']);
+  expect([...backend.rows.keys()]).toEqual(['page/2/0', 'page/2/1']);
+});
+
+test('a newer store that failed to be read is not overwritten by a recovery', async () => {
+  const backend = new AndroidBackend();
+  backend.rows.set('head', '{"formatVersion":3}');
+  [0, 1, 2].forEach((stepOffset) => backend.faults.schedule(stepOffset, 'error'));
+
+  await expect(createStore(backend, EMPTY_LEDGER)).rejects.toThrow('formatVersion 3');
+
+  expect([...backend.rows]).toEqual([['head', '{"formatVersion":3}']]);
+});
+
+test('open retries a read that failed', async () => {
+  const backend = new AndroidBackend();
+  await createStore(backend, createLedgerOfPages(1));
+  backend.faults.schedule(2, 'error');
+
+  expect((await new PagedLedgerStore(backend).open()).status).toBe('opened');
+});
+
+test('an open that ends after its retry does not make a commit overwrite another', async () => {
+  const storage = new MemoryKeyValueStorage();
+  let ledger = createLedger({ customers: [createCustomer()] });
+  await createStore(storage, ledger);
+  const firstPages = await storage.multiGet(['page/2/0']);
+  let resolveRead;
+  const readStarted = new Promise((resolveStart) =>
+    jest.spyOn(storage, 'multiGet').mockImplementationOnce(() => {
+      resolveStart();
+      return new Promise((resolve) => (resolveRead = resolve));
+    }),
+  );
+  const store = new PagedLedgerStore(storage);
+  const hungOpen = store.open();
+  await readStarted;
+  await store.open();
+  ledger = await commitChanges(store, ledger, [putCustomer('a')]);
+
+  resolveRead(firstPages);
+  await hungOpen;
+  ledger = await commitChanges(store, ledger, [putCustomer('b')]);
+
+  expect(await reopenLedger(storage)).toEqual(ledger);
+});
+
+test('compaction keeps the version', async () => {
+  const storage = new MemoryKeyValueStorage();
+  const store = await createStore(storage);
+  const version = { lineageId: 'a', revision: 7 };
+  const changes = Array(9).fill(putCustomer('a'));
+
+  await store.compact(await commitChanges(store, EMPTY_LEDGER, changes, version));
+
+  expect([storage.values.has('page/2/0'), (await store.open()).version]).toEqual([true, version]);
+});
+
+test('compaction removes the pages that an interrupted replace-all left', async () => {
+  const storage = new MemoryKeyValueStorage();
+  const ledger = createLedgerOfPages(1);
+  await createStore(storage, ledger);
+  storage.values.set('page/3/0', '[]');
+
+  await (await createStore(storage)).compact(ledger);
+
+  expect([...storage.values.keys()]).toEqual(['head', 'page/2/0']);
+});
+
+describe('when each page takes 30 ms', () => {
+  /** Returns the highest number of pages that `run` handles without a pause. */
+  async function countPagesPerSlice(target, methodName, run) {
+    const pageCounts = [0];
+    let time = 0;
+    const method = target[methodName].bind(target);
+    const realSetTimeout = setTimeout;
+    jest.spyOn(Date, 'now').mockImplementation(() => time);
+    jest.spyOn(target, methodName).mockImplementation((...parameters) => {
+      if (parameters.some((text) => text.includes('customers'))) {
+        time += 30;
+        pageCounts[pageCounts.length - 1]++;
+      }
+      return method(...parameters);
+    });
+    jest.spyOn(globalThis, 'setTimeout').mockImplementation((callback) => {
+      pageCounts.push(0);
+      return realSetTimeout(callback);
+    });
+    await run();
+    return Math.max(...pageCounts);
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('open pauses after each page', async () => {
+    const storage = new MemoryKeyValueStorage();
+    await createStore(storage, createLedgerOfPages(4));
+
+    expect(await countPagesPerSlice(JSON, 'parse', () => createStore(storage))).toBe(1);
+  });
+
+  test('replaceAll pauses after each page', async () => {
+    const storage = new MemoryKeyValueStorage();
+    const writeLedger = () => createStore(storage, createLedgerOfPages(4));
+
+    expect(await countPagesPerSlice(storage, 'setItem', writeLedger)).toBe(1);
+  });
 });

@@ -1,5 +1,6 @@
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import { listRecords } from '../../src/domain/ledger/records';
+import { INITIAL_VERSION } from '../../src/storage/LedgerVersion';
 import { IosBackend } from '../support/backends';
 import {
   commitChanges,
@@ -67,9 +68,11 @@ test('rule 4: pages of a failed replace-all do not join the next one', async () 
   const store = await createStore(backend, createLedgerOfPages(1));
   // Step 0 lists the keys, and steps 1 to 6 write three pages. Step 7 writes the head.
   backend.faults.schedule(7, 'error');
-  await expect(store.replaceAll(createLedgerOfPages(3, 'rejected'))).rejects.toThrow();
+  await expect(
+    store.replaceAll(createLedgerOfPages(3, 'rejected'), INITIAL_VERSION),
+  ).rejects.toThrow();
 
-  await store.replaceAll(createLedgerOfPages(1, 'accepted'));
+  await store.replaceAll(createLedgerOfPages(1, 'accepted'), INITIAL_VERSION);
 
   expect(await reopenLedger(backend)).toEqual(createLedgerOfPages(1, 'accepted'));
 });

@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { createContactStandIn, SAMPLE_CONTACT } from '../../dev/standIns/contacts';
+import { MemoryBackupDirectory } from '../../dev/standIns/MemoryBackupDirectory';
 import { MemoryCache } from '../../dev/standIns/MemoryCache';
 import { MemoryKeyValueStorage } from '../../dev/standIns/MemoryKeyValueStorage';
 import { MemorySnapshotDirectory } from '../../dev/standIns/MemorySnapshotDirectory';
@@ -36,6 +37,7 @@ export async function renderApp({
     ledgerStore: new PagedLedgerStore(backend),
     snapshotDirectory: new MemorySnapshotDirectory(),
     deviceStorage: new MemoryKeyValueStorage(),
+    backupDirectory: new MemoryBackupDirectory(),
     files: {
       createCacheFile: cache.createCacheFile,
       clearCache: cache.clearCache,

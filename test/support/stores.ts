@@ -1,6 +1,7 @@
 import { applyChanges } from '../../src/domain/ledger/applyChanges';
 import { putRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { INITIAL_VERSION } from '../../src/storage/LedgerVersion';
 import { PagedLedgerStore } from '../../src/storage/PagedLedgerStore';
 import { createCustomer, createLedger } from './records';
 
@@ -8,7 +9,7 @@ import { createCustomer, createLedger } from './records';
 export async function createStore(backend, ledger) {
   const store = new PagedLedgerStore(backend);
   await store.open();
-  if (ledger) await store.replaceAll(ledger);
+  if (ledger) await store.replaceAll(ledger, INITIAL_VERSION);
   return store;
 }
 
@@ -22,9 +23,9 @@ export async function reopenLedger(backend) {
 }
 
 /** Returns the ledger after the commit. */
-export async function commitChanges(store, ledger, changes) {
+export async function commitChanges(store, ledger, changes, version = INITIAL_VERSION) {
   const nextLedger = applyChanges(ledger, changes);
-  await store.commit(changes, nextLedger);
+  await store.commit(changes, nextLedger, version);
   return nextLedger;
 }
 

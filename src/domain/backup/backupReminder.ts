@@ -1,18 +1,22 @@
 import { countDaysBetween, getDay, type Day, type Instant } from '../calendar';
 import { listRecords } from '../ledger/records';
-import { hasChangedSince } from '../ledger/statistics';
-import type { Ledger } from '../ledger/types';
-import { listOrders } from '../orders/lookup';
+import { updateSettings } from '../ledger/settings';
+import { hasRecords } from '../ledger/statistics';
+import type { Ledger, LedgerChange } from '../ledger/types';
 
 const REMINDER_INTERVAL_DAYS = 7;
 
-function findFirstUse(ledger: Ledger): Instant | undefined {
-  const oldestOrder = listOrders(ledger.orders).at(-1);
-  const records = [...listRecords(ledger.customers), ...(oldestOrder ? [oldestOrder] : [])];
-  return records.reduce<Instant | undefined>(
-    (first, { createdAt }) => (first === undefined || createdAt < first ? createdAt : first),
-    undefined,
-  );
+/** A backup file that went to the share sheet, which does not report whether it was sent. */
+export interface SharedBackup {
+  readonly exportedAt: Instant;
+  readonly revision: number;
+}
+
+interface Usage {
+  readonly today: Day;
+  readonly revision: number;
+  /** When this installation first held a record. */
+  readonly firstUsedAt: Instant | undefined;
 }
 
 function isRecent(instant: Instant | undefined, today: Day): boolean {
@@ -21,13 +25,24 @@ function isRecent(instant: Instant | undefined, today: Day): boolean {
   return Math.abs(countDaysBetween(getDay(instant), today)) < REMINDER_INTERVAL_DAYS;
 }
 
-/** Due when records have changed and no backup or dismissal falls within the last seven days. */
-export function isBackupReminderDue(ledger: Ledger, today: Day): boolean {
-  const { lastBackupAt, backupReminderDismissedAt } = ledger.settings;
-  if (isRecent(backupReminderDismissedAt, today) || isRecent(lastBackupAt, today)) return false;
-  if (lastBackupAt !== undefined) {
-    return getDay(lastBackupAt) > today || hasChangedSince(ledger, lastBackupAt);
-  }
-  const firstUse = findFirstUse(ledger);
-  return firstUse !== undefined && !isRecent(firstUse, today);
+/** A customer dates a ledger that is older than `firstUsedAt`. An imported order's date does not. */
+function isPastFirstWeek(ledger: Ledger, { today, firstUsedAt }: Usage): boolean {
+  if (firstUsedAt !== undefined && !isRecent(firstUsedAt, today)) return true;
+  return listRecords(ledger.customers).some(({ createdAt }) => !isRecent(createdAt, today));
+}
+
+/** Due when the ledger has changed and no backup or dismissal falls within the last seven days. */
+export function isBackupReminderDue(ledger: Ledger, usage: Usage): boolean {
+  const { lastBackupAt, lastBackupRevision, backupReminderDismissedAt } = ledger.settings;
+  const isMuted = [lastBackupAt, backupReminderDismissedAt].some((at) => isRecent(at, usage.today));
+  if (isMuted || !hasRecords(ledger)) return false;
+  if (lastBackupAt === undefined) return isPastFirstWeek(ledger, usage);
+  return usage.revision !== lastBackupRevision;
+}
+
+/** Records the owner's word that the file was sent. */
+export function confirmBackup(ledger: Ledger, backup: SharedBackup): LedgerChange[] {
+  // This commit takes the next revision itself, and is no change to back up.
+  const lastBackupRevision = backup.revision + 1;
+  return updateSettings(ledger, { lastBackupAt: backup.exportedAt, lastBackupRevision });
 }

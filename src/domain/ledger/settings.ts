@@ -25,6 +25,8 @@ export interface Settings {
   readonly lastCourier?: string;
   readonly reminderTemplate?: string;
   readonly lastBackupAt?: Instant;
+  /** The store's revision at which the last backup was still up to date. */
+  readonly lastBackupRevision?: number;
   readonly backupReminderDismissedAt?: Instant;
 }
 

@@ -41,5 +41,6 @@ export const SETTINGS_FIELDS: FieldRules<Settings> = {
   lastCourier: allowAbsent(isName),
   reminderTemplate: allowAbsent(requireText(2 * MAX_TEXT_LENGTH)),
   lastBackupAt: allowAbsent(isInstant),
+  lastBackupRevision: allowAbsent(requireInteger(0, Number.MAX_SAFE_INTEGER)),
   backupReminderDismissedAt: allowAbsent(isInstant),
 };

@@ -1,32 +1,25 @@
-import type { Instant } from '../calendar';
-import { memoizeByReference } from '../memoizeByReference';
 import { sumAmounts } from '../money';
 import { COLLECTION_NAMES } from './collections';
 import { countRecords } from './records';
-import type { Collection, Ledger, RecordGroup } from './types';
-
-interface Dated {
-  readonly createdAt: Instant;
-  readonly updatedAt?: Instant;
-}
+import { DEFAULT_SETTINGS, type Settings } from './settings';
+import type { Ledger } from './types';
 
 /** Settings are not counted. */
 export function countAllRecords(ledger: Ledger): number {
   return sumAmounts(COLLECTION_NAMES, (name) => countRecords(ledger[name]));
 }
 
-const getLatestChange = memoizeByReference((group: RecordGroup<Dated>): Instant => {
-  let latest = '';
-  group.forEach(({ createdAt, updatedAt = createdAt }) => {
-    if (updatedAt > latest) latest = updatedAt;
-  });
-  return latest;
-});
+export function hasRecords(ledger: Ledger): boolean {
+  return COLLECTION_NAMES.some((name) => ledger[name].size > 0);
+}
 
-/** Tells whether a record that still exists was created or edited after `instant`. */
-export function hasChangedSince(ledger: Ledger, instant: Instant): boolean {
-  return COLLECTION_NAMES.some((name) => {
-    const groups: Collection<Dated> = ledger[name];
-    return [...groups.values()].some((group) => getLatestChange(group) > instant);
-  });
+/** Tells whether the ledger holds nothing that the owner entered, not even a setting. */
+export function isBlankLedger(ledger: Ledger): boolean {
+  const { nextOrderNumber, ...settings } = ledger.settings;
+  return (
+    !hasRecords(ledger) &&
+    Object.entries(settings).every(
+      ([name, value]) => value === DEFAULT_SETTINGS[name as keyof Settings],
+    )
+  );
 }

@@ -8,12 +8,13 @@ import { Sheet } from '../../components/sheets/Sheet';
 import { useCloseSheet } from '../../components/sheets/SheetProvider';
 import { useShowToast } from '../../components/Toast';
 import { foldText } from '../../domain/search';
+import { UserFacingError } from '../../domain/UserFacingError';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useLedger';
 import { useServices } from '../../hooks/useServices';
 import { deleteAllData } from '../../state/replaceData';
 
-export function DeleteAllSheet(): ReactElement {
+export function DeleteAllSheet({ onDeleted }: { onDeleted: () => void }): ReactElement {
   const { t } = useTranslation();
   const data = useAppData();
   const { files } = useServices();
@@ -24,7 +25,9 @@ export function DeleteAllSheet(): ReactElement {
   const isConfirmed = foldText(text) === foldText(t('settings.deleteAll.word'));
 
   async function deleteAll(): Promise<void> {
-    await deleteAllData(data, files);
+    const result = await deleteAllData(data, files);
+    onDeleted();
+    if (result === 'incomplete') throw new UserFacingError('settings.deleteAll.incomplete');
     close();
     showToast({ message: t('settings.deleteAll.done') });
   }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { expo as appConfig } from '../../../app.json';
 import { Caption } from '../../components/AppText';
@@ -9,45 +10,31 @@ import { MenuRow } from '../../components/MenuRow';
 import { FormLayout } from '../../components/screen/FormLayout';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useOpenSheet } from '../../components/sheets/SheetProvider';
-import { formatDate, getDay } from '../../domain/calendar';
+import { formatDate } from '../../domain/calendar';
 import { formatBankAccount } from '../../domain/debts/bank/banks';
 import { THEME_PREFERENCES, updateSettings } from '../../domain/ledger/settings';
 import { getCurrentTaxYear } from '../../domain/tax/period';
 import { getTaxRuleSet } from '../../domain/tax/ruleSets';
-import { formatElapsedDays } from '../../formatters/dateFormat';
-import { useBackup } from '../../hooks/useBackup';
 import { useCommand } from '../../hooks/useCommand';
 import { useLedgerValue } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
 import { BankAccountSheet } from '../payments/BankAccountSheet';
 import { TabHeader } from '../shared/TabHeader';
-import { DeleteAllSheet } from './DeleteAllSheet';
-import { useRestoreFromFile } from './restore/useRestoreFromFile';
-import { useSnapshotList } from './restore/useSnapshotList';
+import { DataSection } from './DataSection';
 import { ShopNameSheet } from './ShopNameSheet';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { shopName, theme, bankAccount, lastBackupAt } = useLedgerValue(
-    (ledger) => ledger.settings,
-  );
+  const { shopName, theme, bankAccount } = useLedgerValue((ledger) => ledger.settings);
   const today = useToday();
   const openSheet = useOpenSheet();
   const { execute } = useCommand();
-  const { createBackup, isBackingUp } = useBackup();
-  const restoreFromFile = useRestoreFromFile();
-  const openSnapshotList = useSnapshotList();
 
   const ruleSet = getTaxRuleSet(getCurrentTaxYear(today));
   const ruleVersion = t('settings.taxRules.version', {
     version: ruleSet.version,
     date: formatDate(ruleSet.effectiveFrom),
   });
-  const lastBackup = lastBackupAt
-    ? t('settings.backup.last', {
-        time: formatElapsedDays(getDay(lastBackupAt), today).toLowerCase(),
-      })
-    : t('settings.backup.never');
 
   return (
     <FormLayout header={<TabHeader title={t('common.tabs.settings')} />}>
@@ -76,33 +63,7 @@ export function SettingsScreen(): ReactElement {
           getLabel={(value) => t(`settings.theme.${value}`)}
         />
       </Field>
-      <Field label={t('settings.data')}>
-        <Card>
-          <MenuRow
-            icon="tray-arrow-up"
-            title={t('settings.backup.title')}
-            subtitle={isBackingUp ? t('settings.backup.creating') : lastBackup}
-            onPress={createBackup}
-          />
-          <MenuRow
-            icon="tray-arrow-down"
-            title={t('settings.restore.title')}
-            onPress={restoreFromFile}
-          />
-          <MenuRow
-            icon="history"
-            title={t('settings.snapshots.title')}
-            subtitle={t('settings.snapshots.subtitle')}
-            onPress={openSnapshotList}
-          />
-          <MenuRow
-            icon="trash-can-outline"
-            tone="danger"
-            title={t('settings.deleteAll.title')}
-            onPress={() => openSheet(<DeleteAllSheet />)}
-          />
-        </Card>
-      </Field>
+      <DataSection />
       <Card>
         <MenuRow
           icon="scale-balance"
@@ -114,6 +75,9 @@ export function SettingsScreen(): ReactElement {
           }
         />
       </Card>
+      <Caption align="center">
+        {t(Platform.OS === 'ios' ? 'settings.lostPhone.ios' : 'settings.lostPhone.android')}
+      </Caption>
       <Caption align="center">{t('settings.about', { version: appConfig.version })}</Caption>
     </FormLayout>
   );

@@ -2,106 +2,89 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { MenuRow } from '../../components/MenuRow';
 import { FormLayout } from '../../components/screen/FormLayout';
 import { useConfirm } from '../../components/sheets/ConfirmSheet';
-import { useOpenSheet } from '../../components/sheets/SheetProvider';
-import { formatDate, getDay } from '../../domain/calendar';
-import { EMPTY_LEDGER } from '../../domain/ledger/ledger';
 import { useAction } from '../../hooks/useAction';
-import { useAppData } from '../../hooks/useLedger';
+import { useAppData, useLedger } from '../../hooks/useLedger';
 import type { OpenProblem } from '../../state/openLedger';
 import { restoreLedger } from '../../state/replaceData';
-import type { Snapshot } from '../../state/SnapshotManager';
-import { RestoreSheet } from '../settings/restore/RestoreSheet';
 import { useRestoreFromFile } from '../settings/restore/useRestoreFromFile';
 import { useSnapshotList } from '../settings/restore/useSnapshotList';
+import { RecoveryOffer } from './RecoveryOffer';
 
 interface RecoveryScreenProps {
   readonly problem: OpenProblem;
-  readonly snapshot: Snapshot | undefined;
   /** Opens the store again. */
   readonly onReopen: () => void;
 }
 
-/** Shown in place of the app when the store cannot be used. It writes only at the owner's word. */
-export function RecoveryScreen({ problem, snapshot, onReopen }: RecoveryScreenProps): ReactElement {
+function OtherChoices({ problem, onReopen }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
   const data = useAppData();
-  const openSheet = useOpenSheet();
+  // Empty, unless the store is only behind.
+  const storedLedger = useLedger();
   const confirm = useConfirm();
   const { run, isRunning } = useAction('common.errors.writeFailed');
+  const restoreFromFile = useRestoreFromFile(onReopen);
+  const openSnapshotList = useSnapshotList(onReopen);
+  const choice = problem === 'behind' ? 'keepStored' : 'startEmpty';
 
-  function finishWithoutSnapshot(): void {
-    try {
-      if (snapshot) data.snapshots.excludeFromRotation(snapshot);
-    } catch {
-      // The snapshot stays, under its old name.
-    }
-    onReopen();
-  }
-
-  const restoreFromFile = useRestoreFromFile(finishWithoutSnapshot);
-  const openSnapshotList = useSnapshotList(finishWithoutSnapshot);
-
-  function confirmNewLedger(): void {
+  function confirmStoredLedger(): void {
     confirm({
-      title: t('startup.startNewTitle'),
-      message: t('startup.startNewMessage'),
-      confirmLabel: t('startup.startNewConfirm'),
-      onConfirm: () => run(() => restoreLedger(data, EMPTY_LEDGER).then(finishWithoutSnapshot)),
+      title: t(`startup.${choice}.title`),
+      message: t(`startup.${choice}.message`),
+      confirmLabel: t(`startup.${choice}.confirm`),
+      onConfirm: () => run(() => restoreLedger(data, storedLedger).then(onReopen)),
     });
   }
 
+  return (
+    <>
+      <Card>
+        {problem === 'unreadable' ? (
+          <MenuRow icon="refresh" title={t('common.retry')} onPress={onReopen} />
+        ) : null}
+        <MenuRow icon="history" title={t('startup.otherSnapshots')} onPress={openSnapshotList} />
+        <MenuRow
+          icon="tray-arrow-down"
+          title={t('settings.restore.title')}
+          onPress={restoreFromFile}
+        />
+      </Card>
+      <Button
+        variant="link"
+        label={t(`startup.${choice}.label`)}
+        isLoading={isRunning}
+        onPress={confirmStoredLedger}
+      />
+    </>
+  );
+}
+
+/** Shown in place of the app when the store cannot be used. It writes only at the owner's word. */
+export function RecoveryScreen({ problem, onReopen }: RecoveryScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const title = t(`startup.problems.${problem}.title`);
+  const message = t(`startup.problems.${problem}.message`);
+
   // Data in a newer format is whole, and needs only a newer app.
-  const canReplaceData = problem !== 'newerFormat';
+  if (problem === 'newerFormat') {
+    return (
+      <FormLayout>
+        <EmptyState title={title} message={message}>
+          <Button icon="refresh" label={t('common.retry')} onPress={onReopen} />
+        </EmptyState>
+      </FormLayout>
+    );
+  }
   return (
     <FormLayout>
-      <EmptyState
-        title={t(`startup.problems.${problem}.title`)}
-        message={t(`startup.problems.${problem}.message`)}
-      >
-        {problem === 'emptied' ? null : (
-          <Button icon="refresh" label={t('common.retry')} onPress={onReopen} />
-        )}
-        {canReplaceData && snapshot ? (
-          <Button
-            variant={problem === 'emptied' ? 'primary' : 'secondary'}
-            icon="history"
-            label={t('startup.useSnapshot', { date: formatDate(getDay(snapshot.createdAt)) })}
-            onPress={() =>
-              openSheet(
-                <RestoreSheet
-                  openFile={() => data.snapshots.openSnapshot(snapshot)}
-                  onRestored={onReopen}
-                />,
-              )
-            }
-          />
-        ) : null}
-        {canReplaceData ? (
-          <>
-            <Button
-              variant="secondary"
-              icon="tray-arrow-down"
-              label={t('settings.restore.title')}
-              onPress={restoreFromFile}
-            />
-            {snapshot ? (
-              <Button
-                variant="link"
-                label={t('startup.otherSnapshots')}
-                onPress={openSnapshotList}
-              />
-            ) : null}
-            <Button
-              variant="link"
-              label={t('startup.startNew')}
-              isLoading={isRunning}
-              onPress={confirmNewLedger}
-            />
-          </>
-        ) : null}
+      <EmptyState icon="book-alert-outline" tone="warning" title={title} message={message}>
+        <RecoveryOffer onRestored={onReopen} />
+        <OtherChoices problem={problem} onReopen={onReopen} />
       </EmptyState>
     </FormLayout>
   );

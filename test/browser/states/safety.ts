@@ -8,11 +8,25 @@ function stallFileReads({ page }) {
   });
 }
 
+async function passTimeout({ page }) {
+  await page.getByRole('progressbar').waitFor();
+  await page.clock.fastForward(16_000);
+}
+
 export const STATES = {
+  'start-timeout': ['loading', passTimeout, waitForText('lâu hơn mọi khi')],
+  'start-behind': ['behind', waitForText('Lấy lại bản')],
+  'start-remains': ['unreadable-without-snapshot', waitForText('Lấy lại phần đọc được')],
+  'start-restore': ['emptied', press(/^Lấy lại bản/), waitForText('Khôi phục bản này')],
+  'backup-reminder': ['backup-due', waitForText('Sao lưu ngay')],
+  'backup-question': ['sample', press('Cài đặt', /^Sao lưu ra tệp/), waitForText('Chưa gửi')],
+  'backup-directory': ['sample', press('Cài đặt', /^Tự sao lưu vào thư mục/)],
+  'copies-failing': ['copies-failing', press('Cài đặt'), waitForText('Đang không lưu được')],
+  'backup-directory-revoked': ['copies-failing', press('Cài đặt', /Không còn mở được thư mục/)],
   'start-loading': ['loading', ({ page }) => page.getByRole('progressbar').waitFor()],
-  'start-unreadable': ['unreadable', waitForText('Không mở được sổ')],
+  'start-unreadable': ['unreadable', waitForText('Lấy lại bản')],
   'start-newer-format': ['newer-format', waitForText('Cần cập nhật')],
-  'start-emptied': ['emptied', waitForText('Sổ trên máy bị trống')],
+  'start-emptied': ['emptied', waitForText('Lấy lại bản')],
   'start-crash': ['crash', press('Thêm khách', /^Ngày ghi nợ cũ/), waitForText('trục trặc')],
   'restore-checking': [
     'sample',

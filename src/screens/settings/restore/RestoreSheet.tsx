@@ -7,85 +7,49 @@ import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useCloseSheet } from '../../../components/sheets/SheetProvider';
-import { useShowToast } from '../../../components/Toast';
-import type { ByteSource } from '../../../domain/ByteSource';
-import { formatDate, getDay, getTimeOfDay } from '../../../domain/calendar';
-import { countAllRecords } from '../../../domain/ledger/statistics';
-import type { Ledger } from '../../../domain/ledger/types';
-import { useAction } from '../../../hooks/useAction';
-import { useAppData, useLedger } from '../../../hooks/useLedger';
-import { restoreLedger } from '../../../state/replaceData';
-import { CountComparison } from './CountComparison';
-import { useBackupValidation } from './useBackupValidation';
+import { UserFacingError } from '../../../domain/UserFacingError';
+import { formatError } from '../../../formatters/formatMessage';
+import type { LoadCandidate } from '../../../state/restoreSources';
+import { ConfirmRestoreSheet } from './ConfirmRestoreSheet';
+import { useValidation } from './useValidation';
 
 interface RestoreSheetProps {
-  readonly openFile: () => Promise<ByteSource>;
+  readonly load: LoadCandidate;
   readonly onRestored?: () => void;
 }
 
-/** Validates a backup or a snapshot, and replaces all data with it after confirmation. */
-export function RestoreSheet({ openFile, onRestored }: RestoreSheetProps): ReactElement {
+/** Validates a backup or a snapshot, and then asks whether it should replace all data. */
+export function RestoreSheet({ load, onRestored }: RestoreSheetProps): ReactElement {
   const { t } = useTranslation();
-  const data = useAppData();
-  const currentLedger = useLedger();
   const close = useCloseSheet();
-  const showToast = useShowToast();
-  const { run, isRunning } = useAction('common.errors.writeFailed');
-  const validation = useBackupValidation(openFile);
+  const validation = useValidation(load);
 
-  async function restore(ledger: Ledger): Promise<void> {
-    await restoreLedger(data, ledger);
-    close();
-    showToast({ message: t('settings.restore.done') });
-    onRestored?.();
+  if (validation.stage === 'valid') {
+    return <ConfirmRestoreSheet candidate={validation.result} onRestored={onRestored} />;
   }
-
   if (validation.stage === 'checking') {
     return (
       <Sheet
         title={t('settings.restore.checking')}
         footer={<Button variant="secondary" label={t('settings.restore.cancel')} onPress={close} />}
       >
-        <ProgressBar label={t('settings.restore.checking')} progress={validation.percent / 100} />
+        <ProgressBar label={t('settings.restore.checking')} progress={validation.progress} />
         <Caption>{t('backup.unchanged')}</Caption>
       </Sheet>
     );
   }
-  if (validation.stage === 'invalid') {
-    return (
-      <Sheet
-        title={t(validation.isNewerFormat ? 'backup.newerFormatTitle' : 'backup.invalidTitle')}
-        footer={<Button label={t('common.understood')} onPress={close} />}
-      >
-        <Notice tone="danger" icon="file-alert-outline" message={validation.message} />
-        <AppText color="textSecondary">{t('backup.unchanged')}</AppText>
-      </Sheet>
-    );
-  }
 
-  const { exportedAt, ledger } = validation.backup;
+  const { error } = validation;
+  const message = formatError(error, 'backup.faults.unreadable');
+  const isNewerFormat =
+    error instanceof UserFacingError && error.key === 'backup.faults.newerFormat';
   return (
     <Sheet
-      title={t('settings.restore.confirmTitle')}
-      isLocked={isRunning}
-      footer={
-        <Button
-          label={t('settings.restore.confirm')}
-          isLoading={isRunning}
-          onPress={() => run(() => restore(ledger))}
-        />
-      }
+      title={t(isNewerFormat ? 'backup.newerFormatTitle' : 'backup.invalidTitle')}
+      footer={<Button label={t('common.understood')} onPress={close} />}
     >
-      <AppText>
-        {t('settings.restore.exportedAt', {
-          time: getTimeOfDay(exportedAt),
-          date: formatDate(getDay(exportedAt)),
-        })}
-      </AppText>
-      <CountComparison current={currentLedger} backup={ledger} />
-      {countAllRecords(currentLedger) > 0 ? (
-        <Notice tone="warning" message={t('settings.restore.warning')} />
-      ) : null}
+      <Notice tone="danger" icon="file-alert-outline" message={message} />
+      <AppText color="textSecondary">{t('backup.unchanged')}</AppText>
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
+import { createFileLoader } from '../../../state/restoreSources';
 import { RestoreSheet } from './RestoreSheet';
 
 export function useRestoreFromFile(onRestored?: () => void): () => void {
@@ -10,6 +11,7 @@ export function useRestoreFromFile(onRestored?: () => void): () => void {
   return () =>
     run(async () => {
       const file = await files.pickFile();
-      if (file) openSheet(<RestoreSheet openFile={file.open} onRestored={onRestored} />);
+      if (file)
+        openSheet(<RestoreSheet load={createFileLoader(file.open)} onRestored={onRestored} />);
     });
 }

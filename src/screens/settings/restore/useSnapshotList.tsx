@@ -8,29 +8,27 @@ import { formatRelativeInstant } from '../../../formatters/dateFormat';
 import { useAction } from '../../../hooks/useAction';
 import { useAppData } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
+import { listLocalSources } from '../../../state/restoreSources';
+import { SOURCE_ICONS } from './CandidateRow';
 import { RestoreSheet } from './RestoreSheet';
 
-/** Returns the function that lists the snapshots, each of which can be restored. */
+/** Returns the function that lists the copies on this phone, each of which can be restored. */
 export function useSnapshotList(onRestored?: () => void): () => void {
   const { t } = useTranslation();
-  const { snapshots } = useAppData();
+  const data = useAppData();
   const openSheet = useOpenSheet();
   const today = useToday();
   const { run } = useAction('settings.snapshots.failed');
 
   return () =>
     run(async () => {
-      const options = (await snapshots.listSnapshots()).map((snapshot) => ({
-        icon: 'history' as const,
-        title: formatRelativeInstant(snapshot.createdAt, today),
-        subtitle: t(`settings.snapshots.kinds.${snapshot.kind}`),
-        onPress: () =>
-          openSheet(
-            <RestoreSheet
-              openFile={() => snapshots.openSnapshot(snapshot)}
-              onRestored={onRestored}
-            />,
-          ),
+      const options = (await listLocalSources(data)).map(({ kind, createdAt, load }) => ({
+        icon: SOURCE_ICONS[kind],
+        title: createdAt
+          ? formatRelativeInstant(createdAt, today)
+          : t('settings.snapshots.damaged'),
+        subtitle: t(`settings.snapshots.kinds.${kind}`),
+        onPress: () => openSheet(<RestoreSheet load={load} onRestored={onRestored} />),
       }));
       openSheet(
         <OptionSheet title={t('settings.snapshots.title')} options={options}>

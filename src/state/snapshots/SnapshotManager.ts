@@ -1,0 +1,110 @@
+import { serializeBackup } from '../../domain/backup/serializeBackup';
+import type { ByteSource } from '../../domain/ByteSource';
+import type { Instant } from '../../domain/calendar';
+import { isBlankLedger } from '../../domain/ledger/statistics';
+import { isSameVersion, type VersionedLedger } from '../../storage/LedgerVersion';
+import { retryRead } from '../../storage/retryRead';
+import type { SnapshotDirectory } from '../../storage/SnapshotDirectory';
+import { Observable } from '../Observable';
+import { forEachInSlices } from '../runInSlices';
+import { TaskQueue } from '../TaskQueue';
+import { listExpiredSnapshots } from './listExpiredSnapshots';
+import { createSnapshot, parseSnapshots, type Snapshot, type SnapshotKind } from './Snapshot';
+
+const PARTIAL_FILE_NAME = 'partial.tmp';
+
+/** Keeps copies of the ledger in the backup format. Its queue is its own, so it delays no commit. */
+export class SnapshotManager extends Observable {
+  private readonly queue = new TaskQueue();
+  private hasFailed = false;
+
+  constructor(
+    private readonly directory: SnapshotDirectory,
+    private readonly getNow: () => Instant,
+  ) {
+    super();
+  }
+
+  /** Tells whether the last `saveDaily` failed. */
+  readonly isFailing = (): boolean => this.hasFailed;
+
+  /** Newest first. */
+  async listSnapshots(): Promise<Snapshot[]> {
+    return parseSnapshots(await retryRead(() => this.directory.listFileNames()), this.getNow());
+  }
+
+  openSnapshot(snapshot: Snapshot): Promise<ByteSource> {
+    return retryRead(() => this.directory.openFile(snapshot.fileName));
+  }
+
+  /** Does nothing when the version has its snapshot. `getCurrent` runs after any pending removal. */
+  async saveDaily(getCurrent: () => VersionedLedger): Promise<void> {
+    try {
+      await this.queue.enqueue(() => this.saveAndRotate(getCurrent()));
+      this.setFailed(false);
+    } catch (error) {
+      this.setFailed(true);
+      throw error;
+    }
+  }
+
+  saveBeforeRestore(current: VersionedLedger): Promise<void> {
+    return this.queue.enqueue(async () => {
+      if (isBlankLedger(current.ledger)) return;
+      const snapshots = await this.listSnapshots();
+      const isSaved = snapshots.some(
+        ({ kind, version }) => kind === 'beforeRestore' && isSameVersion(version, current.version),
+      );
+      if (!isSaved) await this.writeSnapshot('beforeRestore', current, snapshots);
+    });
+  }
+
+  removeAllSnapshots(): Promise<void> {
+    return this.queue.enqueue(async () => {
+      for (const fileName of await retryRead(() => this.directory.listFileNames())) {
+        this.directory.removeFile(fileName);
+      }
+    });
+  }
+
+  private async saveAndRotate(current: VersionedLedger): Promise<void> {
+    const snapshots = await this.listSnapshots();
+    // Beside earlier snapshots a blank ledger is saved too, or recovery would offer one of them.
+    if (snapshots.length === 0 && isBlankLedger(current.ledger)) return;
+    const { lineageId, revision } = current.version;
+    // A snapshot above `revision` means that the store is behind it, and must not replace it.
+    const isSaved = snapshots.some(
+      ({ kind, version }) =>
+        kind === 'daily' && version.lineageId === lineageId && version.revision >= revision,
+    );
+    if (isSaved) return;
+    const newest = await this.writeSnapshot('daily', current, snapshots);
+    for (const { fileName } of listExpiredSnapshots(newest, snapshots)) {
+      this.directory.removeFile(fileName);
+    }
+  }
+
+  private async writeSnapshot(
+    kind: SnapshotKind,
+    { ledger, version }: VersionedLedger,
+    earlierSnapshots: readonly Snapshot[],
+  ): Promise<Snapshot> {
+    const createdAt = this.getNow();
+    const snapshot = createSnapshot({ kind, version, createdAt }, earlierSnapshots[0]);
+    this.directory.removeFile(PARTIAL_FILE_NAME);
+    try {
+      await forEachInSlices(serializeBackup(ledger, createdAt), (part) =>
+        this.directory.appendToFile(PARTIAL_FILE_NAME, part),
+      );
+      this.directory.renameFile(PARTIAL_FILE_NAME, snapshot.fileName);
+    } finally {
+      this.directory.removeFile(PARTIAL_FILE_NAME);
+    }
+    return snapshot;
+  }
+
+  private setFailed(hasFailed: boolean): void {
+    this.hasFailed = hasFailed;
+    this.notifyListeners();
+  }
+}

@@ -1,0 +1,246 @@
+import { putRecord } from '../../src/domain/ledger/changes';
+import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { BACKUP_V1_TEXT, readBackup, writeBackup } from '../support/backups';
+import {
+  createLedgerWithIds,
+  failMethod,
+  listCustomerIds,
+  Phone,
+  startPhone,
+} from '../support/Phone';
+import { createDebt, createOrder } from '../support/records';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function listOfferedIds(phone) {
+  return listCustomerIds((await phone.findRecoveryCandidate()).ledger);
+}
+
+async function listRestorableIds(phone) {
+  return (await phone.loadLocalLedgers()).map(listCustomerIds);
+}
+
+/** The customers a, b and c are on pages 0, 1 and 2, and in no snapshot yet. */
+async function startWithThreePages() {
+  const phone = await startPhone();
+  await phone.addCustomerOnFullPage('a');
+  await phone.addCustomerOnFullPage('b');
+  await phone.addCustomers('c');
+  return phone;
+}
+
+describe('an emptied store', () => {
+  async function loseCopiedStore() {
+    const phone = await startPhone('a');
+    await phone.waitMinutes(5);
+    phone.loseStore();
+    return phone;
+  }
+
+  test('is a recovery state after one failed listing', async () => {
+    const phone = await loseCopiedStore();
+    jest.spyOn(phone.snapshotDirectory, 'listFileNames').mockRejectedValueOnce(new Error('EIO'));
+
+    expect(await phone.start()).toBe('emptied');
+  });
+
+  test('does not open as a new ledger while the listing keeps failing', async () => {
+    const phone = await loseCopiedStore();
+    failMethod(phone.snapshotDirectory, 'listFileNames');
+
+    expect(await phone.start()).toBe('unreadable');
+  });
+
+  test('keeps the declined snapshot through 30 days of a new ledger', async () => {
+    const phone = await loseCopiedStore();
+    await phone.start();
+    await phone.restore(EMPTY_LEDGER);
+    await phone.start();
+
+    await phone.useForDays(30);
+
+    expect(await listRestorableIds(phone)).toContainEqual(['a']);
+  });
+});
+
+describe('a store that lost its last page', () => {
+  async function loseCopiedPage() {
+    const phone = await startWithThreePages();
+    await phone.waitMinutes(5);
+    phone.loseLastPage();
+    return phone;
+  }
+
+  test('is behind its snapshot', async () => {
+    expect(await (await loseCopiedPage()).start()).toBe('behind');
+  });
+
+  test('is still behind after a restore that failed', async () => {
+    const phone = await loseCopiedPage();
+    await phone.start();
+    const repair = failMethod(phone.backend, 'setItem');
+    await expect(phone.restore(createLedgerWithIds('x'))).rejects.toThrow();
+    repair();
+
+    expect([await phone.start(), await listOfferedIds(phone)]).toEqual(['behind', ['a', 'b', 'c']]);
+  });
+
+  test('opens normally once the owner has chosen to go on with it', async () => {
+    const phone = await loseCopiedPage();
+    await phone.start();
+
+    await phone.restore(phone.data.session.getLedger());
+
+    expect([await phone.start(), phone.getCustomerIds()]).toEqual([null, ['a', 'b']]);
+  });
+
+  test('does not rotate the snapshot away when a failed listing hid the loss', async () => {
+    const phone = await loseCopiedPage();
+    const repair = failMethod(phone.snapshotDirectory, 'listFileNames');
+    await phone.start();
+    repair();
+
+    await phone.useForDays(30);
+
+    expect(await listRestorableIds(phone)).toContainEqual(['a', 'b', 'c']);
+  });
+});
+
+describe('a store with a damaged page', () => {
+  test('is offered as its snapshot with the commits that followed', async () => {
+    const phone = await startWithThreePages();
+    await phone.waitMinutes(5);
+    await phone.addCustomers('d');
+    phone.damagePage(0);
+
+    await phone.start();
+
+    expect(await listOfferedIds(phone)).toEqual(['a', 'b', 'c', 'd']);
+  });
+
+  test('replays no commit past the damaged page', async () => {
+    const phone = await startPhone();
+    await phone.addCustomerOnFullPage('a');
+    await phone.waitMinutes(5);
+    await phone.addCustomerOnFullPage('b');
+    await phone.addCustomers('c');
+    phone.damagePage(1);
+
+    await phone.start();
+
+    expect(await listOfferedIds(phone)).toEqual(['a']);
+  });
+
+  test('is offered as its intact pages when there is no snapshot', async () => {
+    const phone = await startWithThreePages();
+    phone.damagePage(1);
+
+    await phone.start();
+
+    expect(await listOfferedIds(phone)).toEqual(['a', 'c']);
+  });
+
+  test('keeps its intact pages restorable after a recovery from another source', async () => {
+    const phone = await startWithThreePages();
+    phone.damagePage(1);
+    await phone.start();
+
+    await phone.restore(createLedgerWithIds('x'));
+    await phone.start();
+
+    expect(await listRestorableIds(phone)).toEqual([['x'], ['a', 'c']]);
+  });
+
+  test('is offered as a ledger whose backup restores', async () => {
+    const phone = await startWithThreePages();
+    await phone.commitChanges([
+      putRecord('debtEntries', createDebt({ customerId: 'b' })),
+      putRecord('orders', createOrder({ code: 'DH0007' })),
+    ]);
+    phone.damagePage(1);
+    await phone.start();
+
+    const { ledger } = await phone.findRecoveryCandidate();
+
+    expect(readBackup(writeBackup(ledger))).toEqual(ledger);
+  });
+});
+
+test('a store that could not be read at recovery is restorable whole once it can', async () => {
+  const phone = await startWithThreePages();
+  const repair = failMethod(phone.backend, 'multiGet');
+  await phone.start();
+  repair();
+
+  await phone.restore(EMPTY_LEDGER);
+
+  expect(await listRestorableIds(phone)).toEqual([['a', 'b', 'c']]);
+});
+
+describe('after the store is lost, recovery offers', () => {
+  async function listIdsOfferedAfterLoss(phone) {
+    phone.loseStore();
+    await phone.start();
+    return listOfferedIds(phone);
+  }
+
+  test('the restored ledger, not the one that it replaced', async () => {
+    const phone = await startPhone('replaced');
+    await phone.waitMinutes(5);
+
+    await phone.restore(createLedgerWithIds('restored'));
+
+    expect(await listIdsOfferedAfterLoss(phone)).toEqual(['restored']);
+  });
+
+  test.each([-400, 400])('the latest copy after the clock moved by %i days', async (dayCount) => {
+    const phone = await startPhone('a');
+    await phone.waitMinutes(5);
+
+    phone.moveClock(dayCount);
+    await phone.addCustomers('b');
+    await phone.waitMinutes(5);
+    phone.moveClock(-dayCount);
+
+    expect(await listIdsOfferedAfterLoss(phone)).toEqual(['a', 'b']);
+  });
+
+  test('the previous copy when the latest is damaged', async () => {
+    const phone = await startPhone('a');
+    await phone.waitMinutes(5);
+    await phone.addCustomers('b');
+    await phone.waitMinutes(5);
+
+    const { texts } = phone.snapshotDirectory;
+    texts.set([...texts.keys()].at(-1), '');
+
+    expect(await listIdsOfferedAfterLoss(phone)).toEqual(['a']);
+  });
+});
+
+describe('format 1 snapshots', () => {
+  test.each(['daily', 'beforeRestore', 'kept'])('of the kind %s restore whole', async (kind) => {
+    const phone = new Phone();
+    phone.snapshotDirectory.texts.set(`${kind}-1799000000000.json`, BACKUP_V1_TEXT);
+    await phone.start();
+
+    await phone.restore((await phone.findRecoveryCandidate()).ledger);
+    await phone.start();
+
+    expect(phone.data.session.getLedger()).toStrictEqual(readBackup(BACKUP_V1_TEXT));
+  });
+
+  test.each([
+    ['one from before a restore', 'beforeRestore-1799000000001.json'],
+    ['one from a clock that was ahead', 'daily-4000000000000.json'],
+  ])('offer the latest daily one, not %s', async (_name, otherFileName) => {
+    const phone = new Phone();
+    phone.snapshotDirectory.texts.set('daily-1799000000000.json', BACKUP_V1_TEXT);
+    phone.snapshotDirectory.texts.set(otherFileName, writeBackup(createLedgerWithIds('other')));
+
+    await phone.start();
+
+    expect(await listOfferedIds(phone)).toEqual(['c1', 'c2']);
+  });
+});

@@ -1,0 +1,130 @@
+import { createLedgerWithIds, failMethod, listCustomerIds, startPhone } from '../support/Phone';
+import { createLedger } from '../support/records';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('a restore', () => {
+  test('of a wrong file, done twice, leaves the original data restorable', async () => {
+    const phone = await startPhone('a');
+    await phone.waitMinutes(1);
+    await phone.addCustomers('b', 'c');
+
+    await phone.restore(createLedgerWithIds('wrong1'));
+    await phone.restore(createLedgerWithIds('wrong2'));
+
+    expect((await phone.loadLocalLedgers()).map(listCustomerIds)).toContainEqual(['a', 'b', 'c']);
+  });
+
+  test('is refused when the current data cannot be copied first', async () => {
+    const phone = await startPhone('a');
+    failMethod(phone.snapshotDirectory, 'appendToFile');
+
+    await expect(phone.restore(createLedgerWithIds('b'))).rejects.toThrow();
+
+    expect(phone.getCustomerIds()).toEqual(['a']);
+  });
+
+  test('that fails twice leaves one copy of the current data', async () => {
+    const phone = await startPhone('a');
+    failMethod(phone.backend, 'setItem');
+
+    await expect(phone.restore(createLedgerWithIds('b'))).rejects.toThrow();
+    await expect(phone.restore(createLedgerWithIds('b'))).rejects.toThrow();
+
+    expect((await phone.loadLocalLedgers()).map(listCustomerIds)).toEqual([['a']]);
+  });
+
+  test('of an older backup does not lower nextOrderNumber', async () => {
+    const phone = await startPhone();
+    await phone.restore(createLedger({ settings: { nextOrderNumber: 50 } }));
+
+    await phone.restore(createLedgerWithIds('a'));
+
+    expect(phone.data.session.getLedger().settings.nextOrderNumber).toBe(50);
+  });
+});
+
+describe('delete-all', () => {
+  async function startUsedPhone() {
+    const phone = await startPhone('secret');
+    await phone.data.deviceState.setValue('paperDraft', ['secret']);
+    await phone.waitMinutes(5);
+    return phone;
+  }
+
+  function readDisk({ backend, snapshotDirectory, deviceStorage }) {
+    const stores = [backend.rows, snapshotDirectory.texts, deviceStorage.values];
+    return stores.flatMap((store) => [...store.values()]).join();
+  }
+
+  test('leaves no page, snapshot or draft', async () => {
+    const phone = await startUsedPhone();
+
+    await phone.deleteAll();
+    await phone.waitMinutes(5);
+
+    expect(readDisk(phone)).not.toContain('secret');
+  });
+
+  test('removes a damaged log', async () => {
+    const phone = await startUsedPhone();
+    phone.backend.rows.delete('head');
+    await phone.start();
+    await phone.restore(createLedgerWithIds('a'));
+
+    await phone.deleteAll();
+
+    expect(readDisk(phone)).not.toContain('secret');
+  });
+
+  test('clears the cache', async () => {
+    const phone = await startUsedPhone();
+
+    await phone.deleteAll();
+
+    expect(phone.files.clearCache).toHaveBeenCalledTimes(1);
+  });
+
+  test('is followed by a normal start', async () => {
+    const phone = await startUsedPhone();
+
+    await phone.deleteAll();
+
+    expect(await phone.start()).toBeNull();
+  });
+
+  test('erases no copy when the ledger cannot be emptied', async () => {
+    const phone = await startUsedPhone();
+    const diskBefore = readDisk(phone);
+    failMethod(phone.backend, 'setItem');
+
+    await expect(phone.deleteAll()).rejects.toThrow();
+
+    expect(readDisk(phone)).toBe(diskBefore);
+  });
+
+  describe.each([
+    ['old pages', 'backend', 'multiRemove'],
+    ['snapshots', 'snapshotDirectory', 'removeFile'],
+    ['drafts', 'deviceStorage', 'multiRemove'],
+  ])('when %s cannot be removed', (_name, targetName, methodName) => {
+    test('reports that it is incomplete', async () => {
+      const phone = await startUsedPhone();
+      failMethod(phone[targetName], methodName);
+
+      expect(await phone.deleteAll()).toBe('incomplete');
+    });
+
+    test('is completed by a second attempt', async () => {
+      const phone = await startUsedPhone();
+      const repair = failMethod(phone[targetName], methodName);
+      await phone.deleteAll();
+      repair();
+
+      await phone.deleteAll();
+
+      expect(readDisk(phone)).not.toContain('secret');
+    });
+  });
+});
