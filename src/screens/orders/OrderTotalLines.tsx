@@ -20,15 +20,3 @@ export function OrderTotalLines({ order }: { order: OrderAmounts }): ReactElemen
     </>
   );
 }
-
-export function CodLine({ order }: { order: OrderAmounts }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <TotalsLine
-      isStrong
-      valueColor="primary"
-      label={t('orders.totals.cod')}
-      value={formatMoney(calculateOrderTotals(order).cod)}
-    />
-  );
-}

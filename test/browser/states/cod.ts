@@ -9,11 +9,7 @@ const STATEMENT = [
   'S100200999 215.000 22.000',
 ].join('\n');
 
-const openCod = async (app) => {
-  await app.press('Đơn hàng');
-  await app.fill({ 'Tìm khách, số điện thoại, sản phẩm': 'DH0114' });
-  await app.press(/^DH0114/, 'Mở Tiền COD');
-};
+const openCod = press('Đơn hàng', /^Tiền COD/);
 const openSources = press('Dò theo bảng kê của GHTK');
 const pasteStatement = [
   openCod,
@@ -25,6 +21,7 @@ const pasteStatement = [
 const openReceipts = [openCod, press('Các lần nhận tiền')];
 
 export const STATES = {
+  'cod-empty': ['empty', openCod],
   cod: ['sample', openCod],
   'cod-sources': ['sample', openCod, openSources],
   'cod-statement': ['sample', ...pasteStatement, fill({ 'Thực nhận': '1.674.000' })],
