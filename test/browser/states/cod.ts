@@ -28,6 +28,11 @@ export const STATES = {
   'cod-statement-rows': ['sample', ...pasteStatement, press('Xem')],
   'cod-keyboard': ['sample', ...pasteStatement, fill({ 'Thực nhận': '1674000' }), shortenViewport],
   'cod-invalid': ['sample', openCod, press('Chọn tất cả', 'Đã nhận tiền COD')],
+  'cod-extreme': [
+    'extreme',
+    press('Đơn hàng', /^DH0001/, 'GHN', 'Hoàn thành', 'Mở Tiền COD', 'Chọn tất cả'),
+    fill({ 'Thực nhận': '9.000.000.000' }),
+  ],
   'cod-receipts': ['sample', ...openReceipts],
   'cod-receipt': ['sample', ...openReceipts, press(/^GHTK/)],
 };

@@ -8,11 +8,11 @@ import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
 import { formatMoney } from '../../../domain/money';
 import { calculateLineTotal, calculateOrderTotals } from '../../../domain/orders/totals';
 import { formatItem } from '../../../formatters/orderText';
-import { OrderTotalLines } from '../OrderTotalLines';
 import { getLeadKind, type OrderPartProps } from './OrderSummary';
 
 export function OrderReceipt({ order, codState }: OrderPartProps): ReactElement {
   const { t } = useTranslation();
+  const { goodsValue, total, cod } = calculateOrderTotals(order);
   const leadKind = getLeadKind({ order, codState });
   return (
     <TotalsBox>
@@ -34,7 +34,12 @@ export function OrderReceipt({ order, codState }: OrderPartProps): ReactElement 
         <TotalsLine label={t('orders.totals.discount')} value={formatMoney(-order.discount)} />
       ) : null}
       <DashedLine />
-      <OrderTotalLines order={order} />
+      <TotalsLine label={t('orders.totals.goods')} value={formatMoney(goodsValue)} />
+      <TotalsLine
+        label={t(`orders.totals.shipping.${order.shippingPaidBy}`)}
+        value={formatMoney(order.shippingFee)}
+      />
+      <TotalsLine label={t('orders.totals.total')} value={formatMoney(total)} />
       {order.prepaid > 0 && order.externalId === undefined ? (
         <TotalsLine label={t('orders.totals.prepaid')} value={formatMoney(-order.prepaid)} />
       ) : null}
@@ -43,7 +48,7 @@ export function OrderReceipt({ order, codState }: OrderPartProps): ReactElement 
           isStrong
           valueColor="primary"
           label={t(leadKind === 'debt' ? 'orders.detail.lead.debt' : 'orders.totals.cod')}
-          value={formatMoney(calculateOrderTotals(order).cod)}
+          value={formatMoney(cod)}
         />
       )}
     </TotalsBox>
