@@ -5,6 +5,7 @@ import {
   expectLabelledAmount,
   expectText,
   fill,
+  fireAndSettle,
   press,
   queryControl,
 } from '../support/interactions';
@@ -105,6 +106,15 @@ test('a phone without a match opens the form with that phone', async () => {
   expect(screen.getByLabelText('Số điện thoại')).toHaveDisplayValue('0900 000 007');
 });
 
+test('the actions hide while the search field has focus', async () => {
+  await openOverview();
+  expect(queryControl('Nhập từ sổ giấy')).toBeOnTheScreen();
+
+  await fireAndSettle(screen.getByLabelText(SEARCH), 'focus');
+
+  expect(queryControl('Nhập từ sổ giấy')).toBeNull();
+});
+
 test('the list can be sorted by name', async () => {
   await openOverview();
 
@@ -130,5 +140,5 @@ test('the note field says that the customer can see it', async () => {
 
   await press('Anh Tư', 'Ghi nợ');
 
-  await expectText('Khách thấy ghi chú này trong sao kê.');
+  await expectText('Khách thấy được ghi chú này.');
 });

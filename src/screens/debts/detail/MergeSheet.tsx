@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Caption } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/fields/Field';
-import { Icon } from '../../../components/Icon';
 import { MenuRow } from '../../../components/MenuRow';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useCloseSheet } from '../../../components/sheets/SheetProvider';
@@ -95,12 +94,7 @@ export function MergeSheet({ customerIds, edit, onMerged }: MergeSheetProps): Re
         <MenuRow
           key={id}
           {...describeCustomer(ledger, requireCustomer(ledger, id))}
-          trailing={
-            <Icon
-              name={id === keptId ? 'radiobox-marked' : 'radiobox-blank'}
-              color={id === keptId ? 'primary' : 'textSecondary'}
-            />
-          }
+          isChecked={id === keptId}
           onPress={() => setKeptId(id)}
         />
       ))}

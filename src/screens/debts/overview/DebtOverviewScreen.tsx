@@ -39,6 +39,7 @@ export function DebtOverviewScreen(): ReactElement {
   const [filter, setFilter] = useState<CustomerFilter>('owing');
   const [sortKey, setSortKey] = useState<CustomerSortKey>('balance');
   const [query, setQuery] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
 
   const overview = getDebtOverview(ledger);
   const summaries = listCustomers(overview, { sortKey, isOwingOnly: filter === 'owing', query });
@@ -77,12 +78,17 @@ export function DebtOverviewScreen(): ReactElement {
       {isSearching ? null : (
         <>
           <OverviewCard ledger={ledger} today={today} showsToday={hasFullHeader} />
-          {hasFullHeader ? <QuickActions actions={actions} /> : null}
+          {hasFullHeader && !isSearchFocused ? <QuickActions actions={actions} /> : null}
           {isCramped ? null : backupBanner}
         </>
       )}
       {hasCustomers || isSearching ? (
-        <SearchField label={t('debts.overview.search')} query={query} onChangeQuery={setQuery} />
+        <SearchField
+          label={t('debts.overview.search')}
+          query={query}
+          onChangeQuery={setQuery}
+          onFocusChange={setIsSearchFocused}
+        />
       ) : null}
       {hasCustomers && !isSearching ? (
         <OverviewFilters
