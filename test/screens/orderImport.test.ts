@@ -1,6 +1,17 @@
 import { readFileSync } from 'node:fs';
 
+import { listOrders } from '../../src/domain/orders/lookup';
+import { changeOrderStatuses } from '../../src/domain/orders/orderCommands';
+import {
+  createIncomeRows,
+  createShopeeRows,
+  formatCsv,
+  importInSequence,
+  parseIncomeRows,
+  parseShopeeRows,
+} from '../support/exports';
 import { expectLabelledAmount, expectText, press } from '../support/interactions';
+import { runCommand } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 describe('the order import', () => {
@@ -53,5 +64,81 @@ describe('the order import', () => {
 
     await expectText(/giới hạn 20 MB/);
     expect(readBytes).not.toHaveBeenCalled();
+  });
+});
+
+const ORDER_FILE = formatCsv(createShopeeRows({}));
+const INCOME_FILE = formatCsv(createIncomeRows({}));
+
+async function pickFiles(contents, ledger) {
+  const app = await renderApp({ ledger });
+  app.setPickedFiles(...contents);
+  await press('Đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp');
+  return app;
+}
+
+test('one undo reverts an order file and an income file', async () => {
+  const { readStoredLedger } = await pickFiles([INCOME_FILE, ORDER_FILE]);
+
+  await press('Nhập 1 đơn, 1 khoản', 'Hoàn tác');
+
+  expect(await readStoredLedger()).toMatchObject({ orders: new Map(), payouts: new Map() });
+});
+
+test('a bad file among several is named', async () => {
+  await pickFiles([ORDER_FILE, 'Tên,Số tiền']);
+
+  await expectText('Chưa nhập tệp nào. Tệp bị lỗi: file2');
+});
+
+test('a file whose rows were all skipped says so', async () => {
+  await pickFiles([formatCsv(createShopeeRows({ 'Số lượng': 'x' }))]);
+
+  await expectText(/Không đọc được dòng nào/);
+});
+
+test('payouts without an order ask for the order file', async () => {
+  await pickFiles([INCOME_FILE]);
+
+  await expectText(/1 khoản sàn trả chưa có đơn trong sổ/);
+});
+
+test("the owner can take the platform's status for an order that she cancelled", async () => {
+  const ledger = importInSequence([parseShopeeRows({ 'Trạng Thái Đơn Hàng': 'Đang giao' })]);
+  const cancelled = runCommand(ledger, changeOrderStatuses, {
+    orderIds: [listOrders(ledger.orders)[0].id],
+    status: 'cancelled',
+  });
+  const { readStoredLedger } = await pickFiles([ORDER_FILE], cancelled);
+
+  await press('Theo sàn', 'Lưu lựa chọn', 'Xem đơn hàng');
+
+  expect(listOrders((await readStoredLedger()).orders)[0].status).toBe('completed');
+});
+
+test('reading can be stopped', async () => {
+  const { files } = await renderApp();
+  files.pickFiles.mockResolvedValue([
+    { name: 'a.xlsx', byteCount: 1, readBytes: () => new Promise(() => undefined) },
+  ]);
+
+  await press('Đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp', 'Dừng đọc');
+  files.pickFiles.mockResolvedValue([
+    { name: 'b.csv', byteCount: 1, readBytes: async () => new TextEncoder().encode(ORDER_FILE) },
+  ]);
+  await press('Chọn tệp');
+
+  await expectLabelledAmount('Đơn mới: 1');
+});
+
+describe('with a paid order', () => {
+  const ledger = importInSequence([parseShopeeRows({}), parseIncomeRows({})]);
+
+  test("the report's month view shows the platform's fee", async () => {
+    await renderApp({ ledger });
+
+    await press('Đơn hàng', 'Báo cáo đơn hàng', 'Tháng', 'Kỳ trước');
+
+    await expectLabelledAmount('Phí Shopee: 40.000 ₫');
   });
 });

@@ -1,8 +1,19 @@
-import { addMonths, getMonthRange, getYearRange, type Month } from '../calendar';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  getDay,
+  getMonthRange,
+  getYearRange,
+  type Day,
+  type Month,
+} from '../calendar';
+import { concatenate, groupBy } from '../lists';
 import { addAmounts, sumAmounts } from '../money';
+import { compareText } from '../text';
 import { calculateRevenue, getOrderRevenue } from './revenue';
 import { calculateLineTotal } from './totals';
-import { CHANNELS, type Channel, type Order } from './types';
+import type { Channel, Order } from './types';
 
 interface RevenueShare {
   readonly orderCount: number;
@@ -16,11 +27,22 @@ interface ProductSales {
   amount: number;
 }
 
-export interface OrderReport extends RevenueShare {
-  readonly months: readonly (RevenueShare & { readonly month: Month })[];
+export interface ChannelSales extends RevenueShare {
   /** Highest revenue first, without channels that sold nothing. */
   readonly channels: readonly (RevenueShare & { readonly channel: Channel })[];
+}
+
+export interface SalesReport extends ChannelSales {
   readonly topProducts: readonly ProductSales[];
+}
+
+export interface YearReport extends SalesReport {
+  readonly months: readonly (RevenueShare & { readonly month: Month })[];
+}
+
+export interface MonthReport extends SalesReport {
+  /** Every day of the month. */
+  readonly days: readonly (ChannelSales & { readonly day: Day })[];
 }
 
 const TOP_PRODUCT_COUNT = 10;
@@ -31,7 +53,7 @@ function summarizeOrders(orders: readonly Order[]): RevenueShare {
 
 function listTopProducts(orders: readonly Order[]): ProductSales[] {
   const salesByName = new Map<string, ProductSales>();
-  for (const item of orders.flatMap((order) => order.items)) {
+  for (const item of concatenate(orders.map((order) => order.items))) {
     const { productName } = item;
     const sales = salesByName.get(productName) ?? { productName, quantity: 0, amount: 0 };
     sales.quantity += item.quantity;
@@ -43,19 +65,44 @@ function listTopProducts(orders: readonly Order[]): ProductSales[] {
     .slice(0, TOP_PRODUCT_COUNT);
 }
 
-export function createOrderReport(orders: readonly Order[], year: number): OrderReport {
-  const { completedOrders, revenue } = calculateRevenue(orders, getYearRange(year));
+function summarizeChannels(orders: readonly Order[]): ChannelSales {
+  const channels = [...groupBy(orders, (order) => order.channel)]
+    .map(([channel, channelOrders]) => ({ channel, ...summarizeOrders(channelOrders) }))
+    .sort(
+      (left, right) => right.revenue - left.revenue || compareText(left.channel, right.channel),
+    );
+  return {
+    orderCount: orders.length,
+    revenue: sumAmounts(channels, ({ revenue }) => revenue),
+    channels,
+  };
+}
+
+export function createOrderReport(orders: readonly Order[], year: number): YearReport {
+  const { completedOrders } = calculateRevenue(orders, getYearRange(year));
   const months = Array.from({ length: 12 }, (_, index) => {
     const month = addMonths(`${year}-01`, index);
     const monthly = calculateRevenue(completedOrders, getMonthRange(month));
     return { month, orderCount: monthly.completedOrders.length, revenue: monthly.revenue };
   });
-  const channels = CHANNELS.map((channel) => ({
-    channel,
-    ...summarizeOrders(completedOrders.filter((order) => order.channel === channel)),
-  }))
-    .filter(({ orderCount }) => orderCount > 0)
-    .sort((left, right) => right.revenue - left.revenue);
-  const topProducts = listTopProducts(completedOrders);
-  return { orderCount: completedOrders.length, revenue, months, channels, topProducts };
+  return {
+    ...summarizeChannels(completedOrders),
+    months,
+    topProducts: listTopProducts(completedOrders),
+  };
+}
+
+export function createMonthReport(orders: readonly Order[], month: Month): MonthReport {
+  const { completedOrders } = calculateRevenue(orders, getMonthRange(month));
+  const ordersByDay = groupBy(completedOrders, (order) => getDay(order.completedAt));
+  const dayCount = countDaysBetween(`${month}-01`, `${addMonths(month, 1)}-01`);
+  const days = Array.from({ length: dayCount }, (_, index) => {
+    const day = addDays(`${month}-01`, index);
+    return { day, ...summarizeChannels(ordersByDay.get(day) ?? []) };
+  });
+  return {
+    ...summarizeChannels(completedOrders),
+    days,
+    topProducts: listTopProducts(completedOrders),
+  };
 }

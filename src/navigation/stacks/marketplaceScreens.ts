@@ -1,5 +1,5 @@
 import { OrderImportScreen } from '../../screens/orders/import/OrderImportScreen';
-import { OrderReportScreen } from '../../screens/orders/OrderReportScreen';
+import { OrderReportScreen } from '../../screens/orders/report/OrderReportScreen';
 import type { ScreenTable } from '../routes';
 
 export type MarketplaceParams = {

@@ -84,9 +84,6 @@ export async function previewImport(
   { onProgress, signal }: PreviewOptions,
 ): Promise<ImportPreview> {
   const fileCount = pickedFiles.length;
-  assertFileCount(fileCount);
-  for (const file of pickedFiles)
-    await attributeError(file, () => assertSpreadsheetSize(file.byteCount));
 
   /** SheetJS blocks the thread, so the bar is painted and a cancel is heard between its calls. */
   async function pause(progress: number, fileNumber: number | null): Promise<void> {
@@ -94,6 +91,11 @@ export async function previewImport(
     await yieldToEventLoop();
     if (signal.aborted) throw new TaskCancelledError(`Import cancelled at progress ${progress}`);
   }
+
+  await pause(0, 1);
+  assertFileCount(fileCount);
+  for (const file of pickedFiles)
+    await attributeError(file, () => assertSpreadsheetSize(file.byteCount));
 
   const files: ReadFile[] = [];
   for (const [index, file] of pickedFiles.entries()) {

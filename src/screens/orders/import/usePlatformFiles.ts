@@ -4,6 +4,7 @@ import { formatError } from '../../../formatters/formatMessage';
 import { useAction } from '../../../hooks/useAction';
 import { useAppData } from '../../../hooks/useLedger';
 import { useServices } from '../../../hooks/useServices';
+import type { PickedFile } from '../../../services/FileService';
 import { FileError, previewImport, type ImportPreview, type ImportProgress } from './previewImport';
 
 type ImportState =
@@ -36,9 +37,8 @@ export function usePlatformFiles(): PlatformFiles {
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function readFiles(): Promise<void> {
-    const pickedFiles = await files.pickFiles();
-    if (pickedFiles.length === 0) return;
+  async function readFiles(pickedFiles: readonly PickedFile[]): Promise<void> {
+    controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     const onProgress = (progress: ImportProgress): void =>
@@ -50,10 +50,16 @@ export function usePlatformFiles(): PlatformFiles {
     if (!signal.aborted) setState(result);
   }
 
+  async function pickFiles(): Promise<void> {
+    const pickedFiles = await files.pickFiles();
+    // Not awaited, so that a stopped read that never settles cannot block the next pick.
+    if (pickedFiles.length > 0) void readFiles(pickedFiles);
+  }
+
   function cancelReading(): void {
     controllerRef.current?.abort();
     setState({ stage: 'idle' });
   }
 
-  return { state, pickFiles: () => run(readFiles), cancelReading };
+  return { state, pickFiles: () => run(pickFiles), cancelReading };
 }

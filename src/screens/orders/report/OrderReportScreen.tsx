@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { PeriodStepper } from '../../../components/PeriodStepper';
+import { AfterFirstPaint } from '../../../components/screen/AfterFirstPaint';
+import { FormLayout } from '../../../components/screen/FormLayout';
+import { BackHeader } from '../../../components/screen/ScreenHeader';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SummaryCard, SummaryLine } from '../../../components/SummaryCard';
+import {
+  addMonths,
+  formatDate,
+  getMonth,
+  getMonthRange,
+  getYear,
+  getYearRange,
+  type Month,
+} from '../../../domain/calendar';
+import { formatInteger } from '../../../domain/money';
+import { listOrders } from '../../../domain/orders/lookup';
+import { summarizeFees, summarizeRefusals } from '../../../domain/orders/orderLosses';
+import { createMonthReport, createOrderReport } from '../../../domain/orders/orderReport';
+import { calculateRevenue } from '../../../domain/orders/revenue';
+import { useLedger } from '../../../hooks/useLedger';
+import { useToday } from '../../../hooks/useToday';
+import { DailyCard } from './DailyCard';
+import { FeesCard, RefusalsCard } from './LossCards';
+import { ChannelsCard, MonthlyCard, ProductsCard } from './SalesCards';
+
+const PERIOD_UNITS = ['month', 'year'] as const;
+type PeriodUnit = (typeof PERIOD_UNITS)[number];
+
+/** Reports on `month`, or on the year that contains it. */
+function PeriodReport({ unit, month }: { unit: PeriodUnit; month: Month }): ReactElement {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const isYear = unit === 'year';
+  const range = isYear ? getYearRange(getYear(month)) : getMonthRange(month);
+  const orders = calculateRevenue(listOrders(ledger.orders), range).completedOrders;
+  const report = isYear
+    ? createOrderReport(orders, getYear(month))
+    : createMonthReport(orders, month);
+  const fees = summarizeFees(ledger, range, orders);
+  const lossCards = (
+    <>
+      <FeesCard {...fees} />
+      <RefusalsCard {...summarizeRefusals(ledger, range, orders)} />
+    </>
+  );
+  return (
+    <>
+      <SummaryCard
+        title={t('orders.report.revenue')}
+        amount={report.revenue}
+        pillText={t('orders.report.completedCount', {
+          orderCount: formatInteger(report.orderCount),
+        })}
+      >
+        {fees.kinds.length > 0 ? (
+          <SummaryLine label={t('orders.report.afterFees')} amount={report.revenue - fees.total} />
+        ) : null}
+      </SummaryCard>
+      {report.orderCount > 0 ? (
+        <AfterFirstPaint>
+          {'months' in report ? <MonthlyCard report={report} /> : <DailyCard days={report.days} />}
+          <ChannelsCard report={report} />
+          {lossCards}
+          <ProductsCard report={report} />
+        </AfterFirstPaint>
+      ) : (
+        <>
+          <EmptyState
+            title={t(isYear ? 'orders.report.emptyTitle' : 'orders.report.emptyMonthTitle')}
+            message={t('orders.report.emptyMessage')}
+          />
+          {lossCards}
+        </>
+      )}
+    </>
+  );
+}
+
+export function OrderReportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const currentMonth = getMonth(useToday());
+  const [unit, setUnit] = useState<PeriodUnit>('year');
+  const [month, setMonth] = useState(currentMonth);
+  const isYear = unit === 'year';
+
+  /** A step between years lands on the year's latest month, which the month view then shows. */
+  function stepPeriod(direction: -1 | 1): void {
+    const nextMonth = isYear ? `${getYear(month) + direction}-12` : addMonths(month, direction);
+    setMonth(nextMonth < currentMonth ? nextMonth : currentMonth);
+  }
+
+  return (
+    <FormLayout header={<BackHeader title={t('orders.report.title')} />}>
+      <SegmentedControl
+        label={t('orders.report.period')}
+        values={PERIOD_UNITS}
+        selectedValue={unit}
+        onSelect={setUnit}
+        getLabel={(value) => t(`orders.report.periods.${value}`)}
+      />
+      <PeriodStepper
+        title={
+          isYear
+            ? t('orders.report.year', { year: getYear(month) })
+            : t('orders.report.month', { month: formatDate(month) })
+        }
+        canStepForward={isYear ? getYear(month) < getYear(currentMonth) : month < currentMonth}
+        onStep={stepPeriod}
+      />
+      <PeriodReport unit={unit} month={month} />
+    </FormLayout>
+  );
+}
