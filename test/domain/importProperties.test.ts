@@ -85,16 +85,14 @@ const shopFiles = fc.array(shopOrder, { minLength: 1, maxLength: 3 }).chain((ord
     fc.shuffledSubarray(listIncomeRows(orders)).map((rows) => parseIncomeRows(...rows)),
     fc.constantFrom(...wholeFiles),
   );
-  return fc
-    .array(otherFile, { maxLength: 5 })
-    .chain((otherFiles) =>
-      fc.record({
-        wholeFiles: fc.constant(wholeFiles),
-        otherFiles: fc.constant(otherFiles),
-        allFiles: shuffleFiles([...wholeFiles, ...otherFiles]),
-        shuffledOthers: shuffleFiles(otherFiles),
-      }),
-    );
+  return fc.array(otherFile, { maxLength: 5 }).chain((otherFiles) =>
+    fc.record({
+      wholeFiles: fc.constant(wholeFiles),
+      otherFiles: fc.constant(otherFiles),
+      allFiles: shuffleFiles([...wholeFiles, ...otherFiles]),
+      shuffledOthers: shuffleFiles(otherFiles),
+    }),
+  );
 });
 
 function shuffleFiles(files) {

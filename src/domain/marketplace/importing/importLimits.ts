@@ -1,5 +1,11 @@
+import { estimateBackupBytes } from '../../backup/estimateBackupBytes';
 import { formatDate, getDay, getDayRange, type Day, type Instant } from '../../calendar';
+import { COLLECTION_NAMES } from '../../ledger/collections';
+import { EMPTY_LEDGER } from '../../ledger/ledger';
+import type { Ledger } from '../../ledger/types';
+import { BYTES_PER_MEGABYTE, MAX_BACKUP_BYTES } from '../../limits';
 import { formatInteger, sumAmounts } from '../../money';
+import type { SlicedTask } from '../../SlicedTask';
 import { UserFacingError } from '../../UserFacingError';
 import type { PlatformExport } from '../types';
 import { countExportRecords } from './importSummary';
@@ -36,4 +42,18 @@ export function assertNoFutureDay(content: PlatformExport, now: Instant): void {
   const day = findFutureDay(content, getDay(now));
   if (day !== undefined)
     throw new UserFacingError('orderImport.errors.futureDate', { date: formatDate(day) });
+}
+
+export function* assertBackupFits(ledger: Ledger): SlicedTask<void> {
+  // The estimate remembers each group's size, so measuring them one by one spreads its work.
+  for (const name of COLLECTION_NAMES) {
+    for (const [groupKey, group] of ledger[name]) {
+      estimateBackupBytes({ ...EMPTY_LEDGER, [name]: new Map([[groupKey, group]]) });
+      yield 1;
+    }
+  }
+  if (estimateBackupBytes(ledger) > MAX_BACKUP_BYTES) {
+    const limit = MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE;
+    throw new UserFacingError('orderImport.errors.ledgerTooLarge', { limit });
+  }
 }

@@ -1,13 +1,11 @@
-import { estimateBackupBytes } from '../../backup/estimateBackupBytes';
 import { applyChanges } from '../../ledger/applyChanges';
 import { putRecord } from '../../ledger/changes';
 import { updateSettings } from '../../ledger/settings';
 import type { CommandContext, Ledger, LedgerChange } from '../../ledger/types';
-import { BYTES_PER_MEGABYTE, MAX_BACKUP_BYTES } from '../../limits';
 import type { SlicedTask } from '../../SlicedTask';
-import { UserFacingError } from '../../UserFacingError';
 import type { PlatformExport } from '../types';
 import type { OrderConflict } from './findConflict';
+import { assertBackupFits } from './importLimits';
 import { summarizeImport, type ImportSummary } from './importSummary';
 import { planOrders } from './planOrders';
 import { planPayouts } from './planPayouts';
@@ -42,11 +40,7 @@ export function* planImport(
     ...payoutPlan.payoutsToStore.map((payout) => putRecord('payouts', payout)),
     ...(orderPlan.newCount > 0 ? updateSettings(ledger, { nextOrderNumber }) : []),
   ];
-  yield 1;
-  if (changes.length > 0 && estimateBackupBytes(applyChanges(ledger, changes)) > MAX_BACKUP_BYTES) {
-    const limit = MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE;
-    throw new UserFacingError('orderImport.errors.ledgerTooLarge', { limit });
-  }
+  if (changes.length > 0) yield* assertBackupFits(applyChanges(ledger, changes));
   return {
     ledger,
     exports,

@@ -86,30 +86,38 @@ function readLine(row: OrderRow, format: OrderFormat, status: OrderStatus): Plat
   };
 }
 
-/** Excel swaps the day and the month of every date that allows it, so no row can be trusted. */
-function assertChronological(row: OrderRow, createdAt: Instant, dateOrder: DateOrder): void {
-  for (const column of COMPLETION_COLUMNS) {
-    const text = getCell(row, column);
-    const instant = text === '' ? null : parseCellInstant(text, dateOrder);
-    // Days are compared, because a date can have lost its time.
-    if (instant !== null && instant < createdAt && getDay(instant) < getDay(createdAt)) {
-      throw new UserFacingError('orderImport.errors.deliveredBeforeCreated', {
-        rowNumber: row.rowNumber,
-        deliveredAt: quoteCell(row, column),
-        createdAt: quoteCell(row, 'createdAt'),
-      });
-    }
-  }
+function readInstant(
+  row: OrderRow,
+  format: OrderFormat,
+  column: OrderColumn,
+  dateOrder: DateOrder,
+): Instant {
+  const instant = parseCellInstant(getCell(row, column), dateOrder);
+  if (instant === null) throw createCellError(row, format, column);
+  return instant;
+}
+
+function readCompletedAt(
+  row: OrderRow,
+  format: OrderFormat,
+  createdAt: Instant,
+  dateOrder: DateOrder,
+): Instant | null {
+  const column = COMPLETION_COLUMNS.find((candidate) => getCell(row, candidate) !== '');
+  if (column === undefined) return null;
+  const completedAt = readInstant(row, format, column, dateOrder);
+  // Days are compared, because a date can have lost its time.
+  if (completedAt >= createdAt || getDay(completedAt) === getDay(createdAt)) return completedAt;
+  // Excel swaps the day and the month of every date that allows it, so no row can be trusted.
+  throw new UserFacingError('orderImport.errors.deliveredBeforeCreated', {
+    rowNumber: row.rowNumber,
+    deliveredAt: quoteCell(row, column),
+    createdAt: quoteCell(row, 'createdAt'),
+  });
 }
 
 /** Throws `RowError` to skip the row, and another `UserFacingError` to refuse the file. */
 export function readOrderLine(row: OrderRow, format: OrderFormat, dateOrder: DateOrder): OrderLine {
-  function readInstant(column: OrderColumn): Instant {
-    const instant = parseCellInstant(getCell(row, column), dateOrder);
-    if (instant === null) throw createCellError(row, format, column);
-    return instant;
-  }
-
   assertExternalId(row, format);
   const status = format.findStatus(
     foldText(getCell(row, 'status')),
@@ -117,17 +125,13 @@ export function readOrderLine(row: OrderRow, format: OrderFormat, dateOrder: Dat
   );
   if (status === undefined) throw createCellError(row, format, 'status');
   const line = readLine(row, format, status);
-  const createdAt = readInstant('createdAt');
-  if (status === 'completed') assertChronological(row, createdAt, dateOrder);
-  const completionColumn = COMPLETION_COLUMNS.find(
-    (column) => status === 'completed' && getCell(row, column) !== '',
-  );
+  const createdAt = readInstant(row, format, 'createdAt', dateOrder);
   return {
     row,
     line,
     status,
     createdAt,
-    completedAt: completionColumn ? readInstant(completionColumn) : null,
+    completedAt: status === 'completed' ? readCompletedAt(row, format, createdAt, dateOrder) : null,
     orderDiscount:
       readDiscount(row, format, 'voucher') + readDiscount(row, format, 'bundleDiscount'),
   };
