@@ -64,7 +64,7 @@ test('a payout in two exports pasted into one sheet counts once', () => {
   );
 });
 
-test.each(['-22000', '-22000.00', '−22.000 ₫', '(22,000)', '-2.2e+04'])(
+test.each(['-22000', '-22000.00', '−22.000 ₫', '(22,000)', '22000-', '-2.2e+04'])(
   'the amount %s is −22.000',
   (text) => {
     expect(parseIncomeRows({ [AMOUNT]: text }).payouts[0].amount).toBe(-22_000);

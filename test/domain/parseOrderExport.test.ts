@@ -106,6 +106,15 @@ test.each(["'261203aaaa0001", '="261203AAAA0001"'])(
   },
 );
 
+test.each(['577,123,456,789,012,341', '577 123 456 789 012 341', '577123456789012341.0'])(
+  'the id %s is read without its number format',
+  (text) => {
+    expect(parseShopeeRows({ 'Mã đơn hàng': text }).orders[0].externalId).toBe(
+      '577123456789012341',
+    );
+  },
+);
+
 test('an id that is only a text marker is skipped', () => {
   expect(parseShopeeRows({ 'Mã đơn hàng': "'" }).orders).toEqual([]);
 });

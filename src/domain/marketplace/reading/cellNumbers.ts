@@ -3,8 +3,8 @@ import { Decimal, parseAmount } from '../../money';
 export const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?e\+?\d{1,2}$/i;
 /** Exactly three digits after the separator are thousands, so they are left to `parseAmount`. */
 const DECIMAL_NUMBER = /^\d+(?:[.,](?:\d\d?|\d{4,}))?$/;
-/** As in -22000, −22.000 ₫, ₫-22,000 and the accountant's (22,000). */
-const NEGATIVE_NUMBER = /^(?:(?:₫|VND)? ?[-−–] ?(.+)|\((.+)\))$/;
+/** As in -22000, −22.000 ₫, ₫-22,000 and the accountant's (22,000) and 22,000-. */
+const NEGATIVE_NUMBER = /^(?:(?:₫|VND)? ?[-−–] ?(.+)|\((.+)\)|(.+)-)$/;
 
 /** Returns a non-negative number, which can have a fraction, or null when `text` is not one. */
 export function parseCellNumber(text: string): number | null {
@@ -21,6 +21,6 @@ export function negateAmount(amount: number): number {
 export function parseSignedCellNumber(text: string): number | null {
   const match = NEGATIVE_NUMBER.exec(text);
   if (match === null) return parseCellNumber(text);
-  const magnitude = parseCellNumber(match[1] ?? match[2] ?? '');
+  const magnitude = parseCellNumber(match[1] ?? match[2] ?? match[3] ?? '');
   return magnitude === null ? null : negateAmount(magnitude);
 }

@@ -11,10 +11,17 @@ const MAX_TITLE_ROW_COUNT = 30;
 const MAX_NUMBER_COUNT_IN_HEADER = 2;
 /** As in '123 and ="123". */
 const TEXT_MARKERS = /^'|^=?"|"$|^-$/g;
+const FORMATTED_NUMBER = /^(\d{1,3}(?:[.,\s]\d{3})+|\d+)(?:[.,]00?)?$/;
 const DESCRIPTION_PREFIX = 'PLATFORM UNIQUE ORDER ID';
 const PLATFORM_ID = /^\s*(?:\d{6}[A-Z\d]{8}|\d{18})\s*$/;
 const TOTAL_LABEL =
   /^(?:tong(?: cong| so| tien)?|cong|(?:grand |sub)?total|sum)(?: ?[:(].*| \d.*)?$/;
+
+/** Two spellings of one id would import its order twice. */
+function normalizeId(text: string): string {
+  const id = text.replace(TEXT_MARKERS, '').trim().toUpperCase();
+  return FORMATTED_NUMBER.exec(id)?.[1]?.replace(/\D/g, '') ?? id;
+}
 
 function isBlank(cell: string): boolean {
   return /^\s*-?\s*$/.test(cell);
@@ -67,8 +74,7 @@ const splitWorkbook = memoizeByReference((rows: Rows): Workbook => {
       tables.push({ format: header.format, rows: [] });
     } else if (header) {
       const { columnIndexes } = header;
-      const idText = getRawCell({ cells, columnIndexes }, 'externalId');
-      const externalId = idText.replace(TEXT_MARKERS, '').trim().toUpperCase();
+      const externalId = normalizeId(getRawCell({ cells, columnIndexes }, 'externalId'));
       const row = { sheetNumber, rowNumber, externalId, cells, columnIndexes };
       if (!externalId.startsWith(DESCRIPTION_PREFIX) && !isTotalRow(row))
         tables.at(-1)?.rows.push(row);

@@ -18,10 +18,9 @@ import {
   type Month,
 } from '../../../domain/calendar';
 import { formatInteger } from '../../../domain/money';
-import { listOrders } from '../../../domain/orders/lookup';
 import { summarizeFees, summarizeRefusals } from '../../../domain/orders/orderLosses';
 import { createMonthReport, createOrderReport } from '../../../domain/orders/orderReport';
-import { calculateRevenue } from '../../../domain/orders/revenue';
+import { listCompletedOrders } from '../../../domain/orders/revenue';
 import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
 import { DailyCard } from './DailyCard';
@@ -37,7 +36,7 @@ function PeriodReport({ unit, month }: { unit: PeriodUnit; month: Month }): Reac
   const ledger = useLedger();
   const isYear = unit === 'year';
   const range = isYear ? getYearRange(getYear(month)) : getMonthRange(month);
-  const orders = calculateRevenue(listOrders(ledger.orders), range).completedOrders;
+  const orders = listCompletedOrders(ledger.orders, range);
   const report = isYear
     ? createOrderReport(orders, getYear(month))
     : createMonthReport(orders, month);
