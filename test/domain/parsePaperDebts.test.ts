@@ -135,6 +135,7 @@ test.each([
   'Tên\tSố tiền\nMai\t-500.000',
   'Tên\tSố tiền\nMai\thai trăm',
   'Tên\tSố tiền\nMai (đã trả)\t500k',
+  'Tên\tSố tiền\nMai\tchắc 250k',
   'Hằng nợ 2020',
   'Tên Nợ Trả\nMai 200',
   'Đã trả:\nMai 200k',

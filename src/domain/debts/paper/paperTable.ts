@@ -92,6 +92,9 @@ export function parseTableRow(line: string, table: PaperTable, unit: ListUnit | 
   const isPaid = listCells('paid').some((cell) => !hasBalance || parseAmount(cell) === null);
   if (isPaid) return flagDebt(debt, 'payment');
   if (amountCells.length === 0) return flagDebt(debt, 'noAmount');
+  // Joined to the name, a word before the amount would pass as part of it.
+  if (debt.fault === null && !/^[\d₫]/.test(amountCells[0] as string))
+    return flagDebt(debt, 'unknownText');
   const phoneInNote = findPhone(note);
   const noteFault = findNoteFault(
     phoneInNote ? phoneInNote.textBefore + phoneInNote.textAfter : note,
