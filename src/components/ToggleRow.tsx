@@ -9,7 +9,7 @@ export function ToggleRow(props: ComponentProps<typeof Toggle>): ReactElement {
   return (
     <Row>
       <Fill>
-        <AppText aria-hidden variant="label">
+        <AppText aria-hidden isCompact variant="label">
           {props.label}
         </AppText>
       </Fill>

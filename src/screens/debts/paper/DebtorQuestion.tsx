@@ -33,7 +33,7 @@ export function DebtorQuestion({ match, onAnswer }: DebtorQuestionProps): ReactE
       rowNumber === null
         ? t('debts.paper.inLedger', { balance: formatBalance(getCustomerBalance(ledger, id)) })
         : t('debts.paper.inRow', { rowNumber });
-    return phone === null ? origin : `${origin} · ${formatPhone(phone)}`;
+    return phone === null ? origin : `${origin}\n${formatPhone(phone)}`;
   }
 
   const options = [

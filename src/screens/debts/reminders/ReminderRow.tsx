@@ -16,6 +16,7 @@ import { isRecentlyReminded, SILENT_DAY_COUNT } from '../../../domain/debts/remi
 import type { Customer, CustomerSummary } from '../../../domain/debts/types';
 import type { Settings } from '../../../domain/ledger/settings';
 import { formatInteger, formatMoney } from '../../../domain/money';
+import { formatPhone } from '../../../domain/phone';
 import { formatElapsedDays } from '../../../formatters/dateFormat';
 import { formatDueDay } from '../../../formatters/debtFormat';
 import { appendBankAccount, formatReminderMessage } from '../../../formatters/reminderFormat';
@@ -61,6 +62,7 @@ function LastReminder({ customer, today }: { customer: Customer; today: Day }): 
 }
 
 export function ReminderRow({ summary, settings, today }: ReminderRowProps): ReactElement {
+  const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const sendReminder = useSendReminder();
   const { execute } = useCommand();
@@ -86,6 +88,9 @@ export function ReminderRow({ summary, settings, today }: ReminderRowProps): Rea
                 <AppText variant="emphasis" numberOfLines={2}>
                   {customer.name}
                 </AppText>
+                <Caption>
+                  {customer.phone === null ? t('debts.noPhone') : formatPhone(customer.phone)}
+                </Caption>
               </SplitRow>
               <WrapRow gap={6}>
                 <ReasonBadge summary={summary} today={today} />
