@@ -12,7 +12,7 @@ import type { Statement, StatementRow } from './statementRows';
 
 export type ParcelOutcome = 'matched' | 'otherAmount' | 'noAmount';
 
-export interface ParcelMatch {
+interface ParcelMatch {
   readonly order: Order;
   readonly outcome: ParcelOutcome;
   readonly row: StatementRow;

@@ -21,7 +21,7 @@ const pasteStatement = [
 const openReceipts = [openCod, press('Các lần nhận tiền')];
 
 export const STATES = {
-  'cod-empty': ['empty', openCod],
+  'cod-empty': ['extreme', openCod],
   cod: ['sample', openCod],
   'cod-sources': ['sample', openCod, openSources],
   'cod-statement': ['sample', ...pasteStatement, fill({ 'Thực nhận': '1.674.000' })],
