@@ -29,7 +29,7 @@ describe('Tiền COD', () => {
   test('explains itself when no courier holds money', async () => {
     await openCod([createParcel(1, 460_000, { courier: undefined })]);
 
-    await expectText('Không có tiền COD đang chờ');
+    await expectText('Không có COD đang chờ');
   });
 
   test("shows the shop's share of the fees before saving", async () => {
@@ -60,7 +60,7 @@ describe('Tiền COD', () => {
 
     await pressTwice('Đã nhận tiền COD');
 
-    await expectText('Không có tiền COD đang chờ');
+    await expectText('Không có COD đang chờ');
     expect(listCodReceipts(await readStoredLedger())).toMatchObject([{ amount: 989_000 }]);
   });
 

@@ -44,16 +44,18 @@ export function CodSummary({ balance }: { balance: CodBalance }): ReactElement {
       pillText={t('orders.orderCount', { orderCount: heldOrders.length })}
     >
       <WrapRow>
-        <Figure
-          label={t('cod.shipping')}
-          value={formatMoney(shippingTotal)}
-          alignItems="flex-start"
-        />
+        {shippingTotal === 0 ? null : (
+          <Figure
+            label={t('cod.shipping')}
+            value={formatMoney(shippingTotal)}
+            alignItems="flex-start"
+          />
+        )}
         {oldestDay === null ? null : (
           <Figure
             label={t('cod.oldest')}
             value={formatAge(oldestDay, today)}
-            alignItems="flex-end"
+            alignItems={shippingTotal === 0 ? 'flex-start' : 'flex-end'}
           />
         )}
       </WrapRow>

@@ -23,6 +23,8 @@ interface ReceiptFooterProps {
 
 /** A larger share of the COD total usually means a missing digit, or an order ticked by mistake. */
 const MAX_USUAL_FEE_RATIO = 0.25;
+/** A longer amount would not fit its field at a large font scale. */
+const MAX_SCALED_LENGTH = 10;
 
 export function ReceiptFooter({ courier, settlement }: ReceiptFooterProps): ReactElement {
   const { selectedOrders, amountText, setAmountText } = settlement;
@@ -85,6 +87,7 @@ export function ReceiptFooter({ courier, settlement }: ReceiptFooterProps): Reac
           <Fill style={{ maxWidth: 180, marginLeft: 'auto' }}>
             <PillInput
               aria-label={t('cod.receivedAmount')}
+              allowFontScaling={amountText.length <= MAX_SCALED_LENGTH}
               inputMode="numeric"
               isInvalid={error !== null}
               value={amountText}
