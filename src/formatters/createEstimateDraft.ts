@@ -1,23 +1,26 @@
 import type { Localizable } from '../domain/Message';
 import type { TaxEstimateDraft } from '../domain/tax/estimateCommands';
+import { getThresholdStatus } from '../domain/tax/threshold';
 import type { PeriodEstimate, YearFigures } from '../domain/tax/yearFigures';
 import { translate } from '../locales/i18n';
 import { formatMessage } from './formatMessage';
 
 /** `estimateTax` takes the annual revenue as final. The labels say so only where it is. */
-function formatStepLabel(label: Localizable, isForecast: boolean, hasEnded: boolean): string {
+function formatStepLabel(label: Localizable, isForecast: boolean, isFinal: boolean): string {
   const key = typeof label === 'string' ? null : label.key;
   if (key === 'tax.annualRevenue' && isForecast) return translate('tax.forecast');
   if (key === 'tax.steps.exempt' && isForecast) return translate('tax.steps.exemptByForecast');
-  if (key === 'tax.steps.exempt' && !hasEnded) return translate('tax.steps.exemptSoFar');
+  if (key === 'tax.steps.exempt' && !isFinal) return translate('tax.steps.exemptSoFar');
   return formatMessage(label);
 }
 
 /** Translates the steps, so that a saved estimate keeps its wording. */
 export function createEstimateDraft(
-  { year, hasEnded, ruleSet, taxYear, revenue, withheld }: YearFigures,
+  figures: YearFigures,
   { period, input, result, isForecast }: PeriodEstimate,
 ): TaxEstimateDraft {
+  const { year, ruleSet, taxYear, revenue, withheld } = figures;
+  const isFinal = getThresholdStatus(figures) === 'exempt';
   const { orderCount, orders, counter, credit } = revenue.recorded[period];
   // Withheld tax is settled by the year.
   const withheldTax = period === 'year' ? withheld.vat + withheld.pit : 0;
@@ -36,7 +39,7 @@ export function createEstimateDraft(
     withheldTax,
     ruleVersion: ruleSet.version,
     steps: result.steps.map(({ label, formula, value }) => ({
-      label: formatStepLabel(label, isForecast, hasEnded),
+      label: formatStepLabel(label, isForecast, isFinal),
       formula: formatMessage(formula),
       value,
     })),

@@ -12,7 +12,7 @@ import { translate } from '../locales/i18n';
 import { createBookRows, type BookRow } from './bookRows';
 import { formatPeriod } from './taxFormat';
 
-export type CostRow = BookRow & { readonly category: ExpenseCategory };
+type CostRow = BookRow & { readonly category: ExpenseCategory };
 
 /** The rows add up to the revenue and the costs of `estimate`. */
 export interface RevenueBookContent extends YearPeriod {

@@ -2,7 +2,7 @@ import { formatDate } from '../domain/calendar';
 import type { RevenueLines } from '../domain/cash/revenue';
 import { Decimal, formatInteger, formatMoney } from '../domain/money';
 import type { Duty } from '../domain/tax/duties';
-import { getQuarterNumber, type YearPeriod } from '../domain/tax/period';
+import { getAnnualReportDeadline, getQuarterNumber, type YearPeriod } from '../domain/tax/period';
 import { findThresholdQuarter, getThresholdStatus } from '../domain/tax/threshold';
 import type { YearFigures } from '../domain/tax/yearFigures';
 import { translate } from '../locales/i18n';
@@ -40,6 +40,7 @@ export function formatThresholdStatus(figures: YearFigures): string {
     revenue: formatMoney(revenue.amounts.year),
     sources: listCountedSources(figures).join(', '),
     credit: formatMoney(undecidedCredit),
+    deadline: formatDate(getAnnualReportDeadline(year)),
     forecast: formatMoney(revenue.forecast ?? 0),
   };
   if (status === 'passed' && quarter !== null) {

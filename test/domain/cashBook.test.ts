@@ -1,5 +1,5 @@
 import { createCashMonth, filterCashDays, listMonthTotals } from '../../src/domain/cash/cashBook';
-import { deleteCashEntry } from '../../src/domain/cash/cashCommands';
+import { deleteCashEntry, saveSale } from '../../src/domain/cash/cashCommands';
 import { getCashEntries } from '../../src/domain/cash/lookup';
 import { findSaleOverlap } from '../../src/domain/cash/saleOverlap';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
@@ -203,4 +203,19 @@ test("a cancelled order's return fee is spending", () => {
   });
 
   expect(createCashMonth(ledger, '2027-01').spending).toBe(15_000);
+});
+
+test("a running month's total covers the days up to the correction of its amount", () => {
+  const ledger = addSale(EMPTY_LEDGER, '2027-01-10', 100, { span: 'month' });
+  const input = {
+    entryId: findEntryId(ledger, 100),
+    day: '2027-01-10',
+    span: 'month',
+    amount: 300,
+    note: '',
+  };
+
+  const editedLedger = runCommand(ledger, saveSale, input, '2027-02-01T03:00:00.000Z');
+
+  expect(getCashEntries(editedLedger, '2027-01')).toMatchObject([{ day: '2027-01-31' }]);
 });

@@ -49,9 +49,17 @@ export function calculateCashTotals(records: readonly CashRecord[]): CashTotals 
 }
 
 /** Oldest day first, with a day's sales before its expenses. */
-export function listCashRecords(ledger: Ledger, span: MonthSpan): CashRecord[] {
-  const sales = listMonthRevenues(ledger, span).flatMap(listSales);
-  const recordsByDay = groupBy([...sales, ...listExpenses(ledger, span)], ({ day }) => day);
+export function listCashRecords(
+  ledger: Ledger,
+  span: MonthSpan,
+  onlySource?: CashSource,
+): CashRecord[] {
+  const isSourceListed = (source: string): boolean => source === (onlySource ?? source);
+  const sales = listMonthRevenues(ledger, span).flatMap((month) =>
+    listSales(month, isSourceListed),
+  );
+  const expenses = listExpenses(ledger, span).filter(({ source }) => isSourceListed(source));
+  const recordsByDay = groupBy([...sales, ...expenses], ({ day }) => day);
   return [...recordsByDay.keys()].sort(compareText).flatMap((day) => recordsByDay.get(day) ?? []);
 }
 

@@ -101,29 +101,42 @@ export function summarizeRevenue(months: readonly MonthRevenue[]): RevenueSummar
   };
 }
 
-/** Returns the sales that count. Those of each source are oldest first. */
-export function listSales(month: MonthRevenue): Sale[] {
-  const orders = [...month.orders].sort((left, right) =>
-    compareText(left.completedAt, right.completedAt),
+function listCountedCreditSales({ creditSales, isCreditCounted }: MonthRevenue): Sale[] {
+  return (isCreditCounted ? [...creditSales] : [])
+    .sort((left, right) => compareText(left.occurredAt, right.occurredAt))
+    .map((debt) => ({
+      source: 'credit',
+      id: debt.id,
+      day: getDay(debt.occurredAt),
+      amount: debt.amount,
+      debt,
+    }));
+}
+
+function listOrderSales({ orders }: MonthRevenue): Sale[] {
+  return [...orders]
+    .sort((left, right) => compareText(left.completedAt, right.completedAt))
+    .map((order) => ({
+      source: 'orders',
+      id: order.id,
+      day: getDay(order.completedAt),
+      amount: getOrderRevenue(order),
+      order,
+    }));
+}
+
+/** Each returns the sales of a month that count, oldest first. */
+const SALE_SOURCES: Record<Sale['source'], (month: MonthRevenue) => readonly Sale[]> = {
+  counter: ({ counterSales }) => counterSales,
+  credit: listCountedCreditSales,
+  orders: listOrderSales,
+};
+
+export function listSales(
+  month: MonthRevenue,
+  isSourceListed: (source: string) => boolean,
+): Sale[] {
+  return Object.entries(SALE_SOURCES).flatMap(([source, list]) =>
+    isSourceListed(source) ? list(month) : [],
   );
-  const debts = (month.isCreditCounted ? [...month.creditSales] : []).sort((left, right) =>
-    compareText(left.occurredAt, right.occurredAt),
-  );
-  return [
-    ...month.counterSales,
-    ...debts.map((debt): Sale => {
-      const { id, occurredAt, amount } = debt;
-      return { source: 'credit', id, day: getDay(occurredAt), amount, debt };
-    }),
-    ...orders.map((order): Sale => {
-      const { id, completedAt } = order;
-      return {
-        source: 'orders',
-        id,
-        day: getDay(completedAt),
-        amount: getOrderRevenue(order),
-        order,
-      };
-    }),
-  ];
 }

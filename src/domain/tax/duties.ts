@@ -14,7 +14,7 @@ export type Duty = { readonly deadline: Day } & (
 
 const E_INVOICE_DAY_COUNT = 30;
 
-export function getQuarterDeadline(year: number, quarter: Quarter): Day {
+function getQuarterDeadline(year: number, quarter: Quarter): Day {
   // Day 0 of a month is the last day of the month before it.
   return createDay(year, getQuarterNumber(quarter) * 3 + 2, 0);
 }

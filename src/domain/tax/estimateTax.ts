@@ -22,7 +22,7 @@ export interface TaxAmounts {
 }
 
 /** A `TaxStep` before translation. */
-export interface ResultStep {
+interface ResultStep {
   readonly label: Localizable;
   readonly formula: Localizable;
   readonly value: number;

@@ -14,7 +14,7 @@ export const TAX_METHODS = ['revenue', 'income'] as const;
 export type TaxMethod = (typeof TAX_METHODS)[number];
 
 export const REVENUE_SOURCES = ['orders', 'manual'] as const;
-export type RevenueSource = (typeof REVENUE_SOURCES)[number];
+type RevenueSource = (typeof REVENUE_SOURCES)[number];
 
 export const FIRST_TAX_YEAR = 2026;
 

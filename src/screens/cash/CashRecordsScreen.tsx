@@ -24,8 +24,8 @@ export function CashRecordsScreen({ route, navigation }: ScreenProps<'CashRecord
   const { t } = useTranslation();
   const ledger = useLedger();
   const today = useToday();
-  const records = listCashRecords(ledger, span)
-    .filter((record) => record.source === source && (day === undefined || record.day === day))
+  const records = listCashRecords(ledger, span, source)
+    .filter((record) => day === undefined || record.day === day)
     .reverse();
   const days = day === undefined ? [`${span.firstMonth}-01`, getLastDay(span)] : [day];
 

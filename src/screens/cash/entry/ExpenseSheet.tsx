@@ -17,6 +17,8 @@ export function ExpenseSheet(props: CashEntrySheetProps): ReactElement {
   const initial = { category: entry?.category ?? 'goods', hasVoucher: entry?.hasVoucher ?? false };
   const [category, setCategory] = useState(initial.category);
   const [hasVoucher, setHasVoucher] = useState(initial.hasVoucher);
+  // The chips scroll sideways, so an edited entry's category comes first.
+  const categories = [...new Set([initial.category, ...EXPENSE_CATEGORIES])];
   return (
     <KeypadSheet
       title={t(entry ? 'cash.expense.edit' : 'cash.expense.add')}
@@ -27,7 +29,7 @@ export function ExpenseSheet(props: CashEntrySheetProps): ReactElement {
     >
       <ChipGroup
         label={t('cash.category')}
-        values={EXPENSE_CATEGORIES}
+        values={categories}
         selectedValue={category}
         onSelect={setCategory}
         getLabel={(value) => t(`cash.categories.${value}`)}

@@ -31,8 +31,8 @@ export function LiveEstimate(props: EstimateProps): ReactElement {
       />
       <TaxActions {...props} />
       <ResultNotices {...props} />
-      <RefundNotice figures={figures} />
       <RevenueCard {...props} />
+      <RefundNotice figures={figures} />
       <MethodCard {...props} />
       <TaxSteps estimate={draft} />
       <AdjustmentsCard figures={figures} />

@@ -7,7 +7,7 @@ import type { IconName } from '../../../components/Icon';
 import { MenuRow } from '../../../components/MenuRow';
 import { formatPercent } from '../../../domain/money';
 import { listDuties, type Duty } from '../../../domain/tax/duties';
-import { getThresholdStatus } from '../../../domain/tax/threshold';
+import { findThresholdQuarter, getThresholdStatus } from '../../../domain/tax/threshold';
 import { formatDuty } from '../../../formatters/taxFormat';
 import type { EstimateProps } from '../estimate/EstimateNotices';
 
@@ -26,9 +26,12 @@ export function DutiesCard({
   const { t } = useTranslation();
   const status = getThresholdStatus(figures);
   const canStillPass = status !== 'passed' && status !== 'exempt' && !wasAboveLastYear;
+  const isQuarterUnknown =
+    status === 'passed' && findThresholdQuarter(figures) === null && !wasAboveLastYear;
   const rate = formatPercent(figures.ruleSet.pitReductionRate);
   const notes = [
     wasAboveLastYear && t('tax.duties.aboveLastYear'),
+    isQuarterUnknown && t('tax.duties.unknownQuarter'),
     canStillPass && t('tax.duties.ifNotPassed'),
     estimate.result.pitReduction > 0 && t('tax.duties.reduction', { rate }),
     t('tax.deadline.dayOff'),

@@ -37,7 +37,7 @@ function ThresholdBar({ figures }: { figures: YearFigures }): ReactElement {
       <ProgressBar
         label={t('tax.threshold.label')}
         progress={revenue / threshold}
-        color={isExceeded ? 'warning' : 'primary'}
+        color={isExceeded ? 'coin' : 'primary'}
       />
       <Caption>{message}</Caption>
     </Column>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Notice } from '../../../components/Notice';
 import { formatMoney } from '../../../domain/money';
@@ -18,6 +19,13 @@ export function TypedYearConflict({ figures }: { figures: YearFigures }): ReactE
   const { typed } = figures.revenue;
   if (typed === null || !hasConflictingYear(typed)) return null;
   const field = { year: figures.year, name: 'typedRevenue', period: 'year' } as const;
+
+  function dropTypedYear(): void {
+    // A focused field keeps showing its text.
+    Keyboard.dismiss();
+    execute(setTaxAmount, { field, amount: undefined });
+  }
+
   return (
     <Notice
       tone="warning"
@@ -28,7 +36,7 @@ export function TypedYearConflict({ figures }: { figures: YearFigures }): ReactE
       actions={[
         {
           label: t('tax.useQuarters'),
-          onPress: () => execute(setTaxAmount, { field, amount: undefined }),
+          onPress: dropTypedYear,
         },
       ]}
     />
