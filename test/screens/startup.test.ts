@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { MemorySnapshotDirectory } from '../../dev/standIns/MemorySnapshotDirectory';
 import { AndroidBackend } from '../support/backends';
 import { BACKUP_V1_TEXT, writeBackup } from '../support/backups';
@@ -5,6 +7,7 @@ import { createDebtorLedger } from '../support/flows';
 import {
   expectLabelledAmount,
   expectText,
+  fill,
   findControl,
   press,
   queryControl,
@@ -104,7 +107,11 @@ describe('at start', () => {
     const backend = new AndroidBackend();
     await createStore(backend, LEDGER);
     jest.spyOn(backend, 'getItem').mockReturnValueOnce(new Promise(() => undefined));
-    const { systemUi } = await renderApp({ backend });
+    const realSetTimeout = setTimeout;
+    const spy = jest
+      .spyOn(globalThis, 'setTimeout')
+      .mockImplementation((callback, delay) => realSetTimeout(callback, delay === 15_000 ? 0 : delay));
+    const { systemUi } = await renderApp({ backend }).finally(() => spy.mockRestore());
     await expectText('Mở sổ lâu hơn mọi khi');
     expect(systemUi.hideSplashScreen).toHaveBeenCalled();
 
@@ -134,4 +141,33 @@ test('after a rendering error, a Vietnamese screen can still make a backup', asy
 
   await expectText(/Đã tạo tệp sao lưu/);
   expect(getSharedFile().bytes.toString()).toContain('Nguyễn Thị Mai');
+});
+
+describe('a paper list in progress', () => {
+  async function typePaperRow() {
+    const { backend, deviceStorage } = await renderApp();
+    await press('Nhập từ sổ giấy');
+    await fill({ 'Tên khách, dòng 1': 'Chị Mai' });
+    return function restartApp() {
+      screen.unmount();
+      return renderApp({ backend, deviceStorage });
+    };
+  }
+
+  test('is on screen after the next start', async () => {
+    const restartApp = await typePaperRow();
+
+    await restartApp();
+
+    expect(await screen.findByDisplayValue('Chị Mai')).toBeOnTheScreen();
+  });
+
+  test('does not come back once the owner has discarded it', async () => {
+    const restartApp = await typePaperRow();
+    await press('Quay lại', 'Bỏ, không lưu');
+
+    const { deviceStorage } = await restartApp();
+
+    expect([...deviceStorage.values.keys()]).toEqual([]);
+  });
 });
