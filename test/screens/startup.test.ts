@@ -110,7 +110,9 @@ describe('at start', () => {
     const realSetTimeout = setTimeout;
     const spy = jest
       .spyOn(globalThis, 'setTimeout')
-      .mockImplementation((callback, delay) => realSetTimeout(callback, delay === 15_000 ? 0 : delay));
+      .mockImplementation((callback, delay) =>
+        realSetTimeout(callback, delay === 15_000 ? 0 : delay),
+      );
     const { systemUi } = await renderApp({ backend }).finally(() => spy.mockRestore());
     await expectText('Mở sổ lâu hơn mọi khi');
     expect(systemUi.hideSplashScreen).toHaveBeenCalled();
