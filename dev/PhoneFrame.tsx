@@ -11,8 +11,7 @@ export function PhoneFrame({ children }: { children: ReactNode }): ReactElement 
 const styles = StyleSheet.create({
   frame: {
     flex: 1,
-    alignSelf: 'center',
-    width: '100%',
+    marginHorizontal: 'auto',
     maxWidth: PHONE_WIDTH,
     overflow: 'hidden',
     boxShadow: '0 0 0 1px #80808055',
