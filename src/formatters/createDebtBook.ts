@@ -1,12 +1,18 @@
-import { formatDate, getDay, getTimeOfDay, type Day } from '../domain/calendar';
+import type { Day } from '../domain/calendar';
 import { getSignedAmount } from '../domain/debts/balance';
 import { calculateHistory } from '../domain/debts/history';
 import { getEntries } from '../domain/debts/lookup';
 import { getDebtOverview } from '../domain/debts/overview';
 import { getEntryKind } from '../domain/debts/types';
 import type { Ledger } from '../domain/ledger/types';
+import { sumAmounts } from '../domain/money';
 import type { Worksheet } from '../domain/Worksheet';
 import { translate } from '../locales/i18n';
+
+/** An overpayment offsets nobody else's debt, so it has a column of its own. */
+function splitBalance(balance: number): [owed: number, overpaid: number] {
+  return balance < 0 ? [0, -balance] : [balance, 0];
+}
 
 /** Returns one worksheet of balances and one of every entry. */
 export function createDebtBook(ledger: Ledger, today: Day): Worksheet[] {
@@ -17,35 +23,37 @@ export function createDebtBook(ledger: Ledger, today: Day): Worksheet[] {
   const customerRows = summaries.map(({ customer, balance }) => [
     customer.name,
     customer.phone ?? '',
-    balance,
-    formatDate(customer.dueDay ?? ''),
+    ...splitBalance(balance),
+    customer.dueDay === undefined ? '' : { day: customer.dueDay },
     customer.note,
   ]);
   const entryRows = summaries.flatMap(({ customer }) =>
     calculateHistory(getEntries(ledger, customer.id)).map(({ entry, balanceAfter }) => [
       customer.name,
-      `${formatDate(getDay(entry.occurredAt))} ${getTimeOfDay(entry.occurredAt)}`,
+      customer.phone ?? '',
+      { instant: entry.occurredAt },
       kindLabels[getEntryKind(entry)],
       getSignedAmount(entry),
-      balanceAfter,
+      ...splitBalance(balanceAfter),
       entry.note,
     ]),
   );
+  const totalOverpaid = sumAmounts(summaries, ({ balance }) => splitBalance(balance)[1]);
   return [
     {
       name: labels.customerSheet,
-      columnWidths: [32, 16, 16, 12, 40],
+      columnWidths: [32, 16, 16, 16, 12, 40],
       rows: [
-        [ledger.settings.shopName, labels.asOf, formatDate(today)],
-        labels.customerColumns,
+        [ledger.settings.shopName, labels.asOf, { day: today }],
+        labels.balanceColumns,
         ...customerRows,
-        [labels.total, '', totalOutstanding],
+        [labels.totalRow, '', totalOutstanding, totalOverpaid],
       ],
     },
     {
       name: labels.entrySheet,
-      columnWidths: [32, 18, 12, 16, 16, 40],
-      rows: [labels.entryColumns, ...entryRows],
+      columnWidths: [32, 16, 18, 12, 16, 16, 16, 40],
+      rows: [labels.historyColumns, ...entryRows],
     },
   ];
 }
