@@ -67,6 +67,14 @@ test('without an account, the QR button leads to the form, a test code and then 
   await expectText('LE THI BA');
 });
 
+test('an account without a bank is refused in Vietnamese', async () => {
+  await openDebtor();
+
+  await press('Mã QR', 'Lưu tài khoản');
+
+  await expectText('Chưa chọn ngân hàng');
+});
+
 test('"Đã nhận tiền" opens Thu tiền with the balance filled in', async () => {
   await openDebtor({ ledger: LEDGER });
 

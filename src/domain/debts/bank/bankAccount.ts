@@ -17,7 +17,7 @@ export function normalizeAccountNumber(text: string): string {
 export const bankAccountSchema = object({
   bankBin: string()
     .defined()
-    .matches(BANK_BIN_PATTERN, { key: 'collection.bank.errors.bankRequired' }),
+    .matches(BANK_BIN_PATTERN, { message: { key: 'collection.bank.errors.bankRequired' } }),
   accountNumber: string()
     .defined()
     .test('characters', { key: 'collection.bank.errors.accountNumber' }, (text) =>
