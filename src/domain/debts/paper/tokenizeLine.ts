@@ -1,4 +1,4 @@
-export type TokenKind = 'number' | 'word' | 'sign' | 'separator' | 'symbol';
+type TokenKind = 'number' | 'word' | 'sign' | 'separator' | 'symbol';
 
 export interface Token {
   readonly kind: TokenKind;

@@ -47,12 +47,3 @@ export function calculateDebtFlows(ledger: Ledger, ranges: readonly InstantRange
     summarizeFlow(entries.filter((entry) => isInRange(entry.occurredAt, range))),
   );
 }
-
-/** A debt that records an order is left out, because order revenue already counts it. */
-export function calculateCreditSales(ledger: Ledger, range: InstantRange): number {
-  const entries = listEntriesInRange(ledger, range);
-  return sumKind(
-    entries.filter((entry) => entry.orderId === undefined),
-    'debt',
-  );
-}
