@@ -149,7 +149,7 @@ test('the restore confirmation shows a bank account that would change', async ()
 
   await pickBackup(mutateBackup((file) => (file.settings.bankAccount = bankAccount)));
 
-  await expectText('Tài khoản nhận tiền của mã QR sẽ đổi');
+  await expectText('Tài khoản nhận tiền sẽ đổi');
   await expectText(/0011012345678 · LE THI BA/);
 });
 
