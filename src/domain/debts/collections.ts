@@ -10,21 +10,41 @@ import {
   isReference,
   isText,
   requireOneOf,
+  type FieldRules,
 } from '../ledger/fieldRules';
 import { findRecord } from '../ledger/records';
-import { ENTRY_TYPES, type Customer, type DebtEntry } from './types';
+import {
+  ENTRY_TYPES,
+  type Account,
+  type AccountEntry,
+  type Customer,
+  type DebtEntry,
+} from './types';
+
+export const ACCOUNT_FIELDS: FieldRules<Account> = {
+  id: isReference,
+  name: isName,
+  phone: isPhone,
+  note: isText,
+  createdAt: isInstant,
+  updatedAt: isInstant,
+  dueDay: allowAbsent(isDay),
+  promisedAt: allowAbsent(isInstant),
+  settledDueDay: allowAbsent(isDay),
+};
+
+export const ACCOUNT_ENTRY_FIELDS: FieldRules<Omit<AccountEntry, 'isWriteOff'>> = {
+  id: isReference,
+  type: requireOneOf(ENTRY_TYPES),
+  amount: isPositiveAmount,
+  note: isText,
+  occurredAt: isInstant,
+  createdAt: isInstant,
+};
 
 export const CUSTOMERS: CollectionDefinition<Customer> = {
   fields: {
-    id: isReference,
-    name: isName,
-    phone: isPhone,
-    note: isText,
-    createdAt: isInstant,
-    updatedAt: isInstant,
-    dueDay: allowAbsent(isDay),
-    promisedAt: allowAbsent(isInstant),
-    settledDueDay: allowAbsent(isDay),
+    ...ACCOUNT_FIELDS,
     lastRemindedAt: allowAbsent(isInstant),
   },
   references: {},
@@ -33,13 +53,8 @@ export const CUSTOMERS: CollectionDefinition<Customer> = {
 
 export const DEBT_ENTRIES: CollectionDefinition<DebtEntry, 'customers' | 'orders'> = {
   fields: {
-    id: isReference,
+    ...ACCOUNT_ENTRY_FIELDS,
     customerId: isReference,
-    type: requireOneOf(ENTRY_TYPES),
-    amount: isPositiveAmount,
-    note: isText,
-    occurredAt: isInstant,
-    createdAt: isInstant,
     isWriteOff: allowAbsent(isBoolean),
     orderId: allowAbsent(isReference),
   },

@@ -1,22 +1,17 @@
-import { assertValidDay } from '../assertions';
-import { getDay, type Day } from '../calendar';
+import type { Day } from '../calendar';
 import { deleteRecord, putRecord } from '../ledger/changes';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
 import { UserFacingError } from '../UserFacingError';
 import { getCustomerBalance } from './balance';
 import { combineDetails, normalizeDetails, type CustomerDetails } from './customerDetails';
-import { removePromise } from './duePromise';
+import { setPromise } from './duePromise';
 import { buildEntry } from './entryCommands';
-import { editEntry, type EntryFields } from './entryFields';
-import { findOpeningEntry, getEntries, requireCustomer } from './lookup';
+import { reviseOpening, type EntryFields, type OpeningFields } from './entryFields';
+import { getEntries, requireCustomer } from './lookup';
 import { reviseAccount, touchCustomer } from './reviseAccount';
 import type { Customer, DebtEntry } from './types';
 
-export interface CustomerInput extends CustomerDetails {
-  /** 0 means no opening balance. */
-  readonly openingAmount: number;
-  readonly openingDay: Day | null;
-}
+export type CustomerInput = CustomerDetails & OpeningFields;
 
 export interface CustomerEdit extends CustomerInput {
   readonly customerId: string;
@@ -85,15 +80,10 @@ export function updateCustomer(
   input: CustomerEdit,
   context: CommandContext,
 ): LedgerChange[] {
-  const { customerId, openingAmount: amount, openingDay: day } = input;
+  const { customerId } = input;
   const customer = { ...requireCustomer(ledger, customerId), ...normalizeDetails(input) };
-  const opening = findOpeningEntry(ledger, customerId);
-  const otherEntries = getEntries(ledger, customerId).filter((entry) => entry !== opening);
-  const openingEntries =
-    opening && amount !== 0
-      ? [editEntry(opening, { amount, day, note: opening.note }, otherEntries, context.now)]
-      : buildOpeningEntries(input, otherEntries, context);
-  return reviseAccount(ledger, customer, [...openingEntries, ...otherEntries], context.now);
+  const entries = reviseOpening(getEntries(ledger, customerId), { customerId }, input, context);
+  return reviseAccount(ledger, customer, entries, context.now);
 }
 
 export function deleteCustomer(ledger: Ledger, customerId: string): LedgerChange[] {
@@ -110,12 +100,9 @@ export function setDueDay(
   { customerId, dueDay }: { readonly customerId: string; readonly dueDay: Day | null },
   { now }: CommandContext,
 ): LedgerChange[] {
-  const customer = removePromise(requireCustomer(ledger, customerId));
-  if (dueDay === null) return [touchCustomer(customer, now)];
-  assertValidDay(dueDay);
-  if (dueDay < getDay(now)) throw new UserFacingError('debts.errors.dueDayPast');
-  if (getCustomerBalance(ledger, customerId) <= 0) {
+  const customer = setPromise(requireCustomer(ledger, customerId), dueDay, now);
+  if (dueDay !== null && getCustomerBalance(ledger, customerId) <= 0) {
     throw new UserFacingError('debts.errors.nothingOwed');
   }
-  return [touchCustomer({ ...customer, dueDay, promisedAt: now }, now)];
+  return [touchCustomer(customer, now)];
 }

@@ -1,4 +1,6 @@
-import type { Instant } from '../calendar';
+import { assertValidDay } from '../assertions';
+import { getDay, type Day, type Instant } from '../calendar';
+import { UserFacingError } from '../UserFacingError';
 import { calculateHistory } from './history';
 import type { AccountEntry, DuePromise } from './types';
 
@@ -30,6 +32,18 @@ export function removePromise<Account extends DuePromise>(account: Account): Acc
   return fields as Account;
 }
 
+/** A null `dueDay` clears the promise. */
+export function setPromise<Account extends DuePromise>(
+  account: Account,
+  dueDay: Day | null,
+  now: Instant,
+): Account {
+  if (dueDay === null) return removePromise(account);
+  assertValidDay(dueDay);
+  if (dueDay < getDay(now)) throw new UserFacingError('debts.errors.dueDayPast');
+  return { ...removePromise(account), dueDay, promisedAt: now };
+}
+
 /** Sets the due day aside once its debts are paid. Returns `account` itself otherwise. */
 export function settlePromise<Account extends DuePromise>(
   account: Account,
@@ -44,7 +58,7 @@ export function settlePromise<Account extends DuePromise>(
 }
 
 /** Brings the due day back when a correction shows that its debts were not paid. */
-export function reopenPromise<Account extends DuePromise>(
+function reopenPromise<Account extends DuePromise>(
   account: Account,
   previousEntries: Entries,
   entries: Entries,
@@ -54,4 +68,14 @@ export function reopenPromise<Account extends DuePromise>(
   const isReopened =
     isPromiseKept(previousEntries, promisedAt) && !isPromiseKept(entries, promisedAt);
   return isReopened ? { ...removePromise(account), promisedAt, dueDay: settledDueDay } : account;
+}
+
+/** Settles or reopens the promise after the history changed from `previousEntries` to `entries`. */
+export function updatePromise<Account extends DuePromise>(
+  account: Account,
+  previousEntries: Entries,
+  entries: Entries,
+): Account {
+  const update = account.dueDay === undefined ? reopenPromise : settlePromise;
+  return update(account, previousEntries, entries);
 }

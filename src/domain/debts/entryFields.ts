@@ -48,6 +48,29 @@ export function buildAccountEntry(
   return input.kind === 'opening' ? positionWithinDay(entry, otherEntries, now) : entry;
 }
 
+export interface OpeningFields {
+  /** 0 means no opening balance. */
+  readonly openingAmount: number;
+  readonly openingDay: Day | null;
+}
+
+/** Returns `entries` with the first opening balance added, edited or removed. A new one gets `owner`. */
+export function reviseOpening<Owner extends object>(
+  entries: readonly (AccountEntry & NoInfer<Owner>)[],
+  owner: Owner,
+  { openingAmount: amount, openingDay: day }: OpeningFields,
+  context: CommandContext,
+): (AccountEntry & Owner)[] {
+  const opening = entries.find(({ type }) => type === 'opening');
+  const otherEntries = entries.filter((entry) => entry !== opening);
+  if (amount === 0) return otherEntries;
+  const fields = { amount, day, note: opening?.note ?? '' };
+  const revisedOpening = opening
+    ? editEntry(opening, fields, otherEntries, context.now)
+    : { ...buildAccountEntry({ ...fields, kind: 'opening' }, otherEntries, context), ...owner };
+  return [revisedOpening, ...otherEntries];
+}
+
 /** Returns the opening balance when a payment on `day` would come before it. */
 export function findLaterOpening<Entry extends AccountEntry>(
   entries: readonly Entry[],

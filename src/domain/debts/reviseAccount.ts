@@ -1,7 +1,8 @@
 import type { Instant } from '../calendar';
 import { deleteRecord, putRecord } from '../ledger/changes';
+import type { RecordOf } from '../ledger/collections';
 import type { Ledger, LedgerChange } from '../ledger/types';
-import { reopenPromise, settlePromise } from './duePromise';
+import { updatePromise } from './duePromise';
 import { compareEntries } from './entryOrder';
 import { getEntries } from './lookup';
 import type { Customer, DebtEntry } from './types';
@@ -12,19 +13,21 @@ export function touchCustomer(customer: Customer, now: Instant): LedgerChange {
   return putRecord('customers', { ...customer, updatedAt: now });
 }
 
-function listEntryChanges(
-  previousEntries: readonly DebtEntry[],
-  entries: readonly DebtEntry[],
+/** Returns the changes that turn one account's `previousEntries` into `entries`. */
+export function listEntryChanges<Name extends 'debtEntries' | 'supplierEntries'>(
+  collection: Name,
+  previousEntries: readonly RecordOf<Name>[],
+  entries: readonly RecordOf<Name>[],
 ): LedgerChange[] {
   const storedEntries = new Set(previousEntries);
   const keptIds = new Set(entries.map(({ id }) => id));
   return [
     ...previousEntries
       .filter(({ id }) => !keptIds.has(id))
-      .map((entry) => deleteRecord('debtEntries', entry)),
+      .map((entry) => deleteRecord(collection, entry)),
     ...entries
       .filter((entry) => !storedEntries.has(entry))
-      .map((entry) => putRecord('debtEntries', entry)),
+      .map((entry) => putRecord(collection, entry)),
   ];
 }
 
@@ -40,9 +43,8 @@ export function reviseAccount(
 ): LedgerChange[] {
   const previousEntries = getEntries(ledger, customer.id);
   const entries = fitWriteOffs(previousEntries, [...revisedEntries].sort(compareEntries));
-  const updatePromise = customer.dueDay === undefined ? reopenPromise : settlePromise;
   return [
     touchCustomer(updatePromise(customer, previousEntries, entries), now),
-    ...listEntryChanges(previousEntries, entries),
+    ...listEntryChanges('debtEntries', previousEntries, entries),
   ];
 }

@@ -10,7 +10,8 @@ export interface DuePromise {
   readonly settledDueDay?: Day;
 }
 
-export interface Customer extends DuePromise {
+/** Whoever has a running account with the shop. */
+export interface Account extends DuePromise {
   readonly id: string;
   readonly name: string;
   readonly phone: string | null;
@@ -18,6 +19,9 @@ export interface Customer extends DuePromise {
   readonly note: string;
   readonly createdAt: Instant;
   readonly updatedAt: Instant;
+}
+
+export interface Customer extends Account {
   readonly lastRemindedAt?: Instant;
 }
 

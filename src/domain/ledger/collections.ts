@@ -3,6 +3,7 @@ import { COD_RECEIPTS } from '../couriers/collections';
 import { CUSTOMERS, DEBT_ENTRIES } from '../debts/collections';
 import { PAYOUTS } from '../marketplace/collections';
 import { ORDERS } from '../orders/collections';
+import { SUPPLIER_ENTRIES, SUPPLIERS } from '../suppliers/collections';
 import { TAX_ESTIMATES, TAX_YEARS } from '../tax/collections';
 import type { CollectionDefinition, LedgerRecord } from './CollectionDefinition';
 
@@ -13,6 +14,8 @@ import type { CollectionDefinition, LedgerRecord } from './CollectionDefinition'
 export const COLLECTIONS = {
   customers: CUSTOMERS,
   debtEntries: DEBT_ENTRIES,
+  suppliers: SUPPLIERS,
+  supplierEntries: SUPPLIER_ENTRIES,
   orders: ORDERS,
   codReceipts: COD_RECEIPTS,
   payouts: PAYOUTS,
