@@ -31,13 +31,14 @@ function TotalCell({
       accessible
       role="group"
       aria-label={`${accessibleLabel ?? label}: ${value}`}
-      style={isStrong ? styles.lastCell : styles.cell}
+      style={styles.cell}
     >
       <AppText variant="badge" weight="regular" color="textSecondary" isCompact>
         {label}
       </AppText>
       <AmountText
-        variant={isStrong ? 'label' : 'caption'}
+        variant="caption"
+        style={styles.amount}
         weight={isStrong ? 'bold' : 'semiBold'}
         color={isStrong ? 'primary' : 'text'}
       >
@@ -47,14 +48,14 @@ function TotalCell({
   );
 }
 
-/** The four totals in one row, which is low enough to stay above the keyboard. */
+/** The four totals in two rows, which are low enough to stay above the keyboard. */
 export function LiveTotals({ control }: { control: Control<OrderFormValues> }): ReactElement {
   const { t } = useTranslation();
   const order = readOrderForm(useWatch({ control }) as OrderFormValues);
   if (!isTotalWithinLimit(order)) return <FieldError message={createTotalLimitError()} />;
   const { goodsValue, total, cod } = calculateOrderTotals(order);
   return (
-    <WrapRow gap={4} style={styles.row}>
+    <WrapRow style={styles.grid}>
       <TotalCell label={t('orders.totals.goods')} amount={goodsValue} />
       <TotalCell
         label={t(
@@ -75,7 +76,15 @@ export function LiveTotals({ control }: { control: Control<OrderFormValues> }): 
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  cell: { flexGrow: 1, alignItems: 'flex-start' },
-  lastCell: { marginLeft: 'auto', alignItems: 'flex-end' },
+  grid: { columnGap: 12, rowGap: 2 },
+  cell: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    flexGrow: 1,
+    minWidth: '45%',
+    maxWidth: '100%',
+    columnGap: 4,
+  },
+  amount: { marginLeft: 'auto' },
 });

@@ -14,12 +14,18 @@ interface OrderFiltersProps {
   readonly filter: OrderFilter;
   readonly list: OrderList;
   readonly onChange: (filter: OrderFilter) => void;
+  readonly onSearchFocusChange: (isFocused: boolean) => void;
 }
 
 const STATUS_FILTERS = ['all', ...ORDER_STATUSES] as const;
 const CHANNEL_FILTERS = ['all', ...CHANNELS] as const;
 
-export function OrderFilters({ filter, list, onChange }: OrderFiltersProps): ReactElement {
+export function OrderFilters({
+  filter,
+  list,
+  onChange,
+  onSearchFocusChange,
+}: OrderFiltersProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Column gap={8}>
@@ -27,6 +33,7 @@ export function OrderFilters({ filter, list, onChange }: OrderFiltersProps): Rea
         label={t('orders.list.search')}
         query={filter.query}
         onChangeQuery={(query) => onChange({ ...filter, query })}
+        onFocusChange={onSearchFocusChange}
       />
       <HorizontalScroll>
         <SegmentedControl

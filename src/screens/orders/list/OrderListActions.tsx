@@ -4,13 +4,25 @@ import { useTranslation } from 'react-i18next';
 
 import { QuickActions } from '../../../components/QuickActions';
 
-export function OrderListActions({ onSelect }: { onSelect: () => void }): ReactElement {
+interface OrderListActionsProps {
+  readonly isSelecting: boolean;
+  readonly onToggleSelecting: () => void;
+}
+
+export function OrderListActions({
+  isSelecting,
+  onToggleSelecting,
+}: OrderListActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <QuickActions
       actions={[
-        { icon: 'playlist-check', label: t('orders.list.select'), onPress: onSelect },
+        {
+          icon: 'playlist-check',
+          label: t(isSelecting ? 'orders.list.endSelection' : 'orders.list.select'),
+          onPress: onToggleSelecting,
+        },
         {
           icon: 'cash-clock',
           label: t('orders.list.codAction'),

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/layout';
@@ -31,7 +30,7 @@ export function OrderListScreen(): ReactElement {
   const today = useToday();
   const [listFilter, setListFilter] = useState(NO_ORDER_FILTER);
   const [dateFilter, setDateFilter] = useState<DateFilter>('all');
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const { selectedIds, toggleOrder, selectOrders, endSelection } = useOrderSelection();
   const filter = { ...listFilter, range: getDateFilterRange(dateFilter, today) };
   const list = filterOrders(ledger.orders, filter);
@@ -46,31 +45,30 @@ export function OrderListScreen(): ReactElement {
     setDateFilter('all');
   }
 
-  const selectionActions = (
-    <>
-      <IconButton
-        icon="check-all"
-        label={t('orders.list.selectAll')}
-        onPress={() => selectOrders(list.orders)}
-      />
-      <IconButton icon="close" label={t('orders.list.endSelection')} onPress={endSelection} />
-    </>
-  );
   const dateButton = <DateFilterButton filter={dateFilter} onChange={setDateFilter} />;
   const listHeader = (
     <Column>
       {/* Search results need the room that the keyboard leaves. */}
-      {selectedOrders || isKeyboardVisible ? null : (
-        <OrderListActions onSelect={() => selectOrders([])} />
+      {isSearchFocused || filter.query !== '' ? null : (
+        <OrderListActions
+          isSelecting={selectedOrders !== null}
+          onToggleSelecting={selectedOrders ? endSelection : () => selectOrders([])}
+        />
       )}
       {selectedOrders && dateFilter !== 'all' ? <Row>{dateButton}</Row> : null}
-      <OrderFilters filter={filter} list={list} onChange={setListFilter} />
+      <OrderFilters
+        filter={filter}
+        list={list}
+        onChange={setListFilter}
+        onSearchFocusChange={setIsSearchFocused}
+      />
     </Column>
   );
   const footer = selectedOrders && (
     <SelectionBar
       selectedOrders={selectedOrders}
       listedOrders={list.orders}
+      onSelectAll={() => selectOrders(list.orders)}
       onStatusChanged={endSelection}
     />
   );
@@ -82,7 +80,9 @@ export function OrderListScreen(): ReactElement {
           title={t('orders.list.selectedCount', {
             orderCount: formatInteger(selectedOrders.length),
           })}
-          actions={selectionActions}
+          actions={
+            <IconButton icon="close" label={t('orders.list.endSelection')} onPress={endSelection} />
+          }
         />
       ) : (
         <TabHeader title={t('common.tabs.orders')} actions={hasOrders ? dateButton : null} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Caption } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { WrapRow } from '../../../components/layout';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { formatInteger } from '../../../domain/money';
 import type { Order } from '../../../domain/orders/types';
@@ -12,12 +13,14 @@ import { BatchSheet } from '../batch/BatchSheet';
 interface SelectionBarProps {
   readonly selectedOrders: readonly Order[];
   readonly listedOrders: readonly Order[];
+  readonly onSelectAll: () => void;
   readonly onStatusChanged: () => void;
 }
 
 export function SelectionBar({
   selectedOrders,
   listedOrders,
+  onSelectAll,
   onStatusChanged,
 }: SelectionBarProps): ReactElement {
   const { t } = useTranslation();
@@ -44,13 +47,20 @@ export function SelectionBar({
           {t('orders.list.hiddenSelection', { orderCount: formatInteger(hiddenCount) })}
         </Caption>
       ) : null}
-      <Button
-        isDisabled={orderCount === 0}
-        label={t(orderCount === 0 ? 'orders.batch.openEmpty' : 'orders.batch.open', {
-          orderCount: formatInteger(orderCount),
-        })}
-        onPress={openBatch}
-      />
+      <WrapRow>
+        <Button
+          isExpanded
+          variant="secondary"
+          label={t('orders.list.selectAll')}
+          onPress={onSelectAll}
+        />
+        <Button
+          isExpanded
+          isDisabled={orderCount === 0}
+          label={t('orders.batch.open', { orderCount: formatInteger(orderCount) })}
+          onPress={openBatch}
+        />
+      </WrapRow>
     </>
   );
 }
