@@ -46,7 +46,7 @@ describe('the order detail', () => {
 
     await press(/^Ngày hoàn thành/);
     await pickDate('30/12/2026');
-    await press('Quay lại', 'Thuế', 'Xem năm 2026');
+    await press('Quay lại', 'Thuế');
 
     await expectLabelledAmount('1 đơn hoàn thành: 150.000 ₫');
   });
