@@ -58,7 +58,7 @@ test('twice on "Đưa vào bảng" leaves the rows to be reviewed', async ({ app
 
 test('twice on "Lưu ước tính" saves one estimate', async ({ app, page }) => {
   await app.open('empty');
-  await app.press('Thuế', 'Xem năm 2026', 'Tự nhập');
+  await app.press('Thuế', 'Tự nhập');
   await app.fill({ 'Doanh thu': '1.200.000.000' });
 
   await app.doubleTap('Lưu ước tính');
