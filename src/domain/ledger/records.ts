@@ -1,3 +1,4 @@
+import { concatenate } from '../lists';
 import { memoizeByReference } from '../memoizeByReference';
 import type { Collection, RecordGroup } from './types';
 
@@ -19,11 +20,16 @@ export function findRecord<Item>(collection: Collection<Item>, id: string): Item
   return undefined;
 }
 
+/** In no defined order. Three times faster on Hermes than spreading `group.values()`. */
+export function listGroupRecords<Item>(group: RecordGroup<Item>): Item[] {
+  const records: Item[] = [];
+  group.forEach((record) => records.push(record));
+  return records;
+}
+
 /** In no defined order. */
 export function listRecords<Item>(collection: Collection<Item>): Item[] {
-  const records: Item[] = [];
-  collection.forEach((group) => group.forEach((record) => records.push(record)));
-  return records;
+  return concatenate([...collection.values()].map(listGroupRecords));
 }
 
 export function countRecords(collection: Collection<unknown>): number {
@@ -37,7 +43,7 @@ export function createSortedSelector<Item>(
   compare: (left: Item, right: Item) => number,
 ): (group: RecordGroup<Item>) => readonly Item[] {
   return memoizeByReference((group: RecordGroup<Item>) => {
-    const records = [...group.values()];
+    const records = listGroupRecords(group);
     // Records mostly arrive in order, which Hermes's sort does not exploit.
     const isSorted = records.every(
       (record, index) => index === 0 || compare(records[index - 1] as Item, record) < 0,

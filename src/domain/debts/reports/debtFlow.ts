@@ -1,7 +1,7 @@
 import { isInRange, type InstantRange } from '../../calendar';
 import type { Ledger } from '../../ledger/types';
 import { sumAmounts } from '../../money';
-import { getEntries } from '../lookup';
+import { sortEntries } from '../lookup';
 import { getDebtOverview } from '../overview';
 import { getEntryKind, type DebtEntry, type EntryKind } from '../types';
 
@@ -15,9 +15,9 @@ export interface DebtFlow {
 /** Walks each customer's entries from the newest, so a recent range costs little. */
 export function listEntriesInRange(ledger: Ledger, { start, end }: InstantRange): DebtEntry[] {
   const entriesInRange: DebtEntry[] = [];
-  getDebtOverview(ledger).summaries.forEach(({ id, lastEntryAt }) => {
+  getDebtOverview(ledger).summaries.forEach(({ entries: group, lastEntryAt }) => {
     if (lastEntryAt === null || lastEntryAt < start) return;
-    const entries = getEntries(ledger, id);
+    const entries = sortEntries(group);
     for (let index = entries.length - 1; index >= 0; index--) {
       const entry = entries[index] as DebtEntry;
       if (entry.occurredAt < start) break;
@@ -35,8 +35,16 @@ function summarizeFlow(entries: readonly DebtEntry[]): DebtFlow {
   return { newDebt: sumKind(entries, 'debt'), collected: sumKind(entries, 'payment') };
 }
 
-export function calculateDebtFlow(ledger: Ledger, range: InstantRange): DebtFlow {
-  return summarizeFlow(listEntriesInRange(ledger, range));
+/** For a day or so. It sorts no history, which would be most of the time that a write takes. */
+export function calculateDebtFlow(ledger: Ledger, { start, end }: InstantRange): DebtFlow {
+  const entriesInRange: DebtEntry[] = [];
+  for (const { entries, lastEntryAt } of getDebtOverview(ledger).summaries) {
+    if (lastEntryAt === null || lastEntryAt < start) continue;
+    entries.forEach((entry) => {
+      if (entry.occurredAt >= start && entry.occurredAt < end) entriesInRange.push(entry);
+    });
+  }
+  return summarizeFlow(entriesInRange);
 }
 
 /** `ranges` must be in chronological order. */
