@@ -31,7 +31,7 @@ function Total({ label, amount, alignItems }: TotalProps): ReactElement {
       <Caption isCompact color="onSummarySecondary">
         {label}
       </Caption>
-      <AmountText variant="body" weight="semiBold" color="onSummary">
+      <AmountText variant="label" weight="semiBold" color="onSummary">
         {value}
       </AmountText>
     </Column>

@@ -40,7 +40,7 @@ export function TaxResult({ estimate, title, reductionLabel }: TaxResultProps): 
           </>
         ) : null}
       </SummaryCard>
-      <Caption align="center">{t('tax.disclaimer')}</Caption>
+      <Caption isCompact align="center">{t('tax.disclaimer')}</Caption>
     </>
   );
 }

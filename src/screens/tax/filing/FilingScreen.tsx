@@ -56,7 +56,7 @@ export function FilingScreen({ route }: ScreenProps<'Filing'>): ReactElement {
           onPress={() => openSheet(<RevenueBookSheet figures={figures} estimate={estimate} />)}
         />
       </Card>
-      <Caption align="center">{t('tax.disclaimer')}</Caption>
+      <Caption isCompact align="center">{t('tax.disclaimer')}</Caption>
     </FormLayout>
   );
 }
