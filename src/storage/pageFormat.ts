@@ -76,12 +76,21 @@ export function* splitIntoPages(
   changes: Iterable<LedgerChange>,
   { lineageId, revision }: LedgerVersion,
 ): Generator<Page> {
-  let page = appendToPage(FIRST_PAGE, serializeItems([['base', lineageId, revision]]));
+  let index = 0;
+  // Joining once copies less than appending each item to the page's text.
+  let texts = [serializeItems([['base', lineageId, revision]])];
+  let length = 0;
   for (const change of changes) {
-    if (isPageFull(page)) yield page;
-    page = appendToPage(page, serializeItems([encodeChange(change)]));
+    if (length >= FULL_PAGE_LENGTH) {
+      yield { index: index++, content: texts.join(',') };
+      texts = [];
+      length = 0;
+    }
+    const text = JSON.stringify(encodeChange(change));
+    texts.push(text);
+    length += text.length;
   }
-  yield page;
+  yield { index, content: texts.join(',') };
 }
 
 export function serializePage(page: Page): string {
