@@ -111,7 +111,7 @@ test("the owner can take the platform's status for an order that she cancelled",
   });
   const { readStoredLedger } = await pickFiles([ORDER_FILE], cancelled);
 
-  await press('Theo sàn', 'Lưu lựa chọn', 'Xem đơn hàng');
+  await press('Theo sàn', 'Nhập 1 đơn', 'Xem đơn hàng');
 
   expect(listOrders((await readStoredLedger()).orders)[0].status).toBe('completed');
 });

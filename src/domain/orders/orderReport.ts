@@ -27,7 +27,7 @@ interface ProductSales {
   amount: number;
 }
 
-export interface ChannelSales extends RevenueShare {
+interface ChannelSales extends RevenueShare {
   /** Highest revenue first, without channels that sold nothing. */
   readonly channels: readonly (RevenueShare & { readonly channel: Channel })[];
 }

@@ -16,6 +16,7 @@ export interface ImportPlan {
   readonly exports: readonly PlatformExport[];
   readonly changes: readonly LedgerChange[];
   readonly conflicts: readonly OrderConflict[];
+  readonly unchangedOrderIds: ReadonlySet<string>;
   readonly summary: ImportSummary;
 }
 
@@ -46,6 +47,7 @@ export function* planImport(
     exports,
     changes,
     conflicts: orderPlan.conflicts,
+    unchangedOrderIds: orderPlan.unchangedIds,
     summary: summarizeImport(orderPlan, payoutPlan),
   };
 }
@@ -60,6 +62,23 @@ export function createImportPlan(
   let step = task.next();
   while (!step.done) step = task.next();
   return step.value;
+}
+
+/** Counts an order that takes the platform's version as updated. */
+export function summarizeChoices(
+  { summary, unchangedOrderIds }: ImportPlan,
+  acceptedOrderIds: ReadonlySet<string>,
+): ImportSummary {
+  const { orders } = summary;
+  const movedCount = [...acceptedOrderIds].filter((id) => unchangedOrderIds.has(id)).length;
+  return {
+    ...summary,
+    orders: {
+      ...orders,
+      updatedCount: orders.updatedCount + movedCount,
+      unchangedCount: orders.unchangedCount - movedCount,
+    },
+  };
 }
 
 /** Plans again only when the ledger has changed. The orders in `acceptedOrderIds` take the platform's version. */

@@ -24,14 +24,14 @@ export interface ImportSummary {
 }
 
 export function summarizeImport(
-  { fileOrders, knownKeys, newCount, updatedCount, unchangedCount }: OrderPlan,
+  { fileOrders, knownKeys, newCount, updatedCount, unchangedIds }: OrderPlan,
   { filePayouts, payoutsToStore }: PayoutPlan,
 ): ImportSummary {
   const completedRevenue = sumAmounts(fileOrders, ({ exported }) =>
     exported.status === 'completed' ? calculateGoodsValue(exported) : 0,
   );
   return {
-    orders: { newCount, updatedCount, unchangedCount, completedRevenue },
+    orders: { newCount, updatedCount, unchangedCount: unchangedIds.size, completedRevenue },
     payouts: {
       ...sumPayouts(filePayouts),
       newCount: payoutsToStore.length,

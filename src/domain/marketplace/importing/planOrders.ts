@@ -32,7 +32,8 @@ export interface OrderPlan {
   readonly conflicts: readonly OrderConflict[];
   readonly newCount: number;
   readonly updatedCount: number;
-  readonly unchangedCount: number;
+  /** The orders of the files that the ledger already shows as the import would leave them. */
+  readonly unchangedIds: ReadonlySet<string>;
 }
 
 function* combineExports(exports: readonly OrderExport[]): SlicedTask<Map<string, FileOrder>> {
@@ -115,7 +116,8 @@ export function* planOrders(
 
   const ordersToStore: Order[] = [];
   const conflicts: OrderConflict[] = [];
-  const counts = { newCount: 0, updatedCount: 0, unchangedCount: 0 };
+  const counts = { newCount: 0, updatedCount: 0 };
+  const unchangedIds = new Set<string>();
   yield* forEachInSteps(fileOrders, (fileOrder) => {
     const { channel, exported } = fileOrder;
     const key = getOrderKey({ channel, externalId: exported.externalId });
@@ -135,8 +137,9 @@ export function* planOrders(
     );
     if (order !== stored) ordersToStore.push(order);
     if (conflict) conflicts.push(conflict);
-    counts[isUpdated ? 'updatedCount' : 'unchangedCount']++;
+    if (isUpdated) counts.updatedCount++;
+    else unchangedIds.add(order.id);
   });
   const knownKeys = new Set([...importedOrders.keys(), ...fileOrdersByKey.keys()]);
-  return { fileOrders, knownKeys, ordersToStore, conflicts, ...counts };
+  return { fileOrders, knownKeys, ordersToStore, conflicts, unchangedIds, ...counts };
 }

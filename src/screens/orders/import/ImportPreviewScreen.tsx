@@ -9,8 +9,15 @@ import { Column } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
-import { commitImport, type ImportPlan } from '../../../domain/marketplace/importing/importPlan';
-import { countExportRecords } from '../../../domain/marketplace/importing/importSummary';
+import {
+  commitImport,
+  summarizeChoices,
+  type ImportPlan,
+} from '../../../domain/marketplace/importing/importPlan';
+import {
+  countExportRecords,
+  type ImportSummary,
+} from '../../../domain/marketplace/importing/importSummary';
 import { formatInteger } from '../../../domain/money';
 import { useCommand } from '../../../hooks/useCommand';
 import type { Commit } from '../../../state/LedgerSession';
@@ -21,8 +28,8 @@ import { PreviewList } from './PreviewList';
 
 /** Returns null when there is nothing to save. */
 function getConfirmLabel(
-  { summary, conflicts, changes }: ImportPlan,
-  acceptedCount: number,
+  { conflicts, changes }: ImportPlan,
+  summary: ImportSummary,
   t: TFunction,
 ): string | null {
   const orderCount = summary.orders.newCount + summary.orders.updatedCount;
@@ -31,8 +38,8 @@ function getConfirmLabel(
   if (orderCount > 0)
     return t(payoutCount > 0 ? 'orderImport.confirmBoth' : 'orderImport.confirm', values);
   if (payoutCount > 0) return t('orderImport.confirmPayouts', values);
-  const hasChoices = acceptedCount > 0 || (conflicts.length > 0 && changes.length > 0);
-  return hasChoices ? t('orderImport.confirmChoices') : null;
+  // The owner keeps her values, and only the platform's version is stored.
+  return conflicts.length > 0 && changes.length > 0 ? t('orderImport.confirmChoices') : null;
 }
 
 /** Says why files without a conflict give nothing to save. */
@@ -65,7 +72,9 @@ export function ImportPreviewScreen({
   const { execute, undo, isSaving } = useCommand();
   const [commit, setCommit] = useState<Commit | null>(null);
   const [acceptedOrderIds, setAcceptedOrderIds] = useState<ReadonlySet<string>>(new Set());
-  const confirmLabel = getConfirmLabel(plan, acceptedOrderIds.size, t);
+  const summary = summarizeChoices(plan, acceptedOrderIds);
+  const confirmLabel = getConfirmLabel(plan, summary, t);
+  const conflicts = commit ? [] : plan.conflicts;
 
   const footer = commit ? (
     <>
@@ -104,9 +113,17 @@ export function ImportPreviewScreen({
       {confirmLabel === null && plan.conflicts.length === 0 ? (
         <NothingToSaveNotice exports={plan.exports} />
       ) : null}
+      {conflicts.length > 0 ? (
+        <Notice
+          tone="warning"
+          message={t('orderImport.conflicts.notice', {
+            orderCount: formatInteger(conflicts.length),
+          })}
+        />
+      ) : null}
       <FilesCard files={files} />
-      <OrderTotals orders={plan.summary.orders} />
-      <PayoutTotals payouts={plan.summary.payouts} />
+      <OrderTotals orders={summary.orders} />
+      <PayoutTotals payouts={summary.payouts} />
     </Column>
   );
 
@@ -120,7 +137,7 @@ export function ImportPreviewScreen({
           key={commit ? 'result' : 'preview'}
           header={listHeader}
           files={files}
-          conflicts={commit ? [] : plan.conflicts}
+          conflicts={conflicts}
           acceptedOrderIds={acceptedOrderIds}
           onChangeAccepted={setAcceptedOrderIds}
         />

@@ -8,11 +8,11 @@ import { Dot } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { DashedLine } from '../../../components/DashedLine';
-import { Column, Fill, Row, SplitRow } from '../../../components/layout';
+import { Column, Fill, Row, SplitRow, WrapRow } from '../../../components/layout';
 import { formatDate } from '../../../domain/calendar';
 import { formatInteger, formatMoney } from '../../../domain/money';
 import type { MonthReport } from '../../../domain/orders/orderReport';
-import { CHANNELS } from '../../../domain/orders/types';
+import { CHANNELS, type Channel } from '../../../domain/orders/types';
 import { createStylesHook, useColors } from '../../../theme/theme';
 import { CHANNEL_COLORS } from '../badges';
 
@@ -21,6 +21,16 @@ type Days = MonthReport['days'];
 const PLOT_HEIGHT = 132;
 const DAYS_PER_LABEL = 7;
 const COLLAPSED_DAY_COUNT = 3;
+
+function ChannelLabel({ channel }: { channel: Channel }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap={6}>
+      <Dot color={CHANNEL_COLORS[channel]} />
+      <Caption isCompact>{t(`orders.channels.${channel}`)}</Caption>
+    </Row>
+  );
+}
 
 /** One bar for each day, stacked by channel. */
 function DailyChart({ days }: { days: Days }): ReactElement {
@@ -100,17 +110,14 @@ function DayRow({ day, orderCount, revenue, channels }: Days[number]): ReactElem
             ) : null
           }
         >
-          <Row gap={6}>
-            <Dot color={CHANNEL_COLORS[share.channel]} />
-            <Caption isCompact>{t(`orders.channels.${share.channel}`)}</Caption>
-          </Row>
+          <ChannelLabel channel={share.channel} />
         </SplitRow>
       ))}
     </Column>
   );
 }
 
-export function DailyCard({ days }: { days: Days }): ReactElement {
+export function DailyCard({ report: { days, channels } }: { report: MonthReport }): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const salesDays = days.filter(({ orderCount }) => orderCount > 0).reverse();
@@ -118,6 +125,11 @@ export function DailyCard({ days }: { days: Days }): ReactElement {
     <Card gap={10}>
       <SectionTitle>{t('orders.report.byDay')}</SectionTitle>
       <DailyChart days={days} />
+      <WrapRow aria-hidden gap={12} style={{ rowGap: 2 }}>
+        {channels.map(({ channel }) => (
+          <ChannelLabel key={channel} channel={channel} />
+        ))}
+      </WrapRow>
       {(isExpanded ? salesDays : salesDays.slice(0, COLLAPSED_DAY_COUNT)).map((sales) => (
         <DayRow key={sales.day} {...sales} />
       ))}

@@ -62,7 +62,7 @@ function PeriodReport({ unit, month }: { unit: PeriodUnit; month: Month }): Reac
       </SummaryCard>
       {report.orderCount > 0 ? (
         <AfterFirstPaint>
-          {'months' in report ? <MonthlyCard report={report} /> : <DailyCard days={report.days} />}
+          {'months' in report ? <MonthlyCard report={report} /> : <DailyCard report={report} />}
           <ChannelsCard report={report} />
           {lossCards}
           <ProductsCard report={report} />
