@@ -132,6 +132,15 @@ test('changeOrderStatuses refuses a transition that is not allowed', () => {
   ).toBe('Đơn DH0001 không chuyển sang trạng thái này được.');
 });
 
+test('changeOrderStatuses refuses a history longer than a backup holds', () => {
+  const statusChanges = Array(5_000).fill(createOrder().statusChanges[0]);
+  const ledger = createLedgerWithOrder({ statusChanges });
+
+  expect(getErrorMessage(() => changeStatus(ledger, 'shipping'))).toBe(
+    'Đơn đổi trạng thái quá nhiều lần',
+  );
+});
+
 test('a status change is recorded', () => {
   expect(
     listOrders(changeStatus(createLedgerWithOrder(), 'shipping').orders)[0].statusChanges[1],

@@ -31,7 +31,7 @@ import {
 } from './types';
 
 /** Keeps one order below the size of a value that Android can read. */
-const MAX_STATUS_CHANGE_COUNT = 5_000;
+export const MAX_STATUS_CHANGE_COUNT = 5_000;
 
 const isOrderStatus = requireOneOf(ORDER_STATUSES);
 

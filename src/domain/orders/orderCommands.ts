@@ -6,6 +6,7 @@ import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
 import { parseOptionalPhone } from '../phone';
 import { normalizeText } from '../text';
 import { UserFacingError } from '../UserFacingError';
+import { MAX_STATUS_CHANGE_COUNT } from './collections';
 import { findOrder } from './lookup';
 import { formatOrderCode } from './orderCode';
 import { assertUnlocked } from './orderLocks';
@@ -120,6 +121,9 @@ export function transitionOrder(
     throw new UserFacingError('orders.errors.transition', { code: order.code });
   }
   assertUnlocked(ledger, order);
+  if (order.statusChanges.length >= MAX_STATUS_CHANGE_COUNT) {
+    throw new UserFacingError('backup.recordFaults.tooManyStatusChanges');
+  }
   const { courier, ...movedOrder } = moveOrderToStatus(order, status, context);
   return {
     ...movedOrder,
