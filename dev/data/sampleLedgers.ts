@@ -10,6 +10,7 @@ import { SampleBuilder } from './SampleBuilder';
 import { addCashSamples } from './samples/cashSamples';
 import { addCourierSamples } from './samples/courierSamples';
 import { addPayoutSamples } from './samples/payoutSamples';
+import { addExtremeSuppliers, addSupplierSamples } from './samples/supplierSamples';
 
 const BANK_ACCOUNT = { bankBin: '970403', accountNumber: '0011012345678', holderName: 'LE THI BA' };
 const SAMPLE_ORDER: OrderInput = {
@@ -49,6 +50,7 @@ export function createSampleLedger(now: Instant): Ledger {
   addCourierSamples(builder);
   addCashSamples(builder);
   builder.run(1, addOrder, SAMPLE_ORDER);
+  addSupplierSamples(builder);
   builder.run(0, updateSettings, { bankAccount: BANK_ACCOUNT });
   return builder.ledger;
 }
@@ -69,6 +71,7 @@ export function createExtremeLedger(now: Instant): Ledger {
     shippingFee: 0,
     prepaid: 0,
   });
+  addExtremeSuppliers(builder, name);
   builder.run(0, updateSettings, { shopName: name, bankAccount: BANK_ACCOUNT });
   return builder.ledger;
 }

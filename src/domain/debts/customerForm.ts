@@ -9,12 +9,10 @@ import {
   optionalPhoneSchema,
   readAmountField,
 } from '../fieldSchemas';
-import type { Ledger } from '../ledger/types';
 import { formatPhone, parseOptionalPhone } from '../phone';
 import { foldText } from '../search';
 import type { CustomerInput } from './customerCommands';
-import { findCustomer, findOpeningEntry } from './lookup';
-import type { Customer } from './types';
+import type { Account, AccountEntry, Customer } from './types';
 
 export interface CustomerFormValues {
   name: string;
@@ -33,12 +31,10 @@ export const customerFormSchema: ObjectSchema<CustomerFormValues> = object({
 });
 
 export function createCustomerFormValues(
-  ledger: Ledger,
-  customerId: string | undefined,
+  customer: Account | undefined,
+  openingEntry: AccountEntry | undefined,
   today: Day,
 ): CustomerFormValues {
-  const customer = customerId === undefined ? undefined : findCustomer(ledger, customerId);
-  const openingEntry = customer && findOpeningEntry(ledger, customer.id);
   return {
     name: customer?.name ?? '',
     phone: formatPhone(customer?.phone ?? ''),

@@ -58,8 +58,3 @@ export function searchSuppliers(
     isMatch(createSearchKey([supplier.name], supplier.phone)),
   );
 }
-
-/** Ignores accents and case. */
-export function hasSupplierNamed(ledger: Ledger, name: string): boolean {
-  return listRecords(ledger.suppliers).some((other) => foldText(other.name) === foldText(name));
-}

@@ -9,8 +9,10 @@ import { MAX_AMOUNT } from '../../../domain/limits';
 import { useToday } from '../../../hooks/useToday';
 import { useOpenPaymentQr } from '../../payments/PaymentQrSheet';
 import { createBalanceRequest } from '../../payments/paymentRequest';
+import { CUSTOMER_WORDING } from '../accountWording';
 import { AmountSheet } from '../entry/AmountSheet';
 import { ReminderSheet } from '../reminders/ReminderSheet';
+import { EntryButtons } from './EntryButtons';
 import { StatementSheet } from './StatementSheet';
 
 export function CustomerActions({
@@ -38,22 +40,7 @@ export function CustomerActions({
 
   return (
     <Column>
-      <WrapRow gap={12}>
-        <Button
-          isExpanded
-          variant="danger"
-          icon="plus"
-          label={t('debts.kinds.debt')}
-          onPress={() => openAmountSheet('debt')}
-        />
-        <Button
-          isExpanded
-          variant="success"
-          icon="cash-check"
-          label={t('debts.kinds.payment')}
-          onPress={() => openAmountSheet('payment')}
-        />
-      </WrapRow>
+      <EntryButtons wording={CUSTOMER_WORDING} onPress={openAmountSheet} />
       <WrapRow>
         {balance > 0 ? (
           <>

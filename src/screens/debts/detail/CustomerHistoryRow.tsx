@@ -14,6 +14,7 @@ import { getEntryKind, type Customer, type EntryKind } from '../../../domain/deb
 import { formatMoney } from '../../../domain/money';
 import { CUSTOMER_WORDING } from '../accountWording';
 import { AmountSheet } from '../entry/AmountSheet';
+import { createDeleteQuestion } from '../entry/entryQuestions';
 import { useCorrection } from '../entry/useCorrection';
 import { CustomerPickerSheet } from './CustomerPickerSheet';
 import { HistoryRow } from './HistoryRow';
@@ -37,12 +38,7 @@ export function CustomerHistoryRow({
     runCorrection(deleteEntry, reference, {
       customerIds: [customerId],
       isWriteOff,
-      question: {
-        title: t('debts.entry.deleteTitle'),
-        message: t('debts.entry.deleteMessage', values),
-        confirmLabel: t('debts.entry.deleteConfirm'),
-        variant: 'danger',
-      },
+      question: createDeleteQuestion(CUSTOMER_WORDING, entry),
       undoMessage: t('debts.entry.deleted', values),
     });
   }

@@ -16,6 +16,8 @@ import { HistoryLineContent } from './HistoryLineContent';
 
 interface HistoryRowProps extends HistoryLine<AccountEntry> {
   readonly wording: AccountWording;
+  /** Follows the entry's time. */
+  readonly tag?: string;
   readonly onEdit: () => void;
   readonly onDelete: () => void;
   /** Listed in the row's menu between edit and delete. */
@@ -27,6 +29,7 @@ export function HistoryRow({
   entry,
   balanceAfter,
   wording,
+  tag,
   onEdit,
   onDelete,
   menuOptions = [],
@@ -35,6 +38,8 @@ export function HistoryRow({
   const openSheet = useOpenSheet();
   const kind = getEntryKind(entry);
   const { icon, iconTone } = ENTRY_APPEARANCES[kind];
+  const caption =
+    kind === 'opening' ? t('debts.detail.openingNote') : getTimeOfDay(entry.occurredAt);
 
   function openMenu(): void {
     openSheet(
@@ -74,9 +79,7 @@ export function HistoryRow({
         entry={entry}
         balanceAfter={balanceAfter}
         wording={wording}
-        caption={
-          kind === 'opening' ? t('debts.detail.openingNote') : getTimeOfDay(entry.occurredAt)
-        }
+        caption={tag === undefined ? caption : `${caption} · ${tag}`}
       />
     </SwipeRow>
   );

@@ -4,19 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../components/sheets/ConfirmSheet';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
-import { formatDate } from '../../../domain/calendar';
 import { getCustomerBalance } from '../../../domain/debts/balance';
 import { deleteCustomer, setDueDay } from '../../../domain/debts/customerCommands';
 import type { Customer, DebtEntry } from '../../../domain/debts/types';
 import { formatInteger, formatMoney } from '../../../domain/money';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLedgerValue } from '../../../hooks/useLedger';
-import { usePickDay } from '../../../hooks/usePickDay';
-import { useToday } from '../../../hooks/useToday';
 import type { ScreenProps } from '../../../navigation/routes';
 import { AmountSheet } from '../entry/AmountSheet';
 import { CustomerPickerSheet } from './CustomerPickerSheet';
 import { MergeSheet } from './MergeSheet';
+import { useDueDayOptions } from './useDueDayOptions';
 
 /** Returns the function that opens the customer's menu. */
 export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[]): () => void {
@@ -24,26 +22,13 @@ export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[
   const navigation = useNavigation<ScreenProps<'CustomerDetail'>['navigation']>();
   const openSheet = useOpenSheet();
   const confirm = useConfirm();
-  const pickDay = usePickDay();
-  const today = useToday();
   const { execute } = useCommand();
-  const { id: customerId, name, dueDay } = customer;
+  const { id: customerId, name } = customer;
   const balance = useLedgerValue((ledger) => getCustomerBalance(ledger, customer.id));
   const isOwing = balance > 0;
-
-  function pickDueDay(): void {
-    pickDay({
-      title: t('debts.due.title'),
-      day: dueDay !== undefined && dueDay > today ? dueDay : today,
-      minimumDay: today,
-      onPick: (day) =>
-        execute(
-          setDueDay,
-          { customerId, dueDay: day },
-          { undoMessage: t('debts.due.saved', { date: formatDate(day) }), undoDetail: name },
-        ),
-    });
-  }
+  const dueDayOptions = useDueDayOptions(customer, balance, (ledger, dueDay, context) =>
+    setDueDay(ledger, { customerId, dueDay }, context),
+  );
 
   function pickMergeTarget(): void {
     const onMerged = (keptId: string): void => navigation.setParams({ customerId: keptId });
@@ -84,21 +69,7 @@ export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[
       <OptionSheet
         title={name}
         options={[
-          isOwing && {
-            icon: 'calendar-clock',
-            title: t(dueDay ? 'debts.due.change' : 'debts.due.title'),
-            onPress: pickDueDay,
-          },
-          dueDay !== undefined && {
-            icon: 'calendar-remove-outline',
-            title: t('debts.due.clear'),
-            onPress: () =>
-              execute(
-                setDueDay,
-                { customerId, dueDay: null },
-                { undoMessage: t('debts.due.cleared'), undoDetail: name },
-              ),
-          },
+          ...dueDayOptions,
           isOwing && {
             icon: 'gift-outline',
             title: t('debts.kinds.writeOff'),

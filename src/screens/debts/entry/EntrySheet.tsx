@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption } from '../../../components/AppText';
@@ -40,6 +40,10 @@ interface EntrySheetProps {
   /** Replaces the keypad when the amount cannot change. */
   readonly fixedAmountReason?: string;
   readonly noteHint?: string;
+  /** Further fields, shown last. */
+  readonly children?: ReactNode;
+  /** Whether `children` holds unsaved input. */
+  readonly hasOtherEdits?: boolean;
   readonly previewEntry: (fields: EntryFields) => EntryPreview;
   readonly isSaving: boolean;
   readonly onSubmit: (fields: EntryFields, balanceAfter: number) => void;
@@ -56,6 +60,8 @@ export function EntrySheet({
   initialAmount = 0,
   fixedAmountReason,
   noteHint,
+  children,
+  hasOtherEdits = false,
   previewEntry,
   isSaving,
   onSubmit,
@@ -86,7 +92,7 @@ export function EntrySheet({
     <FormSheet
       title={entry ? t('debts.entry.editTitle', { kind: kindLabel.toLowerCase() }) : kindLabel}
       subtitle={accountName}
-      isDirty={keypad.isDirty || note !== initialNote || day !== initialDay}
+      isDirty={hasOtherEdits || keypad.isDirty || note !== initialNote || day !== initialDay}
       footer={
         <>
           {fixedAmountReason ? null : <AmountKeypad onPressKey={keypad.pressKey} />}
@@ -116,6 +122,7 @@ export function EntrySheet({
         )}
         <EntryDetailsRow note={note} onChangeNote={setNote} day={day} onChangeDay={setDay} />
         {noteHint ? <Caption isCompact>{noteHint}</Caption> : null}
+        {children}
       </Column>
     </FormSheet>
   );

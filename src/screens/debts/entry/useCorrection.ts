@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ButtonVariant } from '../../../components/Button';
 import { useConfirm } from '../../../components/sheets/ConfirmSheet';
 import { useShowToast } from '../../../components/Toast';
 import { getCustomerBalance } from '../../../domain/debts/balance';
@@ -14,13 +13,7 @@ import { formatMessage } from '../../../formatters/formatMessage';
 import { useCommand } from '../../../hooks/useCommand';
 import { useAppData } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
-
-export interface Question {
-  readonly title: string;
-  readonly message: string;
-  readonly confirmLabel: string;
-  readonly variant: ButtonVariant;
-}
+import type { Question } from './entryQuestions';
 
 interface CorrectionOptions {
   /** The customers whose balances change. The toast names the last one. */

@@ -5,9 +5,11 @@ import type { EntryFields } from '../../../domain/debts/entryFields';
 import type { DebtEntry, EntryKind } from '../../../domain/debts/types';
 import type { Command } from '../../../domain/ledger/types';
 import { formatMoney } from '../../../domain/money';
+import { CUSTOMER_WORDING } from '../accountWording';
+import { findSaveQuestion } from './entryQuestions';
 import { useAskToMoveOpening } from './useAskToMoveOpening';
 import { useCloseAfterSave } from './useCloseAfterSave';
-import { useCorrection, type Question } from './useCorrection';
+import { useCorrection } from './useCorrection';
 
 export interface EntryTarget {
   readonly customerId: string;
@@ -40,33 +42,16 @@ export function useSaveEntry(
   const askToMoveOpening = useAskToMoveOpening(entries, kind, entry);
   const onSuccess = useCloseAfterSave(onSaved);
 
-  function findQuestion(amount: number, balanceAfter: number): Question | undefined {
-    if (kind === 'payment' && balanceAfter < 0 && amount > (entry?.amount ?? 0)) {
-      return {
-        title: t('debts.entry.overpayTitle'),
-        message: t('debts.entry.overpayMessage', { amount: formatMoney(-balanceAfter) }),
-        confirmLabel: t('debts.entry.overpayConfirm'),
-        variant: 'success',
-      };
-    }
-    if (entry === undefined) return undefined;
-    const amounts = { previousAmount: formatMoney(entry.amount), amount: formatMoney(amount) };
-    return {
-      title: t('debts.entry.editConfirmTitle'),
-      message:
-        entry.amount === amount
-          ? t('debts.entry.editConfirmSameAmount')
-          : t('debts.entry.editConfirmMessage', amounts),
-      confirmLabel: t('debts.entry.editConfirm'),
-      variant: 'primary',
-    };
-  }
-
   function saveEntry(fields: EntryFields, balanceAfter: number): void {
     const options = {
       customerIds: [customerId],
       isWriteOff: kind === 'writeOff',
-      question: findQuestion(fields.amount, balanceAfter),
+      question: findSaveQuestion(CUSTOMER_WORDING, {
+        kind,
+        entry,
+        amount: fields.amount,
+        balanceAfter,
+      }),
       undoMessage: t(entry ? 'debts.entry.updated' : `debts.entry.saved.${kind}`, {
         amount: formatMoney(fields.amount),
       }),

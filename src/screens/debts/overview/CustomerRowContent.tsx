@@ -11,10 +11,12 @@ import { formatMoney } from '../../../domain/money';
 import { formatPhone } from '../../../domain/phone';
 import { formatRelativeDay } from '../../../formatters/dateFormat';
 import { formatDueDay } from '../../../formatters/debtFormat';
+import { CUSTOMER_WORDING, type AccountWording } from '../accountWording';
 
 interface CustomerRowContentProps extends Pick<CustomerSummary, 'balance' | 'lastEntryAt'> {
   readonly customer: Pick<Customer, 'name' | 'phone' | 'dueDay'>;
   readonly today: Day;
+  readonly wording?: AccountWording;
 }
 
 export function CustomerRowContent({
@@ -22,6 +24,7 @@ export function CustomerRowContent({
   balance,
   lastEntryAt,
   today,
+  wording = CUSTOMER_WORDING,
 }: CustomerRowContentProps): ReactElement {
   const { t } = useTranslation();
   const amounts = (
@@ -46,7 +49,9 @@ export function CustomerRowContent({
       {dueDay ? (
         <Badge label={formatDueDay(dueDay, today)} tone={dueDay <= today ? 'warning' : 'neutral'} />
       ) : null}
-      {balance < 0 ? <Badge label={t('debts.balance.overpaidLabel')} tone="success" /> : null}
+      {balance < 0 ? (
+        <Badge label={t(`${wording.section}.balance.overpaidLabel`)} tone="success" />
+      ) : null}
     </SplitRow>
   );
 }

@@ -43,6 +43,12 @@ export function OverviewEmptyState({
         label={t('debts.paper.title')}
         onPress={() => navigation.navigate('PaperImport')}
       />
+      <Button
+        variant="secondary"
+        icon="truck-outline"
+        label={t('suppliers.title')}
+        onPress={() => navigation.navigate('Suppliers')}
+      />
       <RestoreLink />
     </EmptyState>
   );

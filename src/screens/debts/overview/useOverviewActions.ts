@@ -20,6 +20,11 @@ export function useOverviewActions(ledger: Ledger, today: Day): QuickAction[] {
       onPress: () => navigation.navigate('Reminders'),
     },
     {
+      icon: 'truck-outline',
+      label: t('suppliers.title'),
+      onPress: () => navigation.navigate('Suppliers'),
+    },
+    {
       icon: 'notebook-plus-outline',
       label: t('debts.overview.paper'),
       accessibleName: t('debts.paper.title'),

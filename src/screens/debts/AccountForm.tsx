@@ -1,0 +1,153 @@
+import type { ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EDIT_OPTIONS, FormField } from '../../components/fields/FormField';
+import { Notice } from '../../components/Notice';
+import { FormLayout } from '../../components/screen/FormLayout';
+import { BackHeader } from '../../components/screen/ScreenHeader';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { useOpenSheet } from '../../components/sheets/SheetProvider';
+import type { CustomerInput } from '../../domain/debts/customerCommands';
+import {
+  isSuspiciouslySmall,
+  readCustomerForm,
+  type CustomerFormValues,
+} from '../../domain/debts/customerForm';
+import type { Account, AccountEntry } from '../../domain/debts/types';
+import { formatInteger, formatMoney } from '../../domain/money';
+import { formatPhone } from '../../domain/phone';
+import { ContactPicker } from '../shared/ContactPicker';
+import { DateField } from '../shared/DateField';
+import type { AccountWording } from './accountWording';
+
+interface AccountFormProps {
+  readonly wording: AccountWording;
+  readonly title: string;
+  readonly form: UseFormReturn<CustomerFormValues>;
+  /** The stored account, when the form edits one. */
+  readonly account: Account | undefined;
+  readonly openingEntries: readonly AccountEntry[];
+  readonly isSaving: boolean;
+  readonly onSave: (input: CustomerInput) => void;
+}
+
+/** The name, phone, opening balance and note of a customer or a supplier. */
+export function AccountForm({
+  wording: { section },
+  title,
+  form: { control, handleSubmit, setValue, setFocus },
+  account,
+  openingEntries,
+  isSaving,
+  onSave,
+}: AccountFormProps): ReactElement {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const [phone, openingDay] = useWatch({ control, name: ['phone', 'openingDay'] });
+
+  function submit(values: CustomerFormValues): void {
+    const input = readCustomerForm(values);
+    const amount = input.openingAmount;
+    if (!isSuspiciouslySmall(amount) || amount === openingEntries[0]?.amount) {
+      return onSave(input);
+    }
+    const openingAmount = amount * 1_000;
+    return openSheet(
+      <OptionSheet
+        title={t('debts.form.smallTitle')}
+        options={[
+          {
+            icon: 'notebook-outline',
+            tone: 'info',
+            title: t('debts.form.saveThousands', { amount: formatMoney(openingAmount) }),
+            onPress: () => {
+              setValue('openingAmount', formatInteger(openingAmount), EDIT_OPTIONS);
+              onSave({ ...input, openingAmount });
+            },
+          },
+          {
+            icon: 'check',
+            title: t('debts.form.saveSmall', { amount: formatMoney(amount) }),
+            onPress: () => onSave(input),
+          },
+        ]}
+      >
+        <AppText color="textSecondary">
+          {t('debts.form.smallMessage', { amount: formatMoney(amount) })}
+        </AppText>
+      </OptionSheet>,
+    );
+  }
+
+  function pickContactName(name: string): void {
+    // The name in the book is the owner's own, and the phone's contact may use another.
+    if (account === undefined) setValue('name', name, EDIT_OPTIONS);
+  }
+
+  return (
+    <FormLayout
+      header={<BackHeader title={title} />}
+      footer={
+        <Button
+          label={t(`${section}.form.save`)}
+          isLoading={isSaving}
+          onPress={handleSubmit(submit)}
+        />
+      }
+    >
+      <ContactPicker
+        title={t(`${section}.form.heading`)}
+        phone={phone}
+        onPickName={pickContactName}
+        onPickPhone={(pickedPhone) =>
+          setValue('phone', pickedPhone || formatPhone(account?.phone ?? ''), EDIT_OPTIONS)
+        }
+      />
+      <FormField
+        isRequired
+        control={control}
+        name="name"
+        label={t(`${section}.form.nameLabel`)}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('phone')}
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label={t('common.phone')}
+        inputMode="tel"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('openingAmount')}
+      />
+      {openingEntries.length > 1 ? (
+        <Notice message={t('debts.form.severalOpenings', { entryCount: openingEntries.length })} />
+      ) : (
+        <>
+          <FormField
+            isAmount
+            control={control}
+            name="openingAmount"
+            label={t('debts.form.openingAmount')}
+            hint={t(`${section}.form.openingHint`)}
+          />
+          <DateField
+            label={t('debts.form.openingDay')}
+            day={openingDay}
+            onPick={(day) => setValue('openingDay', day, EDIT_OPTIONS)}
+          />
+        </>
+      )}
+      <FormField
+        multiline
+        control={control}
+        name="note"
+        label={t('common.note')}
+        hint={t(`${section}.form.noteHint`)}
+      />
+    </FormLayout>
+  );
+}
