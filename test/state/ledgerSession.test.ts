@@ -5,7 +5,7 @@ import { MemoryLedgerStore } from '../../dev/standIns/MemoryLedgerStore';
 import { getCustomerBalance } from '../../src/domain/debts/balance';
 import { addCustomers, deleteCustomer } from '../../src/domain/debts/customerCommands';
 import { addEntry, deleteEntry, updateEntry } from '../../src/domain/debts/entryCommands';
-import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { EMPTY_LEDGER, iterateRecordsAsChanges } from '../../src/domain/ledger/ledger';
 import { listRecords } from '../../src/domain/ledger/records';
 import { listOrders } from '../../src/domain/orders/lookup';
 import { addOrder, changeOrderStatuses, deleteOrder } from '../../src/domain/orders/orderCommands';
@@ -13,6 +13,16 @@ import { ORDER_STATUSES } from '../../src/domain/orders/types';
 import { UserFacingError } from '../../src/domain/UserFacingError';
 import { LedgerSession } from '../../src/state/LedgerSession';
 import { readBackup, writeBackup } from '../support/backups';
+import {
+  CASH_PLANNERS,
+  COD_PLANNERS,
+  IMPORT_PLANNERS,
+  pickItem,
+  STEP_FIELDS,
+  SUPPLIER_PLANNERS,
+  TAX_YEAR_PLANNERS,
+} from '../support/commandSteps';
+import { createParcelLedger } from '../support/parcels';
 import {
   createContext,
   createCustomer,
@@ -85,6 +95,13 @@ test('undo is refused after another commit', async () => {
 });
 
 describe('after any sequence of commands', () => {
+  const PLANNERS = {
+    ...SUPPLIER_PLANNERS,
+    ...CASH_PLANNERS,
+    ...TAX_YEAR_PLANNERS,
+    ...COD_PLANNERS,
+    ...IMPORT_PLANNERS,
+  };
   const steps = fc.array(
     fc.record({
       action: fc.constantFrom(
@@ -98,24 +115,28 @@ describe('after any sequence of commands', () => {
         'addOrder',
         'status',
         'deleteOrder',
+        ...Object.keys(PLANNERS),
       ),
-      index: fc.nat(),
-      amount: fc.integer({ min: 1, max: 10_000_000_000 }),
-      day: fc.constantFrom(null, '2026-12-31', '2027-01-05'),
+      ...STEP_FIELDS,
       isUndone: fc.constantFrom(false, false, false, true),
     }),
-    { minLength: 10, maxLength: 50 },
+    { minLength: 10, maxLength: 120, size: 'max' },
   );
 
   /** Returns the command, its input, and its effect on one customer's balance in a naive model. */
-  function planStep(ledger, { action, index, amount, day }) {
-    const pickItem = (items) => items[index % items.length];
-    const customerId = pickItem(listRecords(ledger.customers).map(({ id }) => id)) ?? 'missing';
+  function planStep(ledger, step) {
+    const { action, index, amount, day } = step;
+    if (action in PLANNERS) return PLANNERS[action](ledger, step);
+    const customerId =
+      pickItem(
+        listRecords(ledger.customers).map(({ id }) => id),
+        index,
+      ) ?? 'missing';
     const entry =
-      pickItem(listRecords(ledger.debtEntries)) ?? createDebt({ customerId: 'missing' });
+      pickItem(listRecords(ledger.debtEntries), index) ?? createDebt({ customerId: 'missing' });
     const entryInput = { customerId: entry.customerId, entryId: entry.id, amount, note: '', day };
     const sign = entry.type === 'payment' ? -1 : 1;
-    const orderId = pickItem(listOrders(ledger.orders))?.id ?? 'missing';
+    const orderId = pickItem(listOrders(ledger.orders), index)?.id ?? 'missing';
     return {
       addCustomer: [
         addCustomers,
@@ -140,11 +161,14 @@ describe('after any sequence of commands', () => {
   async function runSteps(sequence) {
     const storage = new MemoryKeyValueStorage();
     const session = new LedgerSession(await createStore(storage), EMPTY_LEDGER, createContext);
+    await session.execute(() => [...iterateRecordsAsChanges(createParcelLedger())], undefined);
+    const committedActions = [];
     const modelBalances = new Map();
     for (const step of sequence) {
-      const [command, input, customerId, difference = 0] = planStep(session.getLedger(), step);
       try {
+        const [command, input, customerId, difference = 0] = planStep(session.getLedger(), step);
         const commit = await session.execute(command, input);
+        if (commit.changes.length > 0) committedActions.push(step.action);
         if (step.isUndone) await session.undo(commit);
         else modelBalances.set(customerId, (modelBalances.get(customerId) ?? 0) + difference);
       } catch (error) {
@@ -153,12 +177,22 @@ describe('after any sequence of commands', () => {
     }
     // An empty command waits in the queue for a pending compaction.
     await session.execute(() => [], undefined);
-    return { storage, ledger: session.getLedger(), modelBalances };
+    return { storage, ledger: session.getLedger(), modelBalances, committedActions };
   }
 
   function assertAfterSteps(check) {
-    return fc.assert(fc.asyncProperty(steps, async (sequence) => check(await runSteps(sequence))));
+    return fc.assert(
+      fc.asyncProperty(steps, async (sequence) => check(await runSteps(sequence))),
+      { numRuns: 50 },
+    );
   }
+
+  test('the generated sequences get every planned command accepted', async () => {
+    const results = await Promise.all(fc.sample(steps, 40).map(runSteps));
+
+    const actions = new Set(results.flatMap(({ committedActions }) => committedActions));
+    expect(Object.keys(PLANNERS).filter((action) => !actions.has(action))).toEqual([]);
+  });
 
   test('balances equal those of a naive model', () =>
     assertAfterSteps(({ ledger, modelBalances }) => {
