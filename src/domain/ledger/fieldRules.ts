@@ -18,7 +18,7 @@ export function findInvalidField<Item>(
   return undefined;
 }
 
-export function hasUnknownField(rules: object, record: object): boolean {
+function hasUnknownField(rules: object, record: object): boolean {
   return Object.keys(record).some((field) => !Object.hasOwn(rules, field));
 }
 
