@@ -1,4 +1,7 @@
+import { applyChanges } from '../../src/domain/ledger/applyChanges';
+import { putRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
+import { saveSupplierEntry } from '../../src/domain/suppliers/supplierCommands';
 import { listDuties, wasAboveThresholdLastYear } from '../../src/domain/tax/duties';
 import { hasConflictingYear } from '../../src/domain/tax/periodAmounts';
 import {
@@ -21,7 +24,13 @@ import {
   typeAmount,
   typeRevenue,
 } from '../support/cashRecords';
-import { createCustomer, createDebt, createLedger, createSale } from '../support/records';
+import {
+  createCustomer,
+  createDebt,
+  createLedger,
+  createSale,
+  runCommand,
+} from '../support/records';
 
 const QUARTERS = { Q1: 400, Q2: 240, Q3: 240, Q4: 420 };
 const INCOME_LEDGER = createLedger({ settings: { taxMethod: 'income' } });
@@ -268,4 +277,18 @@ describe('listDuties', () => {
       'quarterlyReturn 2028-01-31',
     ]);
   });
+});
+
+test('a supplier purchase is a cost only with a voucher', () => {
+  const day = '2026-02-01';
+  const supplierLedger = applyChanges(EMPTY_LEDGER, [
+    putRecord('suppliers', createCustomer({ id: 'supplier1' })),
+  ]);
+  const purchase = { supplierId: 'supplier1', kind: 'debt', note: '', day };
+  const ledger = [
+    { ...purchase, amount: 30, hasVoucher: true },
+    { ...purchase, amount: 5, hasVoucher: false },
+  ].reduce((current, input) => runCommand(current, saveSupplierEntry, input), supplierLedger);
+
+  expect(getFigures(ledger).costs.year).toBe(30);
 });

@@ -10,4 +10,6 @@ export interface DerivedExpense {
   readonly amount: number;
   /** Who was paid, or for which order. */
   readonly description: Localizable;
+  /** Replaces the default of its source. */
+  readonly hasVoucher?: boolean;
 }

@@ -3,6 +3,7 @@ import { listCourierFees, listReturnFees } from '../couriers/courierExpenses';
 import type { Ledger } from '../ledger/types';
 import { listPlatformFees } from '../marketplace/payouts/platformFees';
 import type { Localizable } from '../Message';
+import { listSupplierPurchases } from '../suppliers/supplierExpenses';
 import type { DerivedExpense } from './DerivedExpense';
 import { getCashEntries } from './lookup';
 import { getSpanRange, listMonths, type MonthSpan } from './months';
@@ -17,8 +18,9 @@ interface ExpenseSource extends Deductibility {
   readonly list: (ledger: Ledger, range: InstantRange) => readonly DerivedExpense[];
 }
 
-/** Spending that other records hold. A new source also needs its label and its icon. */
+/** Spending that other records hold. A new source also needs its label, icon and route. */
 const EXPENSE_SOURCES = {
+  purchases: { list: listSupplierPurchases, category: 'goods', hasVoucher: false },
   courierFees: { list: listCourierFees, category: 'services', hasVoucher: true },
   returnFees: { list: listReturnFees, category: 'services', hasVoucher: true },
   platformFees: { list: listPlatformFees, category: 'services', hasVoucher: true },
@@ -43,8 +45,8 @@ export function listExpenses(ledger: Ledger, span: MonthSpan): Expense[] {
     const { list, ...deductibility }: ExpenseSource = EXPENSE_SOURCES[source];
     return list(ledger, getSpanRange(span)).map((expense): Expense => ({
       source,
-      ...expense,
       ...deductibility,
+      ...expense,
     }));
   });
   return [...typedExpenses, ...derivedExpenses];

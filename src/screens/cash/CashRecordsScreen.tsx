@@ -11,6 +11,7 @@ import { listCashRecords, sumCashItems, type CashRecord } from '../../domain/cas
 import { getLastDay } from '../../domain/cash/months';
 import { findCustomer } from '../../domain/debts/lookup';
 import { formatMoney } from '../../domain/money';
+import { requireSupplierEntry } from '../../domain/suppliers/lookup';
 import { describeCashRecord } from '../../formatters/cashFormat';
 import { useLedger } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
@@ -32,6 +33,9 @@ export function CashRecordsScreen({ route, navigation }: ScreenProps<'CashRecord
   function openRecord(record: CashRecord): void {
     if (record.source === 'credit') {
       navigation.navigate('CustomerDetail', { customerId: record.debt.customerId });
+    } else if (record.source === 'purchases') {
+      const { supplierId } = requireSupplierEntry(ledger, record.id);
+      navigation.navigate('SupplierDetail', { supplierId });
     } else if (record.source === 'courierFees') {
       navigation.navigate('CodReceipt', { receiptId: record.id });
     } else {

@@ -7,6 +7,7 @@ const SOURCE_ICONS: Record<Exclude<CashSource, 'expenses'>, IconName> = {
   counter: 'storefront-outline',
   credit: 'notebook-outline',
   orders: 'package-variant-closed',
+  purchases: 'truck-outline',
   courierFees: 'truck-fast-outline',
   returnFees: 'keyboard-return',
   platformFees: 'percent-outline',
