@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AmountText } from '../../../components/AmountText';
 import { AppText } from '../../../components/AppText';
@@ -11,14 +11,12 @@ import { formatMoney } from '../../../domain/money';
 import { readOrderForm, type OrderFormValues } from '../../../domain/orders/orderForm';
 import { createTotalLimitError } from '../../../domain/orders/orderRules';
 import { calculateOrderTotals, isTotalWithinLimit } from '../../../domain/orders/totals';
-import { createStylesHook } from '../../../theme/theme';
 
 interface TotalCellProps {
   readonly label: string;
   readonly accessibleLabel?: string;
   readonly amount: number;
   readonly isStrong?: boolean;
-  readonly hasDivider?: boolean;
 }
 
 function TotalCell({
@@ -26,23 +24,21 @@ function TotalCell({
   accessibleLabel,
   amount,
   isStrong = false,
-  hasDivider = false,
 }: TotalCellProps): ReactElement {
-  const styles = useStyles();
   const value = formatMoney(amount);
   return (
     <View
       accessible
       role="group"
       aria-label={`${accessibleLabel ?? label}: ${value}`}
-      style={[styles.cell, hasDivider && styles.divider]}
+      style={styles.cell}
     >
       <AppText variant="badge" weight="regular" color="textSecondary" isCompact>
         {label}
       </AppText>
       <AmountText
         variant="caption"
-        style={styles.amount}
+
         weight={isStrong ? 'bold' : 'semiBold'}
         color={isStrong ? 'primary' : 'text'}
       >
@@ -55,7 +51,6 @@ function TotalCell({
 /** The four totals in two rows, which are low enough to stay above the keyboard. */
 export function LiveTotals({ control }: { control: Control<OrderFormValues> }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const order = readOrderForm(useWatch({ control }) as OrderFormValues);
   if (!isTotalWithinLimit(order)) return <FieldError message={createTotalLimitError()} />;
   const { goodsValue, total, cod } = calculateOrderTotals(order);
@@ -68,7 +63,6 @@ export function LiveTotals({ control }: { control: Control<OrderFormValues> }): 
         )}
         accessibleLabel={t(`orders.totals.shipping.${order.shippingPaidBy}`)}
         amount={order.shippingFee}
-        hasDivider
       />
       <TotalCell label={t('orders.totals.total')} amount={total} />
       <TotalCell
@@ -76,14 +70,13 @@ export function LiveTotals({ control }: { control: Control<OrderFormValues> }): 
         label={t('orders.form.cod')}
         accessibleLabel={t('orders.totals.cod')}
         amount={cod}
-        hasDivider
       />
     </WrapRow>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  grid: { columnGap: 6, rowGap: 0 },
+const styles = StyleSheet.create({
+  grid: { columnGap: 6, rowGap: 2 },
   cell: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -93,6 +86,4 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: '100%',
     columnGap: 4,
   },
-  divider: { paddingLeft: 6, borderLeftWidth: 1, borderLeftColor: colors.strongBorder },
-  amount: { marginLeft: 'auto' },
-}));
+});
