@@ -91,3 +91,28 @@ test('deleting a supplier says what is owed and what leaves the cash book', asyn
 
   await expectText(/Tiệm nợ 500.000 ₫.*500.000 ₫ tiền nhập hàng cũng bị bỏ khỏi sổ thu chi/);
 });
+
+test('a deleted supplier comes back with undo', async () => {
+  await openSupplier();
+  await press('Tuỳ chọn khác', 'Xoá mối hàng', 'Xoá mối hàng');
+  await expectText('Chưa có mối hàng');
+
+  await press('Hoàn tác');
+
+  await expectLabelledAmount('Tổng tiền tiệm nợ: 500.000 ₫');
+});
+
+test('a voucher is stored with the purchase', async () => {
+  await openSupplier();
+  await press('Nhập thiếu', '7', '000', 'Có chứng từ', 'Nhập thiếu 7.000 ₫');
+
+  expect(await findControl('+7.000 ₫')).toHaveTextContent(/Có chứng từ/);
+});
+
+test('a purchase in the cash book leads to its supplier', async () => {
+  await renderApp({ ledger: createSupplierLedger() });
+
+  await press('Thuế', /Sổ thu chi/, /Nhập thiếu của Vựa gạo/, /Nhập thiếu của Vựa gạo/);
+
+  await expectLabelledAmount('Tiệm còn nợ: 500.000 ₫');
+});

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../components/sheets/ConfirmSheet';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../components/sheets/SheetProvider';
 import { formatInteger, formatMoney, sumAmounts } from '../../domain/money';
 import { deleteSupplier, setSupplierDueDay } from '../../domain/suppliers/supplierCommands';
 import type { Supplier, SupplierEntry } from '../../domain/suppliers/types';
-import { useCommand } from '../../hooks/useCommand';
 import { SUPPLIER_WORDING } from '../debts/accountWording';
+import { useDeleteAccount } from '../debts/detail/useDeleteAccount';
 import { useDueDayOptions } from '../debts/detail/useDueDayOptions';
 
 /** Returns the function that opens the supplier's menu. */
@@ -21,8 +20,7 @@ export function useSupplierMenu(
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const confirm = useConfirm();
-  const { execute } = useCommand();
+  const askToDelete = useDeleteAccount(SUPPLIER_WORDING, supplier, deleteSupplier);
   const dueDayOptions = useDueDayOptions(supplier, balance, (ledger, dueDay, context) =>
     setSupplierDueDay(ledger, { supplierId, dueDay }, context),
   );
@@ -35,17 +33,7 @@ export function useSupplierMenu(
       purchaseTotal > 0 &&
         t('suppliers.detail.deletePurchases', { amount: formatMoney(purchaseTotal) }),
     ];
-    confirm({
-      title: t('suppliers.detail.deleteTitle'),
-      message: sentences.filter(Boolean).join(' '),
-      confirmLabel: t('suppliers.detail.delete'),
-      onConfirm: () =>
-        execute(deleteSupplier, supplierId, {
-          undoMessage: t('suppliers.detail.deleted'),
-          undoDetail: name,
-          onSuccess: () => navigation.goBack(),
-        }),
-    });
+    askToDelete(sentences.filter(Boolean).join('\n\n'));
   }
 
   return () =>

@@ -4,6 +4,11 @@ import { Button } from '../../../components/Button';
 import { WrapRow } from '../../../components/layout';
 import type { AccountWording } from '../accountWording';
 
+const BUTTONS = [
+  { kind: 'debt', variant: 'danger', icon: 'plus' },
+  { kind: 'payment', variant: 'success', icon: 'cash-check' },
+] as const;
+
 interface EntryButtonsProps {
   readonly wording: AccountWording;
   readonly onPress: (kind: 'debt' | 'payment') => void;
@@ -12,20 +17,15 @@ interface EntryButtonsProps {
 export function EntryButtons({ wording, onPress }: EntryButtonsProps): ReactElement {
   return (
     <WrapRow gap={12}>
-      <Button
-        isExpanded
-        variant="danger"
-        icon="plus"
-        label={wording.getKindLabel('debt')}
-        onPress={() => onPress('debt')}
-      />
-      <Button
-        isExpanded
-        variant="success"
-        icon="cash-check"
-        label={wording.getKindLabel('payment')}
-        onPress={() => onPress('payment')}
-      />
+      {BUTTONS.map(({ kind, ...look }) => (
+        <Button
+          key={kind}
+          isExpanded
+          {...look}
+          label={wording.getKindLabel(kind)}
+          onPress={() => onPress(kind)}
+        />
+      ))}
     </WrapRow>
   );
 }

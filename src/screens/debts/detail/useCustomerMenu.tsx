@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../../components/sheets/ConfirmSheet';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { getCustomerBalance } from '../../../domain/debts/balance';
 import { deleteCustomer, setDueDay } from '../../../domain/debts/customerCommands';
 import type { Customer, DebtEntry } from '../../../domain/debts/types';
 import { formatInteger, formatMoney } from '../../../domain/money';
-import { useCommand } from '../../../hooks/useCommand';
 import { useLedgerValue } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
+import { CUSTOMER_WORDING } from '../accountWording';
 import { AmountSheet } from '../entry/AmountSheet';
 import { CustomerPickerSheet } from './CustomerPickerSheet';
 import { MergeSheet } from './MergeSheet';
+import { useDeleteAccount } from './useDeleteAccount';
 import { useDueDayOptions } from './useDueDayOptions';
 
 /** Returns the function that opens the customer's menu. */
@@ -21,8 +21,7 @@ export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'CustomerDetail'>['navigation']>();
   const openSheet = useOpenSheet();
-  const confirm = useConfirm();
-  const { execute } = useCommand();
+  const askToDelete = useDeleteAccount(CUSTOMER_WORDING, customer, deleteCustomer);
   const { id: customerId, name } = customer;
   const balance = useLedgerValue((ledger) => getCustomerBalance(ledger, customer.id));
   const isOwing = balance > 0;
@@ -51,17 +50,7 @@ export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[
       name,
       entryCount: formatInteger(entries.length),
     });
-    confirm({
-      title: t('debts.detail.deleteTitle'),
-      message: balance === 0 ? message : `${warning} ${message}`,
-      confirmLabel: t('debts.detail.delete'),
-      onConfirm: () =>
-        execute(deleteCustomer, customerId, {
-          undoMessage: t('debts.detail.customerDeleted'),
-          undoDetail: name,
-          onSuccess: () => navigation.goBack(),
-        }),
-    });
+    askToDelete(balance === 0 ? message : `${warning} ${message}`);
   }
 
   return () =>
