@@ -169,8 +169,11 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/theme/**'], rules: restrictSyntax('color') },
-  // The headers of marketplace files are input to match, not text to show.
-  { files: ['src/domain/marketplace/formats.ts'], rules: restrictSyntax('vietnamese') },
+  // Marketplace headers and the words of a pasted list are input to match, not text to show.
+  {
+    files: ['src/domain/marketplace/reading/*Formats.ts', 'src/domain/debts/paper/vocabulary.ts'],
+    rules: restrictSyntax('vietnamese'),
+  },
   {
     files: ['src/{domain,formatters,storage,state,files,locales}/**'],
     rules: {
