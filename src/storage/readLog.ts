@@ -108,3 +108,18 @@ export async function readLog(storage: KeyValueStorage): Promise<LogReading> {
   const hasStalePages = keys.some((key) => isStalePageKey(key, head));
   return { ...(await replayPages(storage, head, pageCount)), hasStalePages };
 }
+
+/** Reads two pages at most. Null in an empty store, in a log cut short and in one of format 1. */
+export async function readLogVersion(storage: KeyValueStorage): Promise<LedgerVersion | null> {
+  const head = parseHead((await storage.getItem(HEAD_KEY)) ?? '');
+  if (head === null) return null;
+  const pageCount = listPageIndexes(await storage.getAllKeys(), head.generation).length;
+  if (pageCount === 0 || pageCount < head.basePageCount) return null;
+  // A commit shares its page with its mark. Without a commit, the only mark is on the first page.
+  for (const index of [pageCount - 1, 0]) {
+    const [pageText = ''] = await readPages(storage, [getPageKey(head.generation, index)]);
+    const mark = parsePage(pageText).filter(isVersionMark).at(-1);
+    if (mark !== undefined) return readVersionMark(mark);
+  }
+  return null;
+}
