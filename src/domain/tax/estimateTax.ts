@@ -10,6 +10,8 @@ export interface TaxInput {
   readonly revenue: number;
   /** The period's deductible costs. */
   readonly costs: number;
+  /** The part of the other quarters' losses that this quarter's income absorbs. */
+  readonly lossOffset?: number;
   /** Equals `revenue` for a full year, and is never below it. */
   readonly annualRevenue: number;
   readonly isVatReduced: boolean;
@@ -46,7 +48,7 @@ export function isExempt(annualRevenue: number, ruleSet: TaxRuleSet): boolean {
 }
 
 /** Multiplies before dividing, so that the period's ratio adds no rounding error. */
-function prorate(annualValue: DecimalValue, { revenue, annualRevenue }: TaxInput): DecimalValue {
+function prorateAmount(annualValue: DecimalValue, { revenue, annualRevenue }: TaxInput): DecimalValue {
   return annualValue.times(revenue).dividedBy(annualRevenue);
 }
 
@@ -81,7 +83,7 @@ function createRevenueMethodSteps(input: TaxInput, ruleSet: TaxRuleSet): PitStep
     {
       label: { key: 'tax.pit' },
       formula: `${formatInteger(excess)} × ${formatPercent(pitRevenueRate)}${formatProration(input)}`,
-      value: roundAmount(prorate(new Decimal(excess).times(pitRevenueRate), input)),
+      value: roundAmount(prorateAmount(new Decimal(excess).times(pitRevenueRate), input)),
     },
   ];
 }
@@ -97,18 +99,22 @@ function getIncomePitRate(annualRevenue: number, ruleSet: TaxRuleSet): number {
 }
 
 function createIncomeMethodSteps(input: TaxInput, ruleSet: TaxRuleSet): PitSteps {
-  const { revenue, costs, annualRevenue } = input;
+  const { revenue, costs, lossOffset = 0, annualRevenue } = input;
   const { incomeMethodDeduction: deduction } = ruleSet;
   const rate = getIncomePitRate(annualRevenue, ruleSet);
-  const income = new Decimal(revenue - costs).minus(prorate(new Decimal(deduction), input));
+  const income = new Decimal(revenue - costs - lossOffset).minus(prorateAmount(new Decimal(deduction), input));
   const taxableIncome = Decimal.max(income, 0);
   const deductionText =
     deduction === 0 ? '' : ` − ${formatInteger(deduction)}${formatProration(input)}`;
   const formula = `${formatInteger(revenue)} − ${formatInteger(costs)}${deductionText}`;
+  const offsetFormula: Localizable =
+    lossOffset === 0
+      ? formula
+      : { key: 'tax.steps.lossOffset', values: { formula, loss: formatInteger(lossOffset) } };
   return [
     {
       label: { key: 'tax.steps.income' },
-      formula: income.isNegative() ? { key: 'tax.steps.loss', values: { formula } } : formula,
+      formula: income.isNegative() ? { key: 'tax.steps.loss', values: { formula } } : offsetFormula,
       value: roundAmount(taxableIncome),
     },
     {

@@ -51,3 +51,18 @@ export function hasConflictingYear(typed: PeriodAmounts): boolean {
   const difference = typed.year - sumQuarters(typed);
   return difference < 0 || (difference > 0 && listBlankQuarters(typed).length === 0);
 }
+
+/**
+ * Returns the share of the year's losses that `period` absorbs. Profitable quarters share them by
+ * their profit, so that the quarters' taxable incomes add up to the year's.
+ */
+export function calculateLossOffset(
+  revenue: Record<TaxPeriod, number>,
+  costs: Record<TaxPeriod, number>,
+  period: TaxPeriod,
+): number {
+  if (period === 'year') return 0;
+  const getProfit = (key: TaxPeriod): number => Math.max(revenue[key] - costs[key], 0);
+  const profits = mapQuarters(getProfit);
+  return splitAmount(Math.max(sumQuarters(profits) - getProfit('year'), 0), profits)[period];
+}
