@@ -13,6 +13,10 @@ export class MemoryLedgerStore implements LedgerStore {
     return ledger === null ? { status: 'empty' } : { status: 'opened', ledger, version };
   }
 
+  async readVersion(): Promise<LedgerVersion | null> {
+    return this.ledger === null ? null : this.version;
+  }
+
   commit(
     _changes: readonly LedgerChange[],
     nextLedger: Ledger,

@@ -27,12 +27,12 @@ export interface OpenedLedger {
   readonly problem: OpenProblem | null;
 }
 
-type StorageServices = Pick<
+export type StorageServices = Pick<
   Services,
   'ledgerStore' | 'snapshotDirectory' | 'deviceStorage' | 'backupDirectory' | 'clock' | 'ids'
 >;
 
-function getSnapshotRevision(listing: readonly Snapshot[] | null): number {
+export function getSnapshotRevision(listing: readonly Snapshot[] | null): number {
   return findLatestDaily(listing ?? [])?.version.revision ?? 0;
 }
 

@@ -20,6 +20,8 @@ export interface DamagedLog {
 export interface LedgerStore {
   /** Never writes. A later call supersedes one that is still pending. */
   open(): Promise<OpenResult>;
+  /** Never writes, and is much faster than `open`. Null when it cannot tell. */
+  readVersion(): Promise<LedgerVersion | null>;
   /** `nextLedger` is the stored ledger with `changes` applied. */
   commit(
     changes: readonly LedgerChange[],

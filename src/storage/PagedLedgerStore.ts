@@ -23,7 +23,7 @@ import {
   serializePage,
   splitIntoPages,
 } from './pageFormat';
-import { readLog, type LogPosition } from './readLog';
+import { readLog, readLogVersion, type LogPosition } from './readLog';
 import { retryRead } from './retryRead';
 import { SliceTimer } from './SliceTimer';
 
@@ -69,6 +69,10 @@ export class PagedLedgerStore implements LedgerStore {
     this.isHeadDurable = ledger !== null && position.head.formatVersion === STORE_FORMAT_VERSION;
     if (ledger === null) return { status: 'empty' };
     return { status: 'opened', ledger, version: position.version };
+  }
+
+  readVersion(): Promise<LedgerVersion | null> {
+    return readLogVersion(this.storage);
   }
 
   async commit(
