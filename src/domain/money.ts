@@ -57,6 +57,8 @@ export function formatPercent(rate: number): string {
 
 const UNIT_MULTIPLIERS: Record<string, number> = {
   k: 1e3,
+  n: 1e3,
+  ng: 1e3,
   nghin: 1e3,
   ngan: 1e3,
   tr: 1e6,
@@ -64,7 +66,7 @@ const UNIT_MULTIPLIERS: Record<string, number> = {
   ty: 1e9,
   ti: 1e9,
 };
-const UNIT = 'k|nghin|ngan|trieu|tr|ty|ti';
+const UNIT = 'k|nghin|ngan|ng|n|trieu|tr|ty|ti';
 const AMOUNT_WITH_UNIT = new RegExp(`^(\\d[\\d., ]*?) ?(${UNIT}) ?(.*)$`);
 const ENDS_WITH_UNIT = new RegExp(`(?:${UNIT})$`);
 const CURRENCY_AFFIX = /^(?:₫|vnd) ?| ?(?:₫|vnd|dong|d)$/g;
@@ -87,6 +89,8 @@ function parseUnitCount(text: string, multiplier: number): DecimalValue | null {
 /** Parses what follows a unit: its decimals ("1tr25"), a half ("rưỡi") or a smaller unit ("1tr50k"). */
 function parseRemainder(text: string, multiplier: number): DecimalValue | null {
   if (text === 'ruoi') return new Decimal(multiplier).dividedBy(2);
+  // "1tr50" is written for 1.050.000 as well as for 1.500.000.
+  if (/^[1-9]0$/.test(text)) return null;
   if (/^\d{1,6}$/.test(text)) return new Decimal(`0.${text}`).times(multiplier);
   const remainder = ENDS_WITH_UNIT.test(text) ? parseAmountWithUnit(text) : null;
   return remainder?.lessThan(multiplier) ? remainder : null;

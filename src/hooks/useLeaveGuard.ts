@@ -10,9 +10,9 @@ export function useLeaveGuard(isDirty: boolean): () => void {
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
-    const leave = (): void => navigation.dispatch(data.action);
-    if (isLeavingAllowed.current) leave();
-    else confirmDiscard(leave);
+    const leaveScreen = (): void => navigation.dispatch(data.action);
+    if (isLeavingAllowed.current) leaveScreen();
+    else confirmDiscard(leaveScreen);
   });
 
   return () => {

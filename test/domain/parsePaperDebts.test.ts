@@ -40,6 +40,9 @@ test.each([
   'Tên SĐT Số tiền\nChị Mai 0900000001 250k',
   'Tên\tSĐT khách\tNợ\tĐã trả\tCòn nợ\nChị Mai\t0900000001\t450.000\t200.000\t250.000',
   'Tên\tLiên lạc\tSố tiền\nChị Mai\t0900000001\t250.000',
+  'Tên\tSĐT\tSố tiền\tTrạng thái\nChị Mai\t0900000001\t250k\tChưa trả',
+  'Tên\tSĐT\tPhòng\tNợ\tĐã trả\nChị Mai\t0900000001\t204\t250k\tFALSE',
+  'Tên\tSĐT\tNợ cũ\tMua thêm\tCòn lại\nChị Mai\t0900000001\t200k\t50k\t250k',
   'Khách nợ 2026\nChị Mai 0900000001 250k\nTỔNG SỐ TIỀN: 250.000',
 ])('parsePaperDebts reads the spelling %j', (text) => {
   expect(parsePaperDebts(text)).toMatchObject([MAI]);
@@ -57,7 +60,10 @@ test.each(
   Lê Văn Hoàn, Anh Huy, Chị Nhàn, chi nhan, Anh Đông, Chị Xoan, Phòng 12, Chị Mai căn 1204,
   Anh Tú phòng A12, Chị Mai (bún bò), Mai con bà Tư, H'Hen Niê, Vợ anh Sáu, Chị Lan gần chợ,
   Chú Bảy xe ôm, Cô Tám bán cá, A. Tuấn, Công nợ chị Mai, Chị Hằng, Thu Hằng, Anh Nam, Tiến, Chị Thuỷ,
-  Minh Nhan, Dong Van Nam, Cô ba, Lê Văn Hai`.split(/,\s*/),
+  Minh Nhan, Dong Van Nam, Cô ba, Lê Văn Hai, Chị Kim Thu, chi kim thu, NGUYEN KIM THU, Anh Minh Nhan,
+  Chị Xuân Thu bán rau, Trần Thu Trà, Chị Loan thu ngân, Chị Hà trà sữa, Chị Hoa trọ 12, Cô Nở, Trang, Hoa`.split(
+    /,\s*/,
+  ),
 )('parsePaperDebts accepts the name %s', (name) => {
   expect(parsePaperDebts(`${name} 250k`)).toMatchObject([{ name, amount: 250_000 }]);
 });
@@ -67,6 +73,9 @@ test.each([
   ['Cô 7 250 000', 'Cô 7', 250_000],
   ['Phòng 101 200 000', 'Phòng 101', 200_000],
   ['Lan Anh 2 500 000', 'Lan Anh', 2_500_000],
+  ['Mai 250n', 'Mai', 250_000],
+  ['Chị Mai mượn 500k', 'Chị Mai', 500_000],
+  ['Trang 50', 'Trang', 50],
   ['Thắng 50', 'Thắng', 50],
   ['Thắng 10', 'Thắng', 10],
   ['Quý 40', 'Quý', 40],
@@ -97,20 +106,22 @@ const FLAGGED_LINES = {
     Mai thừa 20k; Mai 250k xong; Mai 250k hết nợ; Mai 250k x; mai gui 200k; Mai ứng 200k;
     mai thanh toan 250k; Mai đã TT 250k; Mình nợ chị Mai 250k; Mai hoàn 50k; Mai bớt 50k;
     250k chị Mai trả; mai da nhan 50k; Mai âm 50k; Trả Mai 250k; tra mai 250k; mai nhan 50k roi;
-    Mai góp 100k; chi mai dong 200k; Mai nhan 200k; Mai ko còn nợ 250k; Mai T.toán 250k; Mai lãi 20k`,
+    Mai góp 100k; chi mai dong 200k; Mai nhan 200k; Mai ko còn nợ 250k; Mai T.toán 250k; Mai lãi 20k;
+    Chị Kim thu 250k; Chị Mai giả 100k; Chị Mai bắn 100k; Mai tm 100k; mai thu lai 50k; Nợ anh Tú 100k;
+    Thiếu lại anh Tú 20k`,
   extraNumber: `Mai 250k 100k; Mai 12/10 50k; Mai 1tr 2 bao gạo; Mai 2 thùng bia 250k; Mai 2x350k;
     Mai 2 trăm 50 nghìn; Mai hai trăm 50; Mai triệu 2; Mai 2 trăm; Mai 3 củ; Mai 250 rưỡi;
     mai 1 trieu hai; Mai 1 triệu 50; Huy sn 1990; Mai 900000001 250k; Sen 120 150 200; Sen 120 500;
     Phong 120 50; Mai khoảng 250k; Mai tháng 10; mai thang 10; Mai 0900000001 0900000002 250k;
-    Lan 09000001 12,500; Lan 090000001 1 triệu 2; Mai 250n; Mai 5kg; Mai 200-300k; Chị Mai hai 50k;
-    Chi Mai tram 50; Thứ 2; Thang 10`,
+    Lan 09000001 12,500; Lan 090000001 1 triệu 2; Mai 5kg; Mai 200-300k; Chị Mai hai 50k;
+    Chi Mai tram 50; Thứ 2; Thang 10; Trang 2; Mùng 5; Anh Tú bia 333; Mai 250k mỗi người;
+    Lan và Hoa mỗi người 50k`,
   sign: 'Mai -50k; Mai: - 50k; Mai −50k; Mai +50k; -250k Mai; Mai 250-; Mai (250.000); Mai 0900000001 -50k',
   unclearAmount:
-    'Mai 12,5; Mai 1.25.000; Mai 090000001; Mai 912.345.678; Sen 120,150,200; Mai 2026',
-  unknownText:
-    'Mai 250k ✓; ✅ Mai 250k; Mai 250k?; Mai 50k Kim; Mai 20 đô; Mai 250k mỗi người; Mai 10%',
-  noAmount: 'Cô 7; Anh Huy; Phòng 250; Thu Hằng',
-  noName: '300k; Nợ cũ 300k; Còn lại 300k',
+    'Mai 12,5; Mai 1.25.000; Mai 090000001; Mai 912.345.678; Sen 120,150,200; Mai 2026; Mai 1tr50',
+  unknownText: 'Mai 250k ✓; ✅ Mai 250k; Mai 250k?; Mai 50k Kim; Mai 20 đô; Mai 10%',
+  noAmount: 'Cô 7; Anh Huy; Phòng 250; Thu Hằng; Chị Hoa trọ 12; Chị Hoa chung cư 1204',
+  noName: '300k; Nợ cũ 300k; Còn lại 300k; gạo 200k; Tiền dầu ăn 50k',
   total: 'Tổng kho Minh 250k; Tổng cộng 2 người 300k; Cong 300k; TẤT CẢ: 999k',
 };
 
@@ -141,6 +152,16 @@ test.each([
   'Đã trả:\nMai 200k',
   'Danh sách khách đã trả\nTên\tSố tiền\nMai\t200k',
   'Mai 200k\nđã trả',
+  'ĐÃ TRẢ\nNgày 12/3\nMai 200k',
+  'Thu:\nMai 200k',
+  'Khách đã chuyển khoản:\nMai 200k',
+  'Những người trả rồi\nMai 200k',
+  'Nợ mối hàng\nMai 200k',
+  'Đơn vị: trăm nghìn\nMai 2',
+  'Tên\tSố tiền (USD)\nMai\t200',
+  'Tên\tTiền thừa\nMai\t200k',
+  'Tên\tTiền đã đóng\nMai\t200k',
+  'Tên\tSố tiền\tXong\nMai\t200k\tcó',
   'Đơn vị: nghìn đồng\nMai 250.000',
   `Mai ${'a'.repeat(600)} 250k`,
 ])('parsePaperDebts flags the one row of %j', (text) => {
@@ -155,6 +176,9 @@ test.each([
   ['Tên;Nợ (x1000)\nMai;1250', [1_250_000]],
   ['Đơn vị tính: triệu đồng\nMai 1,5', [1_500_000]],
   ['Mai 250\n(đơn vị: nghìn)', [250_000]],
+  ['Sổ nợ ghi tắt nghìn\nMai 250', [250_000]],
+  ['ĐVT: nghìn\nĐơn vị: Tạp hoá Cô Ba\nMai 250', [250_000]],
+  ['Tên\tĐơn giá (k)\tThành tiền\nMai\t25\t50.000', [50_000]],
   ['Đơn vị: đồng\nMai 250.000', [250_000]],
 ])('parsePaperDebts applies the unit that %j states', (text, amounts) => {
   expect(parsePaperDebts(text).map(({ amount }) => amount)).toEqual(amounts);
@@ -175,6 +199,25 @@ test.each([
     { name: 'An', amount: 100_000 },
     { name: 'Bình', amount: 200_000 },
   ]);
+});
+
+test.each([
+  ['Chị Mai 250k\ntrả 100k', 'payment'],
+  ['Chị Mai 250k\n12/3 đã chuyển khoản 100k', 'payment'],
+  ['Chị Mai\n- gạo 200k\n- dầu ăn 50k', 'severalLines'],
+])('parsePaperDebts joins the lines of %j into one flagged row', (line, fault) => {
+  expect(parsePaperDebts(line)).toMatchObject([{ name: 'Chị Mai', amount: null, fault, line }]);
+});
+
+test.each(['Trả Tú 100k', '✅ tú 100k', '12/3 Tú 100k', '300k'])(
+  'parsePaperDebts keeps the row above the flagged line %j',
+  (line) => {
+    expect(listAcceptedAmounts(`Chị Mai 250k\n${line}`)).toEqual([250_000]);
+  },
+);
+
+test('a heading about debts ends the section of payments', () => {
+  expect(listAcceptedAmounts('Đã trả:\nAn 100k\nCòn nợ:\nBình 200k')).toEqual([200_000]);
 });
 
 test('an accepted row has no number besides its amount and its phone', () => {

@@ -67,7 +67,7 @@ test('a flagged line shows its original text and the cause', async () => {
   await pasteLines('Chị Mai 250k (đã trả)');
 
   await expectText('Dòng gốc: “Chị Mai 250k (đã trả)”');
-  await expectText(/^Dòng 1: Có vẻ khách đã trả/);
+  await expectText(/^Dòng 1: Có nói tới việc trả tiền/);
 });
 
 test('a flagged line can be saved once its amount is typed', async () => {

@@ -1,3 +1,4 @@
+import { joinContinuations } from './paper/joinContinuations';
 import { readHeading, readStatedUnit } from './paper/paperHeadings';
 import { parseTableRow, readTableHeader, type PaperTable } from './paper/paperTable';
 import { parsePaperLine } from './paper/parsePaperLine';
@@ -77,12 +78,12 @@ export function parsePaperDebts(text: string): PaperDebt[] {
       debts.push({ ...checkedDebt, line: line.trim() });
       return;
     }
-    const statedUnit = readStatedUnit(line);
+    const statedUnit = readStatedUnit(header?.amountHeader ?? line);
     if (statedUnit !== undefined) unit = statedUnit;
     if (header) table = header;
-    if (heading) isUnderPaymentHeading = heading.isAboutPayment;
+    if (heading && heading !== 'neutral') isUnderPaymentHeading = heading === 'payments';
     // Without a colon, "đã trả" can also be a remark on the row above.
-    if (heading?.isAboutPayment && !content.endsWith(':')) appendRemark(debts, content);
+    if (heading === 'payments' && !content.endsWith(':')) appendRemark(debts, content);
   });
-  return removeTotals(debts);
+  return joinContinuations(removeTotals(debts));
 }

@@ -3,6 +3,7 @@ import { findPhone } from '../../phone';
 import { tokenizeLine, type Token } from './tokenizeLine';
 import { createUnreadDebt, type ListUnit, type PaperDebt, type PaperFault } from './types';
 import {
+  isAccentedGoodsWord,
   isDigitWord,
   isFillerStart,
   isFillerWord,
@@ -74,7 +75,11 @@ function sliceTokens(text: string, tokens: readonly Token[]): string {
 }
 
 function readName(text: string, words: readonly Token[]): string {
-  return sliceTokens(text, words.slice(0, findFillerIndex(words)));
+  const nameWords = words.slice(0, findFillerIndex(words));
+  const isGoods = nameWords.every(
+    (word) => isAccentedGoodsWord(word.text) || /^tiền$/.test(word.text),
+  );
+  return isGoods ? '' : sliceTokens(text, nameWords);
 }
 
 export function hasOwnUnit(numberText: string): boolean {
@@ -88,6 +93,7 @@ function readAmount(numberText: string, unit: ListUnit | null): number | null {
   const isUneven = amount !== null && amount >= 10_000_000 && amount % 500 !== 0;
   if (numberText.startsWith('0') || isUneven) return null;
   if (unit === null) return YEAR.test(numberText) ? null : amount;
+  if (unit === 'other') return null;
   // "250.000" under a title that says thousands was probably written in full.
   const contradictsUnit = amount !== null && amount > MAX_UNIT_COUNT;
   return contradictsUnit ? null : parseAmount(`${numberText} ${unit}`);

@@ -12,7 +12,7 @@ export interface Token {
 const LETTER = /[a-zà-öø-ỹ]/.source;
 const DIGITS = /\d+(?:[.,]\d+)*/.source;
 // The units keep their accents, because "Ngân" and "Tý" are names.
-const THOUSAND = /(?:k|ngh[ìi]n|ng[àa]n)/.source;
+const THOUSAND = /(?:k|ngh[ìi]n|ng[àa]n|(?<=\d)ng?)/.source;
 const MILLION = /(?:tri[ệe]u|tr|t[ỷỉy])/.source;
 const HALF = /r(?:ưỡ|uo)i/.source;
 const CURRENCY = /(?: ?(?:₫|vn[dđ]|đồng|dong|[dđ]))/.source;

@@ -7,10 +7,11 @@ export type PaperFault =
   | 'sign'
   | 'payment'
   | 'total'
+  | 'severalLines'
   | 'unknownText';
 
-/** The unit that a title or a column header states, as `parseAmount` spells it. */
-export type ListUnit = 'k' | 'tr';
+/** The unit that a title or a column header states, as `parseAmount` spells it, or one it lacks. */
+export type ListUnit = 'k' | 'tr' | 'other';
 
 export interface PaperDebt {
   /** Of a flagged line, the words before the first doubt. */

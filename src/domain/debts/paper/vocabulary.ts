@@ -1,4 +1,3 @@
-/* eslint-disable no-restricted-syntax -- These words are read from input, and never shown. */
 import { foldText } from '../../search';
 
 /** Tests one lower-case word, or several joined by single spaces. */
@@ -24,9 +23,15 @@ export const isNamePrefix = createVocabulary(
   'thị, văn, nguyễn, trần, lê, phạm, huỳnh, phan, võ, đặng, bùi, đỗ, hồ, ngô',
 );
 
+/** Often the first half of a given name, as in "Kim Thu". */
+export const isMiddleName = createVocabulary(
+  'kim, hoài, lệ, bích, cẩm, mộng, diệu, mỹ, xuân, ngọc, thanh, hồng, minh, phương, thiên, hữu, đức, trọng',
+);
+
 /** Precedes a number that identifies the customer. Without accents, most of these are names. */
 export const isNumberLabel = createExactVocabulary(
-  'phòng, căn, nhà, số, sạp, quầy, kiot, lô, tổ, ấp, thôn, xóm, hẻm, ngõ, tầng, lầu, bàn, lớp',
+  `phòng, căn, hộ, cư, trọ, nhà, số, sạp, quầy, kiot, kiốt, ốt, lô, dãy, khu, block, tổ, ấp, khóm,
+  thôn, xóm, đội, hẻm, ngõ, ngách, phường, quận, tầng, lầu, bàn, lớp`,
 );
 
 /** Says that an amount was paid, is the shop's own debt, or is otherwise not what is owed. */
@@ -35,12 +40,13 @@ export const isPaymentPhrase = createVocabulary(
   thanh toán, tất toán, chuyển khoản, tiền mặt, đã trả, đã thu, đã đưa, đã nhận, đã chuyển,
   đã đóng, đã giao, đã nộp, trả lại, trả góp, trả dư, hoàn tiền, hoàn lại, tạm ứng, không nợ,
   ko nợ, k nợ, không còn, mình nợ, tôi nợ, tiệm nợ, shop nợ, mình thiếu, momo, góp, bank,
-  ckhoan, đãtrả, t toán, quyết toán, thanh lý, lấy lại, sạch nợ, dứt nợ, ko còn, k còn`,
+  ckhoan, đãtrả, t toán, quyết toán, thanh lý, lấy lại, sạch nợ, dứt nợ, ko còn, k còn, tm, cash,
+  qr, vcb, true, nợ mối, thiếu lại, để lại, lấy rồi`,
 );
 
 /** Payment words whose spelling without accents is a common name, such as "Nhan" or "Hoan". */
 export const isAccentedPaymentWord = createExactVocabulary(
-  'trả, đưa, đã, nhận, chuyển, đóng, nộp, hoàn, thối, trừ, giảm, ứng, huỷ, hủy, đủ, âm, trã, miễn, tặng, bù, cấn, lãi',
+  'trả, đưa, đã, nhận, chuyển, đóng, nộp, hoàn, thối, trừ, giảm, ứng, huỷ, hủy, đủ, âm, trã, miễn, tặng, bù, cấn, lãi, giả, bắn, đặt, quét, khỏi',
 );
 
 /** Payment words that are names too. Their position in the line decides. */
@@ -52,7 +58,7 @@ export const isAmbiguousPaymentWord = createVocabulary(
 export const isCommonNameWord = createExactVocabulary('thu, dong, hoan, nhan');
 
 /** After an ambiguous payment word, one of these makes it a verb: "thu tiền", "tra no". */
-export const isPaymentObject = createVocabulary('tiền, nợ, thêm, của, được, cho');
+export const isPaymentObject = createVocabulary('tiền, nợ, thêm, của, được, cho, lại, về, hụi');
 
 export const isDigitWord = createVocabulary(
   'một, mốt, hai, ba, bốn, tư, năm, lăm, sáu, bảy, bẩy, tám, chín, mười, nửa, vài, mấy',
@@ -67,24 +73,30 @@ export const isCertainMagnitudeWord = createExactVocabulary(
   'mươi, chục, trăm, nghìn, nghin, ngàn, tr, rưỡi, ruoi',
 );
 
-/** Makes the number after it an estimate or a date. */
+/** Makes the number after it an estimate, a rate, a date or a brand. */
 export const isNumberModifier = createExactVocabulary(
-  'khoảng, khoang, tầm, chừng, gần, hơn, cỡ, tháng, ngày, ngay, tuần, đợt, lần, sn, thứ, quyển, cuốn, đô, usd',
+  `khoảng, khoang, tầm, chừng, gần, hơn, cỡ, mỗi người, moi nguoi, tháng, ngày, ngay, mùng, mồng, tuần,
+  đợt, lần, sn, thứ, quyển, cuốn, đô, usd, bia 333, thuốc 555, thuoc 555`,
 );
 
 /** Starts the text that follows a name: "còn nợ", "mua gạo". */
-export const isFillerStart = createVocabulary('nợ, còn, thiếu, mua, ghi, sđt, đt, số, tổng, tel');
+export const isFillerStart = createVocabulary(
+  'nợ, còn, thiếu, mua, vay, mượn, lấy, ghi, sđt, đt, số, tổng, tel',
+);
 
 export const isFillerWord = createVocabulary(
-  'nợ, còn, thiếu, lại, cũ, là, mua, chịu, ghi, sổ, số, tiền, sđt, đt, điện, thoại, tổng, cộng, tel',
+  'nợ, còn, thiếu, lại, cũ, là, mua, vay, mượn, lấy, thêm, chịu, ghi, sổ, số, tiền, sđt, đt, điện, thoại, tổng, cộng, tel',
 );
 
-/** What a debt is for. Such words become the note of the entry. */
-export const isGoodsWord = createVocabulary(
-  `hàng, gạo, bia, rượu, thuốc, lá, sữa, gas, ga, nước, ngọt, mắm, muối, đường, dầu, ăn, mì, trứng,
+const GOODS = `hàng, gạo, bia, rượu, thuốc, lá, sữa, gas, ga, nước, ngọt, mắm, muối, đường, dầu, ăn, mì, trứng,
   thịt, cá, rau, bánh, kẹo, cơm, phở, bún, cà, phê, cafe, đá, card, thẻ, cám, phân, bón, xăng, đồ,
-  quần, áo, tã, bỉm, tạp, hoá, hóa, chợ, ship, tết, và`,
-);
+  quần, áo, tã, bỉm, tạp, hoá, hóa, chợ, ship, tết, và, bột, giặt`;
+
+/** What a debt is for. Such words become the note of the entry. */
+export const isGoodsWord = createVocabulary(GOODS);
+
+/** Without accents, many of these are names, such as "An" and "Hoa". */
+export const isAccentedGoodsWord = createExactVocabulary(GOODS);
 
 export const isTotalWord = createVocabulary(
   'tổng, cộng, tất, cả, toàn, bộ, thảy, kết, dồn, số, nợ, tiền, còn, lại, là, tc, total, sum',

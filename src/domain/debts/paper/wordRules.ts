@@ -1,4 +1,4 @@
-import type { Token } from './tokenizeLine';
+import { tokenizeLine, type Token } from './tokenizeLine';
 import {
   isAccentedPaymentWord,
   isAmbiguousPaymentWord,
@@ -7,6 +7,7 @@ import {
   isDigitWord,
   isHonorific,
   isMagnitudeWord,
+  isMiddleName,
   isNamePrefix,
   isNumberModifier,
   isPaymentObject,
@@ -34,13 +35,18 @@ function isCapitalized(line: string, token: Token | undefined): boolean {
   return word !== token.text && word.slice(1) === token.text.slice(1);
 }
 
-/** True of "Thu" in "Ngọc Thu Hà" and "Hoài Thu", but not in "Hoài thu" or "Chị Mai Thu". */
+/** True of "Thu" in "Ngọc Thu Hà" and "Chị Kim Thu", but not in "Kim thu" or "Chị Mai Thu". */
 function continuesName(line: string, tokens: readonly Token[], index: number): boolean {
-  if (!isCommonNameWord(getWord(tokens, index)) || getWord(tokens, index - 1) === '') return false;
+  const word = getWord(tokens, index);
+  const previousWord = getWord(tokens, index - 1);
   const nextWord = getWord(tokens, index + 1);
-  const isInCapitalizedName =
-    isCapitalized(line, tokens[index]) && !isHonorific(getWord(tokens, 0));
-  return isInCapitalizedName || (nextWord !== '' && !isPaymentObject(nextWord));
+  if (!isCommonNameWord(word) || previousWord === '') return false;
+  if (nextWord !== '' && !isPaymentObject(nextWord)) return true;
+  if (isCapitalized(line, tokens[index])) {
+    return isMiddleName(previousWord) || !isHonorific(getWord(tokens, 0));
+  }
+  // In a line of one letter case, only the usual pairs of "Thu" are taken for a name.
+  return word === 'thu' && isMiddleName(previousWord) && !isCapitalized(line, tokens[index - 1]);
 }
 
 /** "Thu Hà" and "Tra My" are names, but "thu chị Mai" and "tra Mai" are payments. */
@@ -54,11 +60,18 @@ export function isAboutPayment(line: string, tokens: readonly Token[], index: nu
   const word = getWord(tokens, index);
   const nextWord = getWord(tokens, index + 1);
   if (isPaymentPhrase(word) || isPaymentPhrase(`${word} ${nextWord}`)) return true;
+  // "Nợ anh Tú" is what the shop owes him.
+  if (index === 0 && /^(?:n[ợo]|thiếu)$/.test(word) && isHonorific(nextWord)) return true;
   // "Hoàn" is the one such word that is a name with the same accent.
   if (isAccentedPaymentWord(word)) return !/^hoàn$/.test(word) || !isNamePosition(tokens, index);
   if (!isAmbiguousPaymentWord(word)) return false;
   if (index === 0) return nextWord !== '' && !startsName(word, nextWord);
   return !isNamePosition(tokens, index) && !continuesName(line, tokens, index);
+}
+
+export function hasPaymentWord(line: string): boolean {
+  const tokens = tokenizeLine(line);
+  return tokens.some((_, index) => isAboutPayment(line, tokens, index));
 }
 
 /** Tells whether the word is part of a number. "Cô Ba" and "anh Triệu" are names. */
@@ -67,6 +80,7 @@ export function isNumberWord(line: string, tokens: readonly Token[], index: numb
   const nextToken = tokens[index + 1];
   if (isCertainMagnitudeWord(word)) return true;
   if (isDigitWord(word) && isMagnitudeWord(getWord(tokens, index + 1))) return true;
+  if (isNumberModifier(`${word} ${nextToken?.text}`)) return true;
   if (nextToken?.kind !== 'number') return false;
   if (/^tri[ệe]u$/.test(word)) return !isNamePosition(tokens, index);
   if (isDigitWord(word) || isMagnitudeWord(word)) {
@@ -75,7 +89,7 @@ export function isNumberWord(line: string, tokens: readonly Token[], index: numb
       isCapitalized(line, tokens[index - 1]) && !isCapitalized(line, tokens[index]);
     return breaksCapitalization && !isNamePosition(tokens, index);
   }
-  // Without its accent, "tháng" is also the name "Thắng".
-  const isMonth = word === 'thang' && Number(nextToken.text) <= 12;
-  return isMonth || isNumberModifier(word);
+  // "Thang" and "Trang" are names too, but a month or a page has a small number.
+  const isMonthOrPage = /^t[hr]ang$/.test(word) && Number(nextToken.text) <= 12;
+  return isMonthOrPage || isNumberModifier(word);
 }

@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { Column } from '../../../components/layout';
-import { Notice } from '../../../components/Notice';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { ScreenList } from '../../../components/screen/ScreenList';
-import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { useShowToast } from '../../../components/Toast';
 import { TotalsLine } from '../../../components/TotalsBox';
 import {
@@ -16,30 +13,20 @@ import {
   matchDebtors,
   type MatchedRow,
 } from '../../../domain/debts/paper/matchDebtors';
-import {
-  appendBlankRow,
-  appendPastedRows,
-  mapRows,
-  removeRow,
-  restoreRow,
-} from '../../../domain/debts/paper/paperList';
+import { appendBlankRow } from '../../../domain/debts/paper/paperList';
 import {
   findPaperRowErrors,
   getPaperAmount,
   isBlankRow,
   PAPER_FIELDS,
-  type PaperRow,
 } from '../../../domain/debts/paper/paperRows';
 import { isReadAsThousands } from '../../../domain/debts/paper/thousands';
 import { MAX_PAPER_ROW_COUNT } from '../../../domain/limits';
 import { formatInteger, formatMoney, sumAmounts } from '../../../domain/money';
 import { useAppData } from '../../../hooks/useLedger';
-import { useToday } from '../../../hooks/useToday';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
-import { DateField } from '../../shared/DateField';
-import { PaperNotices } from './PaperNotices';
+import { PaperListHeader } from './PaperListHeader';
 import { PaperRowCard, type FocusRequest } from './PaperRowCard';
-import { PasteDebtsSheet } from './PasteDebtsSheet';
 import { usePaperList } from './usePaperList';
 import { useSavePaperRows } from './useSavePaperRows';
 
@@ -48,33 +35,14 @@ const MOUNTED_ROW_COUNT = 8;
 
 export function PaperImportScreen(): ReactElement {
   const { t } = useTranslation();
-  const openSheet = useOpenSheet();
   const showToast = useShowToast();
-  const today = useToday();
   // Not subscribed: after the save, each row would match the customer that it has just created.
   const [ledger] = useState(useAppData().session.getLedger);
-  const { list, setList, discardDraft } = usePaperList();
+  const { list, setList, changeRow, removeRowWithUndo, discardDraft } = usePaperList();
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [visibleKeys, setVisibleKeys] = useState<ReadonlySet<number> | null>(null);
   const [focusRequest, setFocusRequest] = useState<FocusRequest | null>(null);
   const clearFocusRequest = (): void => setFocusRequest(null);
-
-  function changeRow(key: number, updateRow: (row: PaperRow) => PaperRow): void {
-    setList((current) => mapRows(current, (row) => (row.key === key ? updateRow(row) : row)));
-  }
-
-  function removeRowWithUndo(row: PaperRow, rowNumber: number): void {
-    setList((current) => removeRow(current, row.key));
-    if (isBlankRow(row)) return;
-    showToast({
-      message: t('debts.paper.rowRemoved', { rowNumber }),
-      detail: row.name || row.source?.line,
-      action: {
-        label: t('common.undo'),
-        onPress: () => setList((current) => restoreRow(current, row)),
-      },
-    });
-  }
 
   const nextKey = list.nextKey;
   function focusNextRow(rowNumber: number, nextRowKey: number | undefined): void {
@@ -110,44 +78,6 @@ export function PaperImportScreen(): ReactElement {
     onSaved: discardDraft,
   });
 
-  function openPasteSheet(): void {
-    openSheet(
-      <PasteDebtsSheet
-        filledRowCount={filledMatches.length}
-        onRead={(debts) => setList((current) => appendPastedRows(current, debts))}
-      />,
-    );
-  }
-
-  const listHeader = (
-    <Column>
-      {visibleKeys ? (
-        <Notice
-          tone="danger"
-          message={t('debts.paper.onlyInvalid')}
-          actions={[{ label: t('debts.paper.showAll'), onPress: () => setVisibleKeys(null) }]}
-        />
-      ) : (
-        <>
-          <Button
-            variant="tinted"
-            icon="clipboard-text-outline"
-            label={t('debts.paper.paste')}
-            onPress={openPasteSheet}
-          />
-          <DateField
-            label={t('debts.paper.day')}
-            day={list.day ?? today}
-            onPick={(day) => setList((current) => ({ ...current, day }))}
-          />
-        </>
-      )}
-      <PaperNotices
-        matches={filledMatches}
-        onMapRows={(updateRow) => setList((current) => mapRows(current, updateRow))}
-      />
-    </Column>
-  );
   const footer = (
     <>
       <TotalsLine
@@ -172,7 +102,14 @@ export function PaperImportScreen(): ReactElement {
           contentContainerStyle={styles.list}
           data={visibleMatches}
           keyExtractor={({ row }) => String(row.key)}
-          ListHeaderComponent={listHeader}
+          ListHeaderComponent={
+            <PaperListHeader
+              day={list.day}
+              filledMatches={filledMatches}
+              onChangeList={setList}
+              onShowAll={visibleKeys ? () => setVisibleKeys(null) : null}
+            />
+          }
           ListFooterComponent={
             visibleKeys ? null : (
               <Button
@@ -197,7 +134,7 @@ export function PaperImportScreen(): ReactElement {
               nextRowKey={
                 visibleMatches[index + 1]?.row.key ?? (visibleKeys ? item.row.key : undefined)
               }
-              onFinish={focusNextRow}
+              onSubmitRow={focusNextRow}
             />
           )}
         />

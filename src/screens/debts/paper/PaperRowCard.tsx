@@ -37,7 +37,7 @@ interface PaperRowCardProps {
   readonly onRemove: (row: PaperRow, rowNumber: number) => void;
   readonly nextRowKey: number | undefined;
   /** Called on the return key of the row's last field. */
-  readonly onFinish: (rowNumber: number, nextRowKey: number | undefined) => void;
+  readonly onSubmitRow: (rowNumber: number, nextRowKey: number | undefined) => void;
 }
 
 const HALF_WIDTH = { flexGrow: 1, flexBasis: 132 };
@@ -53,7 +53,7 @@ export function PaperRowCard({
   onChange,
   onRemove,
   nextRowKey,
-  onFinish,
+  onSubmitRow,
 }: PaperRowCardProps): ReactElement {
   const { t } = useTranslation();
   const nameInput = useRef<TextInput>(null);
@@ -116,7 +116,7 @@ export function PaperRowCard({
             isRequired
             ref={amountInput}
             {...getFieldProps('amount', t('debts.entry.amount'))}
-            onSubmitEditing={() => onFinish(rowNumber, nextRowKey)}
+            onSubmitEditing={() => onSubmitRow(rowNumber, nextRowKey)}
           />
         </Fill>
       </WrapRow>

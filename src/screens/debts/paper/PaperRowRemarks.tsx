@@ -38,8 +38,8 @@ export function PaperRowRemarks({
   return (
     <>
       {source && (source.fault || messages.length > 0) ? (
-        <Caption color="text" numberOfLines={4}>
-          {t('debts.paper.sourceLine', { line: source.line.replace(/\t+/g, ' · ') })}
+        <Caption color="text">
+          {t('debts.paper.sourceLine', { line: source.line.replace(/[\t\n]+/g, ' · ') })}
         </Caption>
       ) : null}
       {messages.map((message) => (

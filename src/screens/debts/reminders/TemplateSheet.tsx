@@ -23,7 +23,7 @@ import { useLedgerValue } from '../../../hooks/useLedger';
 /** Edits the wording of every reminder, and previews it for `example`. */
 export function TemplateSheet({ example }: { example: ReminderRecipient }): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const { execute, isSaving } = useCommand();
   const settings = useLedgerValue((ledger) => ledger.settings);
   const [template, setTemplate] = useState(getReminderTemplate(settings));
@@ -46,7 +46,7 @@ export function TemplateSheet({ example }: { example: ReminderRecipient }): Reac
     void execute(
       updateSettings,
       { reminderTemplate: normalizeText(template) },
-      { undoMessage: t('collection.reminder.template.saved'), onSuccess: close },
+      { undoMessage: t('collection.reminder.template.saved'), onSuccess: closeSheet },
     );
   }
 
