@@ -17,6 +17,7 @@ export const MIN_DAY: Day = '2000-01-01';
 export const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 // Vietnam is UTC+7 with no daylight saving.
 const VIETNAM_OFFSET_MILLISECONDS = 7 * 60 * 60 * 1000;
+const MIDNIGHT_UTC_HOUR = '17';
 
 function toInstant(milliseconds: number): Instant {
   return new Date(milliseconds).toISOString();
@@ -26,12 +27,18 @@ export function addMilliseconds(instant: Instant, milliseconds: number): Instant
   return toInstant(Date.parse(instant) + milliseconds);
 }
 
-function toVietnamDateTime(instant: Instant): string {
-  return addMilliseconds(instant, VIETNAM_OFFSET_MILLISECONDS);
+/** The day after each day that was asked for. `toISOString` is slow on Hermes. */
+const nextDays = new Map<Day, Day>();
+
+function getNextDay(day: Day): Day {
+  const nextDay = nextDays.get(day) ?? addDays(day, 1);
+  nextDays.set(day, nextDay);
+  return nextDay;
 }
 
 export function getDay(instant: Instant): Day {
-  return toVietnamDateTime(instant).slice(0, 10);
+  const utcDay = instant.slice(0, 10);
+  return instant.slice(11, 13) < MIDNIGHT_UTC_HOUR ? utcDay : getNextDay(utcDay);
 }
 
 export function getMonth(day: Day): Month {
@@ -44,7 +51,7 @@ export function getYear(dayOrMonth: Day | Month): number {
 
 /** Returns the time of day in Vietnam as HH:mm. */
 export function getTimeOfDay(instant: Instant): string {
-  return toVietnamDateTime(instant).slice(11, 16);
+  return addMilliseconds(instant, VIETNAM_OFFSET_MILLISECONDS).slice(11, 16);
 }
 
 /** Returns 05/01/2027 for a day and 01/2027 for a month. `Intl` differs between phones. */
@@ -106,6 +113,13 @@ export function getYearRange(year: number): InstantRange {
 
 export function isInRange(instant: Instant, range: InstantRange): boolean {
   return instant >= range.start && instant < range.end;
+}
+
+/** Returns a test for the days of `range`, which starts and ends at midnight. */
+export function createDayFilter(range: InstantRange): (record: { readonly day: Day }) => boolean {
+  const startDay = getDay(range.start);
+  const endDay = getDay(range.end);
+  return ({ day }) => day >= startDay && day < endDay;
 }
 
 /** Moves `instant` to `day`, keeping its time of day. The result is never after `now`. */

@@ -22,14 +22,21 @@ function findInsertionIndex<Item>(
  * Returns a function that sorts by `compare`, a total order. It starts from its previous result,
  * and moves only the items that differ from the previous input at their index.
  */
-export function createIncrementalSort<Item>(
+export function createIncrementalSort<Item extends {}>(
   compare: Comparator<Item>,
 ): (items: readonly Item[]) => readonly Item[] {
   let previousItems: readonly Item[] = [];
   let sortedItems: Item[] = [];
   return (items) => {
-    const removedItems = previousItems.filter((item, index) => item !== items[index]);
-    const addedItems = items.filter((item, index) => item !== previousItems[index]);
+    const removedItems: Item[] = [];
+    const addedItems: Item[] = [];
+    for (let index = 0; index < Math.max(items.length, previousItems.length); index++) {
+      const previousItem = previousItems[index];
+      const item = items[index];
+      if (item === previousItem) continue;
+      if (previousItem !== undefined) removedItems.push(previousItem);
+      if (item !== undefined) addedItems.push(item);
+    }
     previousItems = items;
     if (removedItems.length + addedItems.length > MAX_MOVED_ITEM_COUNT) {
       sortedItems = [...items].sort(compare);

@@ -8,11 +8,25 @@ export function groupBy<Item, Key>(
   getKey: (item: Item) => Key,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
-  items.forEach((item) => {
+  for (const item of items) {
     const key = getKey(item);
     const group = groups.get(key);
     if (group) group.push(item);
     else groups.set(key, [item]);
-  });
+  }
   return groups;
+}
+
+/** Like `filter`, but stops after `limit` matches. */
+export function filterUpTo<Item>(
+  items: readonly Item[],
+  limit: number,
+  isMatch: (item: Item) => boolean,
+): Item[] {
+  const matches: Item[] = [];
+  for (const item of items) {
+    if (matches.length >= limit) break;
+    if (isMatch(item)) matches.push(item);
+  }
+  return matches;
 }

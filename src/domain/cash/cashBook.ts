@@ -48,6 +48,11 @@ export function calculateCashTotals(records: readonly CashRecord[]): CashTotals 
   return { revenue: sumCashItems(records) - spending, spending };
 }
 
+function groupByDay(sales: readonly Sale[], expenses: readonly Expense[]): [Day, CashRecord[]][] {
+  const recordsByDay = groupBy([...sales, ...expenses], ({ day }) => day);
+  return [...recordsByDay].sort(([left], [right]) => compareText(left, right));
+}
+
 /** Oldest day first, with a day's sales before its expenses. */
 export function listCashRecords(
   ledger: Ledger,
@@ -59,8 +64,7 @@ export function listCashRecords(
     listSales(month, isSourceListed),
   );
   const expenses = listExpenses(ledger, span).filter(({ source }) => isSourceListed(source));
-  const recordsByDay = groupBy([...sales, ...expenses], ({ day }) => day);
-  return [...recordsByDay.keys()].sort(compareText).flatMap((day) => recordsByDay.get(day) ?? []);
+  return groupByDay(sales, expenses).flatMap(([, records]) => records);
 }
 
 /** Merges the records that have the same key into one line each. */
@@ -81,14 +85,16 @@ function getLineKey(record: CashRecord): string {
 
 export function createCashMonth(ledger: Ledger, month: Month): CashMonth {
   const span = { firstMonth: month, monthCount: 1 };
-  const records = listCashRecords(ledger, span);
-  const days = [...groupBy(records, ({ day }) => day)].map(([day, dayRecords]) => ({
+  const revenues = listMonthRevenues(ledger, span);
+  const sales = revenues.flatMap((revenue) => listSales(revenue, () => true));
+  const expenses = listExpenses(ledger, span);
+  const days = groupByDay(sales, expenses).map(([day, records]) => ({
     day,
-    lines: mergeCashRecords(dayRecords, getLineKey),
-    ...calculateCashTotals(dayRecords),
+    lines: mergeCashRecords(records, getLineKey),
+    ...calculateCashTotals(records),
   }));
-  const { uncountedCredit } = summarizeRevenue(listMonthRevenues(ledger, span));
-  return { days: days.reverse(), uncountedCredit, ...calculateCashTotals(records) };
+  const { total: revenue, uncountedCredit } = summarizeRevenue(revenues);
+  return { days: days.reverse(), uncountedCredit, revenue, spending: sumCashItems(expenses) };
 }
 
 /** Returns the days with only the lines that pass `filter`, and without the days left empty. */
@@ -106,7 +112,7 @@ export function listMonthTotals(ledger: Ledger, year: number): (CashTotals & { m
   const expensesByMonth = groupBy(listExpenses(ledger, span), ({ day }) => getMonth(day));
   return listMonthRevenues(ledger, span).map((revenue) => ({
     month: revenue.month,
-    revenue: summarizeRevenue([revenue]).total,
+    revenue: revenue.summary.total,
     spending: sumCashItems(expensesByMonth.get(revenue.month) ?? []),
   }));
 }

@@ -41,13 +41,13 @@ export function listExpenses(ledger: Ledger, span: MonthSpan): Expense[] {
       const { id, day, amount, category = 'other', hasVoucher = false } = entry;
       return { source: 'expenses', id, day, amount, category, hasVoucher, entry };
     });
+  const range = getSpanRange(span);
   const derivedExpenses = (Object.keys(EXPENSE_SOURCES) as DerivedSource[]).flatMap((source) => {
-    const { list, ...deductibility }: ExpenseSource = EXPENSE_SOURCES[source];
-    return list(ledger, getSpanRange(span)).map((expense): Expense => ({
-      source,
-      ...deductibility,
-      ...expense,
-    }));
+    const { list, category, hasVoucher: sourceHasVoucher }: ExpenseSource = EXPENSE_SOURCES[source];
+    return list(ledger, range).map((expense): Expense => {
+      const { id, day, amount, description, hasVoucher = sourceHasVoucher } = expense;
+      return { source, id, day, amount, category, hasVoucher, description };
+    });
   });
   return [...typedExpenses, ...derivedExpenses];
 }

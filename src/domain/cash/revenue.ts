@@ -1,8 +1,7 @@
-import { getDay, getMonthRange, isInRange, type Month } from '../calendar';
-import { listEntriesInRange } from '../debts/reports/debtFlow';
+import { getDay, getMonthRange, type InstantRange, type Month } from '../calendar';
+import { listEntriesByRange } from '../debts/reports/debtFlow';
 import type { DebtEntry } from '../debts/types';
 import type { Ledger } from '../ledger/types';
-import { memoizeByReference } from '../memoizeByReference';
 import { sumAmounts } from '../money';
 import {
   getOrderRevenue,
@@ -13,7 +12,7 @@ import {
 import { compareText } from '../text';
 import { countCounterSales, type CounterSale } from './counterSales';
 import { getCashEntries } from './lookup';
-import { getSpanRange, listMonths, type MonthSpan } from './months';
+import { listMonths, type MonthSpan } from './months';
 import type { CashItem } from './types';
 
 // The one source of revenue for the Tax tab, the cash book and the exports.
@@ -25,6 +24,7 @@ export interface MonthRevenue {
   readonly creditSales: readonly DebtEntry[];
   /** False until the owner has said that her counter totals leave credit sales out. */
   readonly isCreditCounted: boolean;
+  readonly summary: RevenueSummary;
 }
 
 export interface RevenueLines {
@@ -47,57 +47,55 @@ export type Sale =
   | (CashItem<'orders'> & { readonly order: CompletedOrder })
   | (CashItem<'credit'> & { readonly debt: DebtEntry });
 
-/** Holds the credit sales of each span that was read, until a debt entry changes. */
-const getCreditSaleCache = memoizeByReference<Ledger['debtEntries'], Map<string, DebtEntry[][]>>(
-  () => new Map(),
-);
-
-/** Returns one list for each month. A debt that records an order is counted by that order. */
-function listCreditSales(ledger: Ledger, span: MonthSpan): DebtEntry[][] {
-  const cache = getCreditSaleCache(ledger.debtEntries);
-  const key = `${span.firstMonth}/${span.monthCount}`;
-  const cachedSales = cache.get(key);
-  if (cachedSales !== undefined) return cachedSales;
-
-  const debts = listEntriesInRange(ledger, getSpanRange(span)).filter(
-    ({ type, orderId }) => type === 'debt' && orderId === undefined,
-  );
-  const sales = listMonths(span)
-    .map((month) => getMonthRange(month))
-    .map((range) => debts.filter(({ occurredAt }) => isInRange(occurredAt, range)));
-  cache.set(key, sales);
-  return sales;
-}
-
-export function listMonthRevenues(ledger: Ledger, span: MonthSpan): MonthRevenue[] {
-  const creditSales = listCreditSales(ledger, span);
-  return listMonths(span).map((month, index) => ({
-    month,
-    orders: listCompletedOrders(ledger.orders, getMonthRange(month)),
-    counterSales: countCounterSales(getCashEntries(ledger, month)),
-    creditSales: creditSales[index] ?? [],
-    isCreditCounted: ledger.settings.areCreditSalesInCounterTotals === false,
-  }));
-}
-
-export function summarizeRevenue(months: readonly MonthRevenue[]): RevenueSummary {
-  const sumMonths = (getAmount: (month: MonthRevenue) => number): number =>
-    sumAmounts(months, getAmount);
-  const sumCredit = ({ creditSales }: MonthRevenue): number =>
-    sumAmounts(creditSales, ({ amount }) => amount);
-  const orders = sumMonths((month) => sumAmounts(month.orders, getOrderRevenue));
-  const counter = sumMonths((month) => sumAmounts(month.counterSales, ({ amount }) => amount));
-  const credit = sumMonths((month) => (month.isCreditCounted ? sumCredit(month) : 0));
+function summarizeMonth(month: Omit<MonthRevenue, 'summary'>): RevenueSummary {
+  const platformOrders = month.orders.filter(isPlatformOrder);
+  const orders = sumAmounts(month.orders, getOrderRevenue);
+  const counter = sumAmounts(month.counterSales, ({ amount }) => amount);
+  const allCredit = sumAmounts(month.creditSales, ({ amount }) => amount);
+  const credit = month.isCreditCounted ? allCredit : 0;
   return {
-    orderCount: sumMonths((month) => month.orders.length),
+    orderCount: month.orders.length,
     orders,
     counter,
     credit,
     total: orders + counter + credit,
-    platform: sumMonths((month) =>
-      sumAmounts(month.orders.filter(isPlatformOrder), getOrderRevenue),
-    ),
-    uncountedCredit: sumMonths((month) => (month.isCreditCounted ? 0 : sumCredit(month))),
+    platform: sumAmounts(platformOrders, getOrderRevenue),
+    uncountedCredit: allCredit - credit,
+  };
+}
+
+/** A debt that records an order is counted by that order. */
+function isCreditSale({ type, orderId }: DebtEntry): boolean {
+  return type === 'debt' && orderId === undefined;
+}
+
+export function listMonthRevenues(ledger: Ledger, span: MonthSpan): MonthRevenue[] {
+  const months = listMonths(span);
+  const ranges = months.map((month) => getMonthRange(month));
+  const debtEntries = listEntriesByRange(ledger, ranges);
+  return months.map((month, index) => {
+    const records = {
+      month,
+      orders: listCompletedOrders(ledger.orders, ranges[index] as InstantRange),
+      counterSales: countCounterSales(getCashEntries(ledger, month)),
+      creditSales: debtEntries[index]?.filter(isCreditSale) ?? [],
+      isCreditCounted: ledger.settings.areCreditSalesInCounterTotals === false,
+    };
+    return { ...records, summary: summarizeMonth(records) };
+  });
+}
+
+export function summarizeRevenue(months: readonly MonthRevenue[]): RevenueSummary {
+  const sumMonths = (line: keyof RevenueSummary): number =>
+    sumAmounts(months, ({ summary }) => summary[line]);
+  return {
+    orderCount: sumMonths('orderCount'),
+    orders: sumMonths('orders'),
+    counter: sumMonths('counter'),
+    credit: sumMonths('credit'),
+    total: sumMonths('total'),
+    platform: sumMonths('platform'),
+    uncountedCredit: sumMonths('uncountedCredit'),
   };
 }
 

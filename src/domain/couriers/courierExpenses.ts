@@ -1,14 +1,18 @@
-import { getDay, getStartOfDay, isInRange, type InstantRange } from '../calendar';
+import { createDayFilter, getDay, isInRange, type InstantRange } from '../calendar';
 import type { DerivedExpense } from '../cash/DerivedExpense';
 import { listRecords } from '../ledger/records';
 import type { Ledger } from '../ledger/types';
+import { memoizeByReference } from '../memoizeByReference';
 import { calculateFeeShares } from './codFees';
 import { getCancelledAt, listOrdersWithReturnFee } from './returns';
+import type { CodReceipt } from './types';
+
+const listReceipts = memoizeByReference(listRecords<CodReceipt>);
 
 /** Returns the shop's share of the fees of each COD receipt. `id` is the receipt's. */
 export function listCourierFees(ledger: Ledger, range: InstantRange): DerivedExpense[] {
-  return listRecords(ledger.codReceipts)
-    .filter(({ day }) => isInRange(getStartOfDay(day), range))
+  return listReceipts(ledger.codReceipts)
+    .filter(createDayFilter(range))
     .map((receipt): DerivedExpense => ({
       id: receipt.id,
       day: receipt.day,

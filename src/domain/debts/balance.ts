@@ -19,13 +19,17 @@ export interface AccountSummary {
 
 export const summarizeEntries = memoizeByReference(
   (entries: RecordGroup<BalanceEntry>): AccountSummary => {
-    let balance = 0;
+    let charged = 0;
+    let paid = 0;
     let lastEntryAt = '';
-    entries.forEach((entry) => {
-      balance = addAmounts(balance, getSignedAmount(entry));
-      if (entry.occurredAt > lastEntryAt) lastEntryAt = entry.occurredAt;
+    entries.forEach(({ type, amount, occurredAt }) => {
+      if (type === 'payment') paid += amount;
+      else charged += amount;
+      if (occurredAt > lastEntryAt) lastEntryAt = occurredAt;
     });
-    return { balance, lastEntryAt: lastEntryAt || null };
+    // Both sums only grow, so checking their total checks every step.
+    addAmounts(charged, paid);
+    return { balance: charged - paid, lastEntryAt: lastEntryAt || null };
   },
 );
 

@@ -1,10 +1,11 @@
 import type { Instant } from '../calendar';
 import { createIncrementalSort } from '../createIncrementalSort';
+import { filterUpTo } from '../lists';
 import { memoizeByReference } from '../memoizeByReference';
 import { findPhone, formatPhone } from '../phone';
 import { compareText, normalizeText } from '../text';
 import { sortEntries } from './lookup';
-import { getFoldedName, searchCustomers, type DebtOverview } from './overview';
+import { createCustomerMatcher, getFoldedName, type DebtOverview } from './overview';
 import type { CustomerSummary, DebtEntry } from './types';
 
 export const CUSTOMER_SORT_KEYS = ['balance', 'recent', 'name', 'oldestDebt'] as const;
@@ -58,17 +59,18 @@ interface CustomerListOptions {
 export function listCustomers(
   overview: DebtOverview,
   { sortKey, isOwingOnly, query }: CustomerListOptions,
+  limit = Infinity,
 ): readonly CustomerSummary[] {
   const summaries =
     sortKey === 'balance' ? overview.summaries : SORTS[sortKey](overview.unsortedSummaries);
   if (query.trim() === '') {
-    return isOwingOnly ? summaries.filter(({ balance }) => balance > 0) : summaries;
+    return filterUpTo(summaries, limit, ({ balance }) => balance > 0 || !isOwingOnly);
   }
-  const matches = searchCustomers(summaries, query);
-  return [
-    ...matches.filter(({ balance }) => balance > 0),
-    ...matches.filter(({ balance }) => balance <= 0),
-  ];
+  const isMatch = createCustomerMatcher(query);
+  const debtors = filterUpTo(summaries, limit, (row) => row.balance > 0 && isMatch(row));
+  return debtors.concat(
+    filterUpTo(summaries, limit - debtors.length, (row) => row.balance <= 0 && isMatch(row)),
+  );
 }
 
 /** Reads a search as a new customer. `name` is blank when the search has no letter. */

@@ -2,7 +2,7 @@ import { getDayRange, type Day } from '../calendar';
 import type { Ledger } from '../ledger/types';
 import { compareEntries } from './entryOrder';
 import { requireCustomer } from './lookup';
-import { listEntriesInRange } from './reports/debtFlow';
+import { listEntriesByRange } from './reports/debtFlow';
 import type { Customer, DebtEntry } from './types';
 
 export interface CustomerEntry {
@@ -12,7 +12,8 @@ export interface CustomerEntry {
 
 /** Returns the day's entries of all customers, newest first. An opening balance is no trade. */
 export function listDayEntries(ledger: Ledger, day: Day): CustomerEntry[] {
-  return listEntriesInRange(ledger, getDayRange(day))
+  const [entries = []] = listEntriesByRange(ledger, [getDayRange(day)]);
+  return entries
     .filter(({ type }) => type !== 'opening')
     .sort((left, right) => compareEntries(right, left))
     .map((entry) => ({ customer: requireCustomer(ledger, entry.customerId), entry }));

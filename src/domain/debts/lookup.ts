@@ -1,4 +1,4 @@
-import { createSortedSelector, findRecord, getGroup } from '../ledger/records';
+import { createSortedSelector, findRecord, getGroup, listGroupRecords } from '../ledger/records';
 import type { Ledger, RecordGroup } from '../ledger/types';
 import { memoizeByReference } from '../memoizeByReference';
 import { UserFacingError } from '../UserFacingError';
@@ -38,12 +38,8 @@ export function listOpeningEntries(ledger: Ledger, customerId: string): DebtEntr
   return getEntries(ledger, customerId).filter(({ type }) => type === 'opening');
 }
 
-export function findOpeningEntry(ledger: Ledger, customerId: string): DebtEntry | undefined {
-  return listOpeningEntries(ledger, customerId)[0];
-}
-
 const listLinkedEntries = memoizeByReference((entries: RecordGroup<DebtEntry>): DebtEntry[] =>
-  [...entries.values()].filter((entry) => entry.orderId !== undefined),
+  listGroupRecords(entries).filter((entry) => entry.orderId !== undefined),
 );
 
 const indexLinkedEntries = memoizeByReference(

@@ -3,7 +3,7 @@ import { createIncrementalSort } from '../createIncrementalSort';
 import { getGroup, listRecords } from '../ledger/records';
 import type { Collection, Ledger } from '../ledger/types';
 import { memoizeByReference, memoizeByReferences } from '../memoizeByReference';
-import { sumAmounts } from '../money';
+import { addAmounts } from '../money';
 import { normalizePhone } from '../phone';
 import { createSearchKey, createSearchMatcher, foldText } from '../search';
 import { compareText } from '../text';
@@ -49,8 +49,13 @@ const summarizeDebts = memoizeByReferences(
   (customers: Collection<Customer>, entries: Collection<DebtEntry>): DebtOverview => {
     const unsortedSummaries = summarizeCustomers(customers, entries);
     const summaries = sortByBalance(unsortedSummaries);
-    const debtorSummaries = summaries.filter(({ balance }) => balance > 0);
-    const totalOutstanding = sumAmounts(debtorSummaries, ({ balance }) => balance);
+    const debtorSummaries: CustomerSummary[] = [];
+    let totalOutstanding = 0;
+    for (const summary of summaries) {
+      if (summary.balance <= 0) break;
+      debtorSummaries.push(summary);
+      totalOutstanding = addAmounts(totalOutstanding, summary.balance);
+    }
     return { unsortedSummaries, summaries, debtorSummaries, totalOutstanding };
   },
 );
@@ -63,13 +68,16 @@ export const getCustomerSearchKey = memoizeByReference((customer: Customer): str
   createSearchKey([customer.name], customer.phone),
 );
 
+export function createCustomerMatcher(query: string): (summary: CustomerSummary) => boolean {
+  const isMatch = createSearchMatcher(query);
+  return ({ customer }) => isMatch(getCustomerSearchKey(customer));
+}
+
 export function searchCustomers(
   summaries: readonly CustomerSummary[],
   query: string,
 ): readonly CustomerSummary[] {
-  if (query.trim() === '') return summaries;
-  const isMatch = createSearchMatcher(query);
-  return summaries.filter(({ customer }) => isMatch(getCustomerSearchKey(customer)));
+  return query.trim() === '' ? summaries : summaries.filter(createCustomerMatcher(query));
 }
 
 /** Returns the debtors whose promised day is today or earlier. */

@@ -3,11 +3,13 @@ import {
   addMonths,
   countDaysBetween,
   getDay,
+  getMonth,
   getMonthRange,
   getYearRange,
   type Day,
   type Month,
 } from '../calendar';
+import { getYearSpan, listMonths } from '../cash/months';
 import { concatenate, groupBy } from '../lists';
 import { addAmounts, sumAmounts } from '../money';
 import { compareText } from '../text';
@@ -55,10 +57,13 @@ function listTopProducts(orders: readonly Order[]): ProductSales[] {
   const salesByName = new Map<string, ProductSales>();
   for (const item of concatenate(orders.map((order) => order.items))) {
     const { productName } = item;
-    const sales = salesByName.get(productName) ?? { productName, quantity: 0, amount: 0 };
+    let sales = salesByName.get(productName);
+    if (sales === undefined) {
+      sales = { productName, quantity: 0, amount: 0 };
+      salesByName.set(productName, sales);
+    }
     sales.quantity += item.quantity;
     sales.amount = addAmounts(sales.amount, calculateLineTotal(item));
-    salesByName.set(productName, sales);
   }
   return [...salesByName.values()]
     .sort((left, right) => right.amount - left.amount)
@@ -80,11 +85,11 @@ function summarizeChannels(orders: readonly Order[]): ChannelSales {
 
 export function createOrderReport(orders: readonly Order[], year: number): YearReport {
   const { completedOrders } = calculateRevenue(orders, getYearRange(year));
-  const months = Array.from({ length: 12 }, (_, index) => {
-    const month = addMonths(`${year}-01`, index);
-    const monthly = calculateRevenue(completedOrders, getMonthRange(month));
-    return { month, orderCount: monthly.completedOrders.length, revenue: monthly.revenue };
-  });
+  const ordersByMonth = groupBy(completedOrders, (order) => getMonth(getDay(order.completedAt)));
+  const months = listMonths(getYearSpan(year)).map((month) => ({
+    month,
+    ...summarizeOrders(ordersByMonth.get(month) ?? []),
+  }));
   return {
     ...summarizeChannels(completedOrders),
     months,

@@ -45,6 +45,10 @@ const indexCompletedOrders = memoizeByReference((group: RecordGroup<Order>): Com
   return { completedOrders, earliest, latest };
 });
 
+const listCompletionIndexes = memoizeByReference((orders: Collection<Order>) =>
+  [...orders.values()].map(indexCompletedOrders),
+);
+
 /**
  * In no defined order. Groups are months of creation, so an index of each group's completion
  * instants decides which groups to read.
@@ -53,14 +57,17 @@ export function listCompletedOrders(
   orders: Collection<Order>,
   range: InstantRange,
 ): CompletedOrder[] {
-  return concatenate(
-    [...orders.values()]
-      .map(indexCompletedOrders)
-      .filter(({ earliest, latest }) => latest >= range.start && earliest < range.end)
-      .map(({ completedOrders }) =>
-        completedOrders.filter(({ completedAt }) => isInRange(completedAt, range)),
-      ),
-  );
+  const lists: (readonly CompletedOrder[])[] = [];
+  for (const { completedOrders, earliest, latest } of listCompletionIndexes(orders)) {
+    if (latest < range.start || earliest >= range.end) continue;
+    const isWhollyInRange = earliest >= range.start && latest < range.end;
+    lists.push(
+      isWhollyInRange
+        ? completedOrders
+        : completedOrders.filter(({ completedAt }) => isInRange(completedAt, range)),
+    );
+  }
+  return concatenate(lists);
 }
 
 /** A marketplace withholds tax from these orders. */

@@ -1,8 +1,10 @@
-import { getMonth, getYear, type Day } from '../calendar';
+import { getMonth, getYear, type Day, type Month } from '../calendar';
 import { sumCashItems } from '../cash/cashBook';
 import { listExpenses, type Expense } from '../cash/expenses';
 import { getYearSpan, listMonths } from '../cash/months';
 import type { Ledger } from '../ledger/types';
+import { groupBy } from '../lists';
+import { sumAmounts } from '../money';
 import { estimateTax, isExempt, type TaxInput, type TaxResult } from './estimateTax';
 import { getPeriodSpan, mapQuarters } from './period';
 import { completePeriodAmounts, type QuarterAmounts } from './periodAmounts';
@@ -43,11 +45,12 @@ export function isDeductible({ hasVoucher }: Expense): boolean {
 
 function sumDeductibleCosts(ledger: Ledger, year: number): QuarterAmounts {
   const expenses = listExpenses(ledger, getYearSpan(year)).filter(isDeductible);
-  return mapQuarters((period) => {
-    const months = listMonths(getPeriodSpan({ year, period }));
-    // Fees that came back can exceed a quarter's spending.
-    return Math.max(sumCashItems(expenses.filter(({ day }) => months.includes(getMonth(day)))), 0);
-  });
+  const expensesByMonth = groupBy(expenses, ({ day }) => getMonth(day));
+  const sumMonth = (month: Month): number => sumCashItems(expensesByMonth.get(month) ?? []);
+  // Fees that came back can exceed a quarter's spending.
+  return mapQuarters((period) =>
+    Math.max(sumAmounts(listMonths(getPeriodSpan({ year, period })), sumMonth), 0),
+  );
 }
 
 export function getYearFigures(ledger: Ledger, year: number, today: Day): YearFigures {

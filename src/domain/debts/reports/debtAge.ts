@@ -1,7 +1,7 @@
 import { addDays, getStartOfDay, type Day } from '../../calendar';
 import type { Ledger } from '../../ledger/types';
 import { sumAmounts } from '../../money';
-import { getEntries } from '../lookup';
+import { sortEntries } from '../lookup';
 import { getDebtOverview } from '../overview';
 import type { CustomerSummary, DebtEntry } from '../types';
 
@@ -31,10 +31,7 @@ function sumUnpaidSince(entries: readonly DebtEntry[], balance: number, start: s
 }
 
 function totalBand(debtors: readonly AgeBandDebtor[]): AgeBandTotal {
-  return {
-    debtors: debtors.filter(({ amount }) => amount > 0),
-    amount: sumAmounts(debtors, ({ amount }) => amount),
-  };
+  return { debtors, amount: sumAmounts(debtors, ({ amount }) => amount) };
 }
 
 export function calculateDebtAges(ledger: Ledger, today: Day): Record<AgeBand, AgeBandTotal> {
@@ -44,12 +41,14 @@ export function calculateDebtAges(ledger: Ledger, today: Day): Record<AgeBand, A
   const from30To90: AgeBandDebtor[] = [];
   const over90: AgeBandDebtor[] = [];
   for (const summary of getDebtOverview(ledger).debtorSummaries) {
-    const entries = getEntries(ledger, summary.customer.id);
-    const amountUnder30 = sumUnpaidSince(entries, summary.balance, startOfUnder30);
-    const amountUpTo90 = sumUnpaidSince(entries, summary.balance, startOfUpTo90);
-    under30.push({ summary, amount: amountUnder30 });
-    from30To90.push({ summary, amount: amountUpTo90 - amountUnder30 });
-    over90.push({ summary, amount: summary.balance - amountUpTo90 });
+    const { balance, lastEntryAt } = summary;
+    const entries = (lastEntryAt ?? '') < startOfUpTo90 ? [] : sortEntries(summary.entries);
+    const amountUnder30 = sumUnpaidSince(entries, balance, startOfUnder30);
+    const amountUpTo90 = sumUnpaidSince(entries, balance, startOfUpTo90);
+    if (amountUnder30 > 0) under30.push({ summary, amount: amountUnder30 });
+    if (amountUpTo90 > amountUnder30)
+      from30To90.push({ summary, amount: amountUpTo90 - amountUnder30 });
+    if (balance > amountUpTo90) over90.push({ summary, amount: balance - amountUpTo90 });
   }
   return {
     under30: totalBand(under30),

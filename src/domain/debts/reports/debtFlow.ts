@@ -1,9 +1,9 @@
-import { isInRange, type InstantRange } from '../../calendar';
+import type { InstantRange } from '../../calendar';
 import type { Ledger } from '../../ledger/types';
-import { sumAmounts } from '../../money';
+import { addAmounts } from '../../money';
 import { sortEntries } from '../lookup';
 import { getDebtOverview } from '../overview';
-import { getEntryKind, type DebtEntry, type EntryKind } from '../types';
+import { getEntryKind, type DebtEntry } from '../types';
 
 export interface DebtFlow {
   /** Excludes opening balances. */
@@ -12,33 +12,43 @@ export interface DebtFlow {
   readonly collected: number;
 }
 
-/** Walks each customer's entries from the newest, so a recent range costs little. */
-export function listEntriesInRange(ledger: Ledger, { start, end }: InstantRange): DebtEntry[] {
-  const entriesInRange: DebtEntry[] = [];
-  getDebtOverview(ledger).summaries.forEach(({ entries: group, lastEntryAt }) => {
-    if (lastEntryAt === null || lastEntryAt < start) return;
+/**
+ * Returns one list for each of `ranges`, which are in chronological order. Walks each customer's
+ * entries from the newest, so recent ranges cost little.
+ */
+export function listEntriesByRange(ledger: Ledger, ranges: readonly InstantRange[]): DebtEntry[][] {
+  const lists = ranges.map((): DebtEntry[] => []);
+  const start = ranges[0]?.start ?? '';
+  for (const { entries: group, lastEntryAt } of getDebtOverview(ledger).unsortedSummaries) {
+    if (lastEntryAt === null || lastEntryAt < start) continue;
     const entries = sortEntries(group);
+    let rangeIndex = ranges.length - 1;
     for (let index = entries.length - 1; index >= 0; index--) {
       const entry = entries[index] as DebtEntry;
-      if (entry.occurredAt < start) break;
-      if (entry.occurredAt < end) entriesInRange.push(entry);
+      const { occurredAt } = entry;
+      if (occurredAt < start) break;
+      while (occurredAt < (ranges[rangeIndex] as InstantRange).start) rangeIndex--;
+      if (occurredAt < (ranges[rangeIndex] as InstantRange).end) lists[rangeIndex]?.push(entry);
     }
-  });
-  return entriesInRange;
-}
-
-function sumKind(entries: readonly DebtEntry[], kind: EntryKind): number {
-  return sumAmounts(entries, (entry) => (getEntryKind(entry) === kind ? entry.amount : 0));
+  }
+  return lists;
 }
 
 function summarizeFlow(entries: readonly DebtEntry[]): DebtFlow {
-  return { newDebt: sumKind(entries, 'debt'), collected: sumKind(entries, 'payment') };
+  let newDebt = 0;
+  let collected = 0;
+  for (const entry of entries) {
+    const kind = getEntryKind(entry);
+    if (kind === 'debt') newDebt = addAmounts(newDebt, entry.amount);
+    if (kind === 'payment') collected = addAmounts(collected, entry.amount);
+  }
+  return { newDebt, collected };
 }
 
 /** For a day or so. It sorts no history, which would be most of the time that a write takes. */
 export function calculateDebtFlow(ledger: Ledger, { start, end }: InstantRange): DebtFlow {
   const entriesInRange: DebtEntry[] = [];
-  for (const { entries, lastEntryAt } of getDebtOverview(ledger).summaries) {
+  for (const { entries, lastEntryAt } of getDebtOverview(ledger).unsortedSummaries) {
     if (lastEntryAt === null || lastEntryAt < start) continue;
     entries.forEach((entry) => {
       if (entry.occurredAt >= start && entry.occurredAt < end) entriesInRange.push(entry);
@@ -49,9 +59,5 @@ export function calculateDebtFlow(ledger: Ledger, { start, end }: InstantRange):
 
 /** `ranges` must be in chronological order. */
 export function calculateDebtFlows(ledger: Ledger, ranges: readonly InstantRange[]): DebtFlow[] {
-  const span = { start: ranges[0]?.start ?? '', end: ranges.at(-1)?.end ?? '' };
-  const entries = listEntriesInRange(ledger, span);
-  return ranges.map((range) =>
-    summarizeFlow(entries.filter((entry) => isInRange(entry.occurredAt, range))),
-  );
+  return listEntriesByRange(ledger, ranges).map(summarizeFlow);
 }

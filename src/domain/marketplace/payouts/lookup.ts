@@ -1,5 +1,5 @@
-import { getDay, getMonth, type InstantRange } from '../../calendar';
-import { getGroup, listRecords } from '../../ledger/records';
+import { createDayFilter, getDay, getMonth, type InstantRange } from '../../calendar';
+import { getGroup, listGroupRecords, listRecords } from '../../ledger/records';
 import type { Collection, Ledger, RecordGroup } from '../../ledger/types';
 import { groupBy } from '../../lists';
 import { memoizeByReference } from '../../memoizeByReference';
@@ -60,10 +60,10 @@ export function findPaidOrder({ orders }: Ledger, payout: Payout): Order | undef
 
 /** `range` starts and ends at midnight. */
 export function listPayoutsInRange({ payouts }: Ledger, range: InstantRange): Payout[] {
-  const [startDay, endDay] = [getDay(range.start), getDay(range.end)];
-  return [...payouts]
-    .filter(([month]) => month >= getMonth(startDay) && month <= getMonth(endDay))
-    .flatMap(([, group]) =>
-      [...group.values()].filter(({ day }) => day >= startDay && day < endDay),
-    );
+  const firstMonth = getMonth(getDay(range.start));
+  const lastMonth = getMonth(getDay(range.end));
+  return [...payouts.keys()]
+    .filter((month) => month >= firstMonth && month <= lastMonth)
+    .flatMap((month) => listGroupRecords(getGroup(payouts, month)))
+    .filter(createDayFilter(range));
 }

@@ -1,12 +1,14 @@
-import { sumAmounts } from '../../money';
+import { addAmounts } from '../../money';
 import type { ExportedPayout, PayoutAmounts } from '../types';
 
 export function sumPayouts(payouts: readonly PayoutAmounts[]): PayoutAmounts {
-  return {
-    amount: sumAmounts(payouts, (payout) => payout.amount),
-    withheldVat: sumAmounts(payouts, (payout) => payout.withheldVat),
-    withheldPit: sumAmounts(payouts, (payout) => payout.withheldPit),
-  };
+  const sums = { amount: 0, withheldVat: 0, withheldPit: 0 };
+  for (const { amount, withheldVat, withheldPit } of payouts) {
+    sums.amount = addAmounts(sums.amount, amount);
+    sums.withheldVat = addAmounts(sums.withheldVat, withheldVat);
+    sums.withheldPit = addAmounts(sums.withheldPit, withheldPit);
+  }
+  return sums;
 }
 
 /** Identifies a payout within one channel. */

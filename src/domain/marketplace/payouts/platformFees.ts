@@ -1,7 +1,7 @@
 import type { InstantRange } from '../../calendar';
 import type { DerivedExpense } from '../../cash/DerivedExpense';
 import type { Ledger } from '../../ledger/types';
-import { calculateGoodsValue } from '../../orders/totals';
+import { getOrderRevenue } from '../../orders/revenue';
 import type { Order } from '../../orders/types';
 import type { Payout } from '../types';
 import { findPaidOrder, listOrderPayouts, listPayoutsInRange } from './lookup';
@@ -20,7 +20,7 @@ export function calculatePlatformFee(order: Order, payouts: readonly Payout[]): 
   const { amount, withheldVat, withheldPit } = sumPayouts(payouts);
   const settledAmount = amount + withheldVat + withheldPit;
   if (order.status === 'cancelled') return Math.max(0 - settledAmount, 0);
-  return calculateGoodsValue(order) - settledAmount;
+  return getOrderRevenue(order) - settledAmount;
 }
 
 /** Returns each order's fee on the day of its last payout. `id` is the order's. */

@@ -24,10 +24,14 @@ export function getRecordedWithholding(
   range: InstantRange,
   completedOrders: readonly Order[],
 ): RecordedWithholding {
-  const coveredOrders = completedOrders.filter(
-    (order) => listOrderPayouts(ledger, order).length > 0,
-  );
-  const payouts = coveredOrders.flatMap((order) => listOrderPayouts(ledger, order));
+  const coveredOrders: Order[] = [];
+  const payouts: Payout[] = [];
+  for (const order of completedOrders) {
+    const orderPayouts = listOrderPayouts(ledger, order);
+    if (orderPayouts.length === 0) continue;
+    coveredOrders.push(order);
+    payouts.push(...orderPayouts);
+  }
   const unmatchedPayouts: Payout[] = [];
   for (const payout of listPayoutsInRange(ledger, range)) {
     const order = findPaidOrder(ledger, payout);
