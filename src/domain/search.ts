@@ -35,6 +35,7 @@ export function createSearchMatcher(query: string): (searchKey: string) => boole
     return (searchKey) => searchKey.includes(phoneDigits) || searchKey.includes(foldedQuery);
   }
   const [firstWord = '', ...otherWords] = foldedQuery.split(' ');
+  if (otherWords.length === 0) return (searchKey) => searchKey.includes(firstWord);
   return (searchKey) =>
     searchKey.includes(firstWord) && otherWords.every((word) => searchKey.includes(word));
 }

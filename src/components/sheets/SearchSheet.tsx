@@ -24,12 +24,7 @@ export function SearchSheet<Item>({
       <View style={styles.search}>
         <SearchField {...search} />
       </View>
-      <ScreenList
-        filterKey={search.query}
-        initialNumToRender={10}
-        contentContainerStyle={styles.list}
-        {...listProps}
-      />
+      <ScreenList initialNumToRender={10} contentContainerStyle={styles.list} {...listProps} />
     </>
   );
   return <Sheet title={title} subtitle={subtitle} list={list} />;

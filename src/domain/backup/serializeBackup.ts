@@ -1,5 +1,6 @@
 import { getDay, getTimeOfDay, type Instant } from '../calendar';
 import type { LedgerRecord } from '../ledger/CollectionDefinition';
+import { listGroupRecords } from '../ledger/records';
 import type { Collection, Ledger } from '../ledger/types';
 import { splitIntoChunks } from '../SlicedTask';
 import { BACKUP_LISTS, type BackupList } from './backupLists';
@@ -11,7 +12,7 @@ const CHUNK_RECORD_COUNT = 500;
 function* iterateChunks(collection: Collection<LedgerRecord>): Generator<LedgerRecord[]> {
   let chunk: LedgerRecord[] = [];
   for (const group of collection.values()) {
-    chunk = chunk.concat([...group.values()]);
+    chunk = chunk.concat(listGroupRecords(group));
     if (chunk.length < CHUNK_RECORD_COUNT) continue;
     yield* splitIntoChunks(chunk, CHUNK_RECORD_COUNT);
     chunk = [];

@@ -38,8 +38,9 @@ export function listOpeningEntries(ledger: Ledger, customerId: string): DebtEntr
   return getEntries(ledger, customerId).filter(({ type }) => type === 'opening');
 }
 
-const listLinkedEntries = memoizeByReference((entries: RecordGroup<DebtEntry>): DebtEntry[] =>
-  listGroupRecords(entries).filter((entry) => entry.orderId !== undefined),
+export const listLinkedEntries = memoizeByReference(
+  (entries: RecordGroup<DebtEntry>): DebtEntry[] =>
+    listGroupRecords(entries).filter((entry) => entry.orderId !== undefined),
 );
 
 const indexLinkedEntries = memoizeByReference(

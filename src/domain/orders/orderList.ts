@@ -1,5 +1,5 @@
 import { getDay, getDayRange, isInRange, type Day, type InstantRange } from '../calendar';
-import type { Collection } from '../ledger/types';
+import type { Collection, RecordGroup } from '../ledger/types';
 import { concatenate, groupBy } from '../lists';
 import { memoizeByReference } from '../memoizeByReference';
 import { sumAmounts } from '../money';
@@ -60,7 +60,7 @@ function splitByStatus(orders: readonly Order[]): StatusLists {
     completed: [],
     cancelled: [],
   };
-  orders.forEach((order) => lists[order.status].push(order));
+  for (const order of orders) lists[order.status].push(order);
   return { all: orders, ...lists };
 }
 
@@ -98,23 +98,45 @@ function limitToRange(orders: readonly Order[], range: InstantRange | null): rea
   return orders.filter((order) => isInRange(order.createdAt, range));
 }
 
-export function filterOrders(
-  orders: Collection<Order>,
-  { query, channel, status, range }: OrderFilter,
-): OrderList {
+function createGroupFilter({
+  query,
+  channel,
+  range,
+}: OrderFilter): (group: RecordGroup<Order>) => StatusLists {
   const isMatch = query.trim() === '' ? null : createSearchMatcher(query);
-  const monthlyLists = listOrderGroups(orders)
-    .map((group) => limitToRange(listGroupOrders(group), range))
-    .map((monthOrders) =>
-      isMatch === null
-        ? (indexByChannel(monthOrders).get(channel) ?? NO_ORDERS)
-        : searchOrders(monthOrders, channel, isMatch),
-    );
-  const countsByStatus = { all: 0, pending: 0, shipping: 0, completed: 0, cancelled: 0 };
-  for (const filter of ['all', ...ORDER_STATUSES] as const) {
-    monthlyLists.forEach((lists) => (countsByStatus[filter] += lists[filter].length));
+  return (group) => {
+    const orders = limitToRange(listGroupOrders(group), range);
+    if (isMatch !== null) return searchOrders(orders, channel, isMatch);
+    return indexByChannel(orders).get(channel) ?? NO_ORDERS;
+  };
+}
+
+/**
+ * Returns the beginning of `filterOrders`'s list, with at least `minimumCount` orders if as many
+ * match. It reads one more month than those need, because a day in Vietnam can span two groups.
+ */
+export function listFirstOrders(
+  orders: Collection<Order>,
+  filter: OrderFilter,
+  minimumCount: number,
+): Order[] {
+  const filterGroup = createGroupFilter(filter);
+  let matches: Order[] = [];
+  for (const group of listOrderGroups(orders)) {
+    const hadEnough = matches.length >= minimumCount;
+    matches = matches.concat(filterGroup(group)[filter.status]);
+    if (hadEnough) break;
   }
-  return { orders: concatenate(monthlyLists.map((lists) => lists[status])), countsByStatus };
+  return matches;
+}
+
+export function filterOrders(orders: Collection<Order>, filter: OrderFilter): OrderList {
+  const monthlyLists = listOrderGroups(orders).map(createGroupFilter(filter));
+  const countsByStatus = { all: 0, pending: 0, shipping: 0, completed: 0, cancelled: 0 };
+  for (const status of ['all', ...ORDER_STATUSES] as const) {
+    monthlyLists.forEach((lists) => (countsByStatus[status] += lists[status].length));
+  }
+  return { orders: concatenate(monthlyLists.map((lists) => lists[filter.status])), countsByStatus };
 }
 
 export interface DaySummary {

@@ -31,19 +31,21 @@ interface CompletionIndex {
   readonly latest: Instant;
 }
 
-const indexCompletedOrders = memoizeByReference((group: RecordGroup<Order>): CompletionIndex => {
-  const completedOrders: CompletedOrder[] = [];
-  let earliest = '';
-  let latest = '';
-  group.forEach((order) => {
-    const { completedAt } = order;
-    if (completedAt === null) return;
-    completedOrders.push(order as CompletedOrder);
-    if (earliest === '' || completedAt < earliest) earliest = completedAt;
-    if (completedAt > latest) latest = completedAt;
-  });
-  return { completedOrders, earliest, latest };
-});
+export const indexCompletedOrders = memoizeByReference(
+  (group: RecordGroup<Order>): CompletionIndex => {
+    const completedOrders: CompletedOrder[] = [];
+    let earliest = '';
+    let latest = '';
+    group.forEach((order) => {
+      const { completedAt } = order;
+      if (completedAt === null) return;
+      completedOrders.push(order as CompletedOrder);
+      if (earliest === '' || completedAt < earliest) earliest = completedAt;
+      if (completedAt > latest) latest = completedAt;
+    });
+    return { completedOrders, earliest, latest };
+  },
+);
 
 const listCompletionIndexes = memoizeByReference((orders: Collection<Order>) =>
   [...orders.values()].map(indexCompletedOrders),

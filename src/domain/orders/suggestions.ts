@@ -1,6 +1,7 @@
 import { getCustomerSearchKey } from '../debts/overview';
 import { listRecords } from '../ledger/records';
 import type { Ledger } from '../ledger/types';
+import { filterUpTo } from '../lists';
 import { memoizeByReference } from '../memoizeByReference';
 import { createSearchKey, createSearchMatcher } from '../search';
 import { listOrders } from './lookup';
@@ -72,8 +73,7 @@ export const getProductCatalog = memoizeByReference((orders: readonly Order[]): 
 export function suggestProducts(orders: readonly Order[], query: string): ProductSuggestion[] {
   if (query.trim() === '') return [];
   const isMatch = createSearchMatcher(query);
-  return getProductCatalog(orders)
-    .filter(({ searchKey }) => isMatch(searchKey))
-    .slice(0, SUGGESTION_COUNT)
-    .map(({ item: { productName, unitPrice } }) => ({ productName, unitPrice }));
+  return filterUpTo(getProductCatalog(orders), SUGGESTION_COUNT, ({ searchKey }) =>
+    isMatch(searchKey),
+  ).map(({ item: { productName, unitPrice } }) => ({ productName, unitPrice }));
 }

@@ -15,7 +15,7 @@ export function getOrderKey({ channel, externalId }: OrderIdentity): string {
   return `${channel}/${externalId}`;
 }
 
-const indexPayouts = memoizeByReference((payouts: Collection<Payout>) => {
+export const indexPayouts = memoizeByReference((payouts: Collection<Payout>) => {
   const payoutsByOrder = groupBy(listRecords(payouts), getOrderKey);
   payoutsByOrder.forEach((group) => {
     if (group.length > 1) group.sort((left, right) => compareText(left.day, right.day));
@@ -29,7 +29,7 @@ export function listOrderPayouts(ledger: Ledger, order: OrderIdentity): readonly
   return indexPayouts(ledger.payouts).get(getOrderKey(order)) ?? NO_PAYOUTS;
 }
 
-const indexImportedOrders = memoizeByReference((group: RecordGroup<Order>) => {
+export const indexImportedOrders = memoizeByReference((group: RecordGroup<Order>) => {
   const ordersByKey = new Map<string, Order>();
   group.forEach((order) => {
     if (order.externalId !== undefined) ordersByKey.set(getOrderKey(order), order);

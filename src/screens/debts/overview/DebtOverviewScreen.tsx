@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -13,8 +13,9 @@ import { ScreenList } from '../../../components/screen/ScreenList';
 import { listCustomers, type CustomerSortKey } from '../../../domain/debts/customerList';
 import { getDebtOverview } from '../../../domain/debts/overview';
 import type { CustomerSummary } from '../../../domain/debts/types';
-import { useDeferredLedger } from '../../../hooks/useLedger';
+import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
+import { SCREENFUL_ROW_COUNT } from '../../../theme/metrics';
 import { TabHeader } from '../../shared/TabHeader';
 import { ActionMenuButton } from './ActionMenuButton';
 import { BackupBanner } from './BackupBanner';
@@ -32,7 +33,7 @@ const MIN_FULL_HEADER_HEIGHT = 500;
 export function DebtOverviewScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ledger = useDeferredLedger();
+  const ledger = useDeferredValue(useLedger());
   const today = useToday();
   const { height, fontScale } = useWindowDimensions();
   const actions = useOverviewActions(ledger, today);
@@ -42,7 +43,14 @@ export function DebtOverviewScreen(): ReactElement {
   const [isSearchFocused, setIsSearchFocused] = useState(false);
 
   const overview = getDebtOverview(ledger);
-  const summaries = listCustomers(overview, { sortKey, isOwingOnly: filter === 'owing', query });
+  // A new search, filter or order paints its first screenful ahead of the other rows.
+  const listKey = `${filter} ${sortKey} ${query}`;
+  const rowLimit = useDeferredValue(listKey) === listKey ? Infinity : SCREENFUL_ROW_COUNT;
+  const summaries = listCustomers(
+    overview,
+    { sortKey, isOwingOnly: filter === 'owing', query },
+    rowLimit,
+  );
   const hasCustomers = overview.summaries.length > 0;
   const isSearching = query.trim() !== '';
   const isCramped = height / fontScale < MIN_FULL_HEADER_HEIGHT && summaries.length > 0;
@@ -110,7 +118,6 @@ export function DebtOverviewScreen(): ReactElement {
       />
       <ScreenList
         data={summaries}
-        filterKey={`${filter} ${sortKey} ${query}`}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => renderCustomer(item, index)}
         ListHeaderComponent={header}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../../components/Avatar';
@@ -9,7 +9,7 @@ import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { SummaryCard } from '../../../components/SummaryCard';
 import { calculateDebtAges } from '../../../domain/debts/reports/debtAge';
-import { useDeferredLedger } from '../../../hooks/useLedger';
+import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
 import type { ScreenProps } from '../../../navigation/routes';
 import { CustomerRowContent } from '../overview/CustomerRowContent';
@@ -17,7 +17,7 @@ import { CustomerRowContent } from '../overview/CustomerRowContent';
 export function DebtAgeScreen({ route, navigation }: ScreenProps<'DebtAge'>): ReactElement {
   const { band } = route.params;
   const { t } = useTranslation();
-  const ledger = useDeferredLedger();
+  const ledger = useDeferredValue(useLedger());
   const today = useToday();
   const bandTotal = calculateDebtAges(ledger, today)[band];
   const debtors = [...bandTotal.debtors].sort((left, right) => right.amount - left.amount);

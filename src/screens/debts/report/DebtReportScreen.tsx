@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption, SectionTitle } from '../../../components/AppText';
@@ -6,7 +6,6 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Fill, Row } from '../../../components/layout';
-import { AfterFirstPaint } from '../../../components/screen/AfterFirstPaint';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { ShareRow } from '../../../components/ShareRow';
@@ -14,7 +13,7 @@ import { Touchable } from '../../../components/Touchable';
 import { getDebtOverview } from '../../../domain/debts/overview';
 import { AGE_BANDS, calculateDebtAges } from '../../../domain/debts/reports/debtAge';
 import { createDebtBook } from '../../../formatters/createDebtBook';
-import { useDeferredLedger } from '../../../hooks/useLedger';
+import { useLedger } from '../../../hooks/useLedger';
 import { useSharing } from '../../../hooks/useSharing';
 import { useToday } from '../../../hooks/useToday';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -24,7 +23,8 @@ const BAND_COLORS = { under30: 'primary', from30To90: 'coin', over90: 'danger' }
 
 export function DebtReportScreen({ navigation }: ScreenProps<'DebtReport'>): ReactElement {
   const { t } = useTranslation();
-  const ledger = useDeferredLedger();
+  const ledger = useDeferredValue(useLedger());
+  const isPainted = useDeferredValue(true, false);
   const today = useToday();
   const { shareSpreadsheet, isSharing } = useSharing();
   const ages = calculateDebtAges(ledger, today);
@@ -53,18 +53,20 @@ export function DebtReportScreen({ navigation }: ScreenProps<'DebtReport'>): Rea
         ))}
         <Caption>{t('collection.report.ageNote')}</Caption>
       </Card>
-      <AfterFirstPaint>
-        <DebtFlowCard ledger={ledger} today={today} />
-        <Button
-          variant="secondary"
-          icon="file-table-outline"
-          label={t('collection.report.export')}
-          isLoading={isSharing}
-          onPress={() =>
-            shareSpreadsheet(`so-no-${today}.xlsx`, () => createDebtBook(ledger, today))
-          }
-        />
-      </AfterFirstPaint>
+      {isPainted ? (
+        <>
+          <DebtFlowCard ledger={ledger} today={today} />
+          <Button
+            variant="secondary"
+            icon="file-table-outline"
+            label={t('collection.report.export')}
+            isLoading={isSharing}
+            onPress={() =>
+              shareSpreadsheet(`so-no-${today}.xlsx`, () => createDebtBook(ledger, today))
+            }
+          />
+        </>
+      ) : null}
     </FormLayout>
   );
 }

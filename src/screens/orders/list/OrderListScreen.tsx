@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/IconButton';
@@ -10,8 +10,8 @@ import { getCodState } from '../../../domain/couriers/codState';
 import { formatInteger } from '../../../domain/money';
 import { getDateFilterRange, type DateFilter } from '../../../domain/orders/dateFilter';
 import { listOrdersById } from '../../../domain/orders/lookup';
-import { filterOrders, NO_ORDER_FILTER } from '../../../domain/orders/orderList';
-import { useDeferredLedger } from '../../../hooks/useLedger';
+import { filterOrders, listFirstOrders, NO_ORDER_FILTER } from '../../../domain/orders/orderList';
+import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
 import { TabHeader } from '../../shared/TabHeader';
 import { DateFilterButton } from './DateFilterButton';
@@ -23,17 +23,25 @@ import { OrderListEmptyState } from './OrderListEmptyState';
 import { SelectionBar } from './SelectionBar';
 import { useOrderSelection } from './useOrderSelection';
 
+const SCREENFUL_CARD_COUNT = 5;
+
 export function OrderListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ledger = useDeferredLedger();
+  const ledger = useDeferredValue(useLedger());
   const today = useToday();
   const [listFilter, setListFilter] = useState(NO_ORDER_FILTER);
   const [dateFilter, setDateFilter] = useState<DateFilter>('all');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const { selectedIds, toggleOrder, selectOrders, endSelection } = useOrderSelection();
   const filter = { ...listFilter, range: getDateFilterRange(dateFilter, today) };
-  const list = filterOrders(ledger.orders, filter);
+  // A new filter paints its first screenful ahead of the other rows and of a search's counts.
+  const deferredFilter = useDeferredValue(listFilter);
+  const isFirstPaint = deferredFilter !== listFilter;
+  const list = filterOrders(ledger.orders, { ...filter, query: deferredFilter.query });
+  const orders = isFirstPaint
+    ? listFirstOrders(ledger.orders, filter, SCREENFUL_CARD_COUNT)
+    : list.orders;
   const hasOrders = ledger.orders.size > 0;
   const selectedOrders =
     hasOrders && selectedIds ? listOrdersById(ledger.orders, selectedIds) : null;
@@ -88,9 +96,8 @@ export function OrderListScreen(): ReactElement {
         <TabHeader title={t('common.tabs.orders')} actions={hasOrders ? dateButton : null} />
       )}
       <ScreenList
-        initialNumToRender={5}
-        data={list.orders}
-        filterKey={JSON.stringify(filter)}
+        initialNumToRender={SCREENFUL_CARD_COUNT}
+        data={isFirstPaint ? orders.slice(0, SCREENFUL_CARD_COUNT) : orders}
         keyExtractor={(order) => order.id}
         ListHeaderComponent={hasOrders ? listHeader : null}
         ListEmptyComponent={
@@ -102,7 +109,7 @@ export function OrderListScreen(): ReactElement {
         }
         renderItem={({ item: order, index }) => (
           <>
-            <DayHeading orders={list.orders} index={index} today={today} />
+            <DayHeading orders={orders} index={index} today={today} />
             <OrderCard
               order={order}
               codState={getCodState(ledger, order)}
