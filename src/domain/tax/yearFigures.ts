@@ -7,7 +7,7 @@ import { groupBy } from '../lists';
 import { sumAmounts } from '../money';
 import { estimateTax, isExempt, type TaxInput, type TaxResult } from './estimateTax';
 import { getPeriodSpan, mapQuarters } from './period';
-import { completePeriodAmounts, type QuarterAmounts } from './periodAmounts';
+import { calculateLossOffset, completePeriodAmounts, type QuarterAmounts } from './periodAmounts';
 import { getTaxRuleSet, type TaxRuleSet } from './ruleSets';
 import { getTaxYear } from './taxYearCommands';
 import type { SectorKey, TaxMethod, TaxPeriod, TaxYearInputs } from './types';
@@ -84,6 +84,7 @@ export function estimatePeriod(figures: YearFigures, period: TaxPeriod): PeriodE
     method,
     revenue: amounts[period],
     costs: figures.costs[period],
+    lossOffset: calculateLossOffset(amounts, figures.costs, period),
     annualRevenue: isForecast ? forecast : amounts.year,
     isVatReduced: taxYear.isVatReduced ?? false,
   };
