@@ -1,5 +1,9 @@
 export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return new Promise((resolve) => {
+    setTimeout(resolve, 0);
+    // Android runs no timer in the background, where a copy must still end. Idle callbacks do run.
+    globalThis.requestIdleCallback?.(() => resolve());
+  });
 }
 
 /** Tells a long loop when to let input and rendering run. */

@@ -33,3 +33,14 @@ test('runInSlices rejects once its signal is aborted', async () => {
 
   await expect(result).rejects.toBeInstanceOf(TaskCancelledError);
 });
+
+describe('in the background on Android, where only idle callbacks run', () => {
+  beforeEach(
+    () => (globalThis.requestIdleCallback = (callback) => Promise.resolve().then(callback)),
+  );
+  afterEach(() => delete globalThis.requestIdleCallback);
+
+  test('runInSlices ends a long task', async () => {
+    expect(await runInSlices(runSteps(9))).toBe('done');
+  });
+});
