@@ -7,6 +7,7 @@ import { PagedLedgerStore } from '../storage/PagedLedgerStore';
 import { backupDirectory } from './backupDirectory';
 import { clipboard } from './clipboard';
 import { contacts } from './contacts';
+import { deviceStorage } from './deviceStorage';
 import { files } from './files';
 import { haptics } from './haptics';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -19,7 +20,7 @@ export function createDeviceServices(): Services {
   return {
     ledgerStore: new PagedLedgerStore(AsyncStorage),
     snapshotDirectory,
-    deviceStorage: AsyncStorage,
+    deviceStorage,
     backupDirectory: Platform.OS === 'android' ? backupDirectory : null,
     files,
     contacts,

@@ -43,7 +43,7 @@ export interface SystemUiService {
 export interface Services {
   readonly ledgerStore: LedgerStore;
   readonly snapshotDirectory: SnapshotDirectory;
-  /** Holds drafts and the other values that belong to this installation. */
+  /** Holds drafts and the other values that belong to this installation, apart from the ledger. */
   readonly deviceStorage: KeyValueStorage;
   /** Null where the platform keeps no grant to a directory across restarts. */
   readonly backupDirectory: BackupDirectoryService | null;
