@@ -8,6 +8,19 @@ import { forEachInSlices } from './runInSlices';
 import { TaskQueue } from './TaskQueue';
 
 const RETAINED_FILE_COUNT = 7;
+/** Each write blocks the thread while another process reopens the file. */
+const MIN_WRITE_LENGTH = 64 * 1024;
+
+function* joinShortParts(parts: Iterable<string>): Generator<string> {
+  let text = '';
+  for (const part of parts) {
+    text += part;
+    if (text.length < MIN_WRITE_LENGTH) continue;
+    yield text;
+    text = '';
+  }
+  if (text !== '') yield text;
+}
 
 function isSuperseded(earlier: DirectoryBackup, newest: DirectoryBackup): boolean {
   return (
@@ -90,7 +103,7 @@ export class DirectoryBackups {
     const file = this.service.createFile(directory.uri, getBackupFileName(createdAt));
     await this.updateDirectory({ partialFileUri: file.uri });
     try {
-      await forEachInSlices(serializeBackup(ledger, createdAt), file.append);
+      await forEachInSlices(joinShortParts(serializeBackup(ledger, createdAt)), file.append);
     } catch (error) {
       this.service.removeFile(file.uri);
       await this.updateDirectory({ partialFileUri: undefined });

@@ -30,6 +30,16 @@ test('picking a directory writes a dated backup at once', async () => {
   expect([...backupDirectory.texts.keys()]).toEqual(['so-tiem-sao-luu-2027-01-10-10h00.json']);
 });
 
+test('a small ledger reaches the directory in one write', async () => {
+  const phone = await startPhone('a');
+  const append = jest.fn();
+  phone.backupDirectory.createFile = () => ({ uri: 'backup.json', append });
+
+  await phone.data.directoryBackups.pickDirectory();
+
+  expect(append).toHaveBeenCalledTimes(1);
+});
+
 test('a cancelled picker sets no directory', async () => {
   const phone = await startPhone('a');
   phone.backupDirectory.pickDirectory = async () => null;
