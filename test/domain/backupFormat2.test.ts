@@ -78,6 +78,17 @@ test.each([
   ['an unknown collection', (file) => (file.pets = [{ id: 'p1' }])],
   ['an unknown field', (file) => (file.customers[0].birthday = '1980-01-01')],
   ['an unknown field of an order item', (file) => (file.orderItems[0].weight = 5)],
+  [
+    'an unknown field of the bank account',
+    (file) =>
+      (file.settings.bankAccount = {
+        bankBin: '970403',
+        accountNumber: '0011012345678',
+        holderName: 'LE THI BA',
+        branch: 'Huế',
+      }),
+  ],
+  ['an unknown field of a tax step', (file) => (file.taxEstimates[0].steps[0].article = '7')],
   ['an unknown setting', (file) => (file.settings.language = 'en')],
   [
     'a higher version after a record that this version cannot read',

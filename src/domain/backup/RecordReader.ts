@@ -20,11 +20,14 @@ export class RecordReader<Item> {
   private readonly instantFieldNames: string[];
 
   constructor(fields: FieldRules<Item>) {
+    const onUnknownField = (): void => {
+      this.hasSeenUnknownField = true;
+    };
     // One yup test covers the whole record: a yup schema per field is ten times slower on Hermes.
     this.schema = object()
       .required()
       .test('fields', (record, context) => {
-        const path = findInvalidField(fields, record);
+        const path = findInvalidField(fields, record, onUnknownField);
         return path === undefined || context.createError({ path });
       });
     this.fieldNames = Object.keys(fields);

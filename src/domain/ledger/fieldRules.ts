@@ -1,7 +1,8 @@
 import { isValidDay } from '../calendar';
 import { MAX_AMOUNT, MAX_NAME_LENGTH, MAX_REFERENCE_LENGTH, MAX_TEXT_LENGTH } from '../limits';
 
-type FieldRule = (value: unknown) => boolean;
+/** A rule that fails because a nested record has an unknown field also calls `onUnknownField`. */
+type FieldRule = (value: unknown, onUnknownField?: () => void) => boolean;
 
 /** A rule for every field of `Item`, optional ones too, so a new field cannot be left out. */
 export type FieldRules<Item> = { readonly [Field in keyof Item]-?: FieldRule };
@@ -11,9 +12,10 @@ const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?(?:Z|
 export function findInvalidField<Item>(
   rules: FieldRules<Item>,
   record: object,
+  onUnknownField?: () => void,
 ): string | undefined {
   for (const field in rules) {
-    if (!rules[field]((record as Record<string, unknown>)[field])) return field;
+    if (!rules[field]((record as Record<string, unknown>)[field], onUnknownField)) return field;
   }
   return undefined;
 }
@@ -61,23 +63,29 @@ export function requireInteger(minimum: number, maximum: number): FieldRule {
 
 /** For a nested record, which is stored as it is and so may hold no unknown field. */
 export function requireRecord<Item>(rules: FieldRules<Item>): FieldRule {
-  return (value) =>
-    typeof value === 'object' &&
-    value !== null &&
-    !hasUnknownField(rules, value) &&
-    findInvalidField(rules, value) === undefined;
+  return (value, onUnknownField) => {
+    if (typeof value !== 'object' || value === null || Array.isArray(value)) return false;
+    if (hasUnknownField(rules, value)) {
+      onUnknownField?.();
+      return false;
+    }
+    return findInvalidField(rules, value, onUnknownField) === undefined;
+  };
 }
 
 export function requireList(maxLength: number, itemRule: FieldRule): FieldRule {
-  return (value) => Array.isArray(value) && value.length <= maxLength && value.every(itemRule);
+  return (value, onUnknownField) =>
+    Array.isArray(value) &&
+    value.length <= maxLength &&
+    value.every((item) => itemRule(item, onUnknownField));
 }
 
 export function allowNull(rule: FieldRule): FieldRule {
-  return (value) => value === null || rule(value);
+  return (value, onUnknownField) => value === null || rule(value, onUnknownField);
 }
 
 export function allowAbsent(rule: FieldRule): FieldRule {
-  return (value) => value === undefined || rule(value);
+  return (value, onUnknownField) => value === undefined || rule(value, onUnknownField);
 }
 
 export const isReference = requireNonBlank(MAX_REFERENCE_LENGTH);
