@@ -1,3 +1,4 @@
+import { assertRestorable } from '../domain/backup/assertRestorable';
 import { applyChanges } from '../domain/ledger/applyChanges';
 import { invertChanges } from '../domain/ledger/invertChanges';
 import type { Command, CommandContext, Ledger, LedgerChange } from '../domain/ledger/types';
@@ -51,6 +52,7 @@ export class LedgerSession extends Observable {
       const changes = command(previousLedger, input, this.createContext());
       if (changes.length > 0) {
         const nextLedger = applyChanges(previousLedger, changes);
+        assertRestorable(previousLedger, changes, nextLedger);
         const version = this.createNextVersion(this.nextLineageId);
         await this.store.commit(changes, nextLedger, version);
         this.publishLedger(nextLedger, version);
@@ -69,10 +71,13 @@ export class LedgerSession extends Observable {
   }
 
   /** Runs `createLedger` inside the write queue, and replaces all data with its result. */
-  replaceLedger(createLedger: (ledger: Ledger) => Ledger | Promise<Ledger>): Promise<void> {
+  replaceLedger(
+    createLedger: (ledger: Ledger) => Ledger | Promise<Ledger>,
+    lineageId = this.createContext().createId(),
+  ): Promise<void> {
     return this.queue.enqueue(async () => {
       const nextLedger = await createLedger(this.ledger);
-      const version = this.createNextVersion(this.createContext().createId());
+      const version = this.createNextVersion(lineageId);
       await this.store.replaceAll(nextLedger, version);
       this.publishLedger(nextLedger, version);
     });

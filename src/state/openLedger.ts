@@ -6,6 +6,7 @@ import { INITIAL_VERSION } from '../storage/LedgerVersion';
 import { DeviceState } from './DeviceState';
 import { DirectoryBackups } from './DirectoryBackups';
 import { LedgerSession } from './LedgerSession';
+import { finishDeletion } from './replaceData';
 import { findLatestDaily, type Snapshot } from './snapshots/Snapshot';
 import { SnapshotManager } from './snapshots/SnapshotManager';
 
@@ -47,7 +48,7 @@ function findProblem(result: OpenResult, listing: readonly Snapshot[] | null): O
   return listing.length > 0 ? 'emptied' : null;
 }
 
-/** Never rejects, and changes no data. */
+/** Never rejects, and changes no data except to finish an interrupted delete-all. */
 export async function openLedger(services: StorageServices): Promise<OpenedLedger> {
   const { ledgerStore: store, backupDirectory, clock, ids } = services;
   const snapshots = new SnapshotManager(services.snapshotDirectory, clock.getNow);
@@ -72,5 +73,7 @@ export async function openLedger(services: StorageServices): Promise<OpenedLedge
   const directoryBackups = backupDirectory
     ? new DirectoryBackups(backupDirectory, deviceState, session.getVersionedLedger, clock.getNow)
     : null;
-  return { data: { session, store, snapshots, directoryBackups, deviceState }, problem };
+  const data = { session, store, snapshots, directoryBackups, deviceState };
+  await finishDeletion(data, listing ?? []);
+  return { data, problem };
 }

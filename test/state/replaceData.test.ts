@@ -25,6 +25,50 @@ describe('a restore', () => {
     expect(phone.getCustomerIds()).toEqual(['a']);
   });
 
+  test('is refused when the restored data cannot be copied first', async () => {
+    const phone = await startPhone('a');
+    const { snapshotDirectory } = phone;
+    const appendToFile = snapshotDirectory.appendToFile.bind(snapshotDirectory);
+    snapshotDirectory.appendToFile = (fileName, text) => {
+      if (text.includes('"restored"')) throw new Error('ENOSPC');
+      appendToFile(fileName, text);
+    };
+
+    await expect(phone.restore(createLedgerWithIds('restored'))).rejects.toThrow('ENOSPC');
+
+    expect(phone.getCustomerIds()).toEqual(['a']);
+  });
+
+  test('that takes the last free space is still what recovery offers', async () => {
+    const phone = await startPhone('replaced');
+    await phone.waitMinutes(5);
+    phone.data.session.subscribe(() => failMethod(phone.snapshotDirectory, 'appendToFile'));
+    await phone.restore(createLedgerWithIds('restored'));
+
+    phone.loseStore();
+    await phone.start();
+
+    expect(listCustomerIds((await phone.findRecoveryCandidate()).ledger)).toEqual(['restored']);
+  });
+
+  test('into an empty ledger needs no room for a copy', async () => {
+    const phone = await startPhone();
+    failMethod(phone.snapshotDirectory, 'appendToFile');
+
+    await phone.restore(createLedgerWithIds('a'));
+
+    expect(phone.getCustomerIds()).toEqual(['a']);
+  });
+
+  test('that fails leaves no file of the data that was not restored', async () => {
+    const phone = await startPhone('a');
+    failMethod(phone.backend, 'setItem');
+
+    await expect(phone.restore(createLedgerWithIds('rejected'))).rejects.toThrow();
+
+    expect([...phone.snapshotDirectory.texts.values()].join()).not.toContain('rejected');
+  });
+
   test('that fails twice leaves one copy of the current data', async () => {
     const phone = await startPhone('a');
     failMethod(phone.backend, 'setItem');
@@ -92,6 +136,37 @@ describe('delete-all', () => {
     await phone.deleteAll();
 
     expect(await phone.start()).toBeNull();
+  });
+
+  test('that the end of the process interrupted is finished by the next start', async () => {
+    const phone = await startUsedPhone();
+    jest
+      .spyOn(phone.data.directoryBackups, 'forgetDirectory')
+      .mockRejectedValue(new Error('Ended'));
+    await expect(phone.deleteAll()).rejects.toThrow('Ended');
+
+    await phone.start();
+
+    expect(readDisk(phone)).not.toContain('secret');
+  });
+
+  test('does not remove a later draft at the next start', async () => {
+    const phone = await startUsedPhone();
+    await phone.deleteAll();
+    await phone.data.deviceState.setValue('paperDraft', ['Mai']);
+
+    await phone.start();
+
+    expect(phone.data.deviceState.getValue('paperDraft')).toEqual(['Mai']);
+  });
+
+  test('is not mistaken for a restore of an empty ledger, whose copies stay', async () => {
+    const phone = await startUsedPhone();
+    await phone.restore(createLedger());
+
+    await phone.start();
+
+    expect((await phone.loadLocalLedgers()).map(listCustomerIds)).toContainEqual(['secret']);
   });
 
   test('erases no copy when the ledger cannot be emptied', async () => {

@@ -2,6 +2,7 @@ import { serializeBackup } from '../../domain/backup/serializeBackup';
 import type { ByteSource } from '../../domain/ByteSource';
 import type { Instant } from '../../domain/calendar';
 import { isBlankLedger } from '../../domain/ledger/statistics';
+import type { Ledger } from '../../domain/ledger/types';
 import { isSameVersion, type VersionedLedger } from '../../storage/LedgerVersion';
 import { retryRead } from '../../storage/retryRead';
 import type { SnapshotDirectory } from '../../storage/SnapshotDirectory';
@@ -17,6 +18,8 @@ const PARTIAL_FILE_NAME = 'partial.tmp';
 export class SnapshotManager extends Observable {
   private readonly queue = new TaskQueue();
   private hasFailed = false;
+  /** The ledger that the partial file holds whole. Its snapshot needs only a rename. */
+  private stagedLedger: Ledger | null = null;
 
   constructor(
     private readonly directory: SnapshotDirectory,
@@ -50,13 +53,22 @@ export class SnapshotManager extends Observable {
 
   saveBeforeRestore(current: VersionedLedger): Promise<void> {
     return this.queue.enqueue(async () => {
-      if (isBlankLedger(current.ledger)) return;
       const snapshots = await this.listSnapshots();
       const isSaved = snapshots.some(
         ({ kind, version }) => kind === 'beforeRestore' && isSameVersion(version, current.version),
       );
       if (!isSaved) await this.writeSnapshot('beforeRestore', current, snapshots);
     });
+  }
+
+  /** Writes the file of the snapshot that `saveDaily` takes once `ledger` is restored. */
+  stageRestore(ledger: Ledger): Promise<void> {
+    return this.queue.enqueue(() => this.stageLedger(ledger, this.getNow()));
+  }
+
+  /** Frees the disk that `stageRestore` took. Never rejects. */
+  cancelRestore(): Promise<void> {
+    return this.queue.enqueue(async () => this.removePartialFile()).catch(() => undefined);
   }
 
   removeAllSnapshots(): Promise<void> {
@@ -91,16 +103,26 @@ export class SnapshotManager extends Observable {
   ): Promise<Snapshot> {
     const createdAt = this.getNow();
     const snapshot = createSnapshot({ kind, version, createdAt }, earlierSnapshots[0]);
-    this.directory.removeFile(PARTIAL_FILE_NAME);
     try {
-      await forEachInSlices(serializeBackup(ledger, createdAt), (part) =>
-        this.directory.appendToFile(PARTIAL_FILE_NAME, part),
-      );
+      if (ledger !== this.stagedLedger) await this.stageLedger(ledger, createdAt);
       this.directory.renameFile(PARTIAL_FILE_NAME, snapshot.fileName);
     } finally {
-      this.directory.removeFile(PARTIAL_FILE_NAME);
+      this.removePartialFile();
     }
     return snapshot;
+  }
+
+  private async stageLedger(ledger: Ledger, exportedAt: Instant): Promise<void> {
+    this.removePartialFile();
+    await forEachInSlices(serializeBackup(ledger, exportedAt), (part) =>
+      this.directory.appendToFile(PARTIAL_FILE_NAME, part),
+    );
+    this.stagedLedger = ledger;
+  }
+
+  private removePartialFile(): void {
+    this.stagedLedger = null;
+    this.directory.removeFile(PARTIAL_FILE_NAME);
   }
 
   private setFailed(hasFailed: boolean): void {
