@@ -12,12 +12,15 @@ export function toCanonicalInstant(instant: string): Instant {
   return isCanonical ? instant : new Date(instant).toISOString();
 }
 
+const MAX_SHARED_TEXT_COUNT = 4_096;
+
 /** Validates the records of one kind, and copies their known fields. */
 export class RecordReader<Item> {
   hasSeenUnknownField = false;
   private readonly schema: AnyObjectSchema;
   private readonly fieldNames: string[];
   private readonly instantFieldNames: string[];
+  private readonly sharedTexts = new Map<string, string>();
 
   constructor(fields: FieldRules<Item>) {
     const onUnknownField = (): void => {
@@ -48,12 +51,25 @@ export class RecordReader<Item> {
   /** `value` must be valid. Instants take the form that sorts as text. */
   readRecord(value: UnknownRecord): Item {
     const record: UnknownRecord = {};
-    for (const name of this.fieldNames) if (value[name] !== undefined) record[name] = value[name];
+    for (const name of this.fieldNames) {
+      const field = value[name];
+      if (field === undefined) continue;
+      record[name] = typeof field === 'string' && name !== 'id' ? this.shareText(field) : field;
+    }
     for (const name of this.instantFieldNames) {
       const instant = record[name];
       if (typeof instant === 'string') record[name] = toCanonicalInstant(instant);
     }
     this.hasSeenUnknownField ||= Object.keys(value).length > Object.keys(record).length;
     return record as Item;
+  }
+
+  /** The parser allocates each repeat of a type, a parent's id or a note. One copy is enough. */
+  private shareText(text: string): string {
+    const sharedText = this.sharedTexts.get(text);
+    if (sharedText !== undefined) return sharedText;
+    if (this.sharedTexts.size === MAX_SHARED_TEXT_COUNT) this.sharedTexts.clear();
+    this.sharedTexts.set(text, text);
+    return text;
   }
 }
