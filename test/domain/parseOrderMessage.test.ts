@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { parseOrderMessage } from '../../src/domain/orders/parseOrderMessage';
+import chatMessages from '../fixtures/chat-messages.json';
 import pastedMessages from '../fixtures/pasted-messages.json';
 import cases from '../fixtures/text-input.json';
 
@@ -12,6 +13,10 @@ test.each([...cases.parseOrderMessage, ...pastedMessages])(
     expect(parseOrderMessage(input)).toEqual(expected);
   },
 );
+
+test.each(chatMessages)('parseOrderMessage reads the address of $input', ({ input, address }) => {
+  expect(parseOrderMessage(input).address).toBe(address);
+});
 
 test.each([
   'Đỗ Lan - 0900.000.002 - 5/12 Trần Phú, Đà Nẵng',
@@ -112,6 +117,8 @@ describe('under a name and a phone, parseOrderMessage', () => {
     '12 Lê Lợi quận 1\nretinol obagi',
     '12 Lê Lợi quận 1\n2 Bông Tẩy Trang',
     '12 Lê Lợi quận 1\n10 móc khoá',
+    '12 Lê Lợi quận 1 2 hop',
+    '12 Lê Lợi quận 1\n1 quan den',
     '12 Lê Lợi quận 1\n1kg đường phèn',
     '2 retinol obagi\n12 Lê Lợi quận 1',
     'cho mình 1 cà phê Đắk Lắk, 12 Lê Lợi quận 1',
@@ -123,6 +130,7 @@ describe('under a name and a phone, parseOrderMessage', () => {
     'Nem chua Thanh Hoá',
     '2 ao thun den',
     '2 quan jean',
+    '3 Lê Lợi, Hải Châu được không shop?',
     'ca phe buon ma thuot 2 goi',
     '2 retinol obagi',
     'địa chỉ như cũ',

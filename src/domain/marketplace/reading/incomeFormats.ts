@@ -1,4 +1,3 @@
-/* eslint-disable no-restricted-syntax -- The platforms' headers are data, and are never translated. */
 import type { ExportRow, TableFormat } from './TableFormat';
 
 const REQUIRED_COLUMNS = [

@@ -1,4 +1,3 @@
-/* eslint-disable no-restricted-syntax -- The platforms' headers are data, and are never translated. */
 import { ORDER_STATUSES, type OrderStatus } from '../../orders/types';
 import type { MarketplaceChannel } from '../types';
 import type { ExportRow, TableFormat } from './TableFormat';

@@ -13,7 +13,7 @@ export interface Clause {
   readonly isChat: boolean;
 }
 
-const SEPARATOR = /[,;|!?(]| [–-]|[–-] /;
+const SEPARATOR = /[,;|!?(]| [–-]|[–-] | \/ /;
 
 const ABBREVIATION = /^(?:[dfhpqtx]|t[lptx]|k[pv]|cc|ql|sn|ng)$/;
 
@@ -46,8 +46,13 @@ export function isHouseNumber(tokens: readonly Token[], index: number): boolean 
   return !isOneDigit || next.kind !== 'word' || isFamilyName(street) || isCapitalized(street);
 }
 
+/** True for "quận", which a name or a number follows, and false for "Q5", which is complete. */
+function isPlacePrefix(token: Token | undefined): boolean {
+  return isKind(token, 'division', 'site') && !/\d/.test(token?.words[0].text ?? '');
+}
+
 function isQuantity(tokens: readonly Token[], index: number): boolean {
-  return isKind(tokens[index], 'number') && !isKind(tokens[index - 1], 'division', 'site');
+  return isKind(tokens[index], 'number') && !isPlacePrefix(tokens[index - 1]);
 }
 
 /** True once `tokens` show that they are the start of an address. */
@@ -55,21 +60,21 @@ function isAddressStart(tokens: readonly Token[]): boolean {
   return (
     (isHouseNumber(tokens, 0) && isFamilyName(tokens[1]?.words[0])) ||
     (isKind(tokens[0], 'ambiguous') && isFamilyName(tokens[1]?.words[0])) ||
-    tokens.some((token) => isKind(token, 'division', 'site', 'district', 'province'))
+    tokens.some((token) => isKind(token, 'division', 'site', 'street', 'district', 'province'))
   );
 }
 
 /** Places are named after everyday things ("Chợ Gạo"), so one such word does not end an address. */
 function isChatInAddress(tokens: readonly Token[], index: number): boolean {
   const [previous, token, next] = [tokens[index - 1], tokens[index] as Token, tokens[index + 1]];
-  if (isKind(previous, 'division', 'site', 'ambiguous')) return false;
+  if (isPlacePrefix(previous) || isKind(previous, 'ambiguous')) return false;
   if (token.kind === 'chat') return token.words.length > 1 || !isCapitalized(token.words[0]);
   const isAfterWard = isKind(previous, 'number') && isKind(tokens[index - 2], 'division');
   return (
     token.kind === 'product' &&
     (isAfterWard ||
       isQuantity(tokens, index - 1) ||
-      isKind(previous, 'district', 'province') ||
+      isKind(previous, 'street', 'district', 'province') ||
       isKind(next, 'product'))
   );
 }
@@ -87,9 +92,9 @@ function findChatStart(tokens: readonly Token[], isAddressLabelled: boolean): nu
   // Some given names are fruit: "Chị Mận".
   const isGivenName =
     index === tokens.length - 1 && index <= 2 && isFamilyName(tokens[0]?.words[0]);
-  if (isGivenName && isKind(tokens[index], 'product')) return -1;
-  const start =
-    isKind(tokens[index], 'product') && isQuantity(tokens, index - 1) ? index - 1 : index;
+  const isProduct = isKind(tokens[index], 'product');
+  const start = isProduct && isQuantity(tokens, index - 1) ? index - 1 : index;
+  if (isGivenName && isProduct && start === index) return -1;
   return isInAddress(start) || (isHouseNumber(tokens, 0) && start > 2) ? start : 0;
 }
 
@@ -101,7 +106,7 @@ function findAddressStart(tokens: readonly Token[]): number {
     const rest = tokens.slice(index + 1);
     const hasPlace = rest.some((later) => isKind(later, 'division', 'district', 'province'));
     if (token.kind === 'site') return hasPlace;
-    const isStreet = isKind(rest[0], 'site') || isFamilyName(rest[0]?.words[0]);
+    const isStreet = isKind(rest[0], 'site', 'street') || isFamilyName(rest[0]?.words[0]);
     return (
       token.kind === 'number' &&
       rest.length > 1 &&

@@ -1,5 +1,5 @@
 import { isHouseNumber, type Clause } from './clauses';
-import { isFamilyName, isKind, type Token } from './tokens';
+import { canBeProduct, isFamilyName, isKind, isUnambiguousFamilyName, type Token } from './tokens';
 import { isCapitalized, isNumeric, type Word } from './words';
 
 type Run = readonly Clause[];
@@ -9,6 +9,7 @@ const TOKEN_SCORES: Partial<Record<Token['kind'], number>> = {
   site: 2,
   province: 1,
   district: 1,
+  street: 2,
 };
 const WORDS_PER_POINT = 4;
 const MINIMUM_SCORE = 2;
@@ -63,12 +64,34 @@ function isShortName({ words }: Clause): boolean {
 
 function scoreRun(run: Run): number {
   const words = run.flatMap((clause) => clause.words);
-  const isPlaceList = run.length > 1 && run.every(isShortName);
+  const isPlaceList =
+    run.length > 1 &&
+    run.every((clause) => isShortName(clause) || hasNumberedStreet(clause.tokens));
+  // A street without a house number, as in "lê trọng tấn".
+  const isStreet = run.length === 1 && run.every(isShortName) && isUnambiguousFamilyName(words[0]);
   return (
     run.reduce((sum, clause) => sum + scoreClause(clause), 0) +
-    Number(words.length > 1 && (isProperName(words) || isPlaceList)) +
+    Number(words.length > 1 && (isProperName(words) || isPlaceList || isStreet)) +
     (run[0]?.field === 'address' ? 1 : 0)
   );
+}
+
+function isProvinceOnly(run: Run): boolean {
+  return run.every(({ tokens }) => tokens.every((token) => isKind(token, 'province')));
+}
+
+/** True when a part of the address was taken for chat: "3 Lê Lợi, quận 1 được không?". */
+function isCutShort(run: Run, clauses: readonly Clause[]): boolean {
+  const [first, last] = [run[0] as Clause, run.at(-1) as Clause];
+  const previous = clauses[clauses.indexOf(first) - 1];
+  const next = clauses[clauses.indexOf(last) + 1];
+  const lacksStart =
+    previous?.segment === first.segment &&
+    previous.tokens.some((token) => isKind(token, 'site', 'division')) &&
+    isRegionStart(first);
+  const lacksEnd =
+    next?.segment === last.segment && isKind(next.tokens[0], 'division', 'district', 'province');
+  return (lacksStart && previous.isChat) || (lacksEnd && next.isChat);
 }
 
 function isRegionStart(clause: Clause | undefined): boolean {
@@ -79,9 +102,22 @@ function isRegionStart(clause: Clause | undefined): boolean {
   );
 }
 
+/** True for "2 quan den", which could also be a house number and a street. */
+function canBeOrderLine({ words: [quantity, product, ...rest] }: Clause): boolean {
+  const isSmallNumber = /^\d$/.test(quantity?.text ?? '');
+  return isSmallNumber && product !== undefined && canBeProduct(product) && rest.length <= 1;
+}
+
+function isStreetAddress(clause: Clause): boolean {
+  const { tokens, words, isChat } = clause;
+  const isNumbered = isNumeric(words[0]) && isHouseNumber(tokens, 0) && !isKind(tokens[1], 'site');
+  return !isChat && isNumbered && !canBeOrderLine(clause);
+}
+
 /** Groups the clauses that no chat, name, label or phone number separates. */
 function listRuns(clauses: readonly Clause[], name: Clause | undefined): Run[] {
   const runs: Clause[][] = [];
+  const hasStreetAddress = clauses.some(isStreetAddress);
   clauses.forEach((clause, index) => {
     const run = runs.at(-1);
     // The "Cái" of "Cái Nước, Cà Mau" is no product.
@@ -91,6 +127,8 @@ function listRuns(clauses: readonly Clause[], name: Clause | undefined): Run[] {
       !isNumeric(clause.words[0]) &&
       isRegionStart(clauses[index + 1]);
     if ((clause.isChat && !isInnerPlace) || clause === name || clause.field === 'name') return;
+    // An address has one house number.
+    if (hasStreetAddress && canBeOrderLine(clause)) return;
     const previous = run?.at(-1);
     const isAdjacent =
       previous === clauses[index - 1] &&
@@ -146,6 +184,8 @@ export function findAddress(
     clauses.some(({ segment, isChat }) => isChat && segment === first.segment);
   const candidates = listRuns(clauses, name)
     .map(trimRun)
+    .filter((run) => !isCutShort(run, clauses))
+    .filter((run) => hasRecipient || !isProvinceOnly(run))
     .map((run) => ({ run, score: scoreRun(run) + (isBesideChat(run) ? -1 : Number(hasRecipient)) }))
     .filter(({ score }) => score >= MINIMUM_SCORE)
     .sort((left, right) => right.score - left.score);

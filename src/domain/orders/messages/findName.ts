@@ -4,9 +4,11 @@ import { isFamilyName, isKind } from './tokens';
 import { isCapitalized } from './words';
 
 const MAX_NAME_WORD_COUNT = 5;
+const MAX_ADDRESS_CLAUSE_COUNT = 6;
 
 function isPersonLike({ words }: Pick<Clause, 'words'>): boolean {
-  return words.length === 1 || isFamilyName(words[0]);
+  const hasMiddleName = words.length > 2 && words[1]?.foldedText === 'thi';
+  return words.length === 1 || isFamilyName(words[0]) || hasMiddleName;
 }
 
 function isNameShaped(clause: Clause): boolean {
@@ -33,9 +35,11 @@ function scoreName(clauses: readonly Clause[], index: number): number {
   const isLastInSegment = next?.segment !== clause.segment;
   const isBeforePhone = isLastInSegment && clause.segment.isBeforePhone;
   const isPlace = clause.tokens.some((token) => isKind(token, 'district', 'province'));
-  const isAfterAddress =
-    previous !== undefined && hasAddressWords(previous) && !isNameShaped(previous);
-  if (isAfterAddress) {
+  const isAfterAddress = clauses
+    .slice(Math.max(index - MAX_ADDRESS_CLAUSE_COUNT, 0), index)
+    .filter((earlier) => earlier === previous || earlier.segment === clause.segment)
+    .some((earlier) => hasAddressWords(earlier) && !isNameShaped(earlier));
+  if (previous !== undefined && isAfterAddress) {
     const isAddressClosed = isKind(previous.tokens.at(-1), 'district', 'province');
     const isInsideAddress =
       !isBeforePhone && isKind(next?.tokens[0], 'division', 'district', 'province');

@@ -18,12 +18,12 @@ type Part = Omit<Segment, 'isBeforePhone'>;
 // These patterns run on folded text. A label that is also an everyday word needs its colon.
 const LABELS: Record<MessageField, RegExp> = {
   other:
-    /nguoi gui|stk|so tai khoan|(?:ghi chu|note|ten (?:hang|san pham|sp)|san pham|sp|so luong|sl|size|mau|cod|tong)(?= ?:)/,
-  name: /(?:ten (?:nguoi nhan|khach(?: hang)?|kh)|ho (?:va )?ten|nguoi nhan|(?:minh|em|toi|e) ten)(?: la)?|ten(?: (?:minh|em|toi))? la|(?:ten|khach(?: hang)?|name)(?= ?[:-])|^ten(?= )/,
+    /nguoi gui|dia chi cu(?! chi)|stk|so tai khoan|(?:ghi chu|note|ten (?:hang|san pham|sp)|san pham|sp|so luong|sl|size|mau|cod|tong)(?= ?:)/,
+  name: /(?:ten (?:nguoi nhan|khach(?: hang)?|kh)|ho (?:va )?ten|nguoi nhan|(?:minh|em|toi|e|chi|c|anh|me|bo) ten)(?: la)?|ten(?: (?:minh|em|toi))? la|(?:ten|khach(?: hang)?|name)(?= ?[:-])|(?<=^|[\d,.-] )ten(?= (?!lua))/,
   phone:
-    /(?:so dien thoai|so dt|sdt)(?: nguoi nhan)?|(?:dien thoai|dt|phone|tel|lien he|lh|zalo|so)(?= ?:? ?[(+]{0,2}(?:0|84)(?:[ .)-]{0,2}\d){9})/,
+    /(?:so dien thoai|so dt|sdt)(?: nguoi nhan)?|(?:dien thoai|dt|phone|tel|lien he|lh|zalo|so(?: (?:cua )?(?:minh|em|e|chi|c|anh|toi))?(?: la)?)(?= ?:? ?[(+]{0,2}(?:0|84)(?:[ .)-]{0,2}\d){9})/,
   address:
-    /dia chi(?: (?:nguoi nhan|nhan|giao)(?: hang)?)?(?: la)?|d\/chi|d\/c|dchi|dc(?= ?:| \d+(?!\d| (?:ngay|tuan|thang)\b))|^dc(?= )|address|(?:giao|ship|gui)(?: hang)?(?: (?:cho|giup) (?:minh|em|e|chi|c|anh|toi))? (?:den|toi|ve|qua|tai)|(?:minh|em|chi|toi|nha) o(?= )/,
+    /(?:dia chi|d\/chi|d\/c|dchi)(?: (?:nguoi nhan|nhan|giao)(?: hang)?)?(?: la)?|(?:noi|dc) (?:nhan|giao|o)(?: hang)?(?= ?:)|dc(?= ?:| \d+(?!\d| (?:ngay|tuan|thang)\b))|^dc(?= )|address|(?:giao|ship|gui)(?: hang)?(?: (?:cho|giup) (?:minh|em|e|chi|c|anh|toi))? (?:den|toi|ve|qua|tai)|(?:minh|em|chi|toi|nha) o(?= )/,
 };
 const FIELDS = Object.keys(LABELS) as MessageField[];
 const ANY_LABEL = new RegExp(
@@ -33,8 +33,9 @@ const ANY_LABEL = new RegExp(
 const EDGE_PUNCTUATION = /^[\s,.;:|/–-]+|[\s,.;:|/–-]+$/g;
 // A list number, or the time and the sender that a chat app puts before a copied message.
 const LINE_PREFIX = /^(?:\d[.)] |\[[\d/:., -]+\] ?(?:[^:\d]{1,40}: )?)/;
-// Mường Nhé is a district.
-const TRAILING_PARTICLES = /(?<![Mm][uư][oờ]ng)(?:[ ,]+(?:nhé|nhe|nha|nhá|nhen|ạ|shop|ơi))+[.!]*$/;
+// Mường Nhé is a district, and "toa nha" is a building.
+const TRAILING_PARTICLES =
+  /(?<![Mm][uư][oờ]ng|[Tt]oa)(?:[ ,]+(?:nhé|nhe|nha|nhá|nhen|ạ|shop|ơi))+[.!]*$/;
 
 function cleanText(text: string): string {
   return text.replace(EDGE_PUNCTUATION, '').replace(TRAILING_PARTICLES, '').replace(/\s+/g, ' ');

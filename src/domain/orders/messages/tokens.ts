@@ -10,6 +10,7 @@ import { isNumeric, isSpellingOf, splitWords, type Word } from './words';
 type TokenKind =
   | 'province'
   | 'district'
+  | 'street'
   | 'division'
   | 'site'
   | 'ambiguous'
@@ -40,11 +41,13 @@ const PHRASES_BY_KIND: readonly [TokenKind, readonly string[]][] = [
   ['chat', messageWords.chat],
   ['division', messageWords.divisions],
   ['site', messageWords.sites],
+  ['street', placeNames.streets],
   ['product', messageWords.products],
 ];
 const AMBIGUOUS_WORDS = new Set(messageWords.ambiguousWithoutAccents);
+const NUMBERED_DIVISION = /^[pqf]\d{1,2}$/;
 const PATTERNS_BY_KIND: readonly [TokenKind, RegExp][] = [
-  ['division', /^[pqf]\d{1,2}$/],
+  ['division', NUMBERED_DIVISION],
   ['site', /^(?:kp|kv|ql|tl|km|sn|tdp)\d/],
   ['product', /^(?:\d+(?:kg|ml|gr|[05]0g|0k|\dkd)|\d{3,}k|x\d+|\d+(?:\.\d{3})+d?)$/],
   // Too long for a house number: a mistyped phone number or an account number.
@@ -90,7 +93,18 @@ function getPhraseKind({ kind, words, needsNumber }: Phrase, word: Word, next?: 
   return next === undefined ? 'word' : 'ambiguous';
 }
 
-function readToken(words: readonly Word[], index: number): Token {
+/** True after "ha noi 2", where "hop" is a box. Elsewhere it can start a name: "12 hop thanh". */
+function endsWithQuantity(tokens: readonly Token[]): boolean {
+  const [division, place, quantity] = [tokens.at(-3), tokens.at(-2), tokens.at(-1)];
+  const isNumberedDivision =
+    (isKind(place, 'number') && isKind(division, 'division')) ||
+    NUMBERED_DIVISION.test(place?.words[0].foldedText ?? '');
+  return (
+    isKind(quantity, 'number') && (isKind(place, 'district', 'province') || isNumberedDivision)
+  );
+}
+
+function readToken(words: readonly Word[], index: number, earlierTokens: readonly Token[]): Token {
   const word = words[index] as Word;
   const phrase = listPhrases(word).find((candidate) => isPhraseAt(words, index, candidate));
   if (phrase === undefined) {
@@ -101,8 +115,10 @@ function readToken(words: readonly Word[], index: number): Token {
     return { kind: kind === 'product' && isHouseNumber ? 'number' : kind, words: [word] };
   }
   const end = index + phrase.words.length;
+  const isCounted =
+    phrase.kind === 'product' && endsWithQuantity(earlierTokens) && !isUnambiguousFamilyName(word);
   return {
-    kind: getPhraseKind(phrase, word, words[end]),
+    kind: isCounted ? 'product' : getPhraseKind(phrase, word, words[end]),
     words: [word, ...words.slice(index + 1, end)],
   };
 }
@@ -111,11 +127,18 @@ function readToken(words: readonly Word[], index: number): Token {
 export function tokenize(words: readonly Word[]): Token[] {
   const tokens: Token[] = [];
   for (let index = 0; index < words.length;) {
-    const token = readToken(words, index);
+    const token = readToken(words, index, tokens);
     tokens.push(token);
     index += token.words.length;
   }
   return tokens;
+}
+
+/** Also true for a word that is ambiguous without its accents: "quan" can be "quần". */
+export function canBeProduct(word: Word): boolean {
+  return listPhrases(word).some(
+    (phrase) => phrase.kind === 'product' && isPhraseAt([word], 0, phrase),
+  );
 }
 
 export function isKind(token: Token | undefined, ...kinds: TokenKind[]): boolean {
@@ -123,8 +146,18 @@ export function isKind(token: Token | undefined, ...kinds: TokenKind[]): boolean
 }
 
 const FAMILY_NAMES = splitWords(messageWords.familyNames.join(' '));
+const AMBIGUOUS_FAMILY_NAMES = splitWords(messageWords.titlesAndAmbiguousFamilyNames.join(' '));
+
+function isListed(word: Word | undefined, names: readonly Word[]): boolean {
+  return word !== undefined && names.some((name) => isSpellingOf(word, name));
+}
+
+/** False for a family name that is also an everyday word, such as "Đào". */
+export function isUnambiguousFamilyName(word: Word | undefined): boolean {
+  return isListed(word, FAMILY_NAMES);
+}
 
 /** Also true for a title such as "Chị". */
 export function isFamilyName(word: Word | undefined): boolean {
-  return word !== undefined && FAMILY_NAMES.some((name) => isSpellingOf(word, name));
+  return isListed(word, FAMILY_NAMES) || isListed(word, AMBIGUOUS_FAMILY_NAMES);
 }
