@@ -230,3 +230,55 @@ test('one id that ends in 000 among whole ones is read', () => {
 
   expect(readRevenueOrNull([TIKTOK_HEADER, ...rows])).toBe(200_000);
 });
+
+describe('an order that a second table repeats', () => {
+  const TEA = { 'Tên phân loại hàng': '500 g', 'SKU phân loại hàng': 'T500' };
+
+  function omitColumn(rows, header) {
+    return rows.map((cells) => cells.filter((_cell, index) => rows[0][index] !== header));
+  }
+
+  test.each([
+    ['SKU phân loại hàng', 'Hoàn thành'],
+    ['Tên phân loại hàng', 'Hoàn thành'],
+    ['Tên phân loại hàng', 'Đang giao'],
+  ])('without "%s" and as "%s" counts once', (header, status) => {
+    const repeat = createShopeeRows({ ...TEA, 'Trạng Thái Đơn Hàng': status });
+
+    const { orders } = parseOrderExport([...createShopeeRows(TEA), ...omitColumn(repeat, header)]);
+
+    expect(orders[0].items).toEqual([
+      { productName: 'Trà sen - 500 g', quantity: 2, unitPrice: 150_000 },
+    ]);
+  });
+});
+
+test('a row that is shifted by one column skips the order above it', () => {
+  const [header, first, second] = createShopeeRows({}, { 'Tên sản phẩm': 'Mứt gừng' });
+
+  expect(parseOrderExport([header, first, ['', ...second]]).orders).toEqual([]);
+});
+
+test('one price above 1.000 does not make a file of foreign prices one of đồng', () => {
+  const rows = createShopeeRows({ 'Giá gốc': '20.00' }, { 'Giá gốc': '35' }, { 'Giá gốc': '1299' });
+
+  expect(() => parseOrderExport(rows)).toThrow('orderImport.errors.otherCurrency');
+});
+
+test('gifts at 1 ₫ beside a usual price are read', () => {
+  const rows = createShopeeRows({}, { 'Giá gốc': '1' }, { 'Giá gốc': '2' });
+
+  expect(parseOrderExport(rows).orders[0].items).toHaveLength(3);
+});
+
+test.each([' ₫ - ', '-   ₫'])('the accounting format %j is a discount of 0', (text) => {
+  const rows = createShopeeRows({ 'Người bán trợ giá': text });
+
+  expect(parseOrderExport(rows).orders[0].discount).toBe(0);
+});
+
+test('a time before its date is read', () => {
+  const rows = createShopeeRows({ 'Ngày đặt hàng': '09:15:00 3/12/2026' });
+
+  expect(parseOrderExport(rows).orders[0].createdAt).toBe('2026-12-03T02:15:00.000Z');
+});

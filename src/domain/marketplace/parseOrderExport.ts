@@ -17,18 +17,19 @@ import {
 import type { Rows, Table } from './reading/TableFormat';
 import type { ExportedOrder, OrderExport, SkippedRow } from './types';
 
-/** No shop's dearest product costs less, so smaller prices are in another currency. */
-const MIN_HIGHEST_PRICE = 1_000;
+/** In đồng only a gift costs less. */
+const MIN_USUAL_PRICE = 1_000;
+/** One price from this amount up shows that the smaller ones are gifts. */
+const MIN_CERTAIN_PRICE = 10_000;
 
 function assertPricesInDong(results: readonly RowResult<OrderLine>[]): void {
-  const pricedLines = results.filter(({ value }) => value && value.line.unitPrice > 0);
-  const [first] = pricedLines;
-  if (
-    first?.value &&
-    pricedLines.every(({ value }) => value && value.line.unitPrice < MIN_HIGHEST_PRICE)
-  ) {
+  const pricedLines = results.flatMap(({ value }) => (value?.line.unitPrice ? [value] : []));
+  if (pricedLines.some(({ line }) => line.unitPrice >= MIN_CERTAIN_PRICE)) return;
+  const cheapLines = pricedLines.filter(({ line }) => line.unitPrice < MIN_USUAL_PRICE);
+  const [first] = cheapLines;
+  if (first && cheapLines.length > pricedLines.length / 2) {
     throw new UserFacingError('orderImport.errors.otherCurrency', {
-      value: first.value.line.unitPrice,
+      value: first.line.unitPrice,
       rowNumber: first.row.rowNumber,
     });
   }

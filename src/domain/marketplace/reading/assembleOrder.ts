@@ -6,7 +6,7 @@ import { normalizeText, truncateText } from '../../text';
 import { UserFacingError } from '../../UserFacingError';
 import { createExportedOrder, mergeExportedOrders } from '../createExportedOrder';
 import { isMasked } from '../customer';
-import { combineLines, compareItems, compareStatuses } from '../platformVersion';
+import { combineLines, compareStatuses } from '../platformVersion';
 import type { ExportedCustomer, ExportedOrder, MarketplaceChannel, PlatformLine } from '../types';
 import { SCIENTIFIC_NOTATION } from './cellNumbers';
 import { DEFAULT_CUSTOMER_NAMES, type OrderColumn, type OrderRow } from './orderFormats';
@@ -45,7 +45,7 @@ function listDistinctLines(orderLines: readonly OrderLine[]): PlatformLine[] {
   );
 }
 
-/** `orderLines` have one status. */
+/** `orderLines` have one status and come from one table. */
 function assembleVersion(
   orderLines: readonly OrderLine[],
   channel: MarketplaceChannel,
@@ -64,22 +64,29 @@ function assembleVersion(
   });
 }
 
+/** Each table is an export of its own, whose other columns can spell a repeated row differently. */
+function mergeTables(orderLines: readonly OrderLine[], channel: MarketplaceChannel): ExportedOrder {
+  return [...groupBy(orderLines, ({ row }) => row.columnIndexes).values()]
+    .map((tableLines) => assembleVersion(tableLines, channel))
+    .reduce(mergeExportedOrders);
+}
+
 /** Combines the rows of one order. Throws `UserFacingError` with the reason to skip it. */
 export function assembleOrder(
   orderLines: readonly OrderLine[],
   channel: MarketplaceChannel,
 ): ExportedOrder {
   const versions = [...groupBy(orderLines, ({ status }) => status).values()]
-    .map((group) => assembleVersion(group, channel))
+    .map((group) => mergeTables(group, channel))
     .sort((left, right) =>
       compareStatuses(right.platformVersion.status, left.platformVersion.status),
     );
   // Overlapping exports repeat each line. Otherwise the platform cancelled a part of the order.
   return versions.reduce((latest, earlier) => {
-    const isRepeat = earlier.platformVersion.lines.every((line) =>
-      latest.platformVersion.lines.some((latestLine) => compareItems(latestLine, line) === 0),
-    );
-    if (!isRepeat) throw new UserFacingError('orderImport.skip.mixedStatuses');
-    return mergeExportedOrders(latest, earlier);
+    const merged = mergeExportedOrders(latest, earlier);
+    if (merged.platformVersion.lines.length > latest.platformVersion.lines.length) {
+      throw new UserFacingError('orderImport.skip.mixedStatuses');
+    }
+    return merged;
   });
 }

@@ -31,8 +31,13 @@ const SERIAL_EPOCH = '1899-12-30';
 const SECONDS_PER_DAY = 24 * 60 * 60;
 const DATE_COLUMNS = ['createdAt', 'completedAt', 'deliveredAt', 'day'];
 
+/** The Vietnamese locale writes "09:15 03/12/2026". */
+function moveTimeLast(text: string): string {
+  return text.replace(/^(\d\d?:[\d:]+),? (\S+)$/, '$2 $1');
+}
+
 function readDayAndMonth(text: string): [first: number, second: number] | null {
-  const match = YEAR_LAST.exec(text);
+  const match = YEAR_LAST.exec(moveTimeLast(text));
   return match && [Number(match[1]), Number(match[2])];
 }
 
@@ -93,12 +98,16 @@ function addSeconds(day: Day, secondCount: number): Instant {
   return new Date(Date.parse(getStartOfDay(day)) + secondCount * 1000).toISOString();
 }
 
+export function isCellDate(text: string): boolean {
+  return SERIAL_NUMBER.test(text) || matchDateTime(moveTimeLast(text), 'dayFirst') !== undefined;
+}
+
 /** Reads a Vietnam date with an optional time. Returns null unless `text` is one from 2000 on. */
 export function parseCellInstant(text: string, dateOrder: DateOrder): Instant | null {
   if (SERIAL_NUMBER.test(text))
     return addSeconds(SERIAL_EPOCH, Math.round(Number(text.replace(',', '.')) * SECONDS_PER_DAY));
   const [year, month = '', dayOfMonth = '', hourText = '0', minute = '0', second = '0', meridiem] =
-    matchDateTime(text, dateOrder) ?? [];
+    matchDateTime(moveTimeLast(text), dateOrder) ?? [];
   const day = `${year}-${month.padStart(2, '0')}-${dayOfMonth.padStart(2, '0')}`;
   if (
     !day.startsWith('20') ||

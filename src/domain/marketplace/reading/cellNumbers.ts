@@ -6,9 +6,13 @@ const DECIMAL_NUMBER = /^\d+(?:[.,](?:\d\d?|\d{4,}))?$/;
 /** As in -22000, −22.000 ₫, ₫-22,000 and the accountant's (22,000) and 22,000-. */
 const NEGATIVE_NUMBER = /^(?:(?:₫|VND)? ?[-−–] ?(.+)|\((.+)\)|(.+)-)$/;
 
+/** Excel's accounting format writes 0 as a dash beside the currency. */
+const ACCOUNTING_ZERO = /^(?:(?:₫|VND)\s*-|-\s*(?:₫|VND))$/;
+
 /** Returns a non-negative number, which can have a fraction, or null when `text` is not one. */
 export function parseCellNumber(text: string): number | null {
   if (/^\d+(?:\.00)?$/.test(text)) return Number(text);
+  if (ACCOUNTING_ZERO.test(text)) return 0;
   if (!DECIMAL_NUMBER.test(text) && !SCIENTIFIC_NOTATION.test(text)) return parseAmount(text);
   return new Decimal(text.replace(',', '.')).toNumber();
 }
@@ -20,7 +24,7 @@ export function negateAmount(amount: number): number {
 
 export function parseSignedCellNumber(text: string): number | null {
   const match = NEGATIVE_NUMBER.exec(text);
-  if (match === null) return parseCellNumber(text);
+  if (match === null || ACCOUNTING_ZERO.test(text)) return parseCellNumber(text);
   const magnitude = parseCellNumber(match[1] ?? match[2] ?? match[3] ?? '');
   return magnitude === null ? null : negateAmount(magnitude);
 }

@@ -1,4 +1,5 @@
 import { groupBy } from '../../lists';
+import { isCellDate } from './cellDates';
 import type { OrderRow } from './orderFormats';
 import { hasId } from './rowErrors';
 import { getCell } from './TableFormat';
@@ -21,8 +22,8 @@ export function findOrphanRows(rows: readonly OrderRow[]): Map<string, OrderRow>
   rows.forEach((row, index) => {
     if (hasId(row)) previousId = row.externalId;
     if (hasId(row) || !isProductRow(row, index === rows.length - 1)) return;
-    if (getCell(row, 'createdAt') === '') orphansById.set(previousId, row);
-    else datedOrphans.push(row);
+    if (isCellDate(getCell(row, 'createdAt'))) datedOrphans.push(row);
+    else orphansById.set(previousId, row);
   });
 
   const orphansByTime = groupBy(datedOrphans, (row) => getCell(row, 'createdAt'));
