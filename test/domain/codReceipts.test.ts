@@ -1,5 +1,5 @@
 import { getMonthRange } from '../../src/domain/calendar';
-import { getCodOverview, listDeductibleReturns } from '../../src/domain/couriers/codOverview';
+import { getCodOverview, listDeductions } from '../../src/domain/couriers/codOverview';
 import {
   correctCodReceipt,
   deleteCodReceipt,
@@ -166,7 +166,7 @@ describe('a return fee that the courier deducts', () => {
   });
 
   test('is not offered again', () => {
-    expect(listDeductibleReturns(ledger, 'GHTK', '2027-01-10')).toEqual([]);
+    expect(listDeductions(ledger, 'GHTK', '2027-01-10')).toEqual([]);
   });
 
   test.each([
@@ -177,5 +177,26 @@ describe('a return fee that the courier deducts', () => {
     expect(getErrorMessage(() => runCommand(ledger, command, input))).toContain(
       'lần nhận tiền COD',
     );
+  });
+});
+
+describe('a prepaid parcel whose shipping fee the courier deducts', () => {
+  const deliveredLedger = createParcelLedger(createParcel(4, 130_000, { prepaid: 130_000 }));
+  const ledger = receive(969_000, [...HELD_IDS, 'order4'], deliveredLedger);
+
+  test('is offered as a deduction', () => {
+    expect(listDeductions(deliveredLedger, 'GHTK', '2027-01-10')).toMatchObject([{ id: 'order4' }]);
+  });
+
+  test("does not make the customer's shipping fee an expense of the shop", () => {
+    expect(listFeeAmounts(ledger)).toEqual([6_000]);
+  });
+
+  test('is not offered again', () => {
+    expect(listDeductions(ledger, 'GHTK', '2027-01-10')).toEqual([]);
+  });
+
+  test('still has no COD amount', () => {
+    expect(getCodState(ledger, findOrder(ledger, 'order4'))).toBe('none');
   });
 });

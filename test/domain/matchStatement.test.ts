@@ -110,3 +110,19 @@ test('text without a parcel is refused', () => {
 test('text past the row limit is refused', () => {
   expect(getErrorMessage(() => matchText('\n'.repeat(20_000)))).toContain('hơn 20.000 dòng');
 });
+
+test.each([
+  ['S100200304\t0\t32.000', 'matched'],
+  ['S100200304\t-20.000', 'matched'],
+  ['S100200304\t130.000\t32.000', 'otherAmount'],
+])("a prepaid parcel's row %j gives %s", (text, outcome) => {
+  const parcel = createParcel(4, 130_000, { prepaid: 130_000 });
+
+  expect(listOutcomes(text, createParcelLedger(parcel))).toEqual([`DH0004 ${outcome}`]);
+});
+
+test('the value of the goods beside a COD column of 0 settles nothing', () => {
+  const text = 'Mã vận đơn\tTiền hàng\tTiền COD\nS100200301\t460.000\t0';
+
+  expect(listOutcomes(text)).toEqual(['DH0001 noAmount']);
+});

@@ -137,7 +137,7 @@ describe('with a paid order', () => {
   test("the report's month view shows the platform's fee", async () => {
     await renderApp({ ledger });
 
-    await press('Đơn hàng', 'Báo cáo đơn hàng', 'Tháng', 'Kỳ trước');
+    await press('Đơn hàng', 'Báo cáo đơn hàng', 'Kỳ trước');
 
     await expectLabelledAmount('Phí Shopee: 40.000 ₫');
   });

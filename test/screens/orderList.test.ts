@@ -105,7 +105,7 @@ describe('the order list', () => {
   test('leads to a report of completed revenue', async () => {
     await openOrderList(ORDERS);
 
-    await press('Báo cáo đơn hàng');
+    await press('Báo cáo đơn hàng', 'Năm');
 
     await expectLabelledAmount('01/2027, Doanh thu 150.000 ₫');
   });

@@ -14,7 +14,16 @@ export function sumCod(orders: readonly Order[]): number {
   return sumAmounts(orders, (order) => calculateOrderTotals(order).cod);
 }
 
-/** A cancelled order stands for its return fee. */
+/** True when a payment can only deduct a fee for the order, which is cancelled or prepaid in full. */
+export function isDeduction(order: Order): boolean {
+  return order.status === 'cancelled' || calculateOrderTotals(order).cod === 0;
+}
+
+export function countCodOrders(orders: readonly Order[]): number {
+  return orders.filter((order) => !isDeduction(order)).length;
+}
+
+/** A cancelled order stands for its return fee, and a prepaid one for its shipping fee. */
 export function calculateSettledTotals(orders: readonly Order[]): SettledTotals {
   const deliveredOrders = orders.filter(({ status }) => status !== 'cancelled');
   return {
@@ -31,7 +40,8 @@ export function calculateFeeShares(totals: SettledTotals, receivedAmount: number
   return { returnFees, customerShare, shopShare: fees - returnFees - customerShare };
 }
 
-/** Returns the order's COD amount or, if it is cancelled, its return fee. */
+/** Returns the order's COD amount or, for a deduction, the fee. */
 export function getSettlementAmount(order: Order): number {
-  return order.status === 'cancelled' ? (order.returnFee ?? 0) : calculateOrderTotals(order).cod;
+  if (order.status === 'cancelled') return order.returnFee ?? 0;
+  return calculateOrderTotals(order).cod || getChargedShippingFee(order);
 }

@@ -3,10 +3,10 @@ import type { Ledger } from '../ledger/types';
 import { groupBy } from '../lists';
 import type { Order } from '../orders/types';
 import { compareText } from '../text';
-import { sumCod } from './codFees';
+import { getSettlementAmount, isDeduction, sumCod } from './codFees';
 import { getCodState } from './codState';
 import { createOrderFilter } from './createOrderFilter';
-import { getCancelledAt, listOrdersWithReturnFee } from './returns';
+import { getCancelledAt } from './returns';
 
 export interface CodBalance {
   /** Delivered orders whose COD amount has not arrived, newest first. */
@@ -28,7 +28,7 @@ export interface CodOverview extends CodBalance {
   readonly couriers: readonly CourierBalance[];
 }
 
-/** An older return fee that no receipt deducted was paid in another way. */
+/** An older fee that no receipt deducted was paid in another way. */
 const DEDUCTION_DAY_COUNT = 45;
 
 const listUnsettledOrders = createOrderFilter(
@@ -48,17 +48,20 @@ function calculateCodBalance(orders: readonly Order[]): CodBalance {
   };
 }
 
-/** Tells whether a payment by `order.courier` can include the order's COD amount or return fee. */
+/** Tells whether a payment by `order.courier` can include the order's COD amount or its fee. */
 export function canSettleOrder(ledger: Ledger, order: Order): boolean {
   if (order.courier === undefined || order.codReceiptId !== undefined) return false;
-  if (order.status === 'cancelled') return order.returnFee !== undefined;
+  if (isDeduction(order)) {
+    const isClosed = order.status === 'cancelled' || order.status === 'completed';
+    return isClosed && getSettlementAmount(order) > 0;
+  }
   const codState = getCodState(ledger, order);
   return codState === 'held' || (codState === 'toCollect' && order.status === 'shipping');
 }
 
 export function getCodOverview(ledger: Ledger): CodOverview {
   const orders = listUnsettledOrders(ledger.orders).filter(
-    (order) => order.status !== 'cancelled' && canSettleOrder(ledger, order),
+    (order) => !isDeduction(order) && canSettleOrder(ledger, order),
   );
   const couriers = [...groupBy(orders, ({ courier = '' }) => courier)]
     .map(([courier, courierOrders]) => ({ courier, ...calculateCodBalance(courierOrders) }))
@@ -68,11 +71,14 @@ export function getCodOverview(ledger: Ledger): CodOverview {
   return { ...calculateCodBalance(orders), couriers };
 }
 
-/** Returns the cancelled orders whose return fee `courier` may deduct from its next payment. */
-export function listDeductibleReturns(ledger: Ledger, courier: string, today: Day): Order[] {
+/** Returns the cancelled and the prepaid orders whose fee `courier` may deduct from its next payment. */
+export function listDeductions(ledger: Ledger, courier: string, today: Day): Order[] {
   const start = getStartOfDay(addDays(today, -DEDUCTION_DAY_COUNT));
-  return listOrdersWithReturnFee(ledger.orders).filter(
+  return listUnsettledOrders(ledger.orders).filter(
     (order) =>
-      order.courier === courier && canSettleOrder(ledger, order) && getCancelledAt(order) >= start,
+      order.courier === courier &&
+      (order.completedAt ?? getCancelledAt(order)) >= start &&
+      isDeduction(order) &&
+      canSettleOrder(ledger, order),
   );
 }

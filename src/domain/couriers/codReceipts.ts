@@ -16,7 +16,7 @@ import type { CodReceipt } from './types';
 
 interface ReceiptInput {
   readonly courier: string;
-  /** A cancelled order stands for a return fee that the courier deducted. */
+  /** A cancelled or prepaid order stands for a fee that the courier deducted. */
   readonly orderIds: readonly string[];
   /** What arrived. */
   readonly amount: number;

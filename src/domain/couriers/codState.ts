@@ -17,9 +17,9 @@ export type CodState =
 
 export function getCodState(ledger: Ledger, order: Order): CodState {
   if (order.status === 'cancelled') return 'none';
-  if (order.codReceiptId !== undefined) return 'received';
   if (order.status === 'completed' && findLinkedEntry(ledger, order.id)) return 'debt';
   if (calculateOrderTotals(order).cod === 0) return 'none';
+  if (order.codReceiptId !== undefined) return 'received';
   if (order.status !== 'completed') return 'toCollect';
   return order.courier === undefined ? 'untracked' : 'held';
 }

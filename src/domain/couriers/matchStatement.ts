@@ -6,7 +6,7 @@ import { listOrders } from '../orders/lookup';
 import type { Order } from '../orders/types';
 import { foldText } from '../search';
 import { UserFacingError } from '../UserFacingError';
-import { getSettlementAmount } from './codFees';
+import { getSettlementAmount, isDeduction } from './codFees';
 import { canSettleOrder } from './codOverview';
 import type { Statement, StatementRow } from './statementRows';
 
@@ -59,11 +59,16 @@ function compareAmounts(order: Order, { cells, codCells }: StatementRow): Parcel
     texts
       .filter((text) => normalizeReference(text) !== trackingNumber)
       // A deducted fee can have a sign. A negative COD amount is no payment.
-      .map((text) => (order.status === 'cancelled' ? text.replace(/^[-−]/, '') : text))
+      .map((text) => (isDeduction(order) ? text.replace(/^[-−]/, '') : text))
       .flatMap((text) => parseAmount(text) ?? []);
-  if (listAmounts(cells).includes(getSettlementAmount(order))) return 'matched';
   const amounts = listAmounts(codCells.length > 0 ? codCells : cells);
-  return amounts.length === 0 || amounts.includes(0) ? 'noAmount' : 'otherAmount';
+  // Beside an amount in a COD column, any other amount is a fee or the value of the goods.
+  const candidates = isDeduction(order) || amounts.length === 0 ? listAmounts(cells) : amounts;
+  if (candidates.includes(getSettlementAmount(order))) return 'matched';
+  const hasNoAmount = amounts.length === 0 || amounts.includes(0);
+  // A prepaid parcel is listed for the courier's own fee, which need not equal the customer's.
+  if (hasNoAmount && order.status === 'completed' && isDeduction(order)) return 'matched';
+  return hasNoAmount ? 'noAmount' : 'otherAmount';
 }
 
 /** Tells a parcel's row from a title or a total. */

@@ -14,8 +14,9 @@ export interface StatementProblem extends UnmatchedRow {
 function explainUnmatchedOrder(ledger: Ledger, order: Order): Message {
   if (order.status === 'cancelled') return { key: 'cod.statement.reasons.cancelled' };
   if (order.status === 'pending') return { key: 'cod.statement.reasons.pending' };
+  if (order.codReceiptId !== undefined) return { key: 'cod.statement.reasons.received' };
   const codState = getCodState(ledger, order);
-  if (codState === 'received' || codState === 'debt' || codState === 'none') {
+  if (codState === 'debt' || codState === 'none') {
     return { key: `cod.statement.reasons.${codState}` };
   }
   if (order.courier === undefined) return { key: 'cod.statement.reasons.noCourier' };

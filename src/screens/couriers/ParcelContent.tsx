@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { AmountText } from '../../components/AmountText';
 import { AppText, Caption } from '../../components/AppText';
 import { SplitRow } from '../../components/layout';
-import { getSettlementAmount } from '../../domain/couriers/codFees';
+import { getSettlementAmount, isDeduction } from '../../domain/couriers/codFees';
 import { formatMoney } from '../../domain/money';
 import type { Order } from '../../domain/orders/types';
 
@@ -13,9 +13,9 @@ interface ParcelContentProps {
   readonly children: ReactNode;
 }
 
-/** An order with its COD amount or, if it is cancelled, with its return fee as a deduction. */
+/** An order with its COD amount or with the fee that the courier deducts for it. */
 export function ParcelContent({ order, children }: ParcelContentProps): ReactElement {
-  const sign = order.status === 'cancelled' ? -1 : 1;
+  const sign = isDeduction(order) ? -1 : 1;
   return (
     <>
       <SplitRow

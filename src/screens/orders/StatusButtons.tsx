@@ -46,7 +46,7 @@ export function StatusButtons({ orders, onChanged }: StatusButtonsProps): ReactE
         icon="undo"
         label={t('orders.actions.backToShipping')}
         isLoading={actions.savingStatus !== null}
-        onPress={actions.reopen}
+        onPress={actions.confirmReopening}
       />
     );
   }
@@ -54,11 +54,11 @@ export function StatusButtons({ orders, onChanged }: StatusButtonsProps): ReactE
   const hasCourierChoice =
     statuses.includes('shipping') && orders.some(({ externalId }) => externalId === undefined);
   const pressHandlers: Record<OrderStatus, () => void> = {
-    pending: actions.restore,
-    shipping: () => actions.ship(courier),
+    pending: actions.markPending,
+    shipping: () => actions.markShipping(courier),
     // An order that skips shipping was handed over, unless the owner has just named a courier.
-    completed: () => actions.complete(hasCourierChoice ? pickedCourier : undefined),
-    cancelled: actions.cancel,
+    completed: () => actions.markCompleted(hasCourierChoice ? pickedCourier : undefined),
+    cancelled: actions.openCancellation,
   };
   const getLabel = (status: OrderStatus): string =>
     status === 'shipping' && orders.length > 1

@@ -1,7 +1,7 @@
 import { press, waitForText } from '../steps';
 
-const openLastYear = press('Đơn hàng', 'Báo cáo đơn hàng', 'Kỳ trước');
-const openLastMonth = press('Đơn hàng', 'Báo cáo đơn hàng', 'Tháng', 'Kỳ trước');
+const openLastYear = press('Đơn hàng', 'Báo cáo đơn hàng', 'Năm', 'Kỳ trước');
+const openLastMonth = press('Đơn hàng', 'Báo cáo đơn hàng', 'Kỳ trước');
 
 export const STATES = {
   'order-report': ['sample', openLastYear],

@@ -1,5 +1,5 @@
 import type { MessageField, Segment } from './segments';
-import { isFamilyName, isKind, tokenize, type Token } from './tokens';
+import { isFamilyName, isKind, tokenizeWords, type Token } from './tokens';
 import { isCapitalized, isNumeric, splitWords, type Word } from './words';
 
 /** The text between two separators, which has one subject. */
@@ -136,7 +136,7 @@ function splitAtChat(
 
 export function splitClauses(segment: Segment): Clause[] {
   return splitAtSeparators(segment.text).flatMap((words, index) =>
-    splitAtChat(segment, tokenize(words), index === 0 ? segment.field : null),
+    splitAtChat(segment, tokenizeWords(words), index === 0 ? segment.field : null),
   );
 }
 

@@ -124,7 +124,7 @@ function readToken(words: readonly Word[], index: number, earlierTokens: readonl
 }
 
 /** Groups `words` into the longest known phrases, from left to right. */
-export function tokenize(words: readonly Word[]): Token[] {
+export function tokenizeWords(words: readonly Word[]): Token[] {
   const tokens: Token[] = [];
   for (let index = 0; index < words.length;) {
     const token = readToken(words, index, tokens);

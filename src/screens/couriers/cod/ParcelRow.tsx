@@ -6,6 +6,7 @@ import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { getDay } from '../../../domain/calendar';
+import { isDeduction } from '../../../domain/couriers/codFees';
 import type { ParcelOutcome } from '../../../domain/couriers/matchStatement';
 import type { Order } from '../../../domain/orders/types';
 import { formatElapsedDays } from '../../../formatters/dateFormat';
@@ -29,6 +30,7 @@ function ParcelNote({ order, outcome }: Pick<ParcelRowProps, 'order' | 'outcome'
   if (order.status === 'shipping') return <Badge tone="info" label={t('cod.willComplete')} />;
   if (outcome === 'matched') return <Caption>{t('cod.outcomes.matched')}</Caption>;
   if (order.completedAt === null) return <Caption>{t('cod.returnFeeRow')}</Caption>;
+  if (isDeduction(order)) return <Caption>{t('cod.shippingFeeRow')}</Caption>;
   return <Caption>{formatElapsedDays(getDay(order.completedAt), today)}</Caption>;
 }
 

@@ -8,7 +8,11 @@ import { PillInput } from '../../../components/fields/PillInput';
 import { Column, Fill, Row } from '../../../components/layout';
 import { useConfirm } from '../../../components/sheets/ConfirmSheet';
 import { TotalsLine } from '../../../components/TotalsBox';
-import { calculateFeeShares, calculateSettledTotals } from '../../../domain/couriers/codFees';
+import {
+  calculateFeeShares,
+  calculateSettledTotals,
+  countCodOrders,
+} from '../../../domain/couriers/codFees';
 import { parseReceivedAmount, receiveCod } from '../../../domain/couriers/codReceipts';
 import { CURRENCY_SYMBOL, formatInteger, formatMoney, parseAmount } from '../../../domain/money';
 import { useCommand } from '../../../hooks/useCommand';
@@ -35,14 +39,14 @@ export function ReceiptFooter({ courier, settlement }: ReceiptFooterProps): Reac
   const totals = calculateSettledTotals(selectedOrders);
   const amount = parseReceivedAmount(amountText, totals.codTotal);
   const error = isSubmitted && typeof amount !== 'number' ? amount : null;
-  const orderCount = selectedOrders.filter(({ status }) => status !== 'cancelled').length;
+  const orderCount = countCodOrders(selectedOrders);
 
   function groupThousands(): void {
     const typedAmount = parseAmount(amountText);
     if (typedAmount !== null) setAmountText(formatInteger(typedAmount));
   }
 
-  function submit(): void {
+  function submitReceipt(): void {
     setIsSubmitted(true);
     if (typeof amount !== 'number') return;
     const { shopShare } = calculateFeeShares(totals, amount);
@@ -52,24 +56,24 @@ export function ReceiptFooter({ courier, settlement }: ReceiptFooterProps): Reac
       total: formatMoney(totals.codTotal),
       fee: formatMoney(shopShare),
     };
-    const save = (): Promise<void> =>
+    const saveReceipt = (): Promise<void> =>
       execute(
         receiveCod,
         { courier, amount, orderIds: selectedOrders.map(({ id }) => id) },
         {
           undoMessage: t('cod.received', values),
           undoDetail: `${courier} · ${t('orders.orderCount', { orderCount })}`,
-          onSuccess: settlement.clear,
+          onSuccess: settlement.clearDraft,
         },
       );
-    if (shopShare <= totals.codTotal * MAX_USUAL_FEE_RATIO) return void save();
+    if (shopShare <= totals.codTotal * MAX_USUAL_FEE_RATIO) return void saveReceipt();
     confirm({
       title: t('cod.largeFeeTitle'),
       message: t('cod.largeFeeMessage', values),
       confirmLabel: t('cod.largeFeeConfirm', values),
       cancelLabel: t('cod.largeFeeCancel'),
       variant: 'primary',
-      onConfirm: save,
+      onConfirm: saveReceipt,
     });
   }
 
@@ -107,7 +111,12 @@ export function ReceiptFooter({ courier, settlement }: ReceiptFooterProps): Reac
           <FeeLines shares={calculateFeeShares(totals, amount)} />
         ) : null}
       </Column>
-      <Button variant="success" label={t('cod.receive')} isLoading={isSaving} onPress={submit} />
+      <Button
+        variant="success"
+        label={t('cod.receive')}
+        isLoading={isSaving}
+        onPress={submitReceipt}
+      />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { listDeductibleReturns, type CourierBalance } from '../../../domain/couriers/codOverview';
+import { listDeductions, type CourierBalance } from '../../../domain/couriers/codOverview';
 import {
   assertListsParcels,
   getStatementMatch,
@@ -34,7 +34,7 @@ export interface Settlement {
   readonly toggleOrder: (orderId: string) => void;
   /** Selects the orders that match. Throws `UserFacingError` when `table` lists no parcel. */
   readonly applyStatement: (table: StatementTable) => void;
-  readonly clear: () => void;
+  readonly clearDraft: () => void;
 }
 
 const EMPTY_DRAFT: Draft = { courier: '', selectedIds: new Set(), statement: null, amountText: '' };
@@ -50,7 +50,7 @@ export function useSettlement(ledger: Ledger, balance: CourierBalance): Settleme
   const parcels = [
     ...shippingOrders.filter(({ id }) => match?.parcels.has(id)),
     ...heldOrders,
-    ...listDeductibleReturns(ledger, courier, today),
+    ...listDeductions(ledger, courier, today),
   ];
 
   function updateDraft(getFields: (draft: Draft) => Partial<Draft>): void {
@@ -87,6 +87,6 @@ export function useSettlement(ledger: Ledger, balance: CourierBalance): Settleme
       updateDraft(() => ({ selectedIds: new Set(orders.map(({ id }) => id)) })),
     toggleOrder,
     applyStatement,
-    clear: () => setLatestDraft(EMPTY_DRAFT),
+    clearDraft: () => setLatestDraft(EMPTY_DRAFT),
   };
 }

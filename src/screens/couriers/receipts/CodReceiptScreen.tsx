@@ -11,13 +11,14 @@ import { ScreenList } from '../../../components/screen/ScreenList';
 import { SummaryCard } from '../../../components/SummaryCard';
 import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
 import { formatDate, getDay } from '../../../domain/calendar';
-import { calculateFeeShares } from '../../../domain/couriers/codFees';
+import { calculateFeeShares, countCodOrders, isDeduction } from '../../../domain/couriers/codFees';
 import {
   correctCodReceipt,
   findCodReceipt,
   listReceiptOrders,
 } from '../../../domain/couriers/codReceipts';
 import { formatMoney } from '../../../domain/money';
+import type { Order } from '../../../domain/orders/types';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLedger } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -36,7 +37,13 @@ export function CodReceiptScreen({ route, navigation }: ScreenProps<'CodReceipt'
 
   const { courier, amount } = receipt;
   const orders = listReceiptOrders(ledger, receiptId);
-  const orderCount = orders.filter(({ status }) => status !== 'cancelled').length;
+  const orderCount = countCodOrders(orders);
+
+  function describeParcel(order: Order): string {
+    if (order.completedAt === null) return t('orders.cancel.returnFee');
+    return isDeduction(order) ? t('cod.customerShare') : formatDate(getDay(order.completedAt));
+  }
+
   const listHeader = (
     <Column>
       <SummaryCard
@@ -82,11 +89,7 @@ export function CodReceiptScreen({ route, navigation }: ScreenProps<'CodReceipt'
             onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
           >
             <ParcelContent order={order}>
-              <Caption>
-                {order.completedAt === null
-                  ? t('orders.cancel.returnFee')
-                  : formatDate(getDay(order.completedAt))}
-              </Caption>
+              <Caption>{describeParcel(order)}</Caption>
             </ParcelContent>
           </ListRow>
         )}

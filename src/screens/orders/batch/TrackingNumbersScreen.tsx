@@ -64,12 +64,12 @@ export function TrackingNumbersScreen({
     }
   }
 
-  function leave(): void {
+  function leaveScreen(): void {
     allowLeaving();
     navigation.goBack();
   }
 
-  function save(): void {
+  function saveTrackingNumbers(): void {
     const invalidOrder = orders.find(({ id }) => errors.has(id));
     if (invalidOrder !== undefined) {
       inputs.current[orders.indexOf(invalidOrder)]?.focus();
@@ -77,10 +77,10 @@ export function TrackingNumbersScreen({
         message: t('orders.trackingList.fixFirst', { code: invalidOrder.code }),
         isError: true,
       });
-    } else if (edits.length === 0) leave();
+    } else if (edits.length === 0) leaveScreen();
     else {
       const undoMessage = t('orders.trackingList.saved', { orderCount: edits.length });
-      void execute(setTrackingNumbers, edits, { undoMessage, onSuccess: leave });
+      void execute(setTrackingNumbers, edits, { undoMessage, onSuccess: leaveScreen });
     }
   }
 
@@ -119,7 +119,11 @@ export function TrackingNumbersScreen({
       <Caption align="center" isCompact>
         {t('orders.trackingList.progress', { filledCount, orderCount: orders.length })}
       </Caption>
-      <Button label={t('orders.trackingList.save')} isLoading={isSaving} onPress={save} />
+      <Button
+        label={t('orders.trackingList.save')}
+        isLoading={isSaving}
+        onPress={saveTrackingNumbers}
+      />
     </>
   );
 

@@ -54,13 +54,13 @@ const READING_SHARE = 0.85;
 async function readFile(
   file: ImportFile,
   now: Instant,
-  pause: (fileProgress: number) => Promise<void>,
+  reportProgress: (fileProgress: number) => Promise<void>,
 ): Promise<ReadFile[]> {
-  await pause(0.05);
+  await reportProgress(0.05);
   const bytes = await file.readBytes();
-  await pause(0.2);
+  await reportProgress(0.2);
   const rows = await readSpreadsheetRows(bytes);
-  await pause(0.8);
+  await reportProgress(0.8);
   const exports = parsePlatformFile(rows);
   exports.forEach((content) => assertNoFutureDay(content, now));
   return exports.map((content) => ({ name: file.name, content }));
@@ -86,13 +86,13 @@ export async function previewImport(
   const fileCount = pickedFiles.length;
 
   /** SheetJS blocks the thread, so the bar is painted and a cancel is heard between its calls. */
-  async function pause(progress: number, fileNumber: number | null): Promise<void> {
+  async function reportProgress(progress: number, fileNumber: number | null): Promise<void> {
     if (!signal.aborted) onProgress({ progress, fileNumber, fileCount });
     await yieldToEventLoop();
     if (signal.aborted) throw new TaskCancelledError(`Import cancelled at progress ${progress}`);
   }
 
-  await pause(0, 1);
+  await reportProgress(0, 1);
   assertFileCount(fileCount);
   for (const file of pickedFiles)
     await attributeError(file, () => assertSpreadsheetSize(file.byteCount));
@@ -100,7 +100,7 @@ export async function previewImport(
   const files: ReadFile[] = [];
   for (const [index, file] of pickedFiles.entries()) {
     const pauseInFile = (fileProgress: number): Promise<void> =>
-      pause(((index + fileProgress) / fileCount) * READING_SHARE, index + 1);
+      reportProgress(((index + fileProgress) / fileCount) * READING_SHARE, index + 1);
     files.push(
       ...(await attributeError(file, () =>
         readFile(file, session.createContext().now, pauseInFile),
@@ -108,7 +108,7 @@ export async function previewImport(
     );
     assertRecordCount(files.map(({ content }) => content));
   }
-  await pause(READING_SHARE, null);
+  await reportProgress(READING_SHARE, null);
   const exports = files.map(({ content }) => content);
   const plan = await runInSlices(
     planImport(session.getLedger(), exports, session.createContext()),

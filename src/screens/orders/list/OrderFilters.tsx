@@ -6,8 +6,9 @@ import { SearchField } from '../../../components/fields/SearchField';
 import { Column } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { sumCod } from '../../../domain/couriers/codFees';
 import { formatInteger, formatMoney } from '../../../domain/money';
-import { sumCod, type OrderFilter, type OrderList } from '../../../domain/orders/orderList';
+import type { OrderFilter, OrderList } from '../../../domain/orders/orderList';
 import { CHANNELS, ORDER_STATUSES } from '../../../domain/orders/types';
 
 interface OrderFiltersProps {

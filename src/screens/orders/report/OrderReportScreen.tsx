@@ -83,7 +83,7 @@ function PeriodReport({ unit, month }: { unit: PeriodUnit; month: Month }): Reac
 export function OrderReportScreen(): ReactElement {
   const { t } = useTranslation();
   const currentMonth = getMonth(useToday());
-  const [unit, setUnit] = useState<PeriodUnit>('year');
+  const [unit, setUnit] = useState<PeriodUnit>('month');
   const [month, setMonth] = useState(currentMonth);
   const isYear = unit === 'year';
 

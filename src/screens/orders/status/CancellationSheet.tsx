@@ -39,7 +39,7 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
     onSaved?.();
   }
 
-  function save(): void {
+  function saveCancellation(): void {
     setIsSubmitted(true);
     if (returnFee === null) return;
     const cancellation = { reason: reason === 'none' ? null : reason, returnFee };
@@ -71,7 +71,7 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
           label={t(editedOrder ? 'common.save' : 'orders.cancel.confirm')}
           variant={editedOrder ? 'primary' : 'danger'}
           isLoading={isSaving}
-          onPress={save}
+          onPress={saveCancellation}
         />
       }
     >

@@ -23,12 +23,12 @@ import { formatStatusChange } from './formatStatusChange';
 interface StatusActions {
   /** The status that is being saved. */
   readonly savingStatus: OrderStatus | null;
-  readonly ship: (courier: CourierChoice) => void;
+  readonly markShipping: (courier: CourierChoice) => void;
   /** Without `courier`, each order keeps its own. */
-  readonly complete: (courier?: CourierChoice) => void;
-  readonly cancel: () => void;
-  readonly reopen: () => void;
-  readonly restore: () => void;
+  readonly markCompleted: (courier?: CourierChoice) => void;
+  readonly openCancellation: () => void;
+  readonly confirmReopening: () => void;
+  readonly markPending: () => void;
 }
 
 /** Each action asks what it needs, and then moves all of `orders` in one commit. */
@@ -41,14 +41,14 @@ export function useStatusActions(orders: readonly Order[], onChanged?: () => voi
   const [lastStatus, setLastStatus] = useState<OrderStatus | null>(null);
   const orderIds = orders.map(({ id }) => id);
 
-  function save<Input>(status: OrderStatus, command: Command<Input>, input: Input): void {
+  function saveStatus<Input>(status: OrderStatus, command: Command<Input>, input: Input): void {
     setLastStatus(status);
     void execute(command, input, { ...formatStatusChange(orders, status), onSuccess: onChanged });
   }
 
-  function complete(courier?: CourierChoice): void {
+  function markCompleted(courier?: CourierChoice): void {
     const saveCompletion = (keepsEarlierDay: boolean): void =>
-      save('completed', completeOrders, { orderIds, courier, keepsEarlierDay });
+      saveStatus('completed', completeOrders, { orderIds, courier, keepsEarlierDay });
     const earlierDay = orders
       .map(({ previousCompletedAt }) => (previousCompletedAt ? getDay(previousCompletedAt) : today))
       .find((day) => day !== today);
@@ -78,19 +78,20 @@ export function useStatusActions(orders: readonly Order[], onChanged?: () => voi
     );
   }
 
-  function reopen(): void {
+  function confirmReopening(): void {
     confirm({
       title: t('orders.status.reopenTitle'),
       message: t('orders.status.reopenMessage'),
       confirmLabel: t('orders.status.reopenConfirm'),
       variant: 'primary',
-      onConfirm: () => save('shipping', changeOrderStatuses, { orderIds, status: 'shipping' }),
+      onConfirm: () =>
+        saveStatus('shipping', changeOrderStatuses, { orderIds, status: 'shipping' }),
     });
   }
 
-  function restore(): void {
+  function markPending(): void {
     const onConfirm = (): void =>
-      save('pending', changeOrderStatuses, { orderIds, status: 'pending' });
+      saveStatus('pending', changeOrderStatuses, { orderIds, status: 'pending' });
     const { returnFeeTotal } = calculateSettledTotals(orders);
     if (returnFeeTotal === 0) return onConfirm();
     confirm({
@@ -104,10 +105,10 @@ export function useStatusActions(orders: readonly Order[], onChanged?: () => voi
 
   return {
     savingStatus: isSaving ? lastStatus : null,
-    ship: (courier) => save('shipping', shipOrders, { orderIds, courier }),
-    complete,
-    cancel: () => openSheet(<CancellationSheet orders={orders} onSaved={onChanged} />),
-    reopen,
-    restore,
+    markShipping: (courier) => saveStatus('shipping', shipOrders, { orderIds, courier }),
+    markCompleted,
+    openCancellation: () => openSheet(<CancellationSheet orders={orders} onSaved={onChanged} />),
+    confirmReopening,
+    markPending,
   };
 }
