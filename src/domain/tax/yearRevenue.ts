@@ -4,7 +4,12 @@ import { listMonthRevenues, summarizeRevenue, type RevenueSummary } from '../cas
 import type { Ledger } from '../ledger/types';
 import { Decimal, roundAmount, sumAmounts } from '../money';
 import { getQuarterNumber, mapQuarters } from './period';
-import { completePeriodAmounts, listBlankQuarters } from './periodAmounts';
+import {
+  completePeriodAmounts,
+  listBlankQuarters,
+  sumQuarters,
+  type QuarterAmounts,
+} from './periodAmounts';
 import { getTaxYear } from './taxYearCommands';
 import { QUARTERS, type PeriodAmounts, type TaxPeriod } from './types';
 
@@ -19,8 +24,6 @@ export interface YearRevenue {
   /** Null when the whole year's revenue is known. Never below `amounts.year`. */
   readonly forecast: number | null;
 }
-
-const EQUAL_WEIGHTS = mapQuarters(() => 1);
 
 function scaleAmount(amount: number, numerator: number, denominator: number): number {
   return roundAmount(new Decimal(amount).times(numerator).dividedBy(denominator));
@@ -49,15 +52,24 @@ function forecastFromQuarters(revenue: number, typed: PeriodAmounts): number | n
   return scaleAmount(revenue, QUARTERS.length, QUARTERS.length - blankCount);
 }
 
+/** A blank quarter weighs its platform orders, which are known, and an equal part of the direct revenue. */
+function weighBlankQuarters(
+  typed: PeriodAmounts,
+  recorded: YearRevenue['recorded'],
+): QuarterAmounts {
+  const blankQuarters = listBlankQuarters(typed);
+  const platform = sumAmounts(blankQuarters, (quarter) => recorded[quarter].platform);
+  const direct = Math.max((typed.year ?? 0) - sumQuarters(typed) - platform, 0);
+  return mapQuarters((quarter) => recorded[quarter].platform * blankQuarters.length + direct);
+}
+
 export function getYearRevenue(ledger: Ledger, year: number, today: Day): YearRevenue {
   const { revenueSource, typedRevenue = {}, forecast: typedForecast } = getTaxYear(ledger, year);
   const recorded = summarizePeriods(ledger, year);
   const isTyped = revenueSource === 'manual' && Object.keys(typedRevenue).length > 0;
-  const amounts = completePeriodAmounts(
-    isTyped ? typedRevenue : mapQuarters((quarter) => recorded[quarter].total),
-    {},
-    EQUAL_WEIGHTS,
-  );
+  const amounts = isTyped
+    ? completePeriodAmounts(typedRevenue, {}, weighBlankQuarters(typedRevenue, recorded))
+    : { ...mapQuarters((quarter) => recorded[quarter].total), year: recorded.year.total };
   const defaultForecast = isTyped
     ? forecastFromQuarters(amounts.year, typedRevenue)
     : forecastFromRecords(amounts.year, year, today);
@@ -66,7 +78,7 @@ export function getYearRevenue(ledger: Ledger, year: number, today: Day): YearRe
   return { recorded, typed: isTyped ? typedRevenue : null, amounts, forecast };
 }
 
-/** True for a quarter whose amount is only an equal share of the typed year. */
+/** True for a quarter whose amount is only its share of the typed year. */
 export function isShareOfYear({ typed }: YearRevenue, period: TaxPeriod): boolean {
   return typed?.year !== undefined && typed[period] === undefined;
 }
