@@ -1,12 +1,14 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AmountText } from '../../components/AmountText';
 import { Caption } from '../../components/AppText';
 import { Column, WrapRow } from '../../components/layout';
-import { SummaryCard } from '../../components/SummaryCard';
+import { SummaryCard, SummaryLine } from '../../components/SummaryCard';
 import type { CashTotals } from '../../domain/cash/cashBook';
 import { formatMoney } from '../../domain/money';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 
 type CashSummaryCardProps = Pick<ComponentProps<typeof SummaryCard>, 'pillText' | 'stepper'> & {
   readonly totals: CashTotals;
@@ -41,12 +43,20 @@ function Total({ label, amount, alignItems }: TotalProps): ReactElement {
 export function CashSummaryCard({ totals, ...pillProps }: CashSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const { revenue, spending } = totals;
+  const isStacked = useWindowDimensions().fontScale >= MAX_COMPACT_FONT_SCALE;
   return (
     <SummaryCard title={t('cash.difference')} amount={revenue - spending} {...pillProps}>
-      <WrapRow>
-        <Total label={t('cash.revenue')} amount={revenue} alignItems="flex-start" />
-        <Total label={t('cash.spending')} amount={spending} alignItems="flex-end" />
-      </WrapRow>
+      {isStacked ? (
+        <>
+          <SummaryLine label={t('cash.revenue')} amount={revenue} />
+          <SummaryLine label={t('cash.spending')} amount={spending} />
+        </>
+      ) : (
+        <WrapRow>
+          <Total label={t('cash.revenue')} amount={revenue} alignItems="flex-start" />
+          <Total label={t('cash.spending')} amount={spending} alignItems="flex-end" />
+        </WrapRow>
+      )}
     </SummaryCard>
   );
 }

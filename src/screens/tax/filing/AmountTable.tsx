@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 
 import { AmountText } from '../../../components/AmountText';
 import { AppText, Caption } from '../../../components/AppText';
@@ -8,6 +8,7 @@ import { DashedLine } from '../../../components/DashedLine';
 import { Column, WrapRow } from '../../../components/layout';
 import { formatInteger, formatMoney } from '../../../domain/money';
 import type { Tone } from '../../../theme/colors';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
 
 export interface AmountRow {
   readonly label: string;
@@ -23,6 +24,15 @@ interface AmountTableProps {
   readonly totals: readonly AmountRow[];
 }
 
+/** Two cells at the largest font scale fit a card on a screen of 320 dp. */
+const CELL_WIDTH = 88;
+
+/** Grows with the text, so that the columns stay aligned. */
+function useCellStyle(): TextStyle {
+  const { fontScale } = useWindowDimensions();
+  return { minWidth: CELL_WIDTH * Math.min(fontScale, MAX_COMPACT_FONT_SCALE) };
+}
+
 function TableRow({
   row: { label, badge, amounts },
   columns,
@@ -32,6 +42,7 @@ function TableRow({
   columns: readonly string[];
   weight: 'regular' | 'semiBold';
 }): ReactElement {
+  const cellStyle = useCellStyle();
   const cells = amounts.map((amount, index) => `${columns[index]} ${formatMoney(amount)}`);
   const name = badge ? `${label} (${badge.label})` : label;
   return (
@@ -44,7 +55,7 @@ function TableRow({
       </WrapRow>
       <WrapRow gap={6} style={styles.cells}>
         {amounts.map((amount, index) => (
-          <AmountText key={index} variant="caption" weight={weight} style={styles.cell}>
+          <AmountText key={index} variant="caption" weight={weight} style={cellStyle}>
             {formatInteger(amount)}
           </AmountText>
         ))}
@@ -55,11 +66,12 @@ function TableRow({
 
 /** Two columns of amounts, which move under their label when they do not fit beside it. */
 export function AmountTable({ columns, rows, totals }: AmountTableProps): ReactElement {
+  const cellStyle = useCellStyle();
   return (
     <Column gap={10}>
       <WrapRow aria-hidden gap={6} style={styles.cells}>
         {columns.map((column) => (
-          <Caption key={column} isCompact align="right" style={styles.cell}>
+          <Caption key={column} isCompact align="right" style={cellStyle}>
             {column}
           </Caption>
         ))}
@@ -76,7 +88,6 @@ export function AmountTable({ columns, rows, totals }: AmountTableProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
+  label: { flexGrow: 1, flexShrink: 1 },
   cells: { marginLeft: 'auto', maxWidth: '100%', justifyContent: 'flex-end', rowGap: 0 },
-  cell: { minWidth: 102 },
 });
