@@ -1,6 +1,7 @@
 import type { Day } from '../domain/calendar';
 import { sumCashItems } from '../domain/cash/cashBook';
 import { EXPENSE_CATEGORIES } from '../domain/cash/types';
+import { formatMoney } from '../domain/money';
 import { calculateNetPit } from '../domain/tax/estimateTax';
 import type { RevenueBookHeader } from '../domain/tax/types';
 import type { PeriodEstimate } from '../domain/tax/yearFigures';
@@ -70,6 +71,7 @@ function listS2bRows(content: RevenueBookContent): Cells[] {
 function listS2cRows({ revenueRows, costRows, estimate }: RevenueBookContent): Cells[] {
   const revenue = sumCashItems(revenueRows);
   const costs = sumCashItems(costRows);
+  const { lossOffset = 0 } = estimate.input;
   return [
     LABELS.voucherColumns,
     createTotalCells(LABELS.income.revenue, revenue),
@@ -83,6 +85,7 @@ function listS2cRows({ revenueRows, costRows, estimate }: RevenueBookContent): C
       ];
     }),
     createTotalCells(LABELS.income.difference, revenue - costs),
+    ...(lossOffset > 0 ? [createTotalCells(LABELS.income.lossOffset, -lossOffset)] : []),
     ...listPitRows(estimate),
     createTotalCells(LABELS.income.pitPayable, calculateNetPit(estimate.result)),
   ];
@@ -107,8 +110,10 @@ const FORM_CODES = {
   income: ['S2b-HKD', 'S2c-HKD'],
 } as const;
 
-export function getBookKind({ isExempt, input }: PeriodEstimate): keyof typeof FORM_CODES {
-  return isExempt ? 'exempt' : input.method;
+function listForecastNotes({ kind, estimate }: RevenueBookContent): Cells[] {
+  if (kind === 'exempt' || !estimate.isForecast) return [];
+  const forecast = formatMoney(estimate.input.annualRevenue);
+  return [['', '', translate('tax.revenueBook.forecastNote', { forecast })]];
 }
 
 /** Returns a worksheet for each form that the household keeps. */
@@ -118,7 +123,7 @@ export function createRevenueBooks(
   today: Day,
 ): Worksheet[] {
   const [year, month, day] = today.split('-');
-  return FORM_CODES[getBookKind(content.estimate)].map((code) => {
+  return FORM_CODES[content.kind].map((code) => {
     const { title, columnWidths, listRows } = FORMS[code];
     const padding = columnWidths.slice(3).map(() => '');
     const formName = translate('tax.revenueBook.formNumber', { code });
@@ -136,6 +141,7 @@ export function createRevenueBooks(
         [`${LABELS.unit}:`, LABELS.unitName],
         [],
         ...listRows(content),
+        ...listForecastNotes(content),
         [],
         ['', '', ...padding, translate('tax.revenueBook.signedOn', { day, month, year })],
         ['', '', ...padding, LABELS.signer],

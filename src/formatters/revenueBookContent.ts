@@ -3,6 +3,7 @@ import { isExpense, listCashRecords, sumCashItems, type CashRecord } from '../do
 import { getClosingDay } from '../domain/cash/months';
 import type { ExpenseCategory } from '../domain/cash/types';
 import type { Ledger } from '../domain/ledger/types';
+import { getBookKind, type BookKind } from '../domain/tax/bookKind';
 import { getPeriodSpan, type YearPeriod } from '../domain/tax/period';
 import { getSector } from '../domain/tax/ruleSets';
 import { QUARTERS } from '../domain/tax/types';
@@ -16,6 +17,7 @@ type CostRow = BookRow & { readonly category: ExpenseCategory };
 
 /** The rows add up to the revenue and the costs of `estimate`. */
 export interface RevenueBookContent extends YearPeriod {
+  readonly kind: BookKind;
   readonly estimate: PeriodEstimate;
   readonly sectorLabel: string;
   readonly revenueRows: readonly BookRow[];
@@ -87,6 +89,7 @@ export function selectRevenueBookContent(
   const records = listCashRecords(ledger, getPeriodSpan(period));
   return {
     ...period,
+    kind: getBookKind(ledger, figures, estimate, today),
     estimate,
     sectorLabel: getSector(figures.ruleSet, figures.sector).label,
     revenueRows:

@@ -38,6 +38,7 @@ export function formatThresholdStatus(figures: YearFigures): string {
     year,
     threshold: formatBillions(ruleSet.annualExemptRevenue),
     revenue: formatMoney(revenue.amounts.year),
+    recorded: formatMoney(revenue.recorded.year.total),
     sources: listCountedSources(figures).join(', '),
     credit: formatMoney(undecidedCredit),
     deadline: formatDate(getAnnualReportDeadline(year)),

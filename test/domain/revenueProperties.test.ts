@@ -40,7 +40,7 @@ describe('the quarters of an ended year', () => {
     taxSector: fc.constantFrom(...SECTOR_KEYS),
     taxMethod: fc.constantFrom(...TAX_METHODS),
   });
-  const enterRevenue = fc.oneof(
+  const revenueEntry = fc.oneof(
     fc
       .array(millions, { maxLength: 4 })
       .map((amounts) => (ledger) => recordQuarters(ledger, amounts)),
@@ -54,10 +54,10 @@ describe('the quarters of an ended year', () => {
       .map((typed) => (ledger) => typeRevenue(ledger, typed)),
   );
   const estimates = fc
-    .tuple(choices, enterRevenue, fc.nat(2_000_000_000))
-    .map(([settings, enter, costs]) => {
+    .tuple(choices, revenueEntry, fc.nat(2_000_000_000))
+    .map(([settings, addRevenue, costs]) => {
       const ledger = typeAmount(
-        enter(createLedger({ settings })),
+        addRevenue(createLedger({ settings })),
         { name: 'typedCosts', period: 'year' },
         costs,
       );
@@ -205,7 +205,7 @@ describe('no sale counts twice', () => {
   });
 });
 
-test('after any adds, edits and deletions of sales, each is stored once and the backup restores', () => {
+test('the backup restores after any additions, edits and deletions of sales', () => {
   const step = fc.record({
     action: fc.constantFrom('add', 'add', 'edit', 'delete'),
     entryIndex: fc.nat(),

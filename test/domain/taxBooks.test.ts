@@ -132,3 +132,15 @@ test('typed revenue has a row for each typed quarter and for the rest, and none 
     ['', 'Tổng cộng', 500_000_000],
   ]);
 });
+
+test('a household that was above the threshold last year gets S2a from January', () => {
+  const ledger = addSale(EMPTY_LEDGER, '2026-05-01', 1_300 * MILLION);
+
+  expect(createBooks(ledger, 'year', 2027).map(({ name }) => name)).toEqual(['S2a-HKD']);
+});
+
+test('a book whose tax rests on a forecast says so', () => {
+  const [book] = createBooks(typeRevenue(EMPTY_LEDGER, { Q1: 400 }), 'Q1');
+
+  expect(getBody(book).at(-1)[2]).toMatch(/theo dự báo doanh thu cả năm 1\.600\.000\.000/);
+});

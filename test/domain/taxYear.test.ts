@@ -117,9 +117,11 @@ test('typed amounts belong to their year', () => {
   ).toBe(0);
 });
 
-test('typed and cleared amounts survive a backup', () => {
-  const typedLedger = typeAmount(typeRevenue(EMPTY_LEDGER, QUARTERS), { name: 'withheldVat' }, 0);
-  const ledger = typeAmount(typedLedger, { name: 'typedRevenue', period: 'Q2' }, undefined);
+test.each([
+  ['a typed 0', { name: 'withheldVat' }, 0],
+  ['a cleared quarter', { name: 'typedRevenue', period: 'Q2' }, undefined],
+])('a year with %s survives a backup', (_name, field, amount) => {
+  const ledger = typeAmount(typeRevenue(EMPTY_LEDGER, QUARTERS), field, amount);
 
   expect(readBackup(writeBackup(ledger))).toStrictEqual(ledger);
 });
@@ -137,6 +139,7 @@ describe('getThresholdStatus', () => {
     ['notPassedYet', typeRevenue(EMPTY_LEDGER, { Q1: 100 }), TODAY],
     ['forecastPasses', recordQuarters(EMPTY_LEDGER, [1_000]), '2026-12-30'],
     ['dependsOnCredit', recordQuarters(debtorLedger, [1_000]), TODAY],
+    ['recordsPass', typeRevenue(recordQuarters(EMPTY_LEDGER, [1_001]), { year: 900 }), TODAY],
     ['passed', recordQuarters(EMPTY_LEDGER, [1_000, 1]), '2026-04-01'],
   ])('returns %s (case %#)', (expected, ledger, today) => {
     expect(getThresholdStatus(getFigures(ledger, today))).toBe(expected);
@@ -148,6 +151,7 @@ test.each([
   [{ Q1: 1_000, Q2: 1 }, 'Q2'],
   [{ Q1: 1_000 }, null],
   [{ year: 1_300 }, null],
+  [{ year: 1_300, Q1: 400, Q2: 240, Q3: 240 }, 'Q4'],
 ])('findThresholdQuarter for typed %j returns %s', (millions, expected) => {
   expect(findThresholdQuarter(getFigures(typeRevenue(EMPTY_LEDGER, millions)))).toBe(expected);
 });
@@ -222,6 +226,12 @@ describe('with 200 million sold on Shopee', () => {
     );
 
     expect(getFigures(typedLedger).withheld).toEqual({ vat: 5, pit: 0, isEstimate: false });
+  });
+
+  test('a typed year keeps all of it in its quarter, and shares only the direct revenue', () => {
+    const { revenue } = getFigures(typeRevenue(ledger, { year: 400 }));
+
+    expect(splitRevenueByChannel(revenue, 'Q1')).toEqual({ direct: 50e6, platform: 200e6 });
   });
 
   test('the rest of the quarter is direct revenue', () => {

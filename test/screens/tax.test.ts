@@ -89,13 +89,43 @@ test.each([
   await expectText(expected);
 });
 
+test('the tab moves to the year of a sale that it records', async () => {
+  await openTax(EMPTY_LEDGER);
+
+  await recordSale(7_000);
+
+  await expectLabelledAmount('Doanh thu khác: 7.000 ₫');
+});
+
+test('without revenue, the tab states no distance to the threshold', async () => {
+  await openTax(EMPTY_LEDGER);
+
+  expect(screen.queryByText(/nữa mới tới ngưỡng/)).toBeNull();
+});
+
+test("withheld tax of a running year is not presented as the year's settlement", async () => {
+  const orders = [createSale(200_000_000, IN_2026, { channel: 'shopee' })];
+  await openTax(createLedger({ orders }), { now: '2026-06-01T03:00:00.000Z' });
+
+  await press('Kê khai');
+
+  await expectText(/^Mới tính trên doanh thu đã có/);
+});
+
 test('credit sales count once the owner says that her counter totals leave them out', async () => {
   await openTax();
 
   await press('Chưa gồm');
 
-  await expectLabelledAmount('Bán thiếu trong sổ nợ: 500.000 ₫');
   await expectLabelledAmount('Thuế GTGT: 12.005.000 ₫');
+});
+
+test('counted credit sales have their own line', async () => {
+  await openTax();
+
+  await press('Chưa gồm');
+
+  await expectLabelledAmount('Bán thiếu trong sổ nợ: 500.000 ₫');
 });
 
 test('credit sales inside the counter totals are not added', async () => {
@@ -182,15 +212,15 @@ test('the result follows the sector', async () => {
   await expectLabelledAmount('Thuế GTGT: 36.000.000 ₫');
 });
 
-test('the sector and the method are remembered', async () => {
+test.each([
+  ['sector', [/^Ngành nghề/, /^Dịch vụ/], { taxSector: 'services' }],
+  ['method', ['Theo thu nhập'], { taxMethod: 'income' }],
+])('the %s is remembered', async (_name, controls, expected) => {
   const { readStoredLedger } = await openTax();
 
-  await press(/^Ngành nghề/, /^Dịch vụ/, 'Theo thu nhập');
+  await press(...controls);
 
-  expect((await readStoredLedger()).settings).toMatchObject({
-    taxSector: 'services',
-    taxMethod: 'income',
-  });
+  expect((await readStoredLedger()).settings).toMatchObject(expected);
 });
 
 test('the bar says in which quarter the threshold was passed', async () => {
@@ -207,12 +237,13 @@ test('the income method says that it has no costs', async () => {
   await expectText(/^Chưa có chi phí nào được trừ/);
 });
 
-test('with costs, a line names the cheaper method and the two years', async () => {
+test.each([
+  ['names the cheaper method', /^Tính theo doanh thu ít hơn 9\.800\.000 ₫ so với theo thu nhập/],
+  ['says that the income method binds', /phải giữ trong hai năm\.$/],
+])('with costs, a line %s', async (_name, expected) => {
   await openTax(addExpense(LEDGER, '2026-05-01', 1_100_000_000));
 
-  await expectText(
-    /^Tính theo doanh thu ít hơn 9\.800\.000 ₫ so với theo thu nhập\. .* hai năm\.$/,
-  );
+  await expectText(expected);
 });
 
 test('typed withheld VAT and PIT are settled separately', async () => {
@@ -339,6 +370,14 @@ test('the revenue book totals the figure on screen', async () => {
     'Tổng cộng (1)',
     '1200500000',
   ]);
+});
+
+test('the export sheet counts credit sales once they are answered there', async () => {
+  await openTax();
+
+  await press('Xuất sổ doanh thu', 'Chưa gồm');
+
+  await expectLabelledAmount('Cả năm 2026: 1.200.500.000 ₫');
 });
 
 test('the header of the revenue book is remembered', async () => {

@@ -44,9 +44,9 @@ export function recordQuarters(ledger, millionsByQuarter) {
   );
 }
 
-/** Returns the worksheets that the Tax tab exports for a period of 2026. */
-export function createBooks(ledger, period) {
-  const figures = getYearFigures(ledger, 2026, TODAY);
+/** Returns the worksheets that the Tax tab exports for a period. */
+export function createBooks(ledger, period, year = 2026) {
+  const figures = getYearFigures(ledger, year, TODAY);
   const content = selectRevenueBookContent(ledger, figures, estimatePeriod(figures, period), TODAY);
   const header = { householdName: '', address: '', taxCode: '', businessLocation: '' };
   return createRevenueBooks(content, header, TODAY);

@@ -14,14 +14,17 @@ export type ThresholdStatus =
   | 'forecastPasses'
   /** Below it without the credit sales that await the owner's answer, and above it with them. */
   | 'dependsOnCredit'
+  /** The typed revenue is below it, and the recorded revenue above it. */
+  | 'recordsPass'
   | 'passed';
 
 export function getThresholdStatus(figures: YearFigures): ThresholdStatus {
   const { ruleSet, hasEnded, undecidedCredit } = figures;
-  const { amounts, forecast, typed } = figures.revenue;
+  const { amounts, forecast, typed, recorded } = figures.revenue;
   if (!isExempt(amounts.year, ruleSet)) return 'passed';
   if (!isExempt(amounts.year + undecidedCredit, ruleSet)) return 'dependsOnCredit';
   if (forecast !== null && !isExempt(forecast, ruleSet)) return 'forecastPasses';
+  if (!isExempt(recorded.year.total, ruleSet)) return 'recordsPass';
   if (amounts.year === 0 && typed === null) return 'noRevenue';
   return hasEnded && forecast === null ? 'exempt' : 'notPassedYet';
 }
@@ -34,6 +37,8 @@ export function findThresholdQuarter({ revenue, ruleSet }: YearFigures): Quarter
   });
   if (quarter === undefined) return null;
   const blankQuarters = revenue.typed === null ? [] : listBlankQuarters(revenue.typed);
+  // A typed year determines its only blank quarter.
+  if (revenue.typed?.year !== undefined && blankQuarters.length === 1) return quarter;
   return blankQuarters.some((blankQuarter) => blankQuarter <= quarter) ? null : quarter;
 }
 

@@ -9,7 +9,7 @@ import { Screen } from '../../components/screen/Screen';
 import { BackHeader } from '../../components/screen/ScreenHeader';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { useOpenSheet } from '../../components/sheets/SheetProvider';
-import { addMonths, getMonth, type Day } from '../../domain/calendar';
+import { addMonths, getMonth, type Day, type Month } from '../../domain/calendar';
 import {
   CASH_FILTERS,
   createCashMonth,
@@ -29,7 +29,12 @@ import { CreditQuestion } from './CreditQuestion';
 import { ExpenseSheet } from './entry/ExpenseSheet';
 import { SaleSheet } from './entry/SaleSheet';
 
-function RecordButtons({ onSaved }: { onSaved: (day: Day) => void }): ReactElement {
+interface RecordButtonsProps {
+  readonly month: Month;
+  readonly onSaved: (day: Day) => void;
+}
+
+function RecordButtons({ month, onSaved }: RecordButtonsProps): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   return (
@@ -46,7 +51,7 @@ function RecordButtons({ onSaved }: { onSaved: (day: Day) => void }): ReactEleme
         variant="success"
         icon="plus"
         label={t('cash.sale.add')}
-        onPress={() => openSheet(<SaleSheet onSaved={onSaved} />)}
+        onPress={() => openSheet(<SaleSheet viewedMonth={month} onSaved={onSaved} />)}
       />
     </WrapRow>
   );
@@ -102,7 +107,7 @@ export function CashBookScreen({ navigation }: ScreenProps<'CashBook'>): ReactEl
     );
 
   return (
-    <Screen footer={<RecordButtons onSaved={showSavedEntry} />}>
+    <Screen footer={<RecordButtons month={month} onSaved={showSavedEntry} />}>
       <BackHeader
         title={t('cash.title')}
         actions={<CashBookMenu month={month} onSelectMonth={setMonth} />}

@@ -4,18 +4,29 @@ import { useTranslation } from 'react-i18next';
 
 import { QuickActions } from '../../components/QuickActions';
 import { useOpenSheet } from '../../components/sheets/SheetProvider';
+import { getMonth, type Day } from '../../domain/calendar';
+import { getLastDay } from '../../domain/cash/months';
+import { getPeriodSpan, type YearPeriod } from '../../domain/tax/period';
 import { SaleSheet } from '../cash/entry/SaleSheet';
-import type { EstimateProps } from './estimate/EstimateNotices';
 import { RevenueBookSheet } from './filing/RevenueBookSheet';
 
-export function TaxActions({ figures, estimate }: EstimateProps): ReactElement {
+interface TaxActionsProps extends YearPeriod {
+  readonly onSaleSaved: (day: Day) => void;
+}
+
+export function TaxActions({ year, period, onSaleSaved }: TaxActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
+  const lastMonth = getMonth(getLastDay(getPeriodSpan({ year, period })));
   return (
     <QuickActions
       actions={[
-        { icon: 'plus', label: t('cash.sale.add'), onPress: () => openSheet(<SaleSheet />) },
+        {
+          icon: 'plus',
+          label: t('cash.sale.add'),
+          onPress: () => openSheet(<SaleSheet viewedMonth={lastMonth} onSaved={onSaleSaved} />),
+        },
         {
           icon: 'book-open-outline',
           label: t('cash.title'),
@@ -24,13 +35,13 @@ export function TaxActions({ figures, estimate }: EstimateProps): ReactElement {
         {
           icon: 'file-document-outline',
           label: t('tax.filing.open'),
-          onPress: () => navigation.navigate('Filing', { year: figures.year }),
+          onPress: () => navigation.navigate('Filing', { year }),
         },
         {
           icon: 'file-excel-outline',
           label: t('tax.revenueBook.open'),
           accessibleName: t('tax.revenueBook.export'),
-          onPress: () => openSheet(<RevenueBookSheet figures={figures} estimate={estimate} />),
+          onPress: () => openSheet(<RevenueBookSheet year={year} period={period} />),
         },
       ]}
     />

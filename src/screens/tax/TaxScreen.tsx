@@ -7,14 +7,14 @@ import { Notice } from '../../components/Notice';
 import { FormLayout } from '../../components/screen/FormLayout';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { formatDate } from '../../domain/calendar';
+import { formatDate, getYear, type Day } from '../../domain/calendar';
 import {
   findYearToReport,
   getAnnualReportDeadline,
   getCurrentTaxYear,
 } from '../../domain/tax/period';
 import { listTaxEstimates } from '../../domain/tax/savedEstimates';
-import { TAX_PERIODS, type TaxPeriod } from '../../domain/tax/types';
+import { FIRST_TAX_YEAR, TAX_PERIODS, type TaxPeriod } from '../../domain/tax/types';
 import { estimatePeriod, getYearFigures } from '../../domain/tax/yearFigures';
 import { useDeferredLedger } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
@@ -32,6 +32,13 @@ export function TaxScreen(): ReactElement {
   const dueYear = findYearToReport(today);
   const year = chosenYear ?? dueYear ?? getCurrentTaxYear(today);
   const figures = getYearFigures(ledger, year, today);
+
+  function showYearOfSale(day: Day): void {
+    const saleYear = getYear(day);
+    if (saleYear === year || saleYear < FIRST_TAX_YEAR) return;
+    setChosenYear(saleYear);
+    setPeriod('year');
+  }
 
   const header = (
     <Column>
@@ -57,7 +64,11 @@ export function TaxScreen(): ReactElement {
         onSelect={setPeriod}
         getLabel={(value) => t(`tax.periods.${value}`)}
       />
-      <LiveEstimate figures={figures} estimate={estimatePeriod(figures, period)} />
+      <LiveEstimate
+        figures={figures}
+        estimate={estimatePeriod(figures, period)}
+        onSaleSaved={showYearOfSale}
+      />
       <SectionTitle style={{ marginTop: 8 }}>{t('tax.saved.title')}</SectionTitle>
     </Column>
   );

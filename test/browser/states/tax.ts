@@ -9,7 +9,14 @@ const openCashBook = press('Thuế', 'Sổ thu chi');
 export const STATES = {
   tax: ['sample', press('Thuế')],
   'tax-empty': ['empty', press('Thuế'), waitForText('Chưa ghi doanh thu nào')],
-  'tax-exempt': ['sample', ...typeRevenue('820.000.000'), waitForText('Thuế ước tính')],
+  'tax-exempt': ['empty', ...typeRevenue('820.000.000'), waitForText('không phải nộp')],
+  'tax-below-records': ['sample', ...typeRevenue('820.000.000'), waitForText('Hãy xem lại')],
+  'tax-no-costs': [
+    'empty',
+    ...typeRevenue('1.300.000.000'),
+    press('Theo thu nhập'),
+    waitForText('Chưa có chi phí'),
+  ],
   'tax-running': ['sample', press('Thuế', /^Năm:/, 'Năm 2027'), waitForText('chưa vượt ngưỡng')],
   'tax-steps': ['sample', press('Thuế', 'Quý 4', 'Cách tính'), waitForText('Mỗi bước')],
   'tax-sector': ['sample', press('Thuế', /^Ngành nghề/)],

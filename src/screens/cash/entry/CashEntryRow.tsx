@@ -24,7 +24,7 @@ interface CashEntryRowProps {
 export function CashEntryRow({ entry, title, ...rowProps }: CashEntryRowProps): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const { execute } = useCommand();
   const amount = formatMoney(entry.amount);
 
@@ -38,7 +38,7 @@ export function CashEntryRow({ entry, title, ...rowProps }: CashEntryRowProps): 
   const deleteAction = {
     icon: 'trash-can-outline',
     onPress: () =>
-      confirm({
+      confirmAction({
         title: t('debts.entry.deleteTitle'),
         message: t('cash.deleteMessage', { amount }),
         confirmLabel: t('debts.entry.deleteConfirm'),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { getMonth, type Month } from '../../../domain/calendar';
 import { saveSale } from '../../../domain/cash/cashCommands';
-import { getClosingDay } from '../../../domain/cash/months';
+import { getClosingDay, getLastDay } from '../../../domain/cash/months';
 import { SALE_SPANS, type SaleSpan } from '../../../domain/cash/types';
 import { formatMonth } from '../../../formatters/cashFormat';
 import { useSetting } from '../../../hooks/useLedger';
@@ -22,7 +22,12 @@ function getSubtitleKey(
   return isCreditIncluded ? 'withCredit' : 'withoutCredit';
 }
 
-export function SaleSheet(props: CashEntrySheetProps): ReactElement {
+interface SaleSheetProps extends CashEntrySheetProps {
+  /** If it is a past month, a month's total starts there. Other sales always start today. */
+  readonly viewedMonth?: Month;
+}
+
+export function SaleSheet({ viewedMonth, ...props }: SaleSheetProps): ReactElement {
   const { entry } = props;
   const { t } = useTranslation();
   const today = useToday();
@@ -32,7 +37,11 @@ export function SaleSheet(props: CashEntrySheetProps): ReactElement {
   const form = useCashEntryForm('sale', props);
   const initialSpan = entry?.span ?? 'single';
   const [span, setSpan] = useState<SaleSpan>(initialSpan);
-  const day = form.input.day ?? today;
+  const isCatchingUp =
+    span === 'month' && viewedMonth !== undefined && viewedMonth < getMonth(today);
+  const defaultDay = isCatchingUp ? getLastDay({ firstMonth: viewedMonth, monthCount: 1 }) : null;
+  const input = { ...form.input, span, day: form.input.day ?? defaultDay };
+  const day = input.day ?? today;
   const month = getMonth(day);
 
   function selectMonth(firstMonth: Month): void {
@@ -40,9 +49,8 @@ export function SaleSheet(props: CashEntrySheetProps): ReactElement {
   }
 
   function submitSale(): void {
-    const input = { ...form.input, span };
     askAboutOverlap({ ...input, day }, (answers) =>
-      form.saveEntry(saveSale, { ...input, ...answers }, span),
+      form.saveEntry(saveSale, { ...input, ...answers }),
     );
   }
 

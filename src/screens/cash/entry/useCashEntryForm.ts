@@ -28,10 +28,9 @@ export interface CashEntryForm {
   readonly setNote: (note: string) => void;
   readonly setDay: (day: Day | null) => void;
   /** Confirms an edit, saves, and closes the sheet. */
-  readonly saveEntry: <Input extends CashEntryInput>(
+  readonly saveEntry: <Input extends CashEntryInput & { readonly span?: SaleSpan }>(
     command: Command<Input>,
     input: Input,
-    span?: SaleSpan,
   ) => void;
 }
 
@@ -42,8 +41,8 @@ export function useCashEntryForm(
 ): CashEntryForm {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const close = useCloseSheet();
-  const confirm = useConfirm();
+  const closeSheet = useCloseSheet();
+  const confirmAction = useConfirm();
   const today = useToday();
   const { execute, isSaving } = useCommand();
   const initial = { note: entry?.note ?? '', day: entry?.day ?? null };
@@ -52,19 +51,22 @@ export function useCashEntryForm(
   const [day, setDay] = useState(initial.day);
   const amount = formatMoney(keypad.amount);
 
-  const saveEntry: CashEntryForm['saveEntry'] = (command, input, span) => {
+  const saveEntry: CashEntryForm['saveEntry'] = (command, input) => {
+    const savedDay = input.day ?? today;
     const commitEntry = (): Promise<void> =>
       execute(command, input, {
         undoMessage: entry ? t('debts.entry.updated') : t(`cash.${type}.saved`, { amount }),
-        undoDetail: t('cash.savedFor', { period: formatEntryPeriod({ span, day: day ?? today }) }),
+        undoDetail: t('cash.savedFor', {
+          period: formatEntryPeriod({ span: input.span, day: savedDay }),
+        }),
         onSuccess: () => {
           haptics.playTick();
-          close();
-          onSaved?.(day ?? today);
+          closeSheet();
+          onSaved?.(savedDay);
         },
       });
     if (entry === undefined) return void commitEntry();
-    confirm({
+    confirmAction({
       title: t('debts.entry.editConfirmTitle'),
       message:
         entry.amount === keypad.amount

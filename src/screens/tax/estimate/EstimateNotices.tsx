@@ -7,7 +7,6 @@ import { formatInteger, formatMoney } from '../../../domain/money';
 import { findExceededMethodLimit, getThresholdStatus } from '../../../domain/tax/threshold';
 import type { PeriodEstimate, YearFigures } from '../../../domain/tax/yearFigures';
 import { formatBillions } from '../../../formatters/taxFormat';
-import { ThresholdNotice } from './ThresholdNotice';
 
 export interface EstimateProps {
   readonly figures: YearFigures;
@@ -49,18 +48,15 @@ export function MissingOrdersNotice({ figures }: { figures: YearFigures }): Reac
   );
 }
 
-/** What the owner must know to read the figure above. */
-export function ResultNotices({ figures, estimate }: EstimateProps): ReactElement {
+export function MissingCostsNotice({
+  estimate,
+}: {
+  estimate: PeriodEstimate;
+}): ReactElement | null {
   const { t } = useTranslation();
-  const { input, isExempt } = estimate;
-  const lacksCosts =
-    input.method === 'income' && input.costs === 0 && input.revenue > 0 && !isExempt;
-  return (
-    <>
-      {lacksCosts ? <Notice tone="warning" message={t('tax.noCosts')} /> : null}
-      {getThresholdStatus(figures) === 'passed' ? null : <ThresholdNotice figures={figures} />}
-    </>
-  );
+  const { method, costs, revenue } = estimate.input;
+  const lacksCosts = method === 'income' && costs === 0 && revenue > 0 && !estimate.isExempt;
+  return lacksCosts ? <Notice tone="warning" message={t('tax.noCosts')} /> : null;
 }
 
 export function MethodNotices({ figures, estimate }: EstimateProps): ReactElement {

@@ -13,6 +13,7 @@ const APPEARANCES: Record<ThresholdStatus, { tone: Tone; icon: IconName }> = {
   notPassedYet: { tone: 'info', icon: 'chart-line' },
   forecastPasses: { tone: 'warning', icon: 'trending-up' },
   dependsOnCredit: { tone: 'warning', icon: 'help-circle-outline' },
+  recordsPass: { tone: 'warning', icon: 'alert-outline' },
   passed: { tone: 'warning', icon: 'calendar-clock' },
 };
 

@@ -7,9 +7,9 @@ import { MenuRow } from '../../../components/MenuRow';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
+import { getBookKind } from '../../../domain/tax/bookKind';
 import { wasAboveThresholdLastYear } from '../../../domain/tax/duties';
 import { estimatePeriod, getYearFigures } from '../../../domain/tax/yearFigures';
-import { getBookKind } from '../../../formatters/revenueBook';
 import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -31,7 +31,7 @@ export function FilingScreen({ route }: ScreenProps<'Filing'>): ReactElement {
   const figures = getYearFigures(ledger, year, today);
   const estimate = estimatePeriod(figures, 'year');
   const { withheld } = figures;
-  const bookKind = getBookKind(estimate);
+  const bookKind = getBookKind(ledger, figures, estimate, today);
   return (
     <FormLayout header={<BackHeader title={t('tax.filing.title', { year })} />}>
       <ThresholdNotice figures={figures} />
@@ -45,7 +45,11 @@ export function FilingScreen({ route }: ScreenProps<'Filing'>): ReactElement {
       />
       <QuarterRevenueCard figures={figures} />
       {withheld.vat + withheld.pit > 0 ? (
-        <WithheldTaxCard due={estimate.result} withheld={withheld} />
+        <WithheldTaxCard
+          due={estimate.result}
+          withheld={withheld}
+          isProvisional={figures.revenue.forecast !== null}
+        />
       ) : null}
       <Card>
         <MenuRow
@@ -53,10 +57,12 @@ export function FilingScreen({ route }: ScreenProps<'Filing'>): ReactElement {
           tone="info"
           title={t(`tax.revenueBook.names.${bookKind}`)}
           subtitle={t(`tax.revenueBook.households.${bookKind}`)}
-          onPress={() => openSheet(<RevenueBookSheet figures={figures} estimate={estimate} />)}
+          onPress={() => openSheet(<RevenueBookSheet year={year} period="year" />)}
         />
       </Card>
-      <Caption isCompact align="center">{t('tax.disclaimer')}</Caption>
+      <Caption isCompact align="center">
+        {t('tax.disclaimer')}
+      </Caption>
     </FormLayout>
   );
 }

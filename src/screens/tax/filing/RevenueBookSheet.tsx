@@ -11,34 +11,31 @@ import { useCloseSheet } from '../../../components/sheets/SheetProvider';
 import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
 import { updateSettings } from '../../../domain/ledger/settings';
 import { formatMoney } from '../../../domain/money';
+import { getBookKind } from '../../../domain/tax/bookKind';
+import type { YearPeriod } from '../../../domain/tax/period';
 import {
   normalizeRevenueBookHeader,
   revenueBookHeaderSchema,
 } from '../../../domain/tax/revenueBookHeader';
 import type { RevenueBookHeader } from '../../../domain/tax/types';
-import type { PeriodEstimate, YearFigures } from '../../../domain/tax/yearFigures';
-import { createRevenueBooks, getBookKind } from '../../../formatters/revenueBook';
+import { estimatePeriod, getYearFigures } from '../../../domain/tax/yearFigures';
+import { createRevenueBooks } from '../../../formatters/revenueBook';
 import { selectRevenueBookContent } from '../../../formatters/revenueBookContent';
 import { formatPeriod } from '../../../formatters/taxFormat';
 import { useCommand } from '../../../hooks/useCommand';
-import { useAppData, useSetting } from '../../../hooks/useLedger';
+import { useLedger } from '../../../hooks/useLedger';
 import { useSharing } from '../../../hooks/useSharing';
 import { useToday } from '../../../hooks/useToday';
+import { CreditQuestion } from '../../cash/CreditQuestion';
 
 const HEADER_FIELDS = ['householdName', 'address', 'taxCode', 'businessLocation'] as const;
 
-interface RevenueBookSheetProps {
-  readonly figures: YearFigures;
-  readonly estimate: PeriodEstimate;
-}
-
-export function RevenueBookSheet({ figures, estimate }: RevenueBookSheetProps): ReactElement {
+export function RevenueBookSheet({ year, period }: YearPeriod): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
-  const { session } = useAppData();
+  const closeSheet = useCloseSheet();
+  const ledger = useLedger();
   const today = useToday();
-  const shopName = useSetting('shopName');
-  const savedHeader = useSetting('revenueBookHeader');
+  const { shopName, revenueBookHeader: savedHeader } = ledger.settings;
   const { execute } = useCommand();
   const { shareSpreadsheet, isSharing } = useSharing();
   const { control, handleSubmit, formState } = useForm<RevenueBookHeader>({
@@ -51,9 +48,10 @@ export function RevenueBookSheet({ figures, estimate }: RevenueBookSheetProps): 
     resolver: yupResolver(revenueBookHeaderSchema),
   });
 
-  const { year } = figures;
-  const { period, input } = estimate;
-  const kind = getBookKind(estimate);
+  const figures = getYearFigures(ledger, year, today);
+  const estimate = estimatePeriod(figures, period);
+  const { input } = estimate;
+  const kind = getBookKind(ledger, figures, estimate, today);
 
   const exportBook = handleSubmit(async (values) => {
     const revenueBookHeader = normalizeRevenueBookHeader(values);
@@ -62,10 +60,10 @@ export function RevenueBookSheet({ figures, estimate }: RevenueBookSheetProps): 
     shareSpreadsheet(
       `so-doanh-thu-${year}${periodSuffix}.xlsx`,
       () => {
-        const content = selectRevenueBookContent(session.getLedger(), figures, estimate, today);
+        const content = selectRevenueBookContent(ledger, figures, estimate, today);
         return createRevenueBooks(content, revenueBookHeader, today);
       },
-      close,
+      closeSheet,
     );
   });
 
@@ -93,6 +91,7 @@ export function RevenueBookSheet({ figures, estimate }: RevenueBookSheetProps): 
           <TotalsLine label={t('tax.costs')} value={formatMoney(input.costs)} />
         ) : null}
       </TotalsBox>
+      <CreditQuestion uncountedCredit={figures.undecidedCredit} />
       {kind === 'income' ? <Caption>{t('tax.revenueBook.otherForms')}</Caption> : null}
       <Caption>{t('tax.revenueBook.hint')}</Caption>
       {HEADER_FIELDS.map((field) => (

@@ -12,9 +12,15 @@ interface WithheldTaxCardProps {
   /** The whole year's tax. */
   readonly due: TaxAmounts;
   readonly withheld: WithheldTax;
+  /** True when `due` covers only the revenue known so far. */
+  readonly isProvisional?: boolean;
 }
 
-export function WithheldTaxCard({ due, withheld }: WithheldTaxCardProps): ReactElement {
+export function WithheldTaxCard({
+  due,
+  withheld,
+  isProvisional,
+}: WithheldTaxCardProps): ReactElement {
   const { t } = useTranslation();
   const { payable, refundable } = settleWithheldTax(due, withheld);
   const payableRow = { label: t('tax.payable'), amounts: [payable.vat, payable.pit] };
@@ -26,7 +32,7 @@ export function WithheldTaxCard({ due, withheld }: WithheldTaxCardProps): ReactE
       <AmountTable
         columns={t('tax.withheld.columns', { returnObjects: true })}
         rows={[
-          { label: t('tax.withheld.due'), amounts: [due.vat, calculateNetPit(due)] },
+          { label: t('tax.result'), amounts: [due.vat, calculateNetPit(due)] },
           {
             label: t(withheld.isEstimate ? 'tax.withheld.paidEstimate' : 'tax.withheld.paid'),
             amounts: [-withheld.vat, -withheld.pit],
@@ -34,6 +40,7 @@ export function WithheldTaxCard({ due, withheld }: WithheldTaxCardProps): ReactE
         ]}
         totals={openRows.length > 0 ? openRows : [payableRow]}
       />
+      {isProvisional ? <Caption>{t('tax.withheld.provisionalNote')}</Caption> : null}
       {withheld.isEstimate ? <Caption>{t('tax.withheld.estimateNote')}</Caption> : null}
       <Caption>{t('tax.withheld.note')}</Caption>
     </Card>

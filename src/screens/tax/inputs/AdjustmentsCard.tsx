@@ -14,7 +14,7 @@ import { useQueuedCommand } from './useQueuedCommand';
 /** The inputs that few owners need. */
 export function AdjustmentsCard({ figures }: { figures: YearFigures }): ReactElement {
   const { t } = useTranslation();
-  const execute = useQueuedCommand();
+  const queueCommand = useQueuedCommand();
   const { year, taxYear, withheld, ruleSet } = figures;
   const vatLabel = t('tax.vatReduction', { rate: formatPercent(ruleSet.vatReductionRate) });
   return (
@@ -40,7 +40,7 @@ export function AdjustmentsCard({ figures }: { figures: YearFigures }): ReactEle
             <Toggle
               label={vatLabel}
               isOn={taxYear.isVatReduced ?? false}
-              onChange={(isVatReduced) => execute(setTaxChoices, { year, isVatReduced })}
+              onChange={(isVatReduced) => queueCommand(setTaxChoices, { year, isVatReduced })}
             />
           }
         />

@@ -15,7 +15,7 @@ import { useQueuedCommand } from './useQueuedCommand';
 
 export function MethodCard({ figures, estimate }: EstimateProps): ReactElement {
   const { t } = useTranslation();
-  const execute = useQueuedCommand();
+  const queueCommand = useQueuedCommand();
   const { year, sector, method, ruleSet, taxYear } = figures;
   const { period } = estimate;
   const costs = figures.costs[period];
@@ -26,7 +26,7 @@ export function MethodCard({ figures, estimate }: EstimateProps): ReactElement {
         label={t('tax.sector')}
         values={SECTOR_KEYS}
         selectedValue={sector}
-        onSelect={(taxSector) => execute(updateSettings, { taxSector })}
+        onSelect={(taxSector) => queueCommand(updateSettings, { taxSector })}
         getLabel={(key) => getSector(ruleSet, key).label}
         getDescription={(key) => t(`tax.sectorExamples.${key}`)}
       />
@@ -35,7 +35,7 @@ export function MethodCard({ figures, estimate }: EstimateProps): ReactElement {
           label={t('tax.method')}
           values={TAX_METHODS}
           selectedValue={method}
-          onSelect={(taxMethod) => execute(updateSettings, { taxMethod })}
+          onSelect={(taxMethod) => queueCommand(updateSettings, { taxMethod })}
           getLabel={(value) => t(`tax.methods.${value}`)}
         />
       </Field>

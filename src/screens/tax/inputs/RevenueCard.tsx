@@ -9,9 +9,14 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { formatMoney } from '../../../domain/money';
 import { getQuarterNumber } from '../../../domain/tax/period';
 import { setTaxChoices } from '../../../domain/tax/taxYearCommands';
-import { findThresholdQuarter } from '../../../domain/tax/threshold';
+import {
+  findThresholdQuarter,
+  getThresholdStatus,
+  type ThresholdStatus,
+} from '../../../domain/tax/threshold';
 import { REVENUE_SOURCES } from '../../../domain/tax/types';
 import type { YearFigures } from '../../../domain/tax/yearFigures';
+import { formatBillions } from '../../../formatters/taxFormat';
 import { CreditQuestion } from '../../cash/CreditQuestion';
 import { MissingOrdersNotice, type EstimateProps } from '../estimate/EstimateNotices';
 import { RecordedRevenue } from './RecordedRevenue';
@@ -19,8 +24,16 @@ import { StoredAmountField } from './StoredAmountField';
 import { TypedRevenue } from './TypedRevenue';
 import { useQueuedCommand } from './useQueuedCommand';
 
-function ThresholdBar({ figures }: { figures: YearFigures }): ReactElement {
+/** The distance to the threshold is unknown in these. */
+const STATUSES_WITHOUT_BAR: readonly ThresholdStatus[] = [
+  'noRevenue',
+  'dependsOnCredit',
+  'recordsPass',
+];
+
+function ThresholdBar({ figures }: { figures: YearFigures }): ReactElement | null {
   const { t } = useTranslation();
+  if (STATUSES_WITHOUT_BAR.includes(getThresholdStatus(figures))) return null;
   const threshold = figures.ruleSet.annualExemptRevenue;
   const revenue = figures.revenue.amounts.year;
   const quarter = findThresholdQuarter(figures);
@@ -29,7 +42,7 @@ function ThresholdBar({ figures }: { figures: YearFigures }): ReactElement {
     quarter === null
       ? t(isExceeded ? 'tax.threshold.exceeded' : 'tax.threshold.remaining', {
           amount: formatMoney(Math.abs(threshold - revenue)),
-          threshold: formatMoney(threshold),
+          threshold: formatBillions(threshold),
         })
       : t('tax.threshold.exceededInQuarter', { quarter: getQuarterNumber(quarter) });
   return (
@@ -67,7 +80,7 @@ function ForecastField({ figures }: { figures: YearFigures }): ReactElement | nu
 
 export function RevenueCard(props: EstimateProps): ReactElement {
   const { t } = useTranslation();
-  const execute = useQueuedCommand();
+  const queueCommand = useQueuedCommand();
   const { figures } = props;
   const { year, taxYear } = figures;
   return (
@@ -76,7 +89,7 @@ export function RevenueCard(props: EstimateProps): ReactElement {
         label={t('tax.source')}
         values={REVENUE_SOURCES}
         selectedValue={taxYear.revenueSource}
-        onSelect={(revenueSource) => execute(setTaxChoices, { year, revenueSource })}
+        onSelect={(revenueSource) => queueCommand(setTaxChoices, { year, revenueSource })}
         getLabel={(source) => t(`tax.sources.${source}`)}
       />
       {taxYear.revenueSource === 'orders' ? (

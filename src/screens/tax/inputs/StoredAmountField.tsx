@@ -40,7 +40,7 @@ function AmountEditor({
   error,
   ...labels
 }: StoredAmountFieldProps): ReactElement {
-  const execute = useQueuedCommand();
+  const queueCommand = useQueuedCommand();
   const isScreenFocused = useIsFocused();
   const [edit, setEdit] = useState<Edit | null>(null);
   // Another tab can replace all data, which an unfinished edit must not hide.
@@ -57,7 +57,7 @@ function AmountEditor({
     // Unreadable text must not leave its readable beginning stored.
     const isValid = findFieldError(optionalAmountSchema, text) === undefined;
     setEdit({ text, originalAmount });
-    execute(setTaxAmount, { field, amount: isValid ? typedAmount : originalAmount });
+    queueCommand(setTaxAmount, { field, amount: isValid ? typedAmount : originalAmount });
   }
 
   return (

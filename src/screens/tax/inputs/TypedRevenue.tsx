@@ -15,7 +15,7 @@ import { useQueuedCommand } from './useQueuedCommand';
 /** Offers to drop a typed year that its typed quarters contradict. */
 export function TypedYearConflict({ figures }: { figures: YearFigures }): ReactElement | null {
   const { t } = useTranslation();
-  const execute = useQueuedCommand();
+  const queueCommand = useQueuedCommand();
   const { typed } = figures.revenue;
   if (typed === null || !hasConflictingYear(typed)) return null;
   const field = { year: figures.year, name: 'typedRevenue', period: 'year' } as const;
@@ -23,7 +23,7 @@ export function TypedYearConflict({ figures }: { figures: YearFigures }): ReactE
   function dropTypedYear(): void {
     // A focused field keeps showing its text.
     Keyboard.dismiss();
-    execute(setTaxAmount, { field, amount: undefined });
+    queueCommand(setTaxAmount, { field, amount: undefined });
   }
 
   return (

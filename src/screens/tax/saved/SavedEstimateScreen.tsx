@@ -27,13 +27,13 @@ export function SavedEstimateScreen({
 }: ScreenProps<'SavedEstimate'>): ReactElement {
   const { estimateId } = route.params;
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const { execute } = useCommand();
   const estimate = useLedgerValue((ledger) => findRecord(ledger.taxEstimates, estimateId));
   if (estimate === undefined) return <MissingRecordScreen title={t('tax.saved.missingTitle')} />;
 
   const confirmDeletion = (): void =>
-    confirm({
+    confirmAction({
       title: t('tax.saved.deleteTitle'),
       message: t('tax.saved.deleteMessage', { period: formatPeriod(estimate).toLowerCase() }),
       confirmLabel: t('tax.saved.delete'),
