@@ -18,7 +18,9 @@ import { ServicesContext, useServices } from './hooks/useServices';
 import { i18n } from './locales/i18n';
 import { AppNavigator } from './navigation/AppNavigator';
 import { CrashScreen } from './screens/startup/CrashScreen';
+import type { InitialRoute } from './screens/startup/InitialRoute';
 import { LoadingScreen } from './screens/startup/LoadingScreen';
+import { PreviewScreen } from './screens/startup/PreviewScreen';
 import { RecoveryScreen } from './screens/startup/RecoveryScreen';
 import { TimeoutScreen } from './screens/startup/TimeoutScreen';
 import { useOpenedLedger } from './screens/startup/useOpenedLedger';
@@ -27,11 +29,11 @@ import type { OpenProblem } from './state/openLedger';
 import { FONT_SOURCES } from './theme/fonts';
 import { lightTheme } from './theme/theme';
 
-function RunningApp(): ReactElement {
+function RunningApp({ initialRoute }: { initialRoute: InitialRoute | null }): ReactElement {
   useBackgroundWork();
   return (
     <ErrorBoundary FallbackComponent={CrashScreen}>
-      <AppNavigator />
+      <AppNavigator initialRoute={initialRoute} />
     </ErrorBoundary>
   );
 }
@@ -54,15 +56,17 @@ function ThemedRoot({
 
 function OpenedApp({
   problem,
+  initialRoute,
   onReopen,
 }: {
   problem: OpenProblem | null;
+  initialRoute: InitialRoute | null;
   onReopen: () => void;
 }): ReactElement {
   return (
     <ThemedRoot preference={useSetting('theme')}>
       {problem === null ? (
-        <RunningApp />
+        <RunningApp initialRoute={initialRoute} />
       ) : (
         <SheetProvider>
           <RecoveryScreen problem={problem} onReopen={onReopen} />
@@ -74,13 +78,15 @@ function OpenedApp({
 
 function Startup(): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const { opened, hasTimedOut, reopen } = useOpenedLedger(useServices());
-
+  const { opened, preview, requestedRoute, hasTimedOut, reopen, requestRoute } =
+    useOpenedLedger(useServices());
   // Without its font the app is still usable, in the system font.
-  if (opened !== null && (areFontsLoaded || fontError !== null || hasTimedOut)) {
+  const canDrawText = areFontsLoaded || fontError !== null || hasTimedOut;
+
+  if (opened !== null && canDrawText) {
     return (
       <AppDataContext value={opened.data}>
-        <OpenedApp problem={opened.problem} onReopen={reopen} />
+        <OpenedApp problem={opened.problem} initialRoute={requestedRoute} onReopen={reopen} />
       </AppDataContext>
     );
   }
@@ -88,6 +94,13 @@ function Startup(): ReactElement {
     return (
       <ThemedRoot preference="system">
         <TimeoutScreen onRetry={reopen} />
+      </ThemedRoot>
+    );
+  }
+  if (preview !== null && canDrawText) {
+    return (
+      <ThemedRoot preference={preview.theme}>
+        <PreviewScreen preview={preview} onRequestRoute={requestRoute} />
       </ThemedRoot>
     );
   }

@@ -5,10 +5,13 @@ import { hasRecords } from '../domain/ledger/statistics';
 import { warmCaches } from '../domain/ledger/warmCaches';
 import { runInSlices } from '../state/runInSlices';
 import { scheduleAllCopies } from '../state/scheduleCopies';
+import { savePreview } from '../state/storedPreview';
 import { useAppData, useDeviceValue, useLedgerValue } from './useLedger';
 import { useServices } from './useServices';
 
 const WARM_UP_DELAY_MILLISECONDS = 500;
+/** Lets the change paint first. */
+const PREVIEW_DELAY_MILLISECONDS = 300;
 
 function useAutomaticCopies(): void {
   const data = useAppData();
@@ -46,9 +49,26 @@ function useCacheWarmUp(): void {
   }, [session]);
 }
 
+function useStoredPreview(): void {
+  const data = useAppData();
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    void savePreview(data);
+    const unsubscribe = data.session.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(() => void savePreview(data), PREVIEW_DELAY_MILLISECONDS);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [data]);
+}
+
 /** Starts the work that waits until the first screen is up. */
 export function useBackgroundWork(): void {
   useAutomaticCopies();
   useFirstUseRecord();
   useCacheWarmUp();
+  useStoredPreview();
 }

@@ -4,6 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 
 import { SheetProvider } from '../components/sheets/SheetProvider';
+import type { InitialRoute } from '../screens/startup/InitialRoute';
 import type { Theme } from '../theme/theme';
 import { FONT_FAMILIES } from '../theme/typography';
 import { renderScreenLayout } from './renderScreenLayout';
@@ -43,11 +44,19 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   };
 }
 
-export function AppNavigator(): ReactElement {
+export function AppNavigator({
+  initialRoute,
+}: {
+  initialRoute: InitialRoute | null;
+}): ReactElement {
   const theme = useTheme();
   const navigationTheme = createNavigationTheme(theme);
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      initialState={initialRoute ? { routes: [{ name: 'Tabs' }, initialRoute] } : undefined}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <SheetProvider>
         <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />

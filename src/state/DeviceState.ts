@@ -1,5 +1,6 @@
 import type { SharedBackup } from '../domain/backup/backupReminder';
 import type { Instant } from '../domain/calendar';
+import type { OverviewPreview } from '../domain/debts/overviewPreview';
 import type { PickedDirectory } from '../services/BackupDirectoryService';
 import { padJson, type KeyValueStorage } from '../storage/KeyValueStorage';
 import type { LedgerVersion } from '../storage/LedgerVersion';
@@ -27,11 +28,21 @@ export interface DeviceValues extends Partial<Record<DraftName, unknown>> {
   readonly firstUsedAt?: Instant;
   readonly unconfirmedBackup?: SharedBackup;
   readonly backupDirectory?: BackupDirectory;
+  readonly overviewPreview?: { readonly validityKey: string; readonly preview: OverviewPreview };
 }
 
 type ValueName = keyof DeviceValues;
 
 const KEY_PREFIX = 'device/';
+
+/** Rejects when the value cannot be read or parsed. */
+export async function readDeviceValue<Name extends ValueName>(
+  storage: KeyValueStorage,
+  name: Name,
+): Promise<DeviceValues[Name]> {
+  const text = await storage.getItem(KEY_PREFIX + name);
+  return text === null ? undefined : (JSON.parse(text) as DeviceValues[Name]);
+}
 
 /** Small values that belong to this installation. They are no part of the ledger or of a backup. */
 export class DeviceState extends Observable {
@@ -46,8 +57,11 @@ export class DeviceState extends Observable {
   /** Never rejects: a value that cannot be read is absent, and the ledger opens without it. */
   async load(): Promise<void> {
     for (const key of await retryRead(() => this.listKeys()).catch(() => [])) {
-      const value = await retryRead(() => this.readValue(key)).catch(() => undefined);
-      this.values = { ...this.values, [key.slice(KEY_PREFIX.length)]: value };
+      const name = key.slice(KEY_PREFIX.length) as ValueName;
+      const value = await retryRead(() => readDeviceValue(this.storage, name)).catch(
+        () => undefined,
+      );
+      this.values = { ...this.values, [name]: value };
     }
   }
 
@@ -78,10 +92,6 @@ export class DeviceState extends Observable {
 
   private async listKeys(): Promise<string[]> {
     return (await this.storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-  }
-
-  private async readValue(key: string): Promise<unknown> {
-    return JSON.parse((await this.storage.getItem(key)) ?? '');
   }
 
   private async removeKeys(keys: readonly string[]): Promise<void> {

@@ -11,4 +11,4 @@ export const MOTION_MILLISECONDS = 200;
 export const RADII = { totals: 12, card: 16, summary: 20, sheet: 24, pill: 28 } as const;
 
 /** The rows that fill a phone's screen under a search field. A search paints these first. */
-export const SCREENFUL_ROW_COUNT = 10;
+export const SCREENFUL_ROW_COUNT = 7;

@@ -1,7 +1,10 @@
 import { useEffect, useState } from 'react';
 
+import type { OverviewPreview } from '../../domain/debts/overviewPreview';
 import type { Services } from '../../services/Services';
 import { openLedger, type OpenedLedger } from '../../state/openLedger';
+import { readPreview } from '../../state/storedPreview';
+import type { InitialRoute } from './InitialRoute';
 
 /** Several times what ten years of data take on a slow phone. */
 const TIMEOUT_MILLISECONDS = 15_000;
@@ -9,22 +12,39 @@ const TIMEOUT_MILLISECONDS = 15_000;
 interface Attempt {
   readonly index: number;
   readonly opened: OpenedLedger | null;
+  /** What can be shown until `opened` arrives. */
+  readonly preview: OverviewPreview | null;
+  /** The screen that the owner tapped last in the preview. */
+  readonly requestedRoute: InitialRoute | null;
   /** The attempt goes on after its timeout, and can still open the ledger. */
   readonly hasTimedOut: boolean;
 }
 
-export function useOpenedLedger(services: Services): Attempt & { readonly reopen: () => void } {
-  const [attempt, setAttempt] = useState<Attempt>({ index: 0, opened: null, hasTimedOut: false });
+interface AttemptActions {
+  readonly reopen: () => void;
+  readonly requestRoute: (route: InitialRoute) => void;
+}
+
+function createAttempt(index: number): Attempt {
+  return { index, opened: null, preview: null, requestedRoute: null, hasTimedOut: false };
+}
+
+export function useOpenedLedger(services: Services): Attempt & AttemptActions {
+  const [attempt, setAttempt] = useState(createAttempt(0));
   const { index } = attempt;
 
   useEffect(() => {
     const updateAttempt = (update: Partial<Attempt>): void =>
       setAttempt((current) => (current.index === index ? { ...current, ...update } : current));
     const timer = setTimeout(() => updateAttempt({ hasTimedOut: true }), TIMEOUT_MILLISECONDS);
+    void readPreview(services).then((preview) => preview && updateAttempt({ preview }));
     void openLedger(services).then((opened) => updateAttempt({ opened }));
     return () => clearTimeout(timer);
   }, [services, index]);
 
-  const reopen = (): void => setAttempt({ index: index + 1, opened: null, hasTimedOut: false });
-  return { ...attempt, reopen };
+  return {
+    ...attempt,
+    reopen: () => setAttempt(createAttempt(index + 1)),
+    requestRoute: (requestedRoute) => setAttempt((current) => ({ ...current, requestedRoute })),
+  };
 }

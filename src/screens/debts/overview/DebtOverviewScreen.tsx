@@ -12,6 +12,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { listCustomers, type CustomerSortKey } from '../../../domain/debts/customerList';
 import { getDebtOverview } from '../../../domain/debts/overview';
+import { calculateOverviewFigures } from '../../../domain/debts/overviewPreview';
 import type { CustomerSummary } from '../../../domain/debts/types';
 import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
@@ -43,6 +44,7 @@ export function DebtOverviewScreen(): ReactElement {
   const [isSearchFocused, setIsSearchFocused] = useState(false);
 
   const overview = getDebtOverview(ledger);
+  const figures = calculateOverviewFigures(ledger, today);
   // A new search, filter or order paints its first screenful ahead of the other rows.
   const listKey = `${filter} ${sortKey} ${query}`;
   const rowLimit = useDeferredValue(listKey) === listKey ? Infinity : SCREENFUL_ROW_COUNT;
@@ -85,7 +87,11 @@ export function DebtOverviewScreen(): ReactElement {
       {/* While searching, the results need the room that the keyboard leaves. */}
       {isSearching ? null : (
         <>
-          <OverviewCard ledger={ledger} today={today} showsToday={hasFullHeader} />
+          <OverviewCard
+            figures={figures}
+            showsToday={hasFullHeader}
+            onOpenDay={(dayFilter) => navigation.navigate('DayEntries', { filter: dayFilter })}
+          />
           {hasFullHeader && !isSearchFocused ? <QuickActions actions={actions} /> : null}
           {isCramped ? null : backupBanner}
         </>

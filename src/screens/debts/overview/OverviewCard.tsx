@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,25 +7,24 @@ import { Icon } from '../../../components/Icon';
 import { Row, WrapRow } from '../../../components/layout';
 import { SummaryCard } from '../../../components/SummaryCard';
 import { Touchable } from '../../../components/Touchable';
-import { getDayRange, type Day } from '../../../domain/calendar';
-import { getDebtOverview } from '../../../domain/debts/overview';
-import { calculateDebtFlow } from '../../../domain/debts/reports/debtFlow';
-import type { Ledger } from '../../../domain/ledger/types';
+import type { OverviewFigures } from '../../../domain/debts/overviewPreview';
 import { formatInteger, formatMoney } from '../../../domain/money';
 import { TOUCH_TARGET_SIZE } from '../../../theme/metrics';
+
+type DayFilter = 'debt' | 'payment';
 
 interface TodayFigureProps {
   readonly label: string;
   readonly amount: number;
-  readonly filter: 'debt' | 'payment';
+  readonly filter: DayFilter;
+  readonly onOpenDay: (filter: DayFilter) => void;
 }
 
-function TodayFigure({ label, amount, filter }: TodayFigureProps): ReactElement {
-  const navigation = useNavigation();
+function TodayFigure({ label, amount, filter, onOpenDay }: TodayFigureProps): ReactElement {
   return (
     <Touchable
       aria-label={`${label}: ${formatMoney(amount)}`}
-      onPress={() => navigation.navigate('DayEntries', { filter })}
+      onPress={() => onOpenDay(filter)}
       style={{
         flexGrow: 1,
         minHeight: TOUCH_TARGET_SIZE,
@@ -45,30 +43,35 @@ function TodayFigure({ label, amount, filter }: TodayFigureProps): ReactElement 
 }
 
 interface OverviewCardProps {
-  readonly ledger: Ledger;
-  readonly today: Day;
+  readonly figures: OverviewFigures;
   readonly showsToday: boolean;
+  readonly onOpenDay: (filter: DayFilter) => void;
 }
 
-export function OverviewCard({ ledger, today, showsToday }: OverviewCardProps): ReactElement {
+export function OverviewCard({ figures, showsToday, onOpenDay }: OverviewCardProps): ReactElement {
   const { t } = useTranslation();
-  const { totalOutstanding, debtorSummaries } = getDebtOverview(ledger);
-  const { newDebt, collected } = calculateDebtFlow(ledger, getDayRange(today));
+  const { totalOutstanding, debtorCount, newDebt, collected } = figures;
   return (
     <SummaryCard
       title={t('debts.overview.total')}
       amount={totalOutstanding}
       pillText={t('debts.overview.debtorCount', {
-        customerCount: formatInteger(debtorSummaries.length),
+        customerCount: formatInteger(debtorCount),
       })}
     >
       {showsToday ? (
         <WrapRow>
-          <TodayFigure label={t('debts.overview.debtToday')} amount={newDebt} filter="debt" />
+          <TodayFigure
+            label={t('debts.overview.debtToday')}
+            amount={newDebt}
+            filter="debt"
+            onOpenDay={onOpenDay}
+          />
           <TodayFigure
             label={t('debts.overview.collectedToday')}
             amount={collected}
             filter="payment"
+            onOpenDay={onOpenDay}
           />
         </WrapRow>
       ) : null}
