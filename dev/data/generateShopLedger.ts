@@ -21,6 +21,7 @@ import { Random } from './random';
 const COURIER = 'GHN';
 /** The courier still holds the COD amounts of this many last days. */
 const HELD_DAY_COUNT = 14;
+const SUPPLIER_COUNT = 12;
 
 function generateCashEntries(random: Random, day: Day): LedgerChange[] {
   const createFields = (): Pick<CashEntry, 'id' | 'amount' | 'note' | 'day' | 'createdAt'> => ({
@@ -38,6 +39,33 @@ function generateCashEntries(random: Random, day: Day): LedgerChange[] {
       category: 'goods',
       hasVoucher: true,
     }),
+  ];
+}
+
+/** One purchase on credit and one payment each day. */
+function generateSuppliers(random: Random, days: readonly Day[], now: Instant): LedgerChange[] {
+  const suppliers = Array.from({ length: SUPPLIER_COUNT }, (_, index) => ({
+    id: random.createId(),
+    name: `Đại lý số ${index + 1}`,
+    phone: null,
+    note: '',
+    createdAt: now,
+    updatedAt: now,
+  }));
+  const generateEntry = (day: Day, type: 'debt' | 'payment'): LedgerChange =>
+    putRecord('supplierEntries', {
+      id: random.createId(),
+      supplierId: random.pickItem(suppliers).id,
+      type,
+      amount: (random.nextInteger(100) + (type === 'debt' ? 22 : 20)) * 10_000,
+      note: '',
+      occurredAt: getStartOfDay(day),
+      createdAt: getStartOfDay(day),
+      ...(type === 'debt' && { hasVoucher: true }),
+    });
+  return [
+    ...suppliers.map((supplier) => putRecord('suppliers', supplier)),
+    ...days.flatMap((day) => [generateEntry(day, 'debt'), generateEntry(day, 'payment')]),
   ];
 }
 
@@ -84,7 +112,7 @@ function generateReceipt(random: Random, orders: readonly Order[], day: Day): Le
   ];
 }
 
-/** Returns `generateLedger`'s records with a cash book, platform payouts and a courier's payments. */
+/** Returns `generateLedger`'s records with a cash book, suppliers, payouts and COD receipts. */
 export function generateShopLedger(size: LedgerSize, seed: number, now: Instant): Ledger {
   const ledger = generateLedger(size, seed, now);
   const random = new Random(seed + 1);
@@ -108,6 +136,7 @@ export function generateShopLedger(size: LedgerSize, seed: number, now: Instant)
   return applyChanges(ledger, [
     ...updateSettings(ledger, { areCreditSalesInCounterTotals: false, lastCourier: COURIER }),
     ...days.flatMap((day) => generateCashEntries(random, day)),
+    ...generateSuppliers(random, days, now),
     ...orders
       .filter(isPlatformOrder)
       .flatMap((order) => generatePayout(random, order, order.channel as MarketplaceChannel)),
