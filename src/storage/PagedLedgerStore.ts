@@ -94,8 +94,14 @@ export class PagedLedgerStore implements LedgerStore {
   async replaceAll(ledger: Ledger, version: LedgerVersion): Promise<void> {
     if (this.isNewerFormat) throw new NewerFormatError('replaceAll would overwrite a newer format');
     const position = await this.writePages(await this.prepareNextHead(), { ledger, version });
-    // This write is the commit point.
-    await this.setItem(HEAD_KEY, serializeHead(position.head));
+    try {
+      // This write is the commit point.
+      await this.setItem(HEAD_KEY, serializeHead(position.head));
+    } catch (error) {
+      // A rejected write can have reached the disk, while the owner is told that nothing changed.
+      if (this.position) await this.ensureDurableHead(this.position.head).catch(() => undefined);
+      throw error;
+    }
     this.position = position;
     this.isHeadDurable = true;
     // Stale pages are never read, and a later compaction removes them.

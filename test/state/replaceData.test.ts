@@ -169,6 +169,20 @@ describe('delete-all', () => {
     expect((await phone.loadLocalLedgers()).map(listCustomerIds)).toContainEqual(['secret']);
   });
 
+  test('that is rejected after its write reached the disk leaves the ledger', async () => {
+    const phone = await startUsedPhone();
+    const setItem = phone.backend.setItem.bind(phone.backend);
+    phone.backend.setItem = async (key, value) => {
+      await setItem(key, value);
+      if (value.includes('"generation":2')) throw new Error('SQLITE_IOERR');
+    };
+    await expect(phone.deleteAll()).rejects.toThrow('SQLITE_IOERR');
+
+    await phone.start();
+
+    expect(phone.getCustomerIds()).toEqual(['secret']);
+  });
+
   test('erases no copy when the ledger cannot be emptied', async () => {
     const phone = await startUsedPhone();
     const diskBefore = readDisk(phone);
