@@ -109,7 +109,11 @@ test.each([
 test.each([
   ['Tệp này do bản Sổ Tiệm mới hơn tạo.', (file) => (file.formatVersion = 3)],
   ['Tệp thiếu phiên bản hoặc ngày sao lưu.', (file) => delete file.exportedAt],
-  ['Phần cài đặt trong tệp bị thiếu hoặc sai.', (file) => (file.settings.theme = 'blue')],
+  ['Phần cài đặt trong tệp bị thiếu hoặc sai.', (file) => delete file.settings],
+  [
+    'Phần cài đặt trong tệp không hợp lệ. Thiếu hoặc sai mục “Giao diện”.',
+    (file) => (file.settings.theme = 'blue'),
+  ],
   ['Tệp thiếu phần “Đơn hàng”.', (file) => delete file.orders],
   ['Khách thứ 2 không hợp lệ. Nội dung bị hỏng.', (file) => (file.customers[1] = null)],
   [

@@ -24,7 +24,7 @@ test.each([
   ['a field', saveSale, LONG_SALE, 'Ghi chú'],
   ['an order item', putOrder, { items: [BLANK_ITEM] }, 'Tên sản phẩm'],
   ['a rule over several fields', putOrder, { prepaid: 9_000_000_000 }, 'trả trước'],
-  ['a setting', updateSettings, { shopName: 'x'.repeat(81) }, 'cài đặt'],
+  ['a setting', updateSettings, { shopName: 'x'.repeat(81) }, 'Tên cửa hàng'],
 ])(
   'a commit that would spoil the backup through %s names it',
   async (_name, command, input, text) => {

@@ -1,4 +1,5 @@
 import type { CollectionName, RecordOf } from '../ledger/collections';
+import type { Settings } from '../ledger/settings';
 import type { Message } from '../Message';
 import { formatInteger } from '../money';
 import type { OrderItem, StatusChange } from '../orders/types';
@@ -13,6 +14,13 @@ export type FieldName =
 
 export function createFieldFault(field: FieldName): Message {
   return { key: 'backup.recordFaults.field', values: { field: { key: `fields.${field}` } } };
+}
+
+export function createSettingFault(name: keyof Settings): Message {
+  return {
+    key: 'backup.recordFaults.field',
+    values: { field: { key: `backup.settingNames.${name}` } },
+  };
 }
 
 export function createParentFault(parentName: CollectionName): Message {

@@ -2,12 +2,13 @@ import type { LedgerRecord } from '../ledger/CollectionDefinition';
 import { getDefinition, type CollectionName } from '../ledger/collections';
 import { findInvalidField } from '../ledger/fieldRules';
 import { getGroup } from '../ledger/records';
+import type { Settings } from '../ledger/settings';
 import { SETTINGS_FIELDS } from '../ledger/settingsFields';
 import type { Ledger, LedgerChange } from '../ledger/types';
 import type { Message } from '../Message';
 import { UserFacingError } from '../UserFacingError';
 import { BACKUP_LISTS } from './backupLists';
-import { createFieldFault, type FieldName } from './InvalidRecordError';
+import { createFieldFault, createSettingFault, type FieldName } from './InvalidRecordError';
 
 function findRecordFault(
   name: CollectionName,
@@ -31,7 +32,7 @@ function findFault(
 ): Message | undefined {
   if (collection === 'settings') {
     const field = findInvalidField(SETTINGS_FIELDS, ledger.settings);
-    return field === undefined ? undefined : { key: 'backup.invalidSetting' };
+    return field === undefined ? undefined : createSettingFault(field as keyof Settings);
   }
   const record = getGroup<LedgerRecord>(ledger[collection], groupKey).get(id);
   return record && findRecordFault(collection, record, ledger);

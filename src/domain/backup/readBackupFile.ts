@@ -8,6 +8,7 @@ import { UserFacingError } from '../UserFacingError';
 import { BACKUP_LISTS, type ListName } from './backupLists';
 import { BACKUP_APP_ID, BACKUP_FORMAT_VERSION, type ListTotals } from './format';
 import { VERSION_1_LIST_NAMES } from './formatVersion1';
+import { createSettingFault } from './InvalidRecordError';
 import { ListReader } from './ListReader';
 import { RecordReader, toCanonicalInstant, type UnknownRecord } from './RecordReader';
 import { streamJson } from './streamJson';
@@ -65,15 +66,18 @@ export function* readBackupFile(source: ByteSource): SlicedTask<BackupFile> {
   const isVersion1 = root.formatVersion === 1;
 
   const settingsReader = new RecordReader(SETTINGS_FIELDS);
-  const areSettingsValid = settingsReader.findInvalidPath(root.settings) === null;
-  const settings = areSettingsValid
-    ? settingsReader.readRecord(root.settings as UnknownRecord)
-    : null;
+  const invalidSettingPath = settingsReader.findInvalidPath(root.settings);
+  const settings =
+    invalidSettingPath === null ? settingsReader.readRecord(root.settings as UnknownRecord) : null;
   const hasUnknownName =
     Object.keys(root).some((name) => !readers.has(name) && !HEADER_NAMES.includes(name)) ||
     settingsReader.hasSeenUnknownField ||
     [...readers.values()].some(({ recordReader }) => recordReader.hasSeenUnknownField);
   if (hasUnknownName && !isVersion1) throw createNewerFormatError();
+  if (invalidSettingPath) {
+    const fault = createSettingFault(invalidSettingPath as keyof Settings);
+    throw new UserFacingError('backup.faults.setting', { fault });
+  }
   if (settings === null) throw new UserFacingError('backup.faults.settings');
 
   for (const reader of readers.values()) {
