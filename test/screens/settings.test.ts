@@ -153,6 +153,16 @@ test('the restore confirmation shows a bank account that would change', async ()
   await expectText(/0011012345678 · LE THI BA/);
 });
 
+test('the restore confirmation on an empty phone announces no change', async () => {
+  const { setPickedFile } = await renderApp();
+  setPickedFile(BACKUP_V1_TEXT);
+
+  await press('Đã có bản sao lưu?');
+
+  await expectText('Tạp hoá Cô Ba');
+  expect(screen.queryByText(/sẽ đổi/)).toBeNull();
+});
+
 test('the restore confirmation shows a shop name that would change', async () => {
   await pickBackup(BACKUP_V1_TEXT);
 

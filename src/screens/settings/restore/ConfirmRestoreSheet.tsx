@@ -28,6 +28,7 @@ export function ConfirmRestoreSheet({
   const data = useAppData();
   // The comparison must not change while the sheet waits for the snapshot of the restored data.
   const [currentLedger] = useState(useLedger());
+  const isCurrentBlank = isBlankLedger(currentLedger);
   const close = useCloseSheet();
   const showToast = useShowToast();
   const { run, isRunning } = useAction('common.errors.writeFailed');
@@ -52,11 +53,13 @@ export function ConfirmRestoreSheet({
       }
     >
       <CandidateRow candidate={candidate} />
-      <SettingsChanges current={currentLedger.settings} restored={candidate.ledger.settings} />
+      <SettingsChanges
+        current={currentLedger.settings}
+        restored={candidate.ledger.settings}
+        isCurrentBlank={isCurrentBlank}
+      />
       <CountComparison current={currentLedger} backup={candidate.ledger} />
-      {isBlankLedger(currentLedger) ? null : (
-        <Notice tone="warning" message={t('settings.restore.warning')} />
-      )}
+      {isCurrentBlank ? null : <Notice tone="warning" message={t('settings.restore.warning')} />}
     </Sheet>
   );
 }

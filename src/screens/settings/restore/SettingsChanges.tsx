@@ -14,9 +14,12 @@ function formatAccount({ bankAccount }: Settings): string {
 export function SettingsChanges({
   current,
   restored,
+  isCurrentBlank,
 }: {
   current: Settings;
   restored: Settings;
+  /** On a new or recovered phone nothing changes, so the rows only name the values. */
+  isCurrentBlank: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
   const isNameChanged = current.shopName !== restored.shopName;
@@ -32,11 +35,11 @@ export function SettingsChanges({
   }
 
   return (
-    <Card highlight={isAccountChanged ? 'warning' : undefined}>
+    <Card highlight={isAccountChanged && !isCurrentBlank ? 'warning' : undefined}>
       {isNameChanged ? (
         <MenuRow
           icon="storefront-outline"
-          title={t('settings.restore.nameChanges')}
+          title={t(isCurrentBlank ? 'settings.shopName.title' : 'settings.restore.nameChanges')}
           subtitle={formatChange(current.shopName, restored.shopName)}
         />
       ) : null}
@@ -44,7 +47,7 @@ export function SettingsChanges({
         <MenuRow
           icon="bank-outline"
           tone="warning"
-          title={t('settings.restore.accountChanges')}
+          title={t(isCurrentBlank ? 'collection.bank.title' : 'settings.restore.accountChanges')}
           subtitle={formatChange(formatAccount(current), formatAccount(restored))}
         />
       ) : null}
