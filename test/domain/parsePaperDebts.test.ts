@@ -75,6 +75,7 @@ test.each([
   ['Lan Anh 2 500 000', 'Lan Anh', 2_500_000],
   ['Mai 250n', 'Mai', 250_000],
   ['Chị Mai mượn 500k', 'Chị Mai', 500_000],
+  ['Cô Ba 350 gạo', 'Cô Ba', 350],
   ['Trang 50', 'Trang', 50],
   ['Thắng 50', 'Thắng', 50],
   ['Thắng 10', 'Thắng', 10],
@@ -108,14 +109,15 @@ const FLAGGED_LINES = {
     250k chị Mai trả; mai da nhan 50k; Mai âm 50k; Trả Mai 250k; tra mai 250k; mai nhan 50k roi;
     Mai góp 100k; chi mai dong 200k; Mai nhan 200k; Mai ko còn nợ 250k; Mai T.toán 250k; Mai lãi 20k;
     Chị Kim thu 250k; Chị Mai giả 100k; Chị Mai bắn 100k; Mai tm 100k; mai thu lai 50k; Nợ anh Tú 100k;
-    Thiếu lại anh Tú 20k`,
+    Thiếu lại anh Tú 20k; Vay anh Tú 5tr; Tui nợ cô Ba 20k; Còn thiếu cô Ba 20k; Cô Ba cho mượn 500k;
+    Mua của cô Ba 200k; Cô Ba c/k 50k; Cô Ba gữi 50k; Cô Ba tính tiền 50k`,
   extraNumber: `Mai 250k 100k; Mai 12/10 50k; Mai 1tr 2 bao gạo; Mai 2 thùng bia 250k; Mai 2x350k;
     Mai 2 trăm 50 nghìn; Mai hai trăm 50; Mai triệu 2; Mai 2 trăm; Mai 3 củ; Mai 250 rưỡi;
     mai 1 trieu hai; Mai 1 triệu 50; Huy sn 1990; Mai 900000001 250k; Sen 120 150 200; Sen 120 500;
     Phong 120 50; Mai khoảng 250k; Mai tháng 10; mai thang 10; Mai 0900000001 0900000002 250k;
     Lan 09000001 12,500; Lan 090000001 1 triệu 2; Mai 5kg; Mai 200-300k; Chị Mai hai 50k;
     Chi Mai tram 50; Thứ 2; Thang 10; Trang 2; Mùng 5; Anh Tú bia 333; Mai 250k mỗi người;
-    Lan và Hoa mỗi người 50k`,
+    Lan và Hoa mỗi người 50k; Cô Ba 10 trứng; Cô Ba nợ 2 phở`,
   sign: 'Mai -50k; Mai: - 50k; Mai −50k; Mai +50k; -250k Mai; Mai 250-; Mai (250.000); Mai 0900000001 -50k',
   unclearAmount:
     'Mai 12,5; Mai 1.25.000; Mai 090000001; Mai 912.345.678; Sen 120,150,200; Mai 2026; Mai 1tr50',

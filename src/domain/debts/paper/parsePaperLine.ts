@@ -16,6 +16,8 @@ import { isAboutPayment, isNamePosition, isNumberWord } from './wordRules';
 
 const BIRTH_RANK = /^(?:[2-9]|10)$/;
 const HOUSE_NUMBER = /^[a-z]?\d{1,4}[a-c]?$/;
+/** Before goods, as in "5 trứng", such a number counts them. */
+const QUANTITY = /^\d\d?$/;
 const YEAR = /^20[1-3]\d$/;
 /** No name, phone and amount are longer together. */
 const MAX_ROW_LENGTH = 160;
@@ -104,9 +106,14 @@ function findTokenFault(text: string, tokens: readonly Token[], index: number): 
   if (kind === 'sign') return 'sign';
   if (kind === 'symbol') return /\d/.test(tokenText) ? 'extraNumber' : 'unknownText';
   if (isAboutPayment(text, tokens, index)) return 'payment';
+  const previousToken = tokens[index - 1];
   const continuesNumber =
-    tokens[index - 1]?.kind === 'number' && (isDigitWord(tokenText) || isMagnitudeWord(tokenText));
-  return continuesNumber || isNumberWord(text, tokens, index) ? 'extraNumber' : null;
+    previousToken?.kind === 'number' && (isDigitWord(tokenText) || isMagnitudeWord(tokenText));
+  const followsQuantity =
+    isGoodsWord(tokenText) && previousToken?.kind === 'number' && QUANTITY.test(previousToken.text);
+  return continuesNumber || followsQuantity || isNumberWord(text, tokens, index)
+    ? 'extraNumber'
+    : null;
 }
 
 /**

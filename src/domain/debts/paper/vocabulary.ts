@@ -41,12 +41,14 @@ export const isPaymentPhrase = createVocabulary(
   đã đóng, đã giao, đã nộp, trả lại, trả góp, trả dư, hoàn tiền, hoàn lại, tạm ứng, không nợ,
   ko nợ, k nợ, không còn, mình nợ, tôi nợ, tiệm nợ, shop nợ, mình thiếu, momo, góp, bank,
   ckhoan, đãtrả, t toán, quyết toán, thanh lý, lấy lại, sạch nợ, dứt nợ, ko còn, k còn, tm, cash,
-  qr, vcb, true, nợ mối, thiếu lại, để lại, lấy rồi`,
+  qr, vcb, true, nợ mối, thiếu lại, để lại, lấy rồi, gữi, gừi, gỡi, trar, ttoan, t t, c k,
+  c khoản, chkhoan, zalopay, tính tiền, khuyến mãi, chiết khấu, đem qua, mang qua, cho mượn, cho vay,
+  mua của, lấy của`,
 );
 
 /** Payment words whose spelling without accents is a common name, such as "Nhan" or "Hoan". */
 export const isAccentedPaymentWord = createExactVocabulary(
-  'trả, đưa, đã, nhận, chuyển, đóng, nộp, hoàn, thối, trừ, giảm, ứng, huỷ, hủy, đủ, âm, trã, miễn, tặng, bù, cấn, lãi, giả, bắn, đặt, quét, khỏi',
+  'trả, đưa, đã, nhận, chuyển, đóng, nộp, hoàn, thối, trừ, giảm, ứng, huỷ, hủy, đủ, âm, trã, miễn, tặng, bù, cấn, lãi, giả, bắn, đặt, quét, khỏi, đổi',
 );
 
 /** Payment words that are names too. Their position in the line decides. */
@@ -56,6 +58,9 @@ export const isAmbiguousPaymentWord = createVocabulary(
 
 /** The ambiguous payment words that are common anywhere in a name. */
 export const isCommonNameWord = createExactVocabulary('thu, dong, hoan, nhan');
+
+/** Before "anh" or "cô", one of these says that somebody owes that person. */
+export const isOwingVerb = createVocabulary('nợ, thiếu, vay, mượn');
 
 /** After an ambiguous payment word, one of these makes it a verb: "thu tiền", "tra no". */
 export const isPaymentObject = createVocabulary('tiền, nợ, thêm, của, được, cho, lại, về, hụi');

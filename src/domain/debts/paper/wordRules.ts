@@ -10,6 +10,7 @@ import {
   isMiddleName,
   isNamePrefix,
   isNumberModifier,
+  isOwingVerb,
   isPaymentObject,
   isPaymentPhrase,
 } from './vocabulary';
@@ -60,8 +61,9 @@ export function isAboutPayment(line: string, tokens: readonly Token[], index: nu
   const word = getWord(tokens, index);
   const nextWord = getWord(tokens, index + 1);
   if (isPaymentPhrase(word) || isPaymentPhrase(`${word} ${nextWord}`)) return true;
-  // "Nợ anh Tú" is what the shop owes him.
-  if (index === 0 && /^(?:n[ợo]|thiếu)$/.test(word) && isHonorific(nextWord)) return true;
+  // "Nợ anh Tú" is what the shop owes him, and "Công nợ anh Tú" what he owes.
+  if (isOwingVerb(word) && isHonorific(nextWord))
+    return !/^c[ôo]ng$/.test(getWord(tokens, index - 1));
   // "Hoàn" is the one such word that is a name with the same accent.
   if (isAccentedPaymentWord(word)) return !/^hoàn$/.test(word) || !isNamePosition(tokens, index);
   if (!isAmbiguousPaymentWord(word)) return false;
