@@ -221,6 +221,20 @@ describe('back-dating', () => {
 
     expect(listBalances(ledger)).toEqual([300_000, 200_000]);
   });
+
+  test('a payment before two opening balances can move both', () => {
+    const account = createAccount([
+      ['opening', 50_000],
+      ['opening', 50_000],
+    ]);
+
+    const ledger = runAdd(account, 'payment', 80_000, {
+      day: '2026-12-20',
+      shouldMoveOpening: true,
+    });
+
+    expect(listBalances(ledger)).toEqual([50_000, 100_000, 20_000]);
+  });
 });
 
 describe('a debt linked to an order', () => {

@@ -71,24 +71,24 @@ export function reviseOpening<Owner extends object>(
   return [revisedOpening, ...otherEntries];
 }
 
-/** Returns the opening balance when a payment on `day` would come before it. */
-export function findLaterOpening<Entry extends AccountEntry>(
+/** Returns the opening balances that a payment on `day` would come before. */
+export function listLaterOpenings<Entry extends AccountEntry>(
   entries: readonly Entry[],
   day: Day,
-): Entry | undefined {
-  const opening = entries.find(({ type }) => type === 'opening');
-  return opening && getDay(opening.occurredAt) > day ? opening : undefined;
+): Entry[] {
+  return entries.filter(({ type, occurredAt }) => type === 'opening' && getDay(occurredAt) > day);
 }
 
-/** Moves a later opening balance to the start of `day`. `entries` is oldest first. */
+/** Moves each later opening balance to the start of `day`. `entries` is oldest first. */
 export function moveOpeningBack<Entry extends AccountEntry>(
   entries: readonly Entry[],
   day: Day,
   now: Instant,
 ): readonly Entry[] {
-  const opening = findLaterOpening(entries, day);
-  if (opening === undefined) return entries;
-  const otherEntries = entries.filter((entry) => entry !== opening);
-  const movedOpening = editEntry(opening, { ...opening, day }, otherEntries, now);
-  return [movedOpening, ...otherEntries].sort(compareEntries);
+  const openings = listLaterOpenings(entries, day);
+  const otherEntries = entries.filter((entry) => !openings.includes(entry));
+  const movedOpenings = openings.map((opening) =>
+    editEntry(opening, { ...opening, day }, otherEntries, now),
+  );
+  return [...movedOpenings, ...otherEntries].sort(compareEntries);
 }

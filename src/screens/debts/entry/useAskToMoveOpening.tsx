@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { formatDate, getDay, type Day } from '../../../domain/calendar';
-import { findLaterOpening } from '../../../domain/debts/entryFields';
+import { listLaterOpenings } from '../../../domain/debts/entryFields';
 import { getEntryType, type AccountEntry, type EntryKind } from '../../../domain/debts/types';
 
 type AskToMoveOpening = (day: Day | null, onAnswer: (shouldMoveOpening: boolean) => void) => void;
@@ -20,7 +20,7 @@ export function useAskToMoveOpening(
   return (day, onAnswer) => {
     const isDayKept = day === null || (entry !== undefined && day === getDay(entry.occurredAt));
     if (isDayKept || getEntryType(kind) !== 'payment') return onAnswer(false);
-    const opening = findLaterOpening(entries, day);
+    const [opening] = listLaterOpenings(entries, day);
     if (opening === undefined) return onAnswer(false);
     const dates = { date: formatDate(day), openingDate: formatDate(getDay(opening.occurredAt)) };
     return openSheet(
