@@ -1,12 +1,18 @@
-import { countDaysBetween, formatDate, type Day } from '../domain/calendar';
+import { countDaysBetween, formatDate, getDay, getTimeOfDay, type Day } from '../domain/calendar';
 import { getSignedAmount } from '../domain/debts/balance';
-import type { DebtEntry } from '../domain/debts/types';
+import type { AccountEntry, DebtEntry } from '../domain/debts/types';
 import { formatInteger, formatMoney } from '../domain/money';
 import { translate } from '../locales/i18n';
 
 export function formatSignedAmount(entry: Pick<DebtEntry, 'type' | 'amount'>): string {
   const signedAmount = getSignedAmount(entry);
   return (signedAmount > 0 ? '+' : '') + formatMoney(signedAmount);
+}
+
+/** The owner picks no time for a back-dated entry, so none is shown. */
+export function formatEntryTime({ occurredAt, createdAt }: AccountEntry): string {
+  const isBackDated = getDay(occurredAt) < getDay(createdAt);
+  return isBackDated ? translate('debts.detail.backDated') : getTimeOfDay(occurredAt);
 }
 
 export function formatBalance(balance: number): string {

@@ -51,20 +51,30 @@ test('the reminder card is light in the dark theme', async () => {
   expect(screen.getByText('LE THI BA')).toHaveStyle({ color: '#1F2937' });
 });
 
-test('without an account, the QR button leads to the form, a test code and then the code', async () => {
-  await openDebtor();
-  await press('Mã QR', 'Ngân hàng: Chọn ngân hàng');
-  await fill({ 'Tìm ngân hàng': 'sacom' });
-  await press(/^Sacombank/);
-  await fill({ 'Số tài khoản': '0011 0123 45678', 'Tên chủ tài khoản': 'Lê Thị Ba' });
+describe('an account that is added from the QR button', () => {
+  beforeEach(async () => {
+    await openDebtor();
+    await press('Mã QR', 'Ngân hàng: Chọn ngân hàng');
+    await fill({ 'Tìm ngân hàng': 'sacom' });
+    await press(/^Sacombank/);
+    await fill({ 'Số tài khoản': '0011 0123 45678', 'Tên chủ tài khoản': 'Lê Thị Ba' });
+    await press('Lưu tài khoản');
+  });
 
-  await press('Lưu tài khoản');
-  await expectText('Quét thử trước khi dùng');
-  await press('Xong');
+  test('first shows a test code', () => expectText('Quét thử trước khi dùng'));
 
-  await expectLabelledAmount('Mã QR chuyển khoản 500.000 ₫');
-  await expectText('Sacombank · 0011012345678');
-  await expectText('LE THI BA');
+  test('then shows the code of the balance', async () => {
+    await press('Xong');
+
+    await expectLabelledAmount('Mã QR chuyển khoản 500.000 ₫');
+  });
+
+  test('is printed under the code as a bank app shows it', async () => {
+    await press('Xong');
+
+    await expectText('Sacombank · 0011012345678');
+    await expectText('LE THI BA');
+  });
 });
 
 test('an account without a bank is refused in Vietnamese', async () => {

@@ -57,12 +57,17 @@ test.each([
   await expectText(message);
 });
 
-test('a contact with several numbers fills the first and offers the others', async () => {
+test('a contact with several numbers fills the first', async () => {
   await renderApp();
 
   await press('Thêm khách', 'Chọn từ danh bạ');
   expect(screen.getByLabelText('Số điện thoại')).toHaveDisplayValue('0900 000 011');
-  await press('0900 000 012');
+});
+
+test('another number of the contact can be picked', async () => {
+  await renderApp();
+
+  await press('Thêm khách', 'Chọn từ danh bạ', '0900 000 012');
 
   expect(screen.getByLabelText('Số điện thoại')).toHaveDisplayValue('0900 000 012');
 });
@@ -136,8 +141,16 @@ test('leaving the form with unsaved input asks first', async () => {
   await fill({ 'Tên khách': 'Lan' });
 
   await press('Quay lại');
+
   await expectText('Bỏ phần đang nhập?');
-  await press('Bỏ, không lưu');
+});
+
+test('discarding the form adds no customer', async () => {
+  await renderApp();
+  await press('Thêm khách');
+  await fill({ 'Tên khách': 'Lan' });
+
+  await press('Quay lại', 'Bỏ, không lưu');
 
   await expectText('Chưa có khách nợ');
 });
@@ -152,12 +165,18 @@ test('an edit returns to the detail with the new name', async () => {
   expect(screen.getByRole('heading', { name: 'Chị Mai' })).toBeOnTheScreen();
 });
 
-test('deleting a customer returns to the overview, and undo brings the debt back', async () => {
+test('deleting a customer returns to the overview', async () => {
   await openDebtor();
 
   await press('Tuỳ chọn khác', 'Xoá khách', 'Xoá khách');
+
   await expectLabelledAmount('Tổng tiền khách nợ: 0 ₫');
-  await press('Hoàn tác');
+});
+
+test('undo brings back the debt of a deleted customer', async () => {
+  await openDebtor();
+
+  await press('Tuỳ chọn khác', 'Xoá khách', 'Xoá khách', 'Hoàn tác');
 
   await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
 });

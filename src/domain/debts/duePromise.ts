@@ -76,6 +76,7 @@ export function updatePromise<Account extends DuePromise>(
   previousEntries: Entries,
   entries: Entries,
 ): Account {
-  const update = account.dueDay === undefined ? reopenPromise : settlePromise;
-  return update(account, previousEntries, entries);
+  return account.dueDay === undefined
+    ? reopenPromise(account, previousEntries, entries)
+    : settlePromise(account, previousEntries, entries);
 }

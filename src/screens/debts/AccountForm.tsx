@@ -2,14 +2,11 @@ import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EDIT_OPTIONS, FormField } from '../../components/fields/FormField';
 import { Notice } from '../../components/Notice';
 import { FormLayout } from '../../components/screen/FormLayout';
 import { BackHeader } from '../../components/screen/ScreenHeader';
-import { OptionSheet } from '../../components/sheets/OptionSheet';
-import { useOpenSheet } from '../../components/sheets/SheetProvider';
 import type { CustomerInput } from '../../domain/debts/customerCommands';
 import {
   isSuspiciouslySmall,
@@ -17,11 +14,12 @@ import {
   type CustomerFormValues,
 } from '../../domain/debts/customerForm';
 import type { Account, AccountEntry } from '../../domain/debts/types';
-import { formatInteger, formatMoney } from '../../domain/money';
+import { formatInteger } from '../../domain/money';
 import { formatPhone } from '../../domain/phone';
 import { ContactPicker } from '../shared/ContactPicker';
 import { DateField } from '../shared/DateField';
 import type { AccountWording } from './accountWording';
+import { useAskAboutThousands } from './useAskAboutThousands';
 
 interface AccountFormProps {
   readonly wording: AccountWording;
@@ -45,41 +43,19 @@ export function AccountForm({
   onSave,
 }: AccountFormProps): ReactElement {
   const { t } = useTranslation();
-  const openSheet = useOpenSheet();
+  const askAboutThousands = useAskAboutThousands();
   const [phone, openingDay] = useWatch({ control, name: ['phone', 'openingDay'] });
 
-  function submit(values: CustomerFormValues): void {
+  function submitAccount(values: CustomerFormValues): void {
     const input = readCustomerForm(values);
     const amount = input.openingAmount;
     if (!isSuspiciouslySmall(amount) || amount === openingEntries[0]?.amount) {
       return onSave(input);
     }
-    const openingAmount = amount * 1_000;
-    return openSheet(
-      <OptionSheet
-        title={t('debts.form.smallTitle')}
-        options={[
-          {
-            icon: 'notebook-outline',
-            tone: 'info',
-            title: t('debts.form.saveThousands', { amount: formatMoney(openingAmount) }),
-            onPress: () => {
-              setValue('openingAmount', formatInteger(openingAmount), EDIT_OPTIONS);
-              onSave({ ...input, openingAmount });
-            },
-          },
-          {
-            icon: 'check',
-            title: t('debts.form.saveSmall', { amount: formatMoney(amount) }),
-            onPress: () => onSave(input),
-          },
-        ]}
-      >
-        <AppText color="textSecondary">
-          {t('debts.form.smallMessage', { amount: formatMoney(amount) })}
-        </AppText>
-      </OptionSheet>,
-    );
+    return askAboutThousands(amount, (openingAmount) => {
+      setValue('openingAmount', formatInteger(openingAmount), EDIT_OPTIONS);
+      onSave({ ...input, openingAmount });
+    });
   }
 
   function pickContactName(name: string): void {
@@ -94,7 +70,7 @@ export function AccountForm({
         <Button
           label={t(`${section}.form.save`)}
           isLoading={isSaving}
-          onPress={handleSubmit(submit)}
+          onPress={handleSubmit(submitAccount)}
         />
       }
     >

@@ -28,10 +28,10 @@ const TEST_AMOUNT = 10_000;
 
 function AccountTestSheet({ onDone }: BankAccountSheetProps): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
 
   function closeTestSheet(): void {
-    close();
+    closeSheet();
     onDone?.();
   }
 
@@ -54,7 +54,7 @@ export function BankAccountSheet({ onDone }: BankAccountSheetProps): ReactElemen
   const { t } = useTranslation();
   const account = useSetting('bankAccount');
   const openSheet = useOpenSheet();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const { execute, isSaving } = useCommand();
   const { control, handleSubmit, formState } = useForm<BankAccount>({
     defaultValues: account ?? BLANK_ACCOUNT,
@@ -68,7 +68,7 @@ export function BankAccountSheet({ onDone }: BankAccountSheetProps): ReactElemen
       { bankAccount: normalizeBankAccount(values) },
       {
         onSuccess: () => {
-          close();
+          closeSheet();
           openSheet(<AccountTestSheet onDone={onDone} />);
         },
       },
@@ -112,7 +112,7 @@ export function BankAccountSheet({ onDone }: BankAccountSheetProps): ReactElemen
           onPress={() =>
             execute(removeBankAccount, undefined, {
               undoMessage: t('collection.bank.removed'),
-              onSuccess: close,
+              onSuccess: closeSheet,
             })
           }
         />

@@ -9,7 +9,7 @@ import { searchBanks } from '../../domain/debts/bank/banks';
 
 export function BankPickerSheet({ onPick }: { onPick: (bankBin: string) => void }): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const [query, setQuery] = useState('');
   return (
     <SearchSheet
@@ -25,7 +25,7 @@ export function BankPickerSheet({ onPick }: { onPick: (bankBin: string) => void 
           title={bank.shortName}
           subtitle={bank.name}
           onPress={() => {
-            close();
+            closeSheet();
             onPick(bank.bin);
           }}
         />

@@ -16,14 +16,14 @@ interface PaymentQrSheetProps extends PaymentRequest {
 
 function PaymentQrSheet({ onReceived, ...request }: PaymentQrSheetProps): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const receivedButton = (
     <Button
       variant="success"
       icon="cash-check"
       label={t('collection.qr.received')}
       onPress={() => {
-        close();
+        closeSheet();
         onReceived();
       }}
     />

@@ -28,7 +28,7 @@ export function PasteSheet({
 }: PasteSheetProps): ReactElement {
   const { t } = useTranslation();
   const { clipboard } = useServices();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const { run } = useAction('common.errors.pasteFailed');
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
@@ -44,9 +44,9 @@ export function PasteSheet({
     else changeText(text === '' ? clipboardText : `${text}\n${clipboardText}`);
   }
 
-  function submit(): void {
+  function submitText(): void {
     const message = onSubmit(text);
-    if (message === null) close();
+    if (message === null) closeSheet();
     else setError(message);
   }
 
@@ -54,7 +54,7 @@ export function PasteSheet({
     <FormSheet
       title={title}
       isDirty={text.trim() !== ''}
-      footer={<Button label={submitLabel} onPress={submit} />}
+      footer={<Button label={submitLabel} onPress={submitText} />}
     >
       <TextField
         multiline

@@ -35,7 +35,7 @@ export function SupplierEntrySheet({
   const { id: supplierId, name } = supplier;
   const { t } = useTranslation();
   const today = useToday();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const { execute, isSaving } = useCommand();
   const onSuccess = useCloseAfterSave();
   // Read once: the preview must not count the new entry twice while the sheet slides away.
@@ -61,7 +61,7 @@ export function SupplierEntrySheet({
       const input = { ...target, ...fields, shouldMoveOpening };
       const onConfirm = (): void =>
         void execute(saveSupplierEntry, input, { undoMessage, undoDetail: name, onSuccess });
-      return question ? confirm({ ...question, onConfirm }) : onConfirm();
+      return question ? askConfirmation({ ...question, onConfirm }) : onConfirm();
     });
   }
 

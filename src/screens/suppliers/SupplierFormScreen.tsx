@@ -25,7 +25,7 @@ export function SupplierFormScreen({
   const { t } = useTranslation();
   const ledger = useLedger();
   const today = useToday();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const { execute, isSaving } = useCommand();
   const supplier = supplierId === undefined ? undefined : findSupplier(ledger, supplierId);
   const entries = supplier ? getSupplierEntries(ledger, supplier.id) : [];
@@ -41,7 +41,7 @@ export function SupplierFormScreen({
     if (savedSupplier) navigation.popTo('SupplierDetail', { supplierId: savedSupplier.id });
   }
 
-  function submit(input: CustomerInput): void {
+  function submitSupplier(input: CustomerInput): void {
     const onConfirm = (): void =>
       void execute(
         saveSupplier,
@@ -49,7 +49,7 @@ export function SupplierFormScreen({
         { undoMessage: supplier && t('suppliers.form.saved'), onSuccess: showSupplier },
       );
     if (!isNameTaken(ledger, input.name, supplier)) return onConfirm();
-    return confirm({
+    return askConfirmation({
       title: t('suppliers.form.similarTitle'),
       message: t('suppliers.form.similarMessage', { name: input.name.trim() }),
       confirmLabel: t('suppliers.form.saveAnyway'),
@@ -66,7 +66,7 @@ export function SupplierFormScreen({
       account={supplier}
       openingEntries={openingEntries}
       isSaving={isSaving}
-      onSave={submit}
+      onSave={submitSupplier}
     />
   );
 }

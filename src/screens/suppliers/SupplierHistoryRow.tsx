@@ -20,13 +20,13 @@ export function SupplierHistoryRow({
 }: HistoryLine<SupplierEntry> & { supplier: Supplier }): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const { execute } = useCommand();
 
   function confirmDeletion(): void {
     const question = createDeleteQuestion(SUPPLIER_WORDING, entry);
     const notices = entry.type === 'debt' ? [t('suppliers.entry.deletePurchase')] : [];
-    confirm({
+    askConfirmation({
       ...question,
       message: [question.message, ...notices].join(' '),
       onConfirm: () =>

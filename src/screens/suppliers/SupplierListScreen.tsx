@@ -74,7 +74,6 @@ export function SupplierListScreen({ navigation }: ScreenProps<'Suppliers'>): Re
       <BackHeader title={t('suppliers.title')} />
       <ScreenList
         data={searchSuppliers(overview.summaries, query)}
-        filterKey={query}
         keyExtractor={({ supplier }) => supplier.id}
         ListHeaderComponent={hasSuppliers ? header : null}
         ListEmptyComponent={hasSuppliers ? <NoSearchResult query={query} /> : emptyBook}

@@ -22,7 +22,7 @@ export const STATES = {
     ...pasteList('Cô Ba 350\nChú Tư 1.200 tiền gạo\nAnh Huy 50.000'),
     press('Đọc là nghìn đồng'),
   ],
-  'paper-import-flagged': ['empty', ...pasteList('Chị Mai 250k (đã trả)\nChú Tư 1 triệu hai')],
+  'paper-import-flagged': ['empty', ...pasteList('Chị Mai 250k (đã trả)\nChú Tư 1tr2\ntrả 200k')],
   'paper-import-repeated': [
     'sample',
     ...pasteList('Nguyễn Thị Mai 250k\nCô Chín 100k\nco chin 50k'),

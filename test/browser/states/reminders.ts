@@ -15,6 +15,7 @@ export const STATES = {
     fill({ 'Lời nhắc': 'Cuối tháng rồi, gửi giúp em nha.' }),
   ],
   reminders: ['sample', press(REMINDERS, /^Chia sẻ cho/), waitForText('Đã nhắc hôm nay')],
+  'reminders-all': ['sample', press(REMINDERS, /^Tất cả/), waitForText('chỉ cần dán')],
   'reminders-empty': ['extreme', press(REMINDERS)],
   'reminders-extreme': [
     'extreme',

@@ -1,6 +1,6 @@
 import { addDays, getDay, getStartOfDay, type Day } from '../../calendar';
 import type { Ledger } from '../../ledger/types';
-import { getDebtOverview, listDueCustomers } from '../overview';
+import { getDebtOverview } from '../overview';
 import type { Customer, CustomerSummary } from '../types';
 
 /** A debtor without a promised day is silent after this many days without an entry. */
@@ -13,15 +13,18 @@ const REMINDER_INTERVAL_DAY_COUNT = 7;
  * does not change the order, so that no row moves while the owner goes down the list.
  */
 export function listCustomersToRemind(ledger: Ledger, today: Day): CustomerSummary[] {
-  const overview = getDebtOverview(ledger);
   const silenceEnd = getStartOfDay(addDays(today, 1 - SILENT_DAY_COUNT));
-  return [
-    ...listDueCustomers(overview, today),
-    ...overview.debtorSummaries.filter(
-      ({ customer, lastEntryAt }) =>
-        customer.dueDay === undefined && (lastEntryAt ?? '') < silenceEnd,
-    ),
-  ];
+  const dueCustomers: CustomerSummary[] = [];
+  const silentCustomers: CustomerSummary[] = [];
+  for (const summary of getDebtOverview(ledger).debtorSummaries) {
+    const { dueDay } = summary.customer;
+    if (dueDay === undefined) {
+      if ((summary.lastEntryAt ?? '') < silenceEnd) silentCustomers.push(summary);
+    } else if (dueDay <= today) {
+      dueCustomers.push(summary);
+    }
+  }
+  return dueCustomers.concat(silentCustomers);
 }
 
 /** A reminder that was sent before a promised day does not count once that day has come. */

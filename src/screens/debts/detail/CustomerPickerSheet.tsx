@@ -25,7 +25,7 @@ export function CustomerPickerSheet({
 }: CustomerPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const ledger = useLedger();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
   const similarCustomers = isSearching
@@ -59,7 +59,7 @@ export function CustomerPickerSheet({
         <MenuRow
           {...describeCustomer(ledger, item)}
           onPress={() => {
-            close();
+            closeSheet();
             onPick(item);
           }}
         />

@@ -6,10 +6,10 @@ import { IconCircle } from '../../../components/Avatar';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { SwipeRow } from '../../../components/SwipeRow';
-import { getTimeOfDay } from '../../../domain/calendar';
 import type { HistoryLine } from '../../../domain/debts/history';
 import { getEntryKind, type AccountEntry } from '../../../domain/debts/types';
 import { formatMoney } from '../../../domain/money';
+import { formatEntryTime } from '../../../formatters/debtFormat';
 import type { AccountWording } from '../accountWording';
 import { ENTRY_APPEARANCES } from '../entryAppearance';
 import { HistoryLineContent } from './HistoryLineContent';
@@ -38,8 +38,7 @@ export function HistoryRow({
   const openSheet = useOpenSheet();
   const kind = getEntryKind(entry);
   const { icon, iconTone } = ENTRY_APPEARANCES[kind];
-  const caption =
-    kind === 'opening' ? t('debts.detail.openingNote') : getTimeOfDay(entry.occurredAt);
+  const caption = kind === 'opening' ? t('debts.detail.openingNote') : formatEntryTime(entry);
 
   function openMenu(): void {
     openSheet(

@@ -53,7 +53,7 @@ function MergedCustomer({ ledger, id }: { ledger: Ledger; id: string }): ReactEl
 export function MergeSheet({ customerIds, edit, onMerged }: MergeSheetProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const { execute, isSaving } = useCommand();
   // Read once: one of the two is gone from the ledger while the sheet slides away.
   const [storedLedger] = useState(useAppData().session.getLedger);
@@ -71,7 +71,7 @@ export function MergeSheet({ customerIds, edit, onMerged }: MergeSheetProps): Re
       undoMessage: t('debts.merge.merged'),
       undoDetail: requireCustomer(ledger, keptId).name,
       onSuccess: () => {
-        close();
+        closeSheet();
         onMerged(keptId);
       },
     });

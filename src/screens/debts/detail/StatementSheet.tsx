@@ -66,7 +66,6 @@ export function StatementSheet({
 
   const list = (
     <ScreenList
-      filterKey={range}
       contentContainerStyle={styles.list}
       data={statement.lines}
       keyExtractor={({ entry }) => entry.id}

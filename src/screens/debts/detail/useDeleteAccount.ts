@@ -15,10 +15,10 @@ export function useDeleteAccount(
 ): (message: string) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const { execute } = useCommand();
   return (message) =>
-    confirm({
+    askConfirmation({
       title: t(`${section}.detail.deleteTitle`),
       message,
       confirmLabel: t(`${section}.detail.delete`),

@@ -4,10 +4,10 @@ import { useServices } from '../../../hooks/useServices';
 /** Returns what an entry sheet does once its entry is stored. */
 export function useCloseAfterSave(onSaved?: () => void): () => void {
   const { haptics } = useServices();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   return () => {
     haptics.playTick();
-    close();
+    closeSheet();
     onSaved?.();
   };
 }

@@ -49,7 +49,7 @@ export function useCorrection(): CorrectionRunner {
   const { t } = useTranslation();
   const { session } = useAppData();
   const today = useToday();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const showToast = useShowToast();
   const { execute, isSaving } = useCommand();
 
@@ -79,7 +79,7 @@ export function useCorrection(): CorrectionRunner {
       return;
     }
     const balances = customerIds.map((id) => formatCustomerBalance(ledger, id)).join('\n');
-    confirm({
+    askConfirmation({
       title: t('debts.entry.writeOffCutTitle'),
       confirmLabel: t('debts.entry.editConfirm'),
       variant: 'primary',

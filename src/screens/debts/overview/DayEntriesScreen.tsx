@@ -14,11 +14,12 @@ import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SummaryCard } from '../../../components/SummaryCard';
-import { addDays, getTimeOfDay } from '../../../domain/calendar';
+import { addDays } from '../../../domain/calendar';
 import { listDayEntries, type CustomerEntry } from '../../../domain/debts/dayEntries';
 import { getEntryKind } from '../../../domain/debts/types';
 import { formatInteger, formatMoney, sumAmounts } from '../../../domain/money';
 import { formatDayHeading } from '../../../formatters/dateFormat';
+import { formatEntryTime } from '../../../formatters/debtFormat';
 import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -40,7 +41,7 @@ function DayEntryRow({ customer, entry }: CustomerEntry): ReactElement {
           {customer.name}
         </AppText>
         <Caption numberOfLines={2}>
-          {[getTimeOfDay(entry.occurredAt), entry.note].filter(Boolean).join(' · ')}
+          {[formatEntryTime(entry), entry.note].filter(Boolean).join(' · ')}
         </Caption>
       </SplitRow>
     </ListRow>
@@ -85,7 +86,6 @@ export function DayEntriesScreen({ route }: ScreenProps<'DayEntries'>): ReactEle
       <BackHeader title={t('debts.day.title')} />
       <ScreenList
         data={entries}
-        filterKey={`${day} ${filter}`}
         keyExtractor={({ entry }) => entry.id}
         renderItem={({ item }) => <DayEntryRow {...item} />}
         ListHeaderComponent={header}

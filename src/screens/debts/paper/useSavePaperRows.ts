@@ -34,7 +34,7 @@ export function useSavePaperRows({
 } {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const showToast = useShowToast();
   const { execute, isSaving } = useCommand();
   const allowLeaving = useLeaveGuard(filledMatches.length > 0);
@@ -67,7 +67,7 @@ export function useSavePaperRows({
       });
       onInvalid(invalidMatches);
     } else if (smallRows.length > 0) {
-      confirm({
+      askConfirmation({
         title: t(
           smallRows.some(isBelowThousand)
             ? 'debts.paper.keepSmallTitle'

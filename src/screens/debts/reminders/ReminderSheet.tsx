@@ -96,7 +96,7 @@ export function ReminderSheet({ customer, balance }: ReminderSheetProps): ReactE
         hint={settings.bankAccount ? t('collection.reminder.accountHint') : undefined}
         value={message}
         onChangeText={setMessage}
-        style={{ height: 116 }}
+        style={{ minHeight: 116 }}
       />
       {isEdited && editedTemplate ? (
         <ToggleRow

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Caption } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Column } from '../../../components/layout';
@@ -13,13 +14,14 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { SummaryCard } from '../../../components/SummaryCard';
 import { getDebtOverview } from '../../../domain/debts/overview';
+import { canReceiveMessages } from '../../../domain/debts/reminders/messageLinks';
 import {
   isRecentlyReminded,
   listCustomersToRemind,
   SILENT_DAY_COUNT,
 } from '../../../domain/debts/reminders/reminderList';
 import { formatInteger, sumAmounts } from '../../../domain/money';
-import { useDeferredLedger } from '../../../hooks/useLedger';
+import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
 import { ReminderRow } from './ReminderRow';
 import { TemplateSheet } from './TemplateSheet';
@@ -33,7 +35,7 @@ function RowSeparator(): ReactElement {
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const ledger = useDeferredLedger();
+  const ledger = useDeferredValue(useLedger());
   const today = useToday();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('due');
   const lists = {
@@ -74,7 +76,7 @@ export function RemindersScreen(): ReactElement {
           icon="pencil-outline"
           tone="info"
           title={t('collection.reminder.template.edit')}
-          subtitle={t('collection.reminders.zaloHint')}
+          subtitle={t('collection.reminders.templateHint')}
           onPress={() =>
             openSheet(
               <TemplateSheet
@@ -83,6 +85,9 @@ export function RemindersScreen(): ReactElement {
             )
           }
         />
+      ) : null}
+      {summaries.some(({ customer }) => canReceiveMessages(customer.phone)) ? (
+        <Caption>{t('collection.reminders.zaloHint')}</Caption>
       ) : null}
     </Column>
   );

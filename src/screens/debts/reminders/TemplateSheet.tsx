@@ -70,7 +70,7 @@ export function TemplateSheet({ example }: { example: ReminderRecipient }): Reac
         value={template}
         onChangeText={setTemplate}
         onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
-        style={{ height: 116 }}
+        style={{ minHeight: 116 }}
       />
       <WrapRow>
         {Object.keys(values).map((label) => (
