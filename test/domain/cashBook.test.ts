@@ -87,6 +87,18 @@ describe("a month's total of 100 over days of 5 and 7", () => {
     expect(getRevenue(runCommand(ledger, deleteCashEntry, findEntryId(ledger, 5)))).toBe(100);
   });
 
+  test('counts an included day in its new month only, after it is moved there', () => {
+    const movedLedger = addSale(ledger, '2026-11-30', 5, { entryId: findEntryId(ledger, 5) });
+
+    expect([getRevenue(movedLedger, '2026-11'), getRevenue(movedLedger)]).toEqual([5, 100]);
+  });
+
+  test('leaves the days behind when it is moved to another month', () => {
+    const movedLedger = addSale(ledger, '2026-11-30', 100, { span: 'month', entryId: totalId });
+
+    expect([getRevenue(movedLedger, '2026-11'), getRevenue(movedLedger)]).toEqual([100, 12]);
+  });
+
   test('keeps including the days when its amount is corrected', () => {
     expect(
       getRevenue(addSale(ledger, '2026-12-31', 120, { span: 'month', entryId: totalId })),

@@ -14,8 +14,10 @@ import { UserFacingError } from '../../src/domain/UserFacingError';
 import { createCashBookSheet } from '../../src/formatters/createCashBookSheet';
 import { readBackup, writeBackup } from '../support/backups';
 import {
+  addExpense,
   addSale,
   createBooks,
+  MILLION,
   recordQuarters,
   TODAY,
   typeAmount,
@@ -53,14 +55,22 @@ describe('the quarters of an ended year', () => {
       .filter((typed) => Object.keys(typed).length < 5)
       .map((typed) => (ledger) => typeRevenue(ledger, typed)),
   );
+  const costEntry = fc.oneof(
+    fc
+      .nat(2_000_000_000)
+      .map(
+        (costs) => (ledger) => typeAmount(ledger, { name: 'typedCosts', period: 'year' }, costs),
+      ),
+    fc.tuple(fc.integer({ min: 1, max: 12 }), millions).map(
+      ([month, costs]) =>
+        (ledger) =>
+          addExpense(ledger, createDay(2026, month, 1), costs * MILLION),
+    ),
+  );
   const estimates = fc
-    .tuple(choices, revenueEntry, fc.nat(2_000_000_000))
-    .map(([settings, addRevenue, costs]) => {
-      const ledger = typeAmount(
-        addRevenue(createLedger({ settings })),
-        { name: 'typedCosts', period: 'year' },
-        costs,
-      );
+    .tuple(choices, revenueEntry, costEntry)
+    .map(([settings, addRevenue, addCosts]) => {
+      const ledger = addCosts(addRevenue(createLedger({ settings })));
       const figures = getYearFigures(ledger, 2026, TODAY);
       return {
         year: estimatePeriod(figures, 'year'),

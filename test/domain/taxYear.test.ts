@@ -50,6 +50,15 @@ test.each([
   expect(totals).toEqual([14_050_000, 4_323_077, 2_593_846, 2_593_846, 4_539_230]);
 });
 
+test('a loss of 100 million in Q1 lowers the PIT of the other quarters by their profit', () => {
+  const sales = recordQuarters(INCOME_LEDGER, [300, 250, 250, 500]);
+  const figures = getFigures(addExpense(sales, '2026-01-05', 400 * MILLION));
+
+  expect(TAX_PERIODS.map((period) => estimatePeriod(figures, period).result.pit)).toEqual([
+    135_000_000, 0, 33_750_000, 33_750_000, 67_500_000,
+  ]);
+});
+
 describe('the annual revenue of a quarter', () => {
   const recorded = recordQuarters(EMPTY_LEDGER, [90, 1]);
   const forecast = { name: 'forecast' };

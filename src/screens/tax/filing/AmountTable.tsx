@@ -24,8 +24,8 @@ interface AmountTableProps {
   readonly totals: readonly AmountRow[];
 }
 
-/** Two cells at the largest font scale fit a card on a screen of 320 dp. */
-const CELL_WIDTH = 88;
+/** At the largest font scale, a cell fits beside an amount in the billions on a screen of 320 dp. */
+const CELL_WIDTH = 84;
 
 /** Grows with the text, so that the columns stay aligned. */
 function useCellStyle(): TextStyle {
