@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption, SectionTitle } from '../../components/AppText';
@@ -16,7 +16,7 @@ import {
 import { listTaxEstimates } from '../../domain/tax/savedEstimates';
 import { FIRST_TAX_YEAR, TAX_PERIODS, type TaxPeriod } from '../../domain/tax/types';
 import { estimatePeriod, getYearFigures } from '../../domain/tax/yearFigures';
-import { useDeferredLedger } from '../../hooks/useLedger';
+import { useLedger } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
 import { TabHeader } from '../shared/TabHeader';
 import { LiveEstimate } from './estimate/LiveEstimate';
@@ -25,7 +25,7 @@ import { YearButton } from './YearButton';
 
 export function TaxScreen(): ReactElement {
   const { t } = useTranslation();
-  const ledger = useDeferredLedger();
+  const ledger = useDeferredValue(useLedger());
   const today = useToday();
   const [chosenYear, setChosenYear] = useState<number | null>(null);
   const [period, setPeriod] = useState<TaxPeriod>('year');
