@@ -8,7 +8,9 @@ import { FIRST_HEAD, serializeHead } from '../src/storage/head';
 import { INITIAL_VERSION } from '../src/storage/LedgerVersion';
 import { PagedLedgerStore } from '../src/storage/PagedLedgerStore';
 import { getPageKey, serializePage, splitIntoPages } from '../src/storage/pageFormat';
-import { generateLedger, LARGE_SIZE } from './data/generateLedger';
+import { createPreviewScenario } from './createPreviewScenario';
+import { LARGE_SIZE } from './data/generateLedger';
+import { generateShopLedger } from './data/generateShopLedger';
 import { createExtremeLedger, createSampleLedger } from './data/sampleLedgers';
 import { createContactStandIn } from './standIns/contacts';
 import { MemoryBackupDirectory } from './standIns/MemoryBackupDirectory';
@@ -75,8 +77,9 @@ export const SCENARIOS: Record<string, Scenario> = {
   empty: () => createStore(null),
   sample: (now) => ({ ...createStore(createSampleLedger(now)), ...createSnapshotDirectory(now) }),
   extreme: (now) => createStore(createExtremeLedger(now)),
-  large: (now) => createStore(generateLedger(LARGE_SIZE, 11, now)),
+  large: (now) => createStore(generateShopLedger(LARGE_SIZE, 11, now)),
   loading: () => createStore(null, { open: () => NEVER }),
+  preview: createPreviewScenario,
   'write-failure': (now) => createStore(createSampleLedger(now), { isWriteFailing: true }),
   'write-pending': (now) => createStore(createSampleLedger(now), { commit: () => NEVER }),
   'contacts-denied': () => ({
