@@ -126,3 +126,12 @@ test('the value of the goods beside a COD column of 0 settles nothing', () => {
 
   expect(listOutcomes(text)).toEqual(['DH0001 noAmount']);
 });
+
+test('a prepaid parcel that is still shipping is listed with what to do', () => {
+  const parcel = createParcel(4, 130_000, { prepaid: 130_000, status: 'shipping' });
+  const ledger = createParcelLedger(parcel);
+
+  const [problem] = listStatementProblems(ledger, matchText('S100200304\t0\t32.000', ledger));
+
+  expect(formatMessage(problem.reason)).toContain('chuyển đơn sang Hoàn thành');
+});

@@ -16,6 +16,9 @@ function explainUnmatchedOrder(ledger: Ledger, order: Order): Message {
   if (order.status === 'pending') return { key: 'cod.statement.reasons.pending' };
   if (order.codReceiptId !== undefined) return { key: 'cod.statement.reasons.received' };
   const codState = getCodState(ledger, order);
+  if (codState === 'none' && order.status === 'shipping' && getSettlementAmount(order) > 0) {
+    return { key: 'cod.statement.reasons.prepaid' };
+  }
   if (codState === 'debt' || codState === 'none') {
     return { key: `cod.statement.reasons.${codState}` };
   }

@@ -53,11 +53,13 @@ export function StatusButtons({ orders, onChanged }: StatusButtonsProps): ReactE
 
   const hasCourierChoice =
     statuses.includes('shipping') && orders.some(({ externalId }) => externalId === undefined);
+  // An order that skips shipping was handed over, unless it has a tracking number or a picked courier.
+  const isSent =
+    pickedCourier !== undefined || orders.every((order) => order.trackingNumber !== undefined);
   const pressHandlers: Record<OrderStatus, () => void> = {
     pending: actions.markPending,
     shipping: () => actions.markShipping(courier),
-    // An order that skips shipping was handed over, unless the owner has just named a courier.
-    completed: () => actions.markCompleted(hasCourierChoice ? pickedCourier : undefined),
+    completed: () => actions.markCompleted(hasCourierChoice && isSent ? courier : undefined),
     cancelled: actions.openCancellation,
   };
   const getLabel = (status: OrderStatus): string =>

@@ -31,7 +31,15 @@ const pickBothFiles = [
   pickFile('Chọn tệp', [createOrderFile('Hoàn thành'), INCOME_FILE]),
 ];
 
+/** Makes the picked file's read hang, as a slow cloud drive's would. */
+function stallFileReads({ page }) {
+  return page.evaluate(() => {
+    File.prototype.arrayBuffer = () => new Promise(() => {});
+  });
+}
+
 export const STATES = {
+  'order-import-reading': ['empty', stallFileReads, ...pickBothFiles, waitForText('Đang đọc')],
   'order-import': ['empty', openImport],
   'order-import-failed': [
     'empty',

@@ -47,11 +47,10 @@ export function useSettlement(ledger: Ledger, balance: CourierBalance): Settleme
   const { selectedIds, statement, amountText } = getDraft(latestDraft);
   // Matched on the current ledger, so that correcting an order also corrects its row.
   const match = statement && getStatementMatch(statement, ledger);
-  const parcels = [
-    ...shippingOrders.filter(({ id }) => match?.parcels.has(id)),
-    ...heldOrders,
-    ...listDeductions(ledger, courier, today),
-  ];
+  const codParcels = [...shippingOrders.filter(({ id }) => match?.parcels.has(id)), ...heldOrders];
+  // A fee is deducted from a COD amount, so fees alone make no payment.
+  const parcels =
+    codParcels.length === 0 ? [] : [...codParcels, ...listDeductions(ledger, courier, today)];
 
   function updateDraft(getFields: (draft: Draft) => Partial<Draft>): void {
     setLatestDraft((draft) => ({ ...getDraft(draft), ...getFields(getDraft(draft)), courier }));

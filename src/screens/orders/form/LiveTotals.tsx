@@ -38,7 +38,6 @@ function TotalCell({
       </AppText>
       <AmountText
         variant="caption"
-
         weight={isStrong ? 'bold' : 'semiBold'}
         color={isStrong ? 'primary' : 'text'}
       >
@@ -81,7 +80,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    flexGrow: 1,
     minWidth: '48%',
     maxWidth: '100%',
     columnGap: 4,
