@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AfterFirstPaint } from '../../../components/screen/AfterFirstPaint';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { MissingRecordScreen } from '../../../components/screen/MissingRecordScreen';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
@@ -23,6 +22,7 @@ import { StatusHistory } from './StatusHistory';
 
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactElement {
   const { t } = useTranslation();
+  const isPainted = useDeferredValue(true, false);
   const ledger = useLedger();
   const order = findOrder(ledger, route.params.orderId);
   if (order === undefined) return <MissingRecordScreen title={t('orders.detail.missingTitle')} />;
@@ -40,12 +40,14 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactE
         <CollectionActions order={order} />
       ) : null}
       <RecipientCard order={order} />
-      <AfterFirstPaint>
-        <DeliveryCard order={order} />
-        <OrderReceipt order={order} codState={codState} />
-        <PayoutCard order={order} />
-        <StatusHistory order={order} />
-      </AfterFirstPaint>
+      {isPainted ? (
+        <>
+          <DeliveryCard order={order} />
+          <OrderReceipt order={order} codState={codState} />
+          <PayoutCard order={order} />
+          <StatusHistory order={order} />
+        </>
+      ) : null}
     </FormLayout>
   );
 }

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, type ReactElement } from 'react';
 import {
   FormProvider,
   useController,
@@ -16,7 +16,6 @@ import { Field } from '../../../components/fields/Field';
 import { FormField } from '../../../components/fields/FormField';
 import { WrapRow } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
-import { AfterFirstPaint } from '../../../components/screen/AfterFirstPaint';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import {
@@ -69,6 +68,7 @@ export function OrderForm({
   onStartNext,
 }: OrderFormProps): ReactElement {
   const { t } = useTranslation();
+  const isPainted = useDeferredValue(true, false);
   const { defaultValues, editedOrder, isDraft = false, isLocked = false } = setup;
   const { saveOrder, isSaving } = useSaveOrder(editedOrder, isLocked);
   const form = useForm<OrderFormValues>({ defaultValues, resolver: yupResolver(orderFormSchema) });
@@ -135,32 +135,34 @@ export function OrderForm({
           />
         </Field>
         <RecipientSection initialValues={defaultValues} canAddItems={!isLocked} />
-        <AfterFirstPaint>
-          {isLocked ? (
-            <Notice
-              tone="warning"
-              icon="lock-outline"
-              message={t(lockKey, { code: editedOrder?.code })}
-            />
-          ) : (
-            <AmountsSection />
-          )}
-          {editedOrder ? (
+        {isPainted ? (
+          <>
+            {isLocked ? (
+              <Notice
+                tone="warning"
+                icon="lock-outline"
+                message={t(lockKey, { code: editedOrder?.code })}
+              />
+            ) : (
+              <AmountsSection />
+            )}
+            {editedOrder ? (
+              <FormField
+                control={control}
+                name="trackingNumber"
+                label={t('orders.courier.trackingNumber')}
+                autoCapitalize="characters"
+              />
+            ) : null}
             <FormField
+              multiline
               control={control}
-              name="trackingNumber"
-              label={t('orders.courier.trackingNumber')}
-              autoCapitalize="characters"
+              name="note"
+              label={t('common.note')}
+              hint={t('orders.form.noteHint')}
             />
-          ) : null}
-          <FormField
-            multiline
-            control={control}
-            name="note"
-            label={t('common.note')}
-            hint={t('orders.form.noteHint')}
-          />
-        </AfterFirstPaint>
+          </>
+        ) : null}
       </FormLayout>
     </FormProvider>
   );

@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { PeriodStepper } from '../../../components/PeriodStepper';
-import { AfterFirstPaint } from '../../../components/screen/AfterFirstPaint';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -33,6 +32,7 @@ type PeriodUnit = (typeof PERIOD_UNITS)[number];
 /** Reports on `month`, or on the year that contains it. */
 function PeriodReport({ unit, month }: { unit: PeriodUnit; month: Month }): ReactElement {
   const { t } = useTranslation();
+  const isPainted = useDeferredValue(true, false);
   const ledger = useLedger();
   const isYear = unit === 'year';
   const range = isYear ? getYearRange(getYear(month)) : getMonthRange(month);
@@ -61,12 +61,14 @@ function PeriodReport({ unit, month }: { unit: PeriodUnit; month: Month }): Reac
         ) : null}
       </SummaryCard>
       {report.orderCount > 0 ? (
-        <AfterFirstPaint>
-          {'months' in report ? <MonthlyCard report={report} /> : <DailyCard report={report} />}
-          <ChannelsCard report={report} />
-          {lossCards}
-          <ProductsCard report={report} />
-        </AfterFirstPaint>
+        isPainted && (
+          <>
+            {'months' in report ? <MonthlyCard report={report} /> : <DailyCard report={report} />}
+            <ChannelsCard report={report} />
+            {lossCards}
+            <ProductsCard report={report} />
+          </>
+        )
       ) : (
         <>
           <EmptyState
