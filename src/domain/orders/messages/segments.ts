@@ -23,7 +23,7 @@ const LABELS: Record<MessageField, RegExp> = {
   phone:
     /(?:so dien thoai|so dt|sdt)(?: nguoi nhan)?|(?:dien thoai|dt|phone|tel|lien he|lh|zalo|so(?: (?:cua )?(?:minh|em|e|chi|c|anh|toi))?(?: la)?)(?= ?:? ?[(+]{0,2}(?:0|84)(?:[ .)-]{0,2}\d){9})/,
   address:
-    /(?:dia chi|d\/chi|d\/c|dchi)(?: (?:nguoi nhan|nhan|giao)(?: hang)?)?(?: la)?|(?:noi|dc) (?:nhan|giao|o)(?: hang)?(?= ?:)|dc(?= ?:| \d+(?!\d| (?:ngay|tuan|thang)\b))|^dc(?= )|address|(?:giao|ship|gui)(?: hang)?(?: (?:cho|giup) (?:minh|em|e|chi|c|anh|toi))? (?:den|toi|ve|qua|tai)|(?:minh|em|chi|toi|nha) o(?= )/,
+    /(?:dia chi|d\/chi|d\/c|dchi)(?: (?:nguoi nhan|nhan|giao)(?: hang)?)?(?: la)?|(?:noi|dc) (?:nhan|giao|o)(?: hang)?(?= ?:)|dc(?= ?:| \d+(?!\d| (?:ngay|tuan|thang)\b))|^dc(?= )|address|(?:giao|ship|gui)(?: hang)?(?: (?:cho|giup) (?:minh|em|e|chi|c|anh|toi))? (?:den|toi|ve|qua|tai)|(?:minh|em|e|chi|c|toi|nha) o(?= )/,
 };
 const FIELDS = Object.keys(LABELS) as MessageField[];
 const ANY_LABEL = new RegExp(
