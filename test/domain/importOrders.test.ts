@@ -5,6 +5,7 @@ import { listOrders } from '../../src/domain/orders/lookup';
 import { changeOrderStatuses, correctCompletionDay } from '../../src/domain/orders/orderCommands';
 import { recordOrderAsDebt } from '../../src/domain/orders/recordOrderAsDebt';
 import { calculateOrderTotals } from '../../src/domain/orders/totals';
+import { readBackup, writeBackup } from '../support/backups';
 import { getErrorMessage } from '../support/errors';
 import { importInSequence, importTogether, parseShopeeRows, planExports } from '../support/exports';
 import {
@@ -237,4 +238,12 @@ describe('commitImport', () => {
       commitImport(runCommand(EMPTY_LEDGER, commitImport, input), input, createContext()),
     ).toEqual([]);
   });
+});
+
+test('an order that format 1 imported with an empty product name is restored from a backup', () => {
+  const order = createOrder({ items: [createOrderItem({ productName: '' })] });
+
+  const ledger = readBackup(writeBackup(createLedger({ orders: [order] })));
+
+  expect(listOrders(ledger.orders)[0].items).toMatchObject([{ productName: '' }]);
 });

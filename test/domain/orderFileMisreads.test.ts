@@ -282,3 +282,7 @@ test('a time before its date is read', () => {
 
   expect(parseOrderExport(rows).orders[0].createdAt).toBe('2026-12-03T02:15:00.000Z');
 });
+
+test('a product name that is only half an emoji skips its order', () => {
+  expect(parseOrderExport(createShopeeRows({ 'Tên sản phẩm': '\ud83c' })).orders).toEqual([]);
+});

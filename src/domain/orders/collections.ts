@@ -11,9 +11,9 @@ import {
   isReference,
   isText,
   requireInteger,
-  requireNonBlank,
   requireOneOf,
   requirePattern,
+  requireText,
   type FieldRules,
 } from '../ledger/fieldRules';
 import { MAX_PRODUCT_NAME_LENGTH, MAX_QUANTITY } from '../limits';
@@ -37,7 +37,8 @@ const isOrderStatus = requireOneOf(ORDER_STATUSES);
 
 export const ORDER_ITEM_FIELDS: FieldRules<OrderItem> = {
   id: isReference,
-  productName: requireNonBlank(MAX_PRODUCT_NAME_LENGTH),
+  // Format 1 could import an empty name. Commands still refuse one.
+  productName: requireText(MAX_PRODUCT_NAME_LENGTH),
   quantity: requireInteger(1, MAX_QUANTITY),
   unitPrice: isAmount,
 };

@@ -55,7 +55,8 @@ function readUnitPrice(row: OrderRow, format: OrderFormat): number {
 }
 
 function readProductName(row: OrderRow, format: OrderFormat): string {
-  const product = getCell(row, 'productName');
+  // Truncation removes half an emoji, which can be all that the cell holds.
+  const product = truncateText(getCell(row, 'productName'), MAX_PRODUCT_NAME_LENGTH);
   if (product === '') throw createCellError(row, format, 'productName');
   const variation = getCell(row, 'variation');
   const hasVariation = !DEFAULT_VARIATIONS.includes(foldText(variation));
