@@ -1,9 +1,10 @@
-import { isInRange, type InstantRange } from '../calendar';
+import { isInRange, type Instant, type InstantRange } from '../calendar';
 import { summarizeEntries } from '../debts/balance';
 import { compareEntries } from '../debts/entryOrder';
 import type { EntryType } from '../debts/types';
-import { createSortedSelector, findRecord, getGroup, listRecords } from '../ledger/records';
+import { createSortedSelector, findRecord, getGroup } from '../ledger/records';
 import type { Ledger } from '../ledger/types';
+import { concatenate } from '../lists';
 import { UserFacingError } from '../UserFacingError';
 import type { Supplier, SupplierEntry } from './types';
 
@@ -34,13 +35,23 @@ export function getSupplierBalance(ledger: Ledger, supplierId: string): number {
   return summarizeEntries(getGroup(ledger.supplierEntries, supplierId)).balance;
 }
 
+/** Searches from the end, because most ranges are recent. `entries` is oldest first. */
+function listEntriesSince(entries: readonly SupplierEntry[], start: Instant): SupplierEntry[] {
+  let index = entries.length;
+  while (index > 0 && (entries[index - 1] as SupplierEntry).occurredAt >= start) index--;
+  return entries.slice(index);
+}
+
 /** Returns the entries of `type` of all suppliers, oldest first. */
 export function listSupplierEntriesInRange(
   ledger: Ledger,
   type: EntryType,
   range: InstantRange,
 ): SupplierEntry[] {
-  return listRecords(ledger.supplierEntries)
-    .filter((entry) => entry.type === type && isInRange(entry.occurredAt, range))
-    .sort(compareEntries);
+  const lists = [...ledger.supplierEntries.values()].map((group) =>
+    listEntriesSince(sortEntries(group), range.start).filter(
+      (entry) => entry.type === type && isInRange(entry.occurredAt, range),
+    ),
+  );
+  return concatenate(lists).sort(compareEntries);
 }

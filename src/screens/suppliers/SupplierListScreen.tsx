@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -17,7 +17,7 @@ import {
   searchSuppliers,
   type SupplierOverview,
 } from '../../domain/suppliers/supplierOverview';
-import { useDeferredLedger } from '../../hooks/useLedger';
+import { useLedger } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { SUPPLIER_WORDING } from '../debts/accountWording';
@@ -48,7 +48,8 @@ export function SupplierListScreen({ navigation }: ScreenProps<'Suppliers'>): Re
   const { t } = useTranslation();
   const today = useToday();
   const openSheet = useOpenSheet();
-  const overview = getSupplierOverview(useDeferredLedger(), today);
+  const ledger = useDeferredValue(useLedger());
+  const overview = getSupplierOverview(ledger, today);
   const [query, setQuery] = useState('');
   const hasSuppliers = overview.summaries.length > 0;
   const openForm = (): void => navigation.navigate('SupplierForm', {});
