@@ -8,9 +8,7 @@ import { formatBalance } from '../../formatters/debtFormat';
 
 /** Returns the content of a picker row, with enough to tell namesakes apart. */
 export function describeCustomer(ledger: Ledger, { id, name, phone }: Customer): MenuRowProps {
-  // A narrow row breaks between the two details, and not inside the balance.
-  const balance = formatBalance(getCustomerBalance(ledger, id)).replaceAll(' ', '\u00a0');
-  const details = [formatPhone(phone ?? ''), balance];
+  const details = [formatPhone(phone ?? ''), formatBalance(getCustomerBalance(ledger, id))];
   return {
     leading: <Avatar name={name} />,
     title: name,

@@ -88,10 +88,10 @@ export function ReminderRow({ summary, settings, today }: ReminderRowProps): Rea
                 <AppText variant="emphasis" numberOfLines={2}>
                   {customer.name}
                 </AppText>
-                <Caption>
-                  {customer.phone === null ? t('debts.noPhone') : formatPhone(customer.phone)}
-                </Caption>
               </SplitRow>
+              <Caption>
+                {customer.phone === null ? t('debts.noPhone') : formatPhone(customer.phone)}
+              </Caption>
               <WrapRow gap={6}>
                 <ReasonBadge summary={summary} today={today} />
                 <LastReminder customer={customer} today={today} />
