@@ -280,6 +280,15 @@ test('picking a contact on the edit form keeps the name', async () => {
   expect(screen.getByLabelText('Số điện thoại')).toHaveDisplayValue('0900 000 011');
 });
 
+test('deleting a customer says which credit sales leave the revenue', async () => {
+  const settings = { areCreditSalesInCounterTotals: false };
+  await openDebtor({ ledger: createDebtorLedger({ settings }) });
+
+  await press('Tuỳ chọn khác', 'Xoá khách');
+
+  await expectText(/500.000 ₫ tiền bán thiếu cũng bị bỏ khỏi doanh thu/);
+});
+
 test('deleting a customer who owes says how much', async () => {
   await openDebtor();
 

@@ -63,6 +63,11 @@ export function getEntryKind(entry: AccountEntry): EntryKind {
   return entry.isWriteOff ? 'writeOff' : entry.type;
 }
 
+/** A debt that records an order is counted by that order. */
+export function isCreditSale({ type, orderId }: DebtEntry): boolean {
+  return type === 'debt' && orderId === undefined;
+}
+
 export function getEntryType(kind: EntryKind): EntryType {
   return kind === 'writeOff' ? 'payment' : kind;
 }

@@ -5,9 +5,9 @@ import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { getCustomerBalance } from '../../../domain/debts/balance';
 import { deleteCustomer, setDueDay } from '../../../domain/debts/customerCommands';
-import type { Customer, DebtEntry } from '../../../domain/debts/types';
-import { formatInteger, formatMoney } from '../../../domain/money';
-import { useLedgerValue } from '../../../hooks/useLedger';
+import { isCreditSale, type Customer, type DebtEntry } from '../../../domain/debts/types';
+import { formatInteger, formatMoney, sumAmounts } from '../../../domain/money';
+import { useLedgerValue, useSetting } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/routes';
 import { CUSTOMER_WORDING } from '../accountWording';
 import { AmountSheet } from '../entry/AmountSheet';
@@ -25,6 +25,7 @@ export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[
   const { id: customerId, name } = customer;
   const balance = useLedgerValue((ledger) => getCustomerBalance(ledger, customer.id));
   const isOwing = balance > 0;
+  const areCreditSalesRevenue = useSetting('areCreditSalesInCounterTotals') === false;
   const dueDayOptions = useDueDayOptions(customer, balance, (ledger, dueDay, context) =>
     setDueDay(ledger, { customerId, dueDay }, context),
   );
@@ -46,11 +47,15 @@ export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[
     const warning = t(isOwing ? 'debts.detail.deleteOwing' : 'debts.detail.deleteOverpaid', {
       amount: formatMoney(Math.abs(balance)),
     });
-    const message = t('debts.detail.deleteMessage', {
-      name,
-      entryCount: formatInteger(entries.length),
-    });
-    askToDelete(balance === 0 ? message : `${warning} ${message}`);
+    const salesTotal = sumAmounts(entries.filter(isCreditSale), ({ amount }) => amount);
+    const sentences = [
+      balance !== 0 && warning,
+      t('debts.detail.deleteMessage', { name, entryCount: formatInteger(entries.length) }),
+      areCreditSalesRevenue &&
+        salesTotal > 0 &&
+        t('debts.detail.deleteSales', { amount: formatMoney(salesTotal) }),
+    ];
+    askToDelete(sentences.filter(Boolean).join(' '));
   }
 
   return () =>
