@@ -1,7 +1,7 @@
 const MAI = /^Nguyễn Thị Mai 0900 000 001/;
 export const LONG_NAME = /^Công Tằng/;
 export const NEWEST_ORDER = /^DH0128/;
-export const COMPLETED_ORDER = /^DH\d+.*Hoàn thành/;
+const COMPLETED_ORDER = /^DH\d+.*Hoàn thành/;
 export function createFile(text) {
   return { name: 'file.txt', mimeType: 'text/plain', buffer: Buffer.from(text) };
 }

@@ -6,6 +6,7 @@ import {
   expectLabelledAmount,
   expectText,
   fill,
+  findControl,
   holdNextWrite,
   press,
   pressTwice,
@@ -168,6 +169,17 @@ describe('the order form', () => {
     await renderApp({ backend, deviceStorage });
 
     await expectLabelledAmount('Tiền hàng: 150.000 ₫');
+  });
+
+  test('returns from an order that was brought back to the order list', async () => {
+    const { backend, deviceStorage } = await renderApp();
+    await fillNewOrder();
+    screen.unmount();
+    await renderApp({ backend, deviceStorage });
+
+    await press('Lưu đơn', 'Quay lại');
+
+    expect(await findControl('DH0001')).toBeVisible();
   });
 
   test('asks before it discards an order that was brought back', async () => {

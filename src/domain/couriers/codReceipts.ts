@@ -25,7 +25,7 @@ interface ReceiptInput {
 const listSettledOrders = createOrderFilter(({ codReceiptId }) => codReceiptId !== undefined);
 
 /** Newest first. */
-export function listCodReceipts({ codReceipts }: Ledger): CodReceipt[] {
+export function listCodReceipts({ codReceipts }: Pick<Ledger, 'codReceipts'>): CodReceipt[] {
   return listRecords(codReceipts).sort(
     (left, right) =>
       compareText(right.day, left.day) || compareText(right.createdAt, left.createdAt),

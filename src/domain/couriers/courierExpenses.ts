@@ -3,7 +3,7 @@ import type { DerivedExpense } from '../cash/DerivedExpense';
 import { listRecords } from '../ledger/records';
 import type { Ledger } from '../ledger/types';
 import { memoizeByReference } from '../memoizeByReference';
-import { calculateFeeShares } from './codFees';
+import { getReceiptFeeShares } from './receiptFees';
 import { getCancelledAt, listOrdersWithReturnFee } from './returns';
 import type { CodReceipt } from './types';
 
@@ -16,7 +16,7 @@ export function listCourierFees(ledger: Ledger, range: InstantRange): DerivedExp
     .map((receipt): DerivedExpense => ({
       id: receipt.id,
       day: receipt.day,
-      amount: calculateFeeShares(receipt, receipt.amount).shopShare,
+      amount: getReceiptFeeShares(ledger, receipt).shopShare,
       description: { key: 'couriers.expenses.courierFee', values: { courier: receipt.courier } },
     }))
     .filter(({ amount }) => amount > 0);

@@ -15,8 +15,11 @@ export function useDraftScreens(): void {
   const { deviceState } = useAppData();
 
   useEffect(() => {
+    if (deviceState.getValue('orderDraft') !== undefined) {
+      navigation.navigate('Tabs', { screen: 'Orders' });
+      navigation.navigate('OrderForm', {});
+    }
     if (deviceState.getValue('paperDraft') !== undefined) navigation.navigate('PaperImport');
-    if (deviceState.getValue('orderDraft') !== undefined) navigation.navigate('OrderForm', {});
   }, [navigation, deviceState]);
 
   useEffect(() => {

@@ -11,12 +11,13 @@ import { ScreenList } from '../../../components/screen/ScreenList';
 import { SummaryCard } from '../../../components/SummaryCard';
 import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
 import { formatDate, getDay } from '../../../domain/calendar';
-import { calculateFeeShares, countCodOrders, isDeduction } from '../../../domain/couriers/codFees';
+import { countCodOrders, isDeduction } from '../../../domain/couriers/codFees';
 import {
   correctCodReceipt,
   findCodReceipt,
   listReceiptOrders,
 } from '../../../domain/couriers/codReceipts';
+import { getReceiptFeeShares } from '../../../domain/couriers/receiptFees';
 import { formatMoney } from '../../../domain/money';
 import type { Order } from '../../../domain/orders/types';
 import { useCommand } from '../../../hooks/useCommand';
@@ -56,7 +57,7 @@ export function CodReceiptScreen({ route, navigation }: ScreenProps<'CodReceipt'
           label={t('cod.codOfOrders', { orderCount })}
           value={formatMoney(receipt.codTotal)}
         />
-        <FeeLines shares={calculateFeeShares(receipt, amount)} />
+        <FeeLines shares={getReceiptFeeShares(ledger, receipt)} />
       </TotalsBox>
       <DateField
         label={t('cod.receipt.day')}
