@@ -20,7 +20,7 @@ import {
 import { SliceTimer } from './SliceTimer';
 
 /** Longer than other slices, because each pause costs up to a frame of the start. */
-const SLICE_MILLISECONDS = 25;
+const SLICE_MILLISECONDS = 20;
 /** About 1 MB. The thread blocks while the native module's reply is converted. */
 const PAGES_PER_READ = 32;
 

@@ -1,3 +1,4 @@
+import { summarizeEntries } from '../debts/balance';
 import { listLinkedEntries, sortEntries } from '../debts/lookup';
 import { getCustomerSearchKey } from '../debts/overview';
 import { indexImportedOrders, indexPayouts } from '../marketplace/payouts/lookup';
@@ -9,6 +10,13 @@ import { listRecords } from './records';
 import type { Ledger } from './types';
 
 const RECORDS_PER_SLICE = 100;
+
+export function* warmBalances(ledger: Ledger): SlicedTask<void> {
+  for (const entries of ledger.debtEntries.values()) {
+    summarizeEntries(entries);
+    yield 0;
+  }
+}
 
 /**
  * Computes the memoized values of each record and group ahead of the first search or report. They

@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 
 import type { OverviewPreview } from '../../domain/debts/overviewPreview';
 import type { Services } from '../../services/Services';
-import { openLedger, type OpenedLedger } from '../../state/openLedger';
+import type { OpenedLedger } from '../../state/openLedger';
+import { openWithBalances } from '../../state/openWithBalances';
 import { readPreview } from '../../state/storedPreview';
 import type { InitialRoute } from './InitialRoute';
 
@@ -38,7 +39,7 @@ export function useOpenedLedger(services: Services): Attempt & AttemptActions {
       setAttempt((current) => (current.index === index ? { ...current, ...update } : current));
     const timer = setTimeout(() => updateAttempt({ hasTimedOut: true }), TIMEOUT_MILLISECONDS);
     void readPreview(services).then((preview) => preview && updateAttempt({ preview }));
-    void openLedger(services).then((opened) => updateAttempt({ opened }));
+    void openWithBalances(services).then((opened) => updateAttempt({ opened }));
     return () => clearTimeout(timer);
   }, [services, index]);
 
