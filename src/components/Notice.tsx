@@ -6,7 +6,7 @@ import { RADII, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { useColors } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Fill, Row, SplitRow } from './layout';
+import { Column, Fill, Row, SplitRow } from './layout';
 import { Touchable } from './Touchable';
 
 export interface LabelledAction {
@@ -42,23 +42,27 @@ export function Notice({
   );
   const isInline = actions.length === 1 && message.length < 40;
   return (
-    <Row gap={10} style={[styles.notice, { backgroundColor: useColors()[background] }]}>
-      <Icon name={icon} color={foreground} size={20} />
-      <Fill aria-live="polite" style={styles.body}>
-        {isInline ? <SplitRow trailing={actionButtons}>{text}</SplitRow> : text}
-        {!isInline && actions.length > 0 ? (
-          <Row gap={24} style={styles.actions}>
-            {actionButtons}
-          </Row>
-        ) : null}
-      </Fill>
-    </Row>
+    <Column
+      gap={8}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: useColors()[background] }]}
+    >
+      <Row gap={10} style={styles.content}>
+        <Icon name={icon} color={foreground} size={20} />
+        <Fill>{isInline ? <SplitRow trailing={actionButtons}>{text}</SplitRow> : text}</Fill>
+      </Row>
+      {!isInline && actions.length > 0 ? (
+        <Row gap={24} style={styles.actions}>
+          {actionButtons}
+        </Row>
+      ) : null}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'flex-start', padding: 12, borderRadius: RADII.card },
-  body: { gap: 8 },
+  notice: { padding: 12, borderRadius: RADII.card },
+  content: { alignItems: 'flex-start' },
   message: { top: 1 },
   actions: { justifyContent: 'flex-end', flexWrap: 'wrap' },
   action: { minWidth: TOUCH_TARGET_SIZE - 24, flexShrink: 1 },

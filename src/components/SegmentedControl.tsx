@@ -16,6 +16,9 @@ interface SegmentedControlProps<Value extends string> {
   readonly getCount?: (value: Value) => string;
 }
 
+/** With more equal segments, the longest label wraps on a narrow screen. */
+const MAX_EQUAL_WIDTH_COUNT = 3;
+
 export function SegmentedControl<Value extends string>({
   label,
   values,
@@ -25,6 +28,7 @@ export function SegmentedControl<Value extends string>({
   getCount,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasEqualWidths = !getCount && values.length <= MAX_EQUAL_WIDTH_COUNT;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {values.map((value) => {
@@ -42,7 +46,11 @@ export function SegmentedControl<Value extends string>({
             aria-label={getCount ? `${getLabel(value)} (${getCount(value)})` : getLabel(value)}
             hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => onSelect(value)}
-            style={[styles.segment, !getCount && styles.equalWidth, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              hasEqualWidths && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             {getCount ? (
               <AppText {...textProps} weight="semiBold">

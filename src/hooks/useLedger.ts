@@ -1,4 +1,4 @@
-import { createContext, startTransition, useEffect, useState, useSyncExternalStore } from 'react';
+import { createContext, useSyncExternalStore } from 'react';
 
 import { useRequiredContext } from '../components/useRequiredContext';
 import type { Settings } from '../domain/ledger/settings';
@@ -18,21 +18,9 @@ export function useLedgerValue<Value>(select: (ledger: Ledger) => Value): Value 
   return useSyncExternalStore(session.subscribe, () => select(session.getLedger()));
 }
 
+/** A screen that stays mounted under others wraps it in `useDeferredValue`, and so paints last. */
 export function useLedger(): Ledger {
   return useLedgerValue((ledger) => ledger);
-}
-
-/** For a screen that stays mounted under others: the screen in front paints a change first. */
-export function useDeferredLedger(): Ledger {
-  const { session } = useAppData();
-  const [ledger, setLedger] = useState(session.getLedger);
-  useEffect(() => {
-    // `useDeferredValue` would still render this screen once, with the old ledger, before the paint.
-    const update = (): void => startTransition(() => setLedger(session.getLedger()));
-    update();
-    return session.subscribe(update);
-  }, [session]);
-  return ledger;
 }
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {

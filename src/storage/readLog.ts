@@ -19,7 +19,7 @@ import {
 } from './pageFormat';
 import { SliceTimer } from './SliceTimer';
 
-/** Longer than other slices, because each pause costs up to a frame of the start. */
+/** Longer than other slices, because only the stored overview is on screen. */
 const SLICE_MILLISECONDS = 20;
 /** About 1 MB. The thread blocks while the native module's reply is converted. */
 const PAGES_PER_READ = 32;

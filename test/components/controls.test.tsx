@@ -89,7 +89,7 @@ test('a toast is drawn once, by the sheet in front', async () => {
   const { backend } = await openDebtor();
   jest.spyOn(backend, 'setItem').mockRejectedValueOnce(new Error('disk full'));
 
-  await press('Thu tiền', '5', 'Thu 5 ₫');
+  await press('Thu tiền', '5', '000', 'Thu 5.000 ₫');
 
   const toasts = await screen.findAllByText(/^Chưa lưu được/, { includeHiddenElements: true });
   expect(toasts).toHaveLength(1);

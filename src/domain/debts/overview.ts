@@ -1,4 +1,3 @@
-import type { Day } from '../calendar';
 import { createIncrementalSort } from '../createIncrementalSort';
 import { getGroup, listRecords } from '../ledger/records';
 import type { Collection, Ledger } from '../ledger/types';
@@ -78,13 +77,6 @@ export function searchCustomers(
   query: string,
 ): readonly CustomerSummary[] {
   return query.trim() === '' ? summaries : summaries.filter(createCustomerMatcher(query));
-}
-
-/** Returns the debtors whose promised day is today or earlier. */
-export function listDueCustomers(overview: DebtOverview, today: Day): CustomerSummary[] {
-  return overview.debtorSummaries.filter(
-    ({ customer }) => customer.dueDay !== undefined && customer.dueDay <= today,
-  );
 }
 
 export const getFoldedName = memoizeByReference((customer: Customer): string =>

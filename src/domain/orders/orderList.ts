@@ -167,7 +167,3 @@ export function summarizeDayAt(orders: readonly Order[], index: number): DaySumm
     cancelledCount: end - index - activeOrders.length,
   };
 }
-
-export function sumCod(orders: readonly Order[]): number {
-  return sumAmounts(orders, (order) => calculateOrderTotals(order).cod);
-}

@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Column } from '../../../components/layout';
 import { QuickActions } from '../../../components/QuickActions';
 import { Screen } from '../../../components/screen/Screen';
-import { ScreenList } from '../../../components/screen/ScreenList';
+import { getIndexKey, ScreenList } from '../../../components/screen/ScreenList';
 import { listCustomers, type CustomerSortKey } from '../../../domain/debts/customerList';
 import { getDebtOverview } from '../../../domain/debts/overview';
 import { calculateOverviewFigures } from '../../../domain/debts/overviewPreview';
@@ -124,7 +124,7 @@ export function DebtOverviewScreen(): ReactElement {
       />
       <ScreenList
         data={summaries}
-        keyExtractor={({ id }) => id}
+        keyExtractor={getIndexKey}
         renderItem={({ item, index }) => renderCustomer(item, index)}
         ListHeaderComponent={header}
         ListEmptyComponent={

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/layout';
 import { Screen } from '../../../components/screen/Screen';
-import { ScreenList } from '../../../components/screen/ScreenList';
+import { getIndexKey, ScreenList } from '../../../components/screen/ScreenList';
 import { getCodState } from '../../../domain/couriers/codState';
 import { formatInteger } from '../../../domain/money';
 import { getDateFilterRange, type DateFilter } from '../../../domain/orders/dateFilter';
@@ -98,7 +98,7 @@ export function OrderListScreen(): ReactElement {
       <ScreenList
         initialNumToRender={SCREENFUL_CARD_COUNT}
         data={isFirstPaint ? orders.slice(0, SCREENFUL_CARD_COUNT) : orders}
-        keyExtractor={(order) => order.id}
+        keyExtractor={getIndexKey}
         ListHeaderComponent={hasOrders ? listHeader : null}
         ListEmptyComponent={
           <OrderListEmptyState
