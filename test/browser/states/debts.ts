@@ -92,6 +92,7 @@ export const STATES = {
   'entry-payment': ['sample', ...openMai, press('Thu tiền', '2', '5', '0', '000')],
   'entry-extreme': ['extreme', press(LONG_NAME, 'Thu tiền', /^Trả hết/, 'Nhân', '2')],
   'entry-overpayment': ['sample', ...openMai, press('Thu tiền', '2', '000', '000', /^Thu 2/)],
+  'entry-small-amount': ['sample', ...openMai, press('Ghi nợ', '3', '5', /^Ghi nợ 35/)],
   'entry-saving': ['write-pending', ...openMai, press('Ghi nợ', '285.000', /^Ghi nợ 285/)],
   'entry-write-failed': [
     'write-failure',

@@ -10,6 +10,7 @@ import { Notice } from '../../../components/Notice';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import { getDay } from '../../../domain/calendar';
 import { getSignedAmount } from '../../../domain/debts/balance';
+import { isSuspiciouslySmall } from '../../../domain/debts/customerForm';
 import type { EntryFields } from '../../../domain/debts/entryFields';
 import type { AccountEntry, EntryKind } from '../../../domain/debts/types';
 import type { Message } from '../../../domain/Message';
@@ -17,6 +18,7 @@ import { formatMoney } from '../../../domain/money';
 import { useKeypadAmount } from '../../../hooks/useKeypadAmount';
 import type { AccountWording } from '../accountWording';
 import { ENTRY_APPEARANCES } from '../entryAppearance';
+import { useAskAboutThousands } from '../useAskAboutThousands';
 import { AmountChips } from './AmountChips';
 import { EntryDetailsRow } from './EntryDetailsRow';
 
@@ -67,6 +69,7 @@ export function EntrySheet({
   onSubmit,
 }: EntrySheetProps): ReactElement {
   const { t } = useTranslation();
+  const askAboutThousands = useAskAboutThousands();
   const initialNote = entry?.note ?? '';
   const initialDay = entry ? getDay(entry.occurredAt) : null;
   const keypad = useKeypadAmount(entry?.amount ?? initialAmount);
@@ -78,9 +81,18 @@ export function EntrySheet({
   const fields = { amount, note, day };
   const preview = amountError ? { balance, error: amountError } : previewEntry(fields);
 
-  function submit(): void {
+  function submitAmount(pickedAmount: number): void {
+    const pickedFields = { ...fields, amount: pickedAmount };
+    onSubmit(pickedFields, previewEntry(pickedFields).balance);
+  }
+
+  function submitEntry(): void {
     setHasSubmitted(true);
-    if (preview.error === undefined) onSubmit(fields, preview.balance);
+    if (preview.error !== undefined) return;
+    // A small amount is expected when it is already stored, or when it settles the account.
+    const isExpected = amount === entry?.amount || preview.balance === 0;
+    if (isSuspiciouslySmall(amount) && !isExpected) askAboutThousands(amount, submitAmount);
+    else onSubmit(fields, preview.balance);
   }
 
   const kindLabel = wording.getKindLabel(kind);
@@ -96,7 +108,7 @@ export function EntrySheet({
       footer={
         <>
           {fixedAmountReason ? null : <AmountKeypad onPressKey={keypad.pressKey} />}
-          <Button variant={color} label={submitLabel} isLoading={isSaving} onPress={submit} />
+          <Button variant={color} label={submitLabel} isLoading={isSaving} onPress={submitEntry} />
         </>
       }
     >
