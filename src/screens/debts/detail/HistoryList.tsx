@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Caption } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
-import { ScreenList } from '../../../components/screen/ScreenList';
+import { getIndexKey, ScreenList } from '../../../components/screen/ScreenList';
 import { getDay } from '../../../domain/calendar';
 import { calculateHistory, type HistoryLine } from '../../../domain/debts/history';
 import type { AccountEntry } from '../../../domain/debts/types';
@@ -34,7 +34,7 @@ export function HistoryList<Entry extends AccountEntry>({
   return (
     <ScreenList
       data={history}
-      keyExtractor={({ entry }) => entry.id}
+      keyExtractor={getIndexKey}
       ListHeaderComponent={header}
       ListEmptyComponent={
         entries.length === 0 ? (
