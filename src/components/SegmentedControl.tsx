@@ -48,7 +48,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onSelect(value)}
             style={[
               styles.segment,
-              hasEqualWidths && styles.equalWidth,
+              hasEqualWidths && styles.equalWidth, !getCount && styles.shrinkable,
               isSelected && styles.selected,
             ]}
           >
@@ -88,6 +88,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: 4,
     borderRadius: RADII.summary,
   },
+  shrinkable: { flexShrink: 1 },
   equalWidth: { flexBasis: 0 },
   selected: { backgroundColor: colors.segmentSelected, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

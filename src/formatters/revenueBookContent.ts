@@ -21,6 +21,7 @@ export interface RevenueBookContent extends YearPeriod {
   readonly estimate: PeriodEstimate;
   readonly sectorLabel: string;
   readonly revenueRows: readonly BookRow[];
+  /** Only the income method's books list costs. */
   readonly costRows: readonly CostRow[];
 }
 
@@ -87,15 +88,16 @@ export function selectRevenueBookContent(
 ): RevenueBookContent {
   const period = { year: figures.year, period: estimate.period };
   const records = listCashRecords(ledger, getPeriodSpan(period));
+  const kind = getBookKind(ledger, figures, estimate, today);
   return {
     ...period,
-    kind: getBookKind(ledger, figures, estimate, today),
+    kind,
     estimate,
     sectorLabel: getSector(figures.ruleSet, figures.sector).label,
     revenueRows:
       figures.revenue.typed === null
         ? createBookRows(records.filter((record) => !isExpense(record)))
         : listTypedRevenueRows(figures, estimate, today).filter(({ amount }) => amount > 0),
-    costRows: listCostRows(records.filter(isExpense), estimate.input.costs, period, today),
+    costRows: kind === 'income' ? listCostRows(records.filter(isExpense), estimate.input.costs, period, today) : [],
   };
 }

@@ -1,6 +1,6 @@
 import { getDay, getMonthRange, type InstantRange, type Month } from '../calendar';
 import { listEntriesByRange } from '../debts/reports/debtFlow';
-import type { DebtEntry } from '../debts/types';
+import { isCreditSale, type DebtEntry } from '../debts/types';
 import type { Ledger } from '../ledger/types';
 import { sumAmounts } from '../money';
 import {
@@ -64,21 +64,16 @@ function summarizeMonth(month: Omit<MonthRevenue, 'summary'>): RevenueSummary {
   };
 }
 
-/** A debt that records an order is counted by that order. */
-function isCreditSale({ type, orderId }: DebtEntry): boolean {
-  return type === 'debt' && orderId === undefined;
-}
-
 export function listMonthRevenues(ledger: Ledger, span: MonthSpan): MonthRevenue[] {
   const months = listMonths(span);
   const ranges = months.map((month) => getMonthRange(month));
-  const debtEntries = listEntriesByRange(ledger, ranges);
+  const creditSales = listEntriesByRange(ledger, ranges, isCreditSale);
   return months.map((month, index) => {
     const records = {
       month,
       orders: listCompletedOrders(ledger.orders, ranges[index] as InstantRange),
       counterSales: countCounterSales(getCashEntries(ledger, month)),
-      creditSales: debtEntries[index]?.filter(isCreditSale) ?? [],
+      creditSales: creditSales[index] ?? [],
       isCreditCounted: ledger.settings.areCreditSalesInCounterTotals === false,
     };
     return { ...records, summary: summarizeMonth(records) };

@@ -80,5 +80,5 @@ export function PreviewScreen({ preview, onRequestRoute }: PreviewScreenProps): 
 
 const styles = StyleSheet.create({
   // The height of the overview's actions, search field and filters, so that the rows do not move.
-  status: { minHeight: 196, alignItems: 'center', justifyContent: 'center' },
+  status: { minHeight: 189, alignItems: 'center', justifyContent: 'center' },
 });

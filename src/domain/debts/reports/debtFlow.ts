@@ -1,4 +1,4 @@
-import type { InstantRange } from '../../calendar';
+import type { Instant, InstantRange } from '../../calendar';
 import type { Ledger } from '../../ledger/types';
 import { addAmounts } from '../../money';
 import { sortEntries } from '../lookup';
@@ -13,12 +13,18 @@ export interface DebtFlow {
 }
 
 /**
- * Returns one list for each of `ranges`, which are in chronological order. Walks each customer's
- * entries from the newest, so recent ranges cost little.
+ * Returns one list for each of `ranges`, which follow each other without a gap. Walks each
+ * customer's entries from the newest, so recent ranges cost little.
  */
-export function listEntriesByRange(ledger: Ledger, ranges: readonly InstantRange[]): DebtEntry[][] {
+export function listEntriesByRange(
+  ledger: Ledger,
+  ranges: readonly InstantRange[],
+  isListed: (entry: DebtEntry) => boolean = () => true,
+): DebtEntry[][] {
   const lists = ranges.map((): DebtEntry[] => []);
-  const start = ranges[0]?.start ?? '';
+  const starts = ranges.map((range) => range.start);
+  const [start = ''] = starts;
+  const end = ranges.at(-1)?.end ?? '';
   for (const { entries: group, lastEntryAt } of getDebtOverview(ledger).unsortedSummaries) {
     if (lastEntryAt === null || lastEntryAt < start) continue;
     const entries = sortEntries(group);
@@ -27,8 +33,9 @@ export function listEntriesByRange(ledger: Ledger, ranges: readonly InstantRange
       const entry = entries[index] as DebtEntry;
       const { occurredAt } = entry;
       if (occurredAt < start) break;
-      while (occurredAt < (ranges[rangeIndex] as InstantRange).start) rangeIndex--;
-      if (occurredAt < (ranges[rangeIndex] as InstantRange).end) lists[rangeIndex]?.push(entry);
+      if (!isListed(entry) || occurredAt >= end) continue;
+      while (occurredAt < (starts[rangeIndex] as Instant)) rangeIndex--;
+      lists[rangeIndex]?.push(entry);
     }
   }
   return lists;
@@ -57,7 +64,7 @@ export function calculateDebtFlow(ledger: Ledger, { start, end }: InstantRange):
   return summarizeFlow(entriesInRange);
 }
 
-/** `ranges` must be in chronological order. */
+/** `ranges` must follow each other without a gap. */
 export function calculateDebtFlows(ledger: Ledger, ranges: readonly InstantRange[]): DebtFlow[] {
   return listEntriesByRange(ledger, ranges).map(summarizeFlow);
 }
