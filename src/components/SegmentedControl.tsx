@@ -48,7 +48,8 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onSelect(value)}
             style={[
               styles.segment,
-              hasEqualWidths && styles.equalWidth, !getCount && styles.shrinkable,
+              hasEqualWidths && styles.equalWidth,
+              !getCount && styles.shrinkable,
               isSelected && styles.selected,
             ]}
           >

@@ -98,6 +98,9 @@ export function selectRevenueBookContent(
       figures.revenue.typed === null
         ? createBookRows(records.filter((record) => !isExpense(record)))
         : listTypedRevenueRows(figures, estimate, today).filter(({ amount }) => amount > 0),
-    costRows: kind === 'income' ? listCostRows(records.filter(isExpense), estimate.input.costs, period, today) : [],
+    costRows:
+      kind === 'income'
+        ? listCostRows(records.filter(isExpense), estimate.input.costs, period, today)
+        : [],
   };
 }

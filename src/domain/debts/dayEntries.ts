@@ -12,7 +12,11 @@ export interface CustomerEntry {
 
 /** Returns the day's entries of all customers, newest first. An opening balance is no trade. */
 export function listDayEntries(ledger: Ledger, day: Day): CustomerEntry[] {
-  const [entries = []] = listEntriesByRange(ledger, [getDayRange(day)], ({ type }) => type !== 'opening');
+  const [entries = []] = listEntriesByRange(
+    ledger,
+    [getDayRange(day)],
+    ({ type }) => type !== 'opening',
+  );
   return entries
     .sort((left, right) => compareEntries(right, left))
     .map((entry) => ({ customer: requireCustomer(ledger, entry.customerId), entry }));

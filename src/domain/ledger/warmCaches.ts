@@ -1,11 +1,14 @@
+import { getCodOverview } from '../couriers/codOverview';
 import { summarizeEntries } from '../debts/balance';
 import { listLinkedEntries, sortEntries } from '../debts/lookup';
 import { getCustomerSearchKey } from '../debts/overview';
 import { indexImportedOrders, indexPayouts } from '../marketplace/payouts/lookup';
-import { listGroupOrders, listOrderGroups } from '../orders/lookup';
-import { getOrderSearchKey } from '../orders/orderList';
+import { listGroupOrders, listOrderGroups, listOrders } from '../orders/lookup';
+import { getOrderSearchKey, indexByChannel, listOrderSearchKeys } from '../orders/orderList';
 import { getOrderRevenue, indexCompletedOrders } from '../orders/revenue';
+import { getProductCatalog } from '../orders/suggestions';
 import { splitIntoChunks, type SlicedTask } from '../SlicedTask';
+import { getSupplierBalance, getSupplierEntries } from '../suppliers/lookup';
 import { listRecords } from './records';
 import type { Ledger } from './types';
 
@@ -19,8 +22,8 @@ export function* warmBalances(ledger: Ledger): SlicedTask<void> {
 }
 
 /**
- * Computes the memoized values of each record and group ahead of the first search or report. They
- * last until that record or group changes.
+ * Computes the memoized values of each record, group and collection ahead of the first search or report. They
+ * last until their input changes.
  */
 export function* warmCaches(ledger: Ledger): SlicedTask<void> {
   for (const customers of splitIntoChunks(listRecords(ledger.customers), RECORDS_PER_SLICE)) {
@@ -38,9 +41,20 @@ export function* warmCaches(ledger: Ledger): SlicedTask<void> {
       orders.forEach(getOrderRevenue);
       yield 0;
     }
+    listOrderSearchKeys(listGroupOrders(group));
+    indexByChannel(listGroupOrders(group));
     indexCompletedOrders(group);
     indexImportedOrders(group);
   }
   yield 0;
   indexPayouts(ledger.payouts);
+  yield 0;
+  getProductCatalog(listOrders(ledger.orders));
+  yield 0;
+  getCodOverview(ledger);
+  for (const supplierId of ledger.supplierEntries.keys()) {
+    yield 0;
+    getSupplierEntries(ledger, supplierId);
+    getSupplierBalance(ledger, supplierId);
+  }
 }

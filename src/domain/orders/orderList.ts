@@ -26,7 +26,7 @@ export const getOrderSearchKey = memoizeByReference((order: Order): string =>
 );
 
 /** Lined up with `orders`, which saves a cache lookup per order on each keystroke. */
-const listOrderSearchKeys = memoizeByReference((orders: readonly Order[]): string[] =>
+export const listOrderSearchKeys = memoizeByReference((orders: readonly Order[]): string[] =>
   orders.map(getOrderSearchKey),
 );
 
@@ -67,7 +67,7 @@ function splitByStatus(orders: readonly Order[]): StatusLists {
 const NO_ORDERS = splitByStatus([]);
 
 /** Without a query, a filter reads these lists and visits no order. */
-const indexByChannel = memoizeByReference(
+export const indexByChannel = memoizeByReference(
   (orders: readonly Order[]): Map<ChannelFilter, StatusLists> => {
     const ordersByChannel = groupBy<Order, ChannelFilter>(orders, (order) => order.channel);
     ordersByChannel.set('all', [...orders]);
