@@ -6,16 +6,11 @@ import { getChromiumLaunchOptions } from './chromium';
 
 /** Each picture of the docs is a strip of the files that `npm run screenshots` writes. */
 const STRIPS = {
-  overview: ['light/debts', 'light/entry-payment', 'light/orders', 'dark/tax-result'],
-  debts: ['light/debts', 'light/customer', 'light/entry-payment', 'light/paper-import-invalid'],
-  collection: ['light/reminder', 'light/statement', 'light/customer-menu', 'light/debt-report'],
-  orders: [
-    'light/orders',
-    'light/order-form-suggestions',
-    'light/order',
-    'light/order-import-preview',
-  ],
-  'tax-and-backup': ['light/tax', 'light/tax-result', 'light/settings', 'light/restore-confirm'],
+  overview: ['light/debts', 'light/entry-payment', 'light/orders', 'dark/tax'],
+  debts: ['light/debts', 'light/customer', 'light/entry-payment', 'light/paper-import-flagged'],
+  collection: ['light/reminders', 'light/reminder', 'light/statement', 'light/debt-report'],
+  orders: ['light/orders', 'light/order-form-suggestions', 'light/orders-batch', 'light/cod'],
+  'tax-and-backup': ['light/tax', 'light/cash-book', 'light/tax-filing', 'light/settings'],
 };
 
 const STYLE = `

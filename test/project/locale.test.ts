@@ -1,10 +1,10 @@
-import { translate } from '../../src/locales/i18n';
+import { formatMessage } from '../../src/formatters/formatMessage';
 
-test.each(['{{amount}}', '$t(common.today)', '$& <b>', '{{- name}}'])(
-  'the name %s stays text in a translation',
-  (shopName) => {
-    expect(translate('collection.reminder.message', { shopName, amount: '5' })).toContain(
-      `còn thiếu ${shopName} 5.`,
-    );
+test.each(['{{number}}', '$t(common.today)', '$& <b>', '{{- name}}', 'a:b.c'])(
+  'the value %s stays text in a translation',
+  (record) => {
+    const message = { key: 'backup.faults.record', values: { record, number: 5, fault: 'Sai' } };
+
+    expect(formatMessage(message)).toBe(`${record} thứ 5 không hợp lệ. Sai.`);
   },
 );

@@ -11,7 +11,7 @@ import type { CollectionDefinition, LedgerRecord } from './CollectionDefinition'
  * Every kind of record. Apply, undo, compaction, counts, backup and restore loop over this table.
  * The compiler asks vi.json for each kind's text under `collections` and `fields`.
  */
-export const COLLECTIONS = {
+const COLLECTIONS = {
   customers: CUSTOMERS,
   debtEntries: DEBT_ENTRIES,
   suppliers: SUPPLIERS,
