@@ -148,20 +148,23 @@ export function generateLedger(size: LedgerSize, seed: number, now: Instant): Le
   const random = new Random(seed);
   const spanMilliseconds = size.dayCount * 24 * 60 * 60 * 1000;
 
-  function generate<Item>(count: number, create: (at: Instant, index: number) => Item): Item[] {
+  function generateRecords<Item>(
+    count: number,
+    create: (at: Instant, index: number) => Item,
+  ): Item[] {
     return Array.from({ length: count }, (_, index) => {
       const age = Math.round((spanMilliseconds * (count - index)) / count);
       return create(new Date(Date.parse(now) - age).toISOString(), index);
     });
   }
 
-  const customers = generate(size.customerCount, (at) => generateCustomer(random, at));
-  const entries = generate(size.entryCount, (at, index) => {
+  const customers = generateRecords(size.customerCount, (at) => generateCustomer(random, at));
+  const entries = generateRecords(size.entryCount, (at, index) => {
     const customer =
       index % BUSIEST_CUSTOMER_SHARE === 0 ? customers[0] : random.pickItem(customers);
     return generateEntry(random, (customer as Customer).id, at);
   });
-  const orders = generate(size.orderCount, (at, index) =>
+  const orders = generateRecords(size.orderCount, (at, index) =>
     generateOrder(random, index + 1, index >= size.orderCount - OPEN_ORDER_COUNT, at),
   );
   return applyChanges(EMPTY_LEDGER, [

@@ -15,7 +15,7 @@ export function TypedDatePicker({
   maximumDay,
   onPick,
 }: DatePickerProps): ReactElement {
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const [text, setText] = useState(formatDate(day));
   const typedDay = text.split('/').reverse().join('-');
   const isAllowed =
@@ -23,13 +23,13 @@ export function TypedDatePicker({
     typedDay >= (minimumDay ?? typedDay) &&
     typedDay <= (maximumDay ?? typedDay);
 
-  function pick(): void {
-    close();
+  function pickDay(): void {
+    closeSheet();
     onPick(typedDay);
   }
 
   return (
-    <Sheet title={title} footer={<Button label="Xong" isDisabled={!isAllowed} onPress={pick} />}>
+    <Sheet title={title} footer={<Button label="Xong" isDisabled={!isAllowed} onPress={pickDay} />}>
       <TextField
         label="Ngày/tháng/năm"
         value={text}

@@ -34,15 +34,15 @@ function getDates({ day, minimumDay, maximumDay }: DatePickerProps): {
 }
 
 function AndroidDatePicker(props: DatePickerProps): null {
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       ...getDates(props),
       mode: 'date',
-      onDismiss: close,
-      onError: close,
+      onDismiss: closeSheet,
+      onError: closeSheet,
       onValueChange: (_event, date) => {
-        close();
+        closeSheet();
         props.onPick(toDay(date));
       },
     });
@@ -54,16 +54,16 @@ function AndroidDatePicker(props: DatePickerProps): null {
 function IosDatePicker(props: DatePickerProps): ReactElement {
   const { t } = useTranslation();
   const { isDark, colors } = useTheme();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const [day, setDay] = useState(props.day);
 
-  function pick(): void {
-    close();
+  function pickDay(): void {
+    closeSheet();
     props.onPick(day);
   }
 
   return (
-    <Sheet title={props.title} footer={<Button label={t('common.done')} onPress={pick} />}>
+    <Sheet title={props.title} footer={<Button label={t('common.done')} onPress={pickDay} />}>
       <DateTimePicker
         {...getDates({ ...props, day })}
         mode="date"

@@ -31,7 +31,7 @@ export function assertValidDay(day: Day): void {
 }
 
 /** Accepts the days from `MIN_DAY` through today. */
-export function assertNotFuture(day: Day, now: Instant): void {
+export function assertRecordDay(day: Day, now: Instant): void {
   assertValidDay(day);
   if (day > getDay(now)) throw new UserFacingError('common.validation.futureDay');
 }

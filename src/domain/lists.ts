@@ -1,5 +1,5 @@
 /** Several times faster on Hermes than `flat`. */
-export function concatenate<Item>(lists: readonly (readonly Item[])[]): Item[] {
+export function concatenateLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
   return ([] as Item[]).concat(...lists);
 }
 

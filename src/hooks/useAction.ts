@@ -7,7 +7,7 @@ import type { TranslationKey } from '../locales/i18n';
 interface Action {
   readonly isRunning: boolean;
   /** Does nothing while an earlier task is running. A failure shows a toast and never rejects. */
-  readonly run: (task: () => Promise<void>) => Promise<void>;
+  readonly runAction: (task: () => Promise<void>) => Promise<void>;
 }
 
 /** `failureKey` is the message for a failure that names no cause of its own. */
@@ -17,7 +17,7 @@ export function useAction(failureKey: TranslationKey): Action {
   // State alone would miss a second press that arrives before the next render.
   const isRunningRef = useRef(false);
 
-  const run: Action['run'] = async (task) => {
+  const runAction: Action['runAction'] = async (task) => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -29,5 +29,5 @@ export function useAction(failureKey: TranslationKey): Action {
     isRunningRef.current = false;
     setIsRunning(false);
   };
-  return { isRunning, run };
+  return { isRunning, runAction };
 }

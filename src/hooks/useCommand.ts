@@ -17,30 +17,30 @@ interface CommandOptions {
 interface CommandRunner {
   readonly isSaving: boolean;
   /** Does nothing while an earlier write is pending. A failure shows a toast and changes nothing. */
-  readonly execute: <Input>(
+  readonly executeCommand: <Input>(
     command: Command<Input>,
     input: Input,
     options?: CommandOptions,
   ) => Promise<void>;
   /** Reverts `commit`, unless another commit has followed it. */
-  readonly undo: (commit: Commit, onSuccess?: () => void) => Promise<void>;
+  readonly undoCommit: (commit: Commit, onSuccess?: () => void) => Promise<void>;
 }
 
 export function useCommand(): CommandRunner {
   const { t } = useTranslation();
   const { session } = useAppData();
   const showToast = useShowToast();
-  const { isRunning, run } = useAction('common.errors.writeFailed');
+  const { isRunning, runAction } = useAction('common.errors.writeFailed');
 
-  const undo: CommandRunner['undo'] = (commit, onSuccess) =>
-    run(async () => {
+  const undoCommit: CommandRunner['undoCommit'] = (commit, onSuccess) =>
+    runAction(async () => {
       await session.undo(commit);
       showToast({ message: t('common.undone') });
       onSuccess?.();
     });
 
   const offerUndo = (commit: Commit, message: string, detail?: string): void => {
-    const action = { label: t('common.undo'), onPress: () => undo(commit) };
+    const action = { label: t('common.undo'), onPress: () => undoCommit(commit) };
     const hideToast = showToast({ message, detail, action });
     // An undo is valid only until the next commit.
     const unsubscribe = session.subscribe(() => {
@@ -49,15 +49,15 @@ export function useCommand(): CommandRunner {
     });
   };
 
-  const execute: CommandRunner['execute'] = (
+  const executeCommand: CommandRunner['executeCommand'] = (
     command,
     input,
     { undoMessage, undoDetail, onSuccess } = {},
   ) =>
-    run(async () => {
+    runAction(async () => {
       const commit = await session.execute(command, input);
       if (undoMessage !== undefined) offerUndo(commit, undoMessage, undoDetail);
       onSuccess?.(commit);
     });
-  return { isSaving: isRunning, execute, undo };
+  return { isSaving: isRunning, executeCommand, undoCommit };
 }

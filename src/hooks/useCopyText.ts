@@ -9,9 +9,9 @@ export function useCopyText(): (
 ) => void {
   const { clipboard } = useServices();
   const showToast = useShowToast();
-  const { run } = useAction('common.errors.copyFailed');
+  const { runAction } = useAction('common.errors.copyFailed');
   return (text, successMessage, onCopied) =>
-    run(async () => {
+    runAction(async () => {
       await clipboard.copyText(text);
       showToast({ message: successMessage });
       onCopied?.();

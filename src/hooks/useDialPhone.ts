@@ -4,7 +4,7 @@ import { useServices } from './useServices';
 
 export function useDialPhone(): (phone: string) => void {
   const { links } = useServices();
-  const { run } = useAction('common.errors.callFailed');
+  const { runAction } = useAction('common.errors.callFailed');
   // Only digits reach the link, so a restored phone cannot carry a USSD code.
-  return (phone) => run(() => links.openUrl(`tel:${normalizePhone(phone)}`));
+  return (phone) => runAction(() => links.openUrl(`tel:${normalizePhone(phone)}`));
 }

@@ -34,7 +34,7 @@ export function useSharing(): Sharing {
   const fileAction = useAction('common.errors.fileFailed');
 
   const shareFile: Sharing['shareFile'] = ({ fileName, mimeType, write, onPresented }) =>
-    fileAction.run(async () => {
+    fileAction.runAction(async () => {
       // Lets the loading state paint before a large file is built.
       await yieldToEventLoop();
       const file = files.createCacheFile(fileName);
@@ -48,7 +48,7 @@ export function useSharing(): Sharing {
 
   return {
     isSharing: fileAction.isRunning,
-    shareText: (text) => textAction.run(async () => void (await sharing.shareText(text))),
+    shareText: (text) => textAction.runAction(async () => void (await sharing.shareText(text))),
     shareFile,
     shareImage: (fileName, view, onPresented) => {
       if (view === null) return;

@@ -14,9 +14,9 @@ import {
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   findControl,
-  press,
+  pressControls,
   queryControl,
 } from '../support/interactions';
 import { createLedger, createOrder, createSale } from '../support/records';
@@ -34,7 +34,7 @@ test('acceptance 1: a fresh install shows the empty state and a total of 0 ₫',
 test('acceptance 2: a payment of 200.000 on a debt of 500.000 leaves 300.000', async () => {
   await openDebtor();
 
-  await press('Thu tiền', '2', '0', '0', '000', 'Thu 200.000 ₫');
+  await pressControls('Thu tiền', '2', '0', '0', '000', 'Thu 200.000 ₫');
 
   await expectLabelledAmount('Còn nợ: 300.000 ₫');
   expect(await findControl('−200.000 ₫')).toHaveTextContent(/Thu tiền.*Còn nợ 300.000 ₫/);
@@ -44,8 +44,8 @@ test('acceptance 2: a payment of 200.000 on a debt of 500.000 leaves 300.000', a
 test('acceptance 3: a denied contacts permission is explained and the fields stay editable', async () => {
   await renderApp({ contacts: createContactStandIn({ status: 'denied', canAskAgain: true }) });
 
-  await press('Thêm khách', 'Chọn từ danh bạ');
-  await fill({ 'Tên khách': 'Mai', 'Số điện thoại': '0900000001' });
+  await pressControls('Thêm khách', 'Chọn từ danh bạ');
+  await fillFields({ 'Tên khách': 'Mai', 'Số điện thoại': '0900000001' });
 
   await expectText(/chưa được phép xem danh bạ/);
   expect(screen.getByLabelText('Tên khách')).toHaveDisplayValue('Mai');
@@ -54,7 +54,7 @@ test('acceptance 3: a denied contacts permission is explained and the fields sta
 
 test('acceptance 4: a paper row without a name is highlighted and blocks the import', async () => {
   const { readStoredLedger } = await renderApp();
-  await press('Nhập từ sổ giấy');
+  await pressControls('Nhập từ sổ giấy');
   await fillPaperRows([
     ['Mai', '100000'],
     ['Bình', '200000'],
@@ -62,11 +62,11 @@ test('acceptance 4: a paper row without a name is highlighted and blocks the imp
     ['', '400000'],
   ]);
 
-  await press('Lưu tất cả');
+  await pressControls('Lưu tất cả');
   await expectText('Dòng 4: Chưa có tên khách');
   expect(countRecords((await readStoredLedger()).customers)).toBe(0);
 
-  await press('Xoá dòng 4', 'Lưu tất cả');
+  await pressControls('Xoá dòng 4', 'Lưu tất cả');
   await expectLabelledAmount('Tổng tiền khách nợ: 600.000 ₫');
 });
 
@@ -74,8 +74,8 @@ test('acceptance 5: a new order shows goods 350.000, total 380.000 and COD 280.0
   await renderApp();
   await fillNewOrder();
 
-  await press('Thêm một, món 1', 'Thêm món', 'Khách trả ship');
-  await fill({
+  await pressControls('Thêm một, món 1', 'Thêm món', 'Khách trả ship');
+  await fillFields({
     'Đơn giá, món 2': '50.000',
     'Giảm giá': '0',
     'Phí ship': '30.000',
@@ -90,7 +90,7 @@ test('acceptance 5: a new order shows goods 350.000, total 380.000 and COD 280.0
 test('acceptance 6: a completed order offers only "back to shipping"', async () => {
   await renderApp({ ledger: createLedger({ orders: [createOrder({ status: 'completed' })] }) });
 
-  await press('Đơn hàng', 'DH0001');
+  await pressControls('Đơn hàng', 'DH0001');
 
   const actions = [
     'Về Đang giao',
@@ -109,9 +109,9 @@ test('acceptance 7: searching "mai" lists only the order of Nguyễn Thị Mai',
       orders: [createOrder(), createOrder({ code: 'DH0002', customerName: 'Trần Văn Bình' })],
     }),
   });
-  await press('Đơn hàng');
+  await pressControls('Đơn hàng');
 
-  await fill({ 'Tìm khách, số điện thoại, sản phẩm': 'mai' });
+  await fillFields({ 'Tìm khách, số điện thoại, sản phẩm': 'mai' });
 
   expect(['Nguyễn Thị Mai', 'Trần Văn Bình'].filter(queryControl)).toEqual(['Nguyễn Thị Mai']);
 });
@@ -123,7 +123,7 @@ test('acceptance 8: 120.000.000 ₫ of completed orders in 2026 is exempt, with 
   ];
   await renderApp({ ledger: createLedger({ orders }) });
 
-  await press('Thuế', /^Năm:/, 'Năm 2026', 'Từ đơn hàng', 'Cách tính');
+  await pressControls('Thuế', /^Năm:/, 'Năm 2026', 'Từ đơn hàng', 'Cách tính');
 
   await expectLabelledAmount('2 đơn hoàn thành: 120.000.000 ₫');
   await expectLabelledAmount('Thuế GTGT: 0 ₫');
@@ -135,7 +135,7 @@ test('acceptance 9: manual revenue above the threshold follows the formulas, ste
   await renderApp();
 
   await enterManualRevenue('1.200.000.000');
-  await press('Cách tính');
+  await pressControls('Cách tính');
 
   await expectLabelledAmount('Thuế GTGT: 12.000.000 ₫');
   await expectLabelledAmount('Thuế TNCN: 1.000.000 ₫');
@@ -161,9 +161,9 @@ test('acceptance 10: every tab works without a network, and none tries to use on
   });
   const { readStoredLedger } = await openDebtor();
 
-  await press('Thu tiền', /^Trả hết/, 'Thu 500.000 ₫', 'Quay lại');
+  await pressControls('Thu tiền', /^Trả hết/, 'Thu 500.000 ₫', 'Quay lại');
   await fillNewOrder();
-  await press('Lưu đơn', 'Quay lại', 'Thuế', 'Lưu ước tính', 'Cài đặt', /^Sao lưu ra tệp/);
+  await pressControls('Lưu đơn', 'Quay lại', 'Thuế', 'Lưu ước tính', 'Cài đặt', /^Sao lưu ra tệp/);
 
   await expectText(/Đã tạo tệp sao lưu/);
   expect(await readStoredLedger()).toMatchObject({
@@ -185,13 +185,13 @@ test('acceptance 11: the theme "system" follows the dark mode of the device', as
 test('acceptance 12: all data returns after backup, delete all and restore', async () => {
   const ledger = readBackup(BACKUP_V1_TEXT);
   const { getSharedFile, setPickedFile, readStoredLedger } = await renderApp({ ledger });
-  await press('Cài đặt', /^Sao lưu ra tệp/);
+  await pressControls('Cài đặt', /^Sao lưu ra tệp/);
   await expectText(/Đã tạo tệp sao lưu/);
   setPickedFile(getSharedFile().bytes);
   await deleteAllData();
   expect(countRecords((await readStoredLedger()).customers)).toBe(0);
 
-  await press('Khôi phục từ tệp', 'Khôi phục');
+  await pressControls('Khôi phục từ tệp', 'Khôi phục');
 
   await expectText('Đã khôi phục dữ liệu');
   expect(await readStoredLedger()).toEqual({

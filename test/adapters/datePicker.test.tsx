@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { NativeDatePicker } from '../../src/adapters/NativeDatePicker';
-import { fireAndSettle, findControl, press } from '../support/interactions';
+import { fireAndSettle, findControl, pressControls } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -23,16 +23,16 @@ const picker = Platform.select({
     getProps: () => screen.UNSAFE_getByType('DateTimePicker').props,
     pick: (date) =>
       fireAndSettle(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date).then(() =>
-        press('Xong'),
+        pressControls('Xong'),
       ),
-    cancel: () => press('Đóng'),
+    cancel: () => pressControls('Đóng'),
   },
 });
 
 beforeEach(async () => {
   // 06:30 on 10 January in Vietnam, while the device, in UTC, is still on 9 January.
   await renderApp({ DatePicker: NativeDatePicker, now: '2027-01-09T23:30:00.000Z' });
-  await press('Thêm khách', /^Ngày ghi nợ cũ/);
+  await pressControls('Thêm khách', /^Ngày ghi nợ cũ/);
 });
 
 test("the picker starts on Vietnam's today and allows no later day", () => {

@@ -30,7 +30,7 @@ class AppDriver {
   }
 
   /** Advances the page's clock before each press, so that two presses are never a double tap. */
-  async press(...names) {
+  async pressControls(...names) {
     for (const name of names) {
       await this.page.clock.fastForward(DOUBLE_TAP_MILLISECONDS);
       await this.getControl(name).click();
@@ -57,7 +57,7 @@ class AppDriver {
     await clock.resume();
   }
 
-  async fill(textsByLabel) {
+  async fillFields(textsByLabel) {
     for (const [label, text] of Object.entries(textsByLabel)) await this.getField(label).fill(text);
   }
 
@@ -74,14 +74,14 @@ class AppDriver {
   /** `file` is a path or a Playwright file payload. */
   async pickFile(buttonName, file) {
     const chooser = this.page.waitForEvent('filechooser');
-    await this.press(buttonName);
+    await this.pressControls(buttonName);
     await (await chooser).setFiles(file);
   }
 
   /** Returns the path of the file that the button produces. */
   async download(buttonName) {
     const download = this.page.waitForEvent('download');
-    await this.press(buttonName);
+    await this.pressControls(buttonName);
     return (await download).path();
   }
 

@@ -10,8 +10,8 @@ async function openSample(app, steps) {
 
 async function fillNewOrder(app) {
   await app.open('empty');
-  await app.press('Đơn hàng', 'Thêm đơn hàng');
-  await app.fill({
+  await app.pressControls('Đơn hàng', 'Thêm đơn hàng');
+  await app.fillFields({
     'Tên khách': 'Đỗ Lan',
     'Tên sản phẩm, món 1': 'Cà phê',
     'Đơn giá, món 1': '150.000',
@@ -20,11 +20,11 @@ async function fillNewOrder(app) {
 
 test('twice on "Giao hàng" ships the order and does not complete it', async ({ app }) => {
   await fillNewOrder(app);
-  await app.press('Lưu đơn');
+  await app.pressControls('Lưu đơn');
 
   await app.doubleTap('Giao hàng');
 
-  await app.press('Quay lại');
+  await app.pressControls('Quay lại');
   await expect(app.getControl(/^DH0001/)).toContainText('Đang giao');
 });
 
@@ -33,13 +33,13 @@ test('twice on "Lưu đơn" leaves the new order pending', async ({ app }) => {
 
   await app.doubleTap('Lưu đơn');
 
-  await app.press('Quay lại');
+  await app.pressControls('Quay lại');
   await expect(app.getControl(/^DH0001/)).toContainText('Chờ xử lý');
 });
 
 test('twice on "Đã nhận tiền" leaves the amount unchanged and unsaved', async ({ app }) => {
   await openSample(app, openMai);
-  await app.press('Mã QR');
+  await app.pressControls('Mã QR');
 
   await app.doubleTap('Đã nhận tiền');
 
@@ -48,8 +48,8 @@ test('twice on "Đã nhận tiền" leaves the amount unchanged and unsaved', as
 
 test('twice on "Đưa vào bảng" leaves the rows to be reviewed', async ({ app }) => {
   await app.open('empty');
-  await app.press('Nhập từ sổ giấy', 'Dán danh sách');
-  await app.fill({ 'Danh sách khách nợ': 'Chị Mai 250k' });
+  await app.pressControls('Nhập từ sổ giấy', 'Dán danh sách');
+  await app.fillFields({ 'Danh sách khách nợ': 'Chị Mai 250k' });
 
   await app.doubleTap('Đưa vào bảng');
 
@@ -58,8 +58,8 @@ test('twice on "Đưa vào bảng" leaves the rows to be reviewed', async ({ app
 
 test('twice on "Lưu ước tính" saves one estimate', async ({ app, page }) => {
   await app.open('empty');
-  await app.press('Thuế', 'Tự nhập');
-  await app.fill({ 'Doanh thu': '1.200.000.000' });
+  await app.pressControls('Thuế', 'Tự nhập');
+  await app.fillFields({ 'Doanh thu': '1.200.000.000' });
 
   await app.doubleTap('Lưu ước tính');
 
@@ -85,8 +85,8 @@ test('the second tap does not close the sheet that the first one opened', async 
 
 test('the second tap does not switch to the tab that a save uncovers', async ({ app, page }) => {
   await app.open('empty');
-  await app.press('Nhập từ sổ giấy');
-  await app.fill({ 'Tên khách, dòng 1': 'Chị Mai', 'Số tiền, dòng 1': '250.000' });
+  await app.pressControls('Nhập từ sổ giấy');
+  await app.fillFields({ 'Tên khách, dòng 1': 'Chị Mai', 'Số tiền, dòng 1': '250.000' });
 
   await app.doubleTap(/^Lưu tất cả/, { widthFraction: 0.9 });
 
@@ -95,7 +95,7 @@ test('the second tap does not switch to the tab that a save uncovers', async ({ 
 
 test('the second tap on a save button does not press the undo that appears', async ({ app }) => {
   await openSample(app, openMai);
-  await app.press('Thu tiền', '5', '000');
+  await app.pressControls('Thu tiền', '5', '000');
 
   await app.doubleTap('Thu 5.000 ₫', { widthFraction: 0.88 });
 
@@ -104,7 +104,7 @@ test('the second tap on a save button does not press the undo that appears', asy
 
 test('the second tap does not focus the field that appears', async ({ app, page }) => {
   await app.open('empty');
-  await app.press('Cài đặt', /^Tài khoản nhận tiền/, /^Ngân hàng/);
+  await app.pressControls('Cài đặt', /^Tài khoản nhận tiền/, /^Ngân hàng/);
   const field = page.getByLabel('Số tài khoản', { exact: true });
 
   // The bank list lies over the field, and picking a bank uncovers it.
@@ -115,7 +115,7 @@ test('the second tap does not focus the field that appears', async ({ app, page 
 
 test('twice on a keypad key types two digits', async ({ app }) => {
   await openSample(app, openMai);
-  await app.press('Thu tiền');
+  await app.pressControls('Thu tiền');
 
   await app.doubleTap('5');
 

@@ -19,11 +19,11 @@ const MAI_PAYMENT = { bankBin: '970403', accountNumber: '0011012345678', amount:
 
 test("a grocery's day from an empty app is still there after a reload", async ({ app, page }) => {
   await app.open();
-  await app.press('Nhập từ sổ giấy');
+  await app.pressControls('Nhập từ sổ giấy');
   await app.getField('Tên khách, dòng 1').click();
   await page.keyboard.type('Chị Mai\n0900000001\n500000\nChú Tư\n\n1tr2');
-  await app.press('Lưu tất cả', /^Chị Mai/, 'Ghi nợ', '4', '5', '000', 'Ghi nợ 45.000 ₫');
-  await app.press('Thu tiền', '2', '0', '0', '000', 'Thu 200.000 ₫');
+  await app.pressControls('Lưu tất cả', /^Chị Mai/, 'Ghi nợ', '4', '5', '000', 'Ghi nợ 45.000 ₫');
+  await app.pressControls('Thu tiền', '2', '0', '0', '000', 'Thu 200.000 ₫');
   await app.expectLabelledAmount('Còn nợ: 345.000 ₫');
 
   await page.reload();
@@ -37,34 +37,34 @@ test("an online seller's day from an empty app is still there after a reload", a
   page,
 }) => {
   await app.open();
-  await app.press('Đơn hàng', 'Nhập đơn từ tệp');
+  await app.pressControls('Đơn hàng', 'Nhập đơn từ tệp');
   await app.pickFile('Chọn tệp', 'test/fixtures/marketplace/shopee.xlsx');
-  await app.press('Nhập 8 đơn', 'Xem đơn hàng', 'Thêm đơn hàng', 'Zalo', 'Dán tin nhắn');
-  await app.fill({ 'Tin nhắn của khách': 'Đỗ Lan\n0900000002\n5/12 Trần Phú, Đà Nẵng' });
-  await app.press('Điền vào đơn');
-  await app.fill({ 'Tên sản phẩm, món 1': 'tra sen' });
-  await app.press(/^Trà sen/, 'Lưu đơn', 'Giao hàng');
+  await app.pressControls('Nhập 8 đơn', 'Xem đơn hàng', 'Thêm đơn hàng', 'Zalo', 'Dán tin nhắn');
+  await app.fillFields({ 'Tin nhắn của khách': 'Đỗ Lan\n0900000002\n5/12 Trần Phú, Đà Nẵng' });
+  await app.pressControls('Điền vào đơn');
+  await app.fillFields({ 'Tên sản phẩm, món 1': 'tra sen' });
+  await app.pressControls(/^Trà sen/, 'Lưu đơn', 'Giao hàng');
   await app.waitForText('Đã chuyển sang Đang giao');
 
   await page.reload();
 
-  await app.press('Đơn hàng');
+  await app.pressControls('Đơn hàng');
   await expect(app.getControl(/^DH0009/)).toHaveText(/Zalo.*Đang giao.*Đỗ Lan.*COD 155.000/);
-  await app.press('Thuế');
+  await app.pressControls('Thuế');
   await app.expectLabelledAmount('3 đơn hoàn thành: 730.000 ₫');
 });
 
 test('acceptance 12: a downloaded backup file restores after delete all', async ({ app }) => {
   await app.open('sample');
-  await app.press('Thuế', 'Lưu ước tính', 'Cài đặt');
+  await app.pressControls('Thuế', 'Lưu ước tính', 'Cài đặt');
   const backupPath = await app.download(/^Sao lưu ra tệp/);
-  await app.press('Xoá toàn bộ dữ liệu');
-  await app.fill({ 'Gõ XOA để xác nhận': 'xoá' });
-  await app.press('Xoá hết');
+  await app.pressControls('Xoá toàn bộ dữ liệu');
+  await app.fillFields({ 'Gõ XOA để xác nhận': 'xoá' });
+  await app.pressControls('Xoá hết');
 
   await app.pickFile('Khôi phục từ tệp', backupPath);
   await app.expectLabelledAmount('Khách: hiện tại 0, bản sao lưu 15');
-  await app.press('Khôi phục');
+  await app.pressControls('Khôi phục');
   await app.waitForText('Đã khôi phục dữ liệu');
 
   const [before, after] = [backupPath, await app.download(/^Sao lưu ra tệp/)].map((filePath) => {
@@ -85,7 +85,7 @@ test('the preview recovers a lost store from the snapshot of an earlier page loa
 }) => {
   await app.open();
   await app.pickFile('Đã có bản sao lưu?', 'test/fixtures/backup-v1.json');
-  await app.press('Khôi phục');
+  await app.pressControls('Khôi phục');
   await app.waitForText('Đã khôi phục dữ liệu');
 
   await page.evaluate(() =>
@@ -94,7 +94,7 @@ test('the preview recovers a lost store from the snapshot of an earlier page loa
       .forEach((key) => localStorage.removeItem(key)),
   );
   await page.reload();
-  await app.press(/^Lấy lại bản/, 'Khôi phục');
+  await app.pressControls(/^Lấy lại bản/, 'Khôi phục');
 
   await app.expectLabelledAmount('Tổng tiền khách nợ: 300.000 ₫');
 });
@@ -114,7 +114,7 @@ test('the QR code on a dark screen decodes to the account and the balance', asyn
   await page.emulateMedia({ colorScheme: 'dark' });
   await app.open('sample');
 
-  await app.press(MAI, 'Mã QR');
+  await app.pressControls(MAI, 'Mã QR');
   await app.waitForText('LE THI BA');
 
   expect(decodePayment(await page.screenshot())).toEqual(MAI_PAYMENT);
@@ -122,7 +122,7 @@ test('the QR code on a dark screen decodes to the account and the balance', asyn
 
 test('the shared reminder image still scans after JPEG compression', async ({ app, page }) => {
   await app.open('sample');
-  await app.press(MAI, 'Nhắc nợ');
+  await app.pressControls(MAI, 'Nhắc nợ');
   const image = readFileSync(await app.download('Gửi ảnh'));
 
   await page.setContent(`<img src="data:image/png;base64,${image.toString('base64')}">`);
@@ -147,17 +147,17 @@ for (const [distance, title] of [
 
 test('swiping an entry offers to delete it', async ({ app }) => {
   await app.open('sample');
-  await app.press(MAI);
+  await app.pressControls(MAI);
 
   await app.swipe(/^Thu tiền .*Chuyển khoản/, -130);
-  await app.press('Xoá', 'Xoá khoản');
+  await app.pressControls('Xoá', 'Xoá khoản');
 
   await app.expectLabelledAmount('Còn nợ: 1.450.000 ₫');
 });
 
 test('tapping the backdrop closes a sheet', async ({ app, page }) => {
   await app.open('sample');
-  await app.press(MAI, 'Tuỳ chọn khác');
+  await app.pressControls(MAI, 'Tuỳ chọn khác');
   await app.waitForText('Xoá khách');
 
   await page.mouse.click(195, 200);
@@ -168,7 +168,7 @@ test('tapping the backdrop closes a sheet', async ({ app, page }) => {
 test('the lists of a large ledger are virtualised', async ({ app, page }) => {
   await app.open('large');
 
-  await app.press('Đơn hàng');
+  await app.pressControls('Đơn hàng');
   await app.waitForText('DH20000');
 
   expect(await page.getByRole('button', { includeHidden: true }).count()).toBeLessThan(120);

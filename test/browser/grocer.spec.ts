@@ -13,9 +13,9 @@ const NOTEBOOK = `Sổ nợ cuối năm
 4. Ba bún bò 85`;
 
 async function pickDate(app, pickerName, date) {
-  await app.press(pickerName);
-  await app.fill({ 'Ngày/tháng/năm': date });
-  await app.press('Xong');
+  await app.pressControls(pickerName);
+  await app.fillFields({ 'Ngày/tháng/năm': date });
+  await app.pressControls('Xong');
 }
 
 async function expectTotalAfterReload(app, total) {
@@ -25,8 +25,8 @@ async function expectTotalAfterReload(app, total) {
 
 test.beforeEach(async ({ app }) => {
   await app.open();
-  await app.press('Nhập từ sổ giấy', 'Dán danh sách');
-  await app.fill({ 'Danh sách khách nợ': NOTEBOOK });
+  await app.pressControls('Nhập từ sổ giấy', 'Dán danh sách');
+  await app.fillFields({ 'Danh sách khách nợ': NOTEBOOK });
   await app.doubleTap('Đưa vào bảng');
   await app.doubleTap('Đọc là nghìn đồng');
   await pickDate(app, /^Nợ từ ngày/, '01/11/2026');
@@ -35,9 +35,9 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('a first purchase from the search is booked once', async ({ app }) => {
-  await app.fill({ [SEARCH]: 'anh hai' });
+  await app.fillFields({ [SEARCH]: 'anh hai' });
   await app.doubleTap(/^Thêm khách “Anh Hai”/);
-  await app.press('3', '5');
+  await app.pressControls('3', '5');
   await app.doubleTap('Ghi nợ 35 ₫');
   await app.doubleTap('Lưu là 35.000 ₫');
   await app.waitForText('Đã ghi nợ 35.000');
@@ -46,17 +46,17 @@ test('a first purchase from the search is booked once', async ({ app }) => {
 });
 
 test('deleting a mistaken payment brings back the promised day', async ({ app }) => {
-  await app.press(/^Cô Ba/, 'Tuỳ chọn khác');
+  await app.pressControls(/^Cô Ba/, 'Tuỳ chọn khác');
   await pickDate(app, 'Hẹn trả', '15/01/2027');
-  await app.press('Tuỳ chọn khác', 'Bớt nợ', '5', '000');
+  await app.pressControls('Tuỳ chọn khác', 'Bớt nợ', '5', '000');
   await app.doubleTap(/^Bớt 5\.000/);
-  await app.press('Thu tiền', /^Trả hết/);
+  await app.pressControls('Thu tiền', /^Trả hết/);
   await pickDate(app, /^Ngày:/, '20/10/2026');
   await app.doubleTap(/^Thu 100/);
   await app.doubleTap(/^Lùi nợ cũ/);
   await app.expectLabelledAmount('Còn nợ: 0 ₫');
 
-  await app.press(/^Thu tiền .*100\.000/, 'Xoá');
+  await app.pressControls(/^Thu tiền .*100\.000/, 'Xoá');
   await app.doubleTap('Xoá khoản');
 
   await app.expectLabelledAmount('Còn nợ: 100.000 ₫');
@@ -64,11 +64,11 @@ test('deleting a mistaken payment brings back the promised day', async ({ app })
 });
 
 test('a move, its undo and a merge keep the total', async ({ app }) => {
-  await app.press(/^Cô Ba/, /^Nợ cũ/, 'Chuyển sang khách khác', /^Chú Tư/);
+  await app.pressControls(/^Cô Ba/, /^Nợ cũ/, 'Chuyển sang khách khác', /^Chú Tư/);
   await app.doubleTap('Chuyển sang khách này');
   await app.expectLabelledAmount('Còn nợ: 0 ₫');
   await app.doubleTap('Hoàn tác');
-  await app.press('Tuỳ chọn khác', 'Gộp với khách khác');
+  await app.pressControls('Tuỳ chọn khác', 'Gộp với khách khác');
   await app.doubleTap(/^Ba bún bò/);
   await app.doubleTap('Gộp thành một khách');
   await app.waitForText('Đã gộp');
@@ -78,7 +78,7 @@ test('a move, its undo and a merge keep the total', async ({ app }) => {
 });
 
 test('a reminder is remembered after a reload', async ({ app, page }) => {
-  await app.press('Nhắc nợ (4)');
+  await app.pressControls('Nhắc nợ (4)');
   await app.doubleTap('Chia sẻ cho Chú Tư');
   await app.waitForText('Đã nhắc hôm nay');
 
@@ -88,7 +88,7 @@ test('a reminder is remembered after a reload', async ({ app, page }) => {
 });
 
 test('the Excel debt book has the total of the overview', async ({ app }) => {
-  await app.press(/^Báo cáo/);
+  await app.pressControls(/^Báo cáo/);
 
   const workbook = read(readFileSync(await app.download('Xuất sổ nợ ra Excel')));
 
@@ -97,17 +97,17 @@ test('the Excel debt book has the total of the overview', async ({ app }) => {
 });
 
 test('a purchase that is paid off is one expense in the cash book', async ({ app, page }) => {
-  await app.press('Nợ mối hàng', 'Thêm mối hàng');
-  await app.fill({ 'Tên mối hàng': 'Vựa gạo' });
+  await app.pressControls('Nợ mối hàng', 'Thêm mối hàng');
+  await app.fillFields({ 'Tên mối hàng': 'Vựa gạo' });
   await app.doubleTap('Lưu mối hàng');
-  await app.press('Nhập thiếu', '8', '5', '0', '000');
+  await app.pressControls('Nhập thiếu', '8', '5', '0', '000');
   await app.doubleTap('Nhập thiếu 850.000 ₫');
-  await app.press('Trả tiền', /^Trả hết/);
+  await app.pressControls('Trả tiền', /^Trả hết/);
   await app.doubleTap('Trả 850.000 ₫');
   await app.expectLabelledAmount('Tiệm còn nợ: 0 ₫');
   await expectTotalAfterReload(app, '1.740.000 ₫');
 
-  await app.press('Thuế', /Sổ thu chi/);
+  await app.pressControls('Thuế', /Sổ thu chi/);
 
   await expect(page.getByRole('button', { name: /Vựa gạo/ })).toHaveText([/Nhập hàng.*850\.000/]);
 });

@@ -7,10 +7,10 @@ const ADDRESS =
 
 test('the address field shows all of a pasted address', async ({ app, page }) => {
   await app.open('empty');
-  await app.press('Đơn hàng', 'Thêm đơn hàng', 'Dán tin nhắn');
+  await app.pressControls('Đơn hàng', 'Thêm đơn hàng', 'Dán tin nhắn');
 
-  await app.fill({ 'Tin nhắn của khách': `Đỗ Lan\n0900000002\n${ADDRESS}` });
-  await app.press('Điền vào đơn');
+  await app.fillFields({ 'Tin nhắn của khách': `Đỗ Lan\n0900000002\n${ADDRESS}` });
+  await app.pressControls('Điền vào đơn');
 
   const field = page.getByLabel('Địa chỉ giao hàng');
   await expect(field).toHaveValue(ADDRESS);
@@ -21,8 +21,8 @@ test('the address field shows all of a pasted address', async ({ app, page }) =>
 
 test('a new order in progress comes back after a reload', async ({ app, page }) => {
   await app.open();
-  await app.press('Đơn hàng', 'Thêm đơn hàng');
-  await app.fill({ 'Tên khách': 'Đỗ Lan' });
+  await app.pressControls('Đơn hàng', 'Thêm đơn hàng');
+  await app.fillFields({ 'Tên khách': 'Đỗ Lan' });
 
   await page.reload();
 

@@ -10,10 +10,10 @@ const NOTEBOOK = `SỔ NỢ THÁNG 12
 
 test('a notebook written in thousands is saved with its right total', async ({ app, page }) => {
   await app.open();
-  await app.press('Nhập từ sổ giấy', 'Dán danh sách');
-  await app.fill({ 'Danh sách khách nợ': NOTEBOOK });
+  await app.pressControls('Nhập từ sổ giấy', 'Dán danh sách');
+  await app.fillFields({ 'Danh sách khách nợ': NOTEBOOK });
 
-  await app.press('Đưa vào bảng', 'Đọc là nghìn đồng', /^Cùng khách/, 'Lưu tất cả');
+  await app.pressControls('Đưa vào bảng', 'Đọc là nghìn đồng', /^Cùng khách/, 'Lưu tất cả');
   await app.waitForText('Đã ghi nợ cũ cho 5 khách');
   await page.reload();
 

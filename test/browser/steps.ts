@@ -6,18 +6,21 @@ export function createFile(text) {
   return { name: 'file.txt', mimeType: 'text/plain', buffer: Buffer.from(text) };
 }
 
-export const press =
+export const pressControls =
   (...names) =>
   (app) =>
-    app.press(...names);
-export const fill = (textsByLabel) => (app) => app.fill(textsByLabel);
+    app.pressControls(...names);
+export const fillFields = (textsByLabel) => (app) => app.fillFields(textsByLabel);
 export const waitForText = (text) => (app) => app.waitForText(text);
 export const pickFile = (buttonName, file) => (app) => app.pickFile(buttonName, file);
 
 /** Searches first, because a small screen does not mount the rows further down. */
-export const openMai = [fill({ 'Tìm tên hoặc số điện thoại': '0900000001' }), press(MAI)];
-export const openOrder = [press('Đơn hàng', NEWEST_ORDER)];
-export const openCompletedOrder = [press('Đơn hàng', /^Hoàn thành \(/, COMPLETED_ORDER)];
+export const openMai = [
+  fillFields({ 'Tìm tên hoặc số điện thoại': '0900000001' }),
+  pressControls(MAI),
+];
+export const openOrder = [pressControls('Đơn hàng', NEWEST_ORDER)];
+export const openCompletedOrder = [pressControls('Đơn hàng', /^Hoàn thành \(/, COMPLETED_ORDER)];
 /** Browsers have no on-screen keyboard. A viewport shortened by its height stands in for it. */
 export async function shortenViewport({ page }) {
   const { width, height } = page.viewportSize();

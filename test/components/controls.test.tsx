@@ -7,7 +7,7 @@ import {
   expectText,
   findControl,
   fireAndSettle,
-  press,
+  pressControls,
   queryControl,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -39,7 +39,7 @@ describe('the keypad', () => {
   test('shows the expression beside its result', async () => {
     await openDebtor();
 
-    await press('Ghi nợ', '3', 'Nhân', '5', '000', 'Cộng', '2', '000');
+    await pressControls('Ghi nợ', '3', 'Nhân', '5', '000', 'Cộng', '2', '000');
 
     expect(await screen.findByLabelText(/^3 × 5.000 \+ 2.000 = 17.000\s₫/)).toBeOnTheScreen();
   });
@@ -47,7 +47,7 @@ describe('the keypad', () => {
   test('refuses to save an expression that ends in ×', async () => {
     await openDebtor();
 
-    await press('Ghi nợ', '5', '000', 'Cộng', '3', 'Nhân', 'Ghi nợ 0 ₫');
+    await pressControls('Ghi nợ', '5', '000', 'Cộng', '3', 'Nhân', 'Ghi nợ 0 ₫');
 
     await expectText('Phép tính chưa xong: còn thiếu số sau dấu ×');
   });
@@ -55,7 +55,7 @@ describe('the keypad', () => {
   test('replaces a prefilled amount with the first digit', async () => {
     await openDebtor();
 
-    await press('Thu tiền', 'Trả hết 500.000', '4');
+    await pressControls('Thu tiền', 'Trả hết 500.000', '4');
 
     expect(queryControl('Thu 4 ₫')).toBeOnTheScreen();
   });
@@ -63,7 +63,7 @@ describe('the keypad', () => {
   testOn('ios')('has VoiceOver read the typed amount', async () => {
     await openDebtor();
 
-    await press('Thu tiền', '5', '000');
+    await pressControls('Thu tiền', '5', '000');
 
     await waitFor(() =>
       expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
@@ -78,7 +78,7 @@ test("an opened sheet takes the screen reader's focus at its title", async () =>
   await openDebtor();
   AccessibilityInfo.sendAccessibilityEvent.mockClear();
 
-  await press('Thu tiền');
+  await pressControls('Thu tiền');
 
   await waitFor(() => expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalled());
   const [view, eventType] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
@@ -89,7 +89,7 @@ test('a toast is drawn once, by the sheet in front', async () => {
   const { backend } = await openDebtor();
   jest.spyOn(backend, 'setItem').mockRejectedValueOnce(new Error('disk full'));
 
-  await press('Thu tiền', '5', '000', 'Thu 5.000 ₫');
+  await pressControls('Thu tiền', '5', '000', 'Thu 5.000 ₫');
 
   const toasts = await screen.findAllByText(/^Chưa lưu được/, { includeHiddenElements: true });
   expect(toasts).toHaveLength(1);
@@ -99,7 +99,7 @@ test('a toast is drawn once, by the sheet in front', async () => {
 testOn('android')('an amount field passes a drag on to its form, and still submits', async () => {
   await renderApp();
 
-  await press('Thêm khách');
+  await pressControls('Thêm khách');
 
   expect((await screen.findByLabelText('Nợ cũ')).props).toMatchObject({
     multiline: true,

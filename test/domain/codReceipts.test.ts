@@ -27,7 +27,7 @@ const JANUARY = getMonthRange('2027-01');
 const HELD_IDS = ['order1', 'order2', 'order3'];
 const DEBT_INPUT = { orderId: 'order1', customerId: null, note: '' };
 
-function receive(amount, orderIds = HELD_IDS, ledger = createParcelLedger()) {
+function receiveAmount(amount, orderIds = HELD_IDS, ledger = createParcelLedger()) {
   return runCommand(ledger, receiveCod, { courier: 'GHTK', orderIds, amount });
 }
 
@@ -66,31 +66,31 @@ describe('getCodOverview', () => {
 
 describe('receiveCod', () => {
   test('leaves the unticked orders with the courier', () => {
-    expect(getCodOverview(receive(440_000, ['order1'])).heldTotal).toBe(595_000);
+    expect(getCodOverview(receiveAmount(440_000, ['order1'])).heldTotal).toBe(595_000);
   });
 
   test('books the fees beyond the shipping that customers paid', () => {
-    expect(listFeeAmounts(receive(989_000))).toEqual([6_000]);
+    expect(listFeeAmounts(receiveAmount(989_000))).toEqual([6_000]);
   });
 
   test('books nothing when the shipping that customers paid covers the fees', () => {
-    expect(listFeeAmounts(receive(1_010_000))).toEqual([]);
+    expect(listFeeAmounts(receiveAmount(1_010_000))).toEqual([]);
   });
 
   test('books the whole fee when the shop pays the shipping', () => {
     const ledger = createParcelLedger(createParcel(4, 120_000, { shippingPaidBy: 'shop' }));
 
-    expect(listFeeAmounts(receive(78_000, ['order4'], ledger))).toEqual([22_000]);
+    expect(listFeeAmounts(receiveAmount(78_000, ['order4'], ledger))).toEqual([22_000]);
   });
 
   test('completes an order that was still shipping', () => {
     const ledger = createParcelLedger(createParcel(4, 100_000, { status: 'shipping' }));
 
-    expect(findOrder(receive(80_000, ['order4'], ledger), 'order4').status).toBe('completed');
+    expect(findOrder(receiveAmount(80_000, ['order4'], ledger), 'order4').status).toBe('completed');
   });
 
   test('refuses more than the COD total', () => {
-    expect(getErrorMessage(() => receive(9_890_000))).toBe(
+    expect(getErrorMessage(() => receiveAmount(9_890_000))).toBe(
       'Thực nhận không được lớn hơn tiền COD 1.055.000 ₫',
     );
   });
@@ -98,14 +98,14 @@ describe('receiveCod', () => {
   test("refuses an order that is a customer's debt", () => {
     const ledger = runCommand(createParcelLedger(), recordOrderAsDebt, DEBT_INPUT);
 
-    expect(getErrorMessage(() => receive(1, ['order1'], ledger))).toBe(
+    expect(getErrorMessage(() => receiveAmount(1, ['order1'], ledger))).toBe(
       'GHTK không còn giữ tiền của đơn DH0001.',
     );
   });
 });
 
 describe('a settled order', () => {
-  const ledger = receive(989_000);
+  const ledger = receiveAmount(989_000);
   const [{ id: receiptId }] = listCodReceipts(ledger);
 
   test.each([
@@ -144,7 +144,7 @@ describe('a settled order', () => {
 
 test('an import leaves the status and amounts of a settled order that was typed by hand', () => {
   const typedOrder = createParcel(4, 100_000, { channel: 'shopee' });
-  const ledger = receive(80_000, ['order4'], createParcelLedger(typedOrder));
+  const ledger = receiveAmount(80_000, ['order4'], createParcelLedger(typedOrder));
   const file = parseShopeeRows({ 'Mã vận đơn': 'S100200304', 'Trạng Thái Đơn Hàng': 'Đã hủy' });
 
   expect(findOrder(importTogether(ledger, [file], ['order4']), 'order4')).toMatchObject({
@@ -155,7 +155,7 @@ test('an import leaves the status and amounts of a settled order that was typed 
 });
 
 describe('a return fee that the courier deducts', () => {
-  const ledger = receive(
+  const ledger = receiveAmount(
     974_000,
     [...HELD_IDS, 'order4'],
     createParcelLedger(createParcel(4, 100_000, { status: 'cancelled', returnFee: 15_000 })),
@@ -182,7 +182,7 @@ describe('a return fee that the courier deducts', () => {
 
 describe('a prepaid parcel whose shipping fee the courier deducts', () => {
   const deliveredLedger = createParcelLedger(createParcel(4, 130_000, { prepaid: 130_000 }));
-  const ledger = receive(969_000, [...HELD_IDS, 'order4'], deliveredLedger);
+  const ledger = receiveAmount(969_000, [...HELD_IDS, 'order4'], deliveredLedger);
 
   test('is offered as a deduction', () => {
     expect(listDeductions(deliveredLedger, 'GHTK', '2027-01-10')).toMatchObject([{ id: 'order4' }]);

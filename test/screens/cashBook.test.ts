@@ -8,9 +8,9 @@ import { createDebtorLedger, recordSale } from '../support/flows';
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   pickDate,
-  press,
+  pressControls,
   pressTwice,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -19,7 +19,7 @@ const LEDGER = addExpense(addSale(EMPTY_LEDGER, '2027-01-09', 5_000), '2027-01-0
 
 async function openCashBook(ledger = LEDGER) {
   const app = await renderApp({ ledger });
-  await press('Thuế', 'Sổ thu chi');
+  await pressControls('Thuế', 'Sổ thu chi');
   return app;
 }
 
@@ -30,7 +30,7 @@ async function readEntries({ readStoredLedger }) {
 test('two taps, the digits and save record a sale today', async () => {
   const app = await renderApp();
 
-  await press('Thuế', 'Ghi doanh thu', '7', '000', 'Lưu 7.000 ₫');
+  await pressControls('Thuế', 'Ghi doanh thu', '7', '000', 'Lưu 7.000 ₫');
 
   expect(await readEntries(app)).toMatchObject([
     { type: 'sale', amount: 7_000, day: '2027-01-10' },
@@ -39,7 +39,7 @@ test('two taps, the digits and save record a sale today', async () => {
 
 test('a double tap on save records one sale', async () => {
   const app = await openCashBook(EMPTY_LEDGER);
-  await press('Ghi doanh thu', '7');
+  await pressControls('Ghi doanh thu', '7');
 
   await pressTwice('Lưu 7 ₫');
 
@@ -50,7 +50,7 @@ test('a double tap on save records one sale', async () => {
 test('a sum on the keypad is saved as its result', async () => {
   await openCashBook(EMPTY_LEDGER);
 
-  await press('Ghi doanh thu', '2', 'Nhân', '3', 'Cộng', '4', 'Lưu 10 ₫');
+  await pressControls('Ghi doanh thu', '2', 'Nhân', '3', 'Cộng', '4', 'Lưu 10 ₫');
 
   await expectLabelledAmount('Doanh thu: 10 ₫');
 });
@@ -58,17 +58,17 @@ test('a sum on the keypad is saved as its result', async () => {
 test('saving without an amount shows a message', async () => {
   await openCashBook();
 
-  await press('Ghi chi', 'Lưu 0 ₫');
+  await pressControls('Ghi chi', 'Lưu 0 ₫');
 
   await expectText('Chưa có số tiền');
 });
 
 test('an expense is stored with its category, note and voucher', async () => {
   const app = await openCashBook(EMPTY_LEDGER);
-  await press('Ghi chi', '9', 'Lãi vay', 'Có chứng từ');
-  await fill({ 'Ghi chú': 'Ngân hàng' });
+  await pressControls('Ghi chi', '9', 'Lãi vay', 'Có chứng từ');
+  await fillFields({ 'Ghi chú': 'Ngân hàng' });
 
-  await press('Lưu 9 ₫');
+  await pressControls('Lưu 9 ₫');
 
   expect(await readEntries(app)).toMatchObject([
     { type: 'expense', amount: 9, category: 'interest', note: 'Ngân hàng', hasVoucher: true },
@@ -77,17 +77,17 @@ test('an expense is stored with its category, note and voucher', async () => {
 
 test('the book moves to the month of a back-dated entry', async () => {
   await openCashBook();
-  await press('Ghi doanh thu', '7', /^Ngày:/);
+  await pressControls('Ghi doanh thu', '7', /^Ngày:/);
   await pickDate('20/11/2026');
 
-  await press('Lưu 7 ₫');
+  await pressControls('Lưu 7 ₫');
 
   await expectText('Tháng 11/2026');
 });
 
 test("a month's total goes to the past month that the book shows", async () => {
   const app = await openCashBook(EMPTY_LEDGER);
-  await press('Kỳ trước');
+  await pressControls('Kỳ trước');
 
   await recordSale(9_000, 'Cả tháng');
 
@@ -96,7 +96,7 @@ test("a month's total goes to the past month that the book shows", async () => {
 
 test('a single sale is dated today while the book shows a past month', async () => {
   const app = await openCashBook(EMPTY_LEDGER);
-  await press('Kỳ trước');
+  await pressControls('Kỳ trước');
 
   await recordSale(9_000);
 
@@ -112,7 +112,7 @@ test('the month shows the difference of revenue and spending', async () => {
 test('a month without records says so', async () => {
   await openCashBook();
 
-  await press('Kỳ trước');
+  await pressControls('Kỳ trước');
 
   await expectText('Tháng này chưa có khoản nào');
 });
@@ -120,7 +120,7 @@ test('a month without records says so', async () => {
 test('an entry can be edited', async () => {
   await openCashBook();
 
-  await press(/^Bán tại quầy/, 'Sửa', '8', '000', 'Lưu 8.000 ₫', 'Lưu thay đổi');
+  await pressControls(/^Bán tại quầy/, 'Sửa', '8', '000', 'Lưu 8.000 ₫', 'Lưu thay đổi');
 
   await expectLabelledAmount('Doanh thu: 8.000 ₫');
 });
@@ -128,7 +128,7 @@ test('an entry can be edited', async () => {
 test('an entry can be deleted', async () => {
   await openCashBook();
 
-  await press(/^Nhập hàng/, 'Xoá', 'Xoá khoản');
+  await pressControls(/^Nhập hàng/, 'Xoá', 'Xoá khoản');
 
   await expectLabelledAmount('Chi: 0 ₫');
 });
@@ -136,7 +136,7 @@ test('an entry can be deleted', async () => {
 test('a deletion can be undone', async () => {
   await openCashBook();
 
-  await press(/^Nhập hàng/, 'Xoá', 'Xoá khoản', 'Hoàn tác');
+  await pressControls(/^Nhập hàng/, 'Xoá', 'Xoá khoản', 'Hoàn tác');
 
   await expectLabelledAmount('Chi: 2.000 ₫');
 });
@@ -148,7 +148,7 @@ test.each([
   await openCashBook();
 
   await recordSale(9_000, 'Cả tháng');
-  await press(answer);
+  await pressControls(answer);
 
   await expectLabelledAmount(expected);
 });
@@ -157,7 +157,7 @@ test("a sale inside a recorded day's total adds nothing", async () => {
   await openCashBook(addSale(EMPTY_LEDGER, '2027-01-10', 9_000, { span: 'day' }));
 
   await recordSale(1_000);
-  await press(/^Đã nằm trong số tổng/);
+  await pressControls(/^Đã nằm trong số tổng/);
 
   await expectText(/9\.000 trừ 1\.000 đã ghi riêng/);
   await expectLabelledAmount('Doanh thu: 9.000 ₫');
@@ -166,7 +166,7 @@ test("a sale inside a recorded day's total adds nothing", async () => {
 test("a day's credit sales lead to their customer", async () => {
   await openCashBook(createDebtorLedger({ settings: { areCreditSalesInCounterTotals: false } }));
 
-  await press(/^Bán thiếu/, /^Nguyễn Thị Mai/);
+  await pressControls(/^Bán thiếu/, /^Nguyễn Thị Mai/);
 
   await expectText('Thu tiền');
 });
@@ -174,7 +174,7 @@ test("a day's credit sales lead to their customer", async () => {
 test('the year view lists each month', async () => {
   await openCashBook();
 
-  await press('Tuỳ chọn khác', 'Xem cả năm');
+  await pressControls('Tuỳ chọn khác', 'Xem cả năm');
 
   await expectLabelledAmount('01/2027, Doanh thu 5.000 ₫, Chi 2.000 ₫');
 });
@@ -182,7 +182,7 @@ test('the year view lists each month', async () => {
 test('the export totals the month', async () => {
   const { getSharedFile } = await openCashBook();
 
-  await press('Tuỳ chọn khác', 'Xuất Excel');
+  await pressControls('Tuỳ chọn khác', 'Xuất Excel');
 
   const { bytes } = await waitFor(getSharedFile);
   expect(await readSpreadsheetRows(new Uint8Array(bytes))).toContainEqual([

@@ -1,27 +1,33 @@
 import { screen } from '@testing-library/react-native';
 
 import { listCodReceipts } from '../../src/domain/couriers/codReceipts';
-import { expectLabelledAmount, expectText, fill, press, pressTwice } from '../support/interactions';
+import {
+  expectLabelledAmount,
+  expectText,
+  fillFields,
+  pressControls,
+  pressTwice,
+} from '../support/interactions';
 import { openOrderList } from '../support/orderFlows';
 import { createParcel, PARCELS } from '../support/parcels';
 
 async function openCod(orders = PARCELS) {
   const app = await openOrderList(orders);
-  await press(/Tiền COD/);
+  await pressControls(/Tiền COD/);
   return app;
 }
 
 async function pasteStatement(text) {
-  await press('Dò theo bảng kê của GHTK', 'Dán bảng kê');
-  await fill({ 'Nội dung bảng kê': text });
-  await press('Dò các đơn');
+  await pressControls('Dò theo bảng kê của GHTK', 'Dán bảng kê');
+  await fillFields({ 'Nội dung bảng kê': text });
+  await pressControls('Dò các đơn');
 }
 
 async function receiveAll(amountText) {
   const app = await openCod();
-  await press('Chọn tất cả');
-  await fill({ 'Thực nhận': amountText });
-  await press('Đã nhận tiền COD');
+  await pressControls('Chọn tất cả');
+  await fillFields({ 'Thực nhận': amountText });
+  await pressControls('Đã nhận tiền COD');
   return app;
 }
 
@@ -35,8 +41,8 @@ describe('Tiền COD', () => {
   test("shows the shop's share of the fees before saving", async () => {
     await openCod();
 
-    await press('Chọn tất cả');
-    await fill({ 'Thực nhận': '989k' });
+    await pressControls('Chọn tất cả');
+    await fillFields({ 'Thực nhận': '989k' });
 
     await expectLabelledAmount('Phí shop chịu, ghi vào sổ chi: 6.000 ₫');
   });
@@ -55,8 +61,8 @@ describe('Tiền COD', () => {
 
   test('saves one receipt on a double tap', async () => {
     const { readStoredLedger } = await openCod();
-    await press('Chọn tất cả');
-    await fill({ 'Thực nhận': '989.000' });
+    await pressControls('Chọn tất cả');
+    await fillFields({ 'Thực nhận': '989.000' });
 
     await pressTwice('Đã nhận tiền COD');
 
@@ -67,7 +73,7 @@ describe('Tiền COD', () => {
   test('undoes a receipt', async () => {
     await receiveAll('989.000');
 
-    await press('Hoàn tác');
+    await pressControls('Hoàn tác');
 
     await expectLabelledAmount('Đã giao, chưa nhận tiền: 1.055.000 ₫');
   });
@@ -75,8 +81,8 @@ describe('Tiền COD', () => {
   test('deletes a receipt', async () => {
     await receiveAll('989.000');
 
-    await press('Các lần nhận tiền', '989.000 ₫', 'Tuỳ chọn khác', 'Xoá lần nhận này');
-    await press('Xoá lần nhận', 'Quay lại');
+    await pressControls('Các lần nhận tiền', '989.000 ₫', 'Tuỳ chọn khác', 'Xoá lần nhận này');
+    await pressControls('Xoá lần nhận', 'Quay lại');
 
     await expectLabelledAmount('Đã giao, chưa nhận tiền: 1.055.000 ₫');
   });
@@ -84,9 +90,9 @@ describe('Tiền COD', () => {
   test('corrects the amount of a receipt', async () => {
     await receiveAll('989.000');
 
-    await press('Các lần nhận tiền', '989.000 ₫', 'Tuỳ chọn khác', 'Sửa số tiền thực nhận');
-    await fill({ 'Thực nhận': '985.000' });
-    await press('Lưu');
+    await pressControls('Các lần nhận tiền', '989.000 ₫', 'Tuỳ chọn khác', 'Sửa số tiền thực nhận');
+    await fillFields({ 'Thực nhận': '985.000' });
+    await pressControls('Lưu');
 
     await expectLabelledAmount('Phí shop chịu, ghi vào sổ chi: 10.000 ₫');
   });
@@ -106,7 +112,7 @@ describe('a statement', () => {
     await openCod();
 
     await pasteStatement('S100200301 460.000\nS999999999 90.000');
-    await press('Xem');
+    await pressControls('Xem');
 
     await expectText('Dòng 2: S999999999 · 90.000');
   });
@@ -123,7 +129,7 @@ describe('a statement', () => {
     const { setPickedFile } = await openCod();
     setPickedFile('Mã vận đơn,Tiền COD\nS100200301,460000\nS100200303,215000\n');
 
-    await press('Dò theo bảng kê của GHTK', 'Chọn tệp bảng kê');
+    await pressControls('Dò theo bảng kê của GHTK', 'Chọn tệp bảng kê');
 
     await expectLabelledAmount('COD của 2 đơn: 675.000 ₫');
   });

@@ -5,9 +5,9 @@ import { BANK_ACCOUNT, createDebtorLedger, openDebtor } from '../support/flows';
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   findControl,
-  press,
+  pressControls,
   queryControl,
 } from '../support/interactions';
 import { createDebt } from '../support/records';
@@ -21,7 +21,7 @@ const LEDGER = createDebtorLedger({
 test('the reminder names the shop and the balance', async () => {
   const { clipboard } = await openDebtor({ ledger: LEDGER });
 
-  await press('Nhắc nợ', 'Chép lời nhắc');
+  await pressControls('Nhắc nợ', 'Chép lời nhắc');
 
   expect(clipboard.copyText).toHaveBeenCalledWith(
     expect.stringContaining('anh/chị còn thiếu Cô Ba 500.000\u00a0₫'),
@@ -31,7 +31,7 @@ test('the reminder names the shop and the balance', async () => {
 test('the reminder card is shared as a PNG file', async () => {
   const { getSharedFile } = await openDebtor({ ledger: LEDGER });
 
-  await press('Nhắc nợ', 'Gửi ảnh');
+  await pressControls('Nhắc nợ', 'Gửi ảnh');
 
   await waitFor(() =>
     expect(getSharedFile()).toEqual({
@@ -46,7 +46,7 @@ test('the reminder card is light in the dark theme', async () => {
     ledger: createDebtorLedger({ settings: { theme: 'dark', bankAccount: BANK_ACCOUNT } }),
   });
 
-  await press('Nhắc nợ');
+  await pressControls('Nhắc nợ');
 
   expect(screen.getByText('LE THI BA')).toHaveStyle({ color: '#1F2937' });
 });
@@ -54,23 +54,23 @@ test('the reminder card is light in the dark theme', async () => {
 describe('an account that is added from the QR button', () => {
   beforeEach(async () => {
     await openDebtor();
-    await press('Mã QR', 'Ngân hàng: Chọn ngân hàng');
-    await fill({ 'Tìm ngân hàng': 'sacom' });
-    await press(/^Sacombank/);
-    await fill({ 'Số tài khoản': '0011 0123 45678', 'Tên chủ tài khoản': 'Lê Thị Ba' });
-    await press('Lưu tài khoản');
+    await pressControls('Mã QR', 'Ngân hàng: Chọn ngân hàng');
+    await fillFields({ 'Tìm ngân hàng': 'sacom' });
+    await pressControls(/^Sacombank/);
+    await fillFields({ 'Số tài khoản': '0011 0123 45678', 'Tên chủ tài khoản': 'Lê Thị Ba' });
+    await pressControls('Lưu tài khoản');
   });
 
   test('first shows a test code', () => expectText('Quét thử trước khi dùng'));
 
   test('then shows the code of the balance', async () => {
-    await press('Xong');
+    await pressControls('Xong');
 
     await expectLabelledAmount('Mã QR chuyển khoản 500.000 ₫');
   });
 
   test('is printed under the code as a bank app shows it', async () => {
-    await press('Xong');
+    await pressControls('Xong');
 
     await expectText('Sacombank · 0011012345678');
     await expectText('LE THI BA');
@@ -80,7 +80,7 @@ describe('an account that is added from the QR button', () => {
 test('an account without a bank is refused in Vietnamese', async () => {
   await openDebtor();
 
-  await press('Mã QR', 'Lưu tài khoản');
+  await pressControls('Mã QR', 'Lưu tài khoản');
 
   await expectText('Chưa chọn ngân hàng');
 });
@@ -88,7 +88,7 @@ test('an account without a bank is refused in Vietnamese', async () => {
 test('"Đã nhận tiền" opens Thu tiền with the balance filled in', async () => {
   await openDebtor({ ledger: LEDGER });
 
-  await press('Mã QR', 'Đã nhận tiền');
+  await pressControls('Mã QR', 'Đã nhận tiền');
 
   expect(await findControl('Thu 500.000 ₫')).toBeOnTheScreen();
 });
@@ -96,7 +96,7 @@ test('"Đã nhận tiền" opens Thu tiền with the balance filled in', async (
 test('there is no QR code when nothing is due', async () => {
   await openDebtor({ ledger: LEDGER });
 
-  await press('Thu tiền', /^Trả hết/, 'Thu 500.000 ₫');
+  await pressControls('Thu tiền', /^Trả hết/, 'Thu 500.000 ₫');
 
   expect(queryControl('Mã QR')).toBeNull();
 });
@@ -104,7 +104,7 @@ test('there is no QR code when nothing is due', async () => {
 test('the statement is shared without the private note on the customer', async () => {
   const { sharing } = await openDebtor({ ledger: LEDGER });
 
-  await press('Sao kê', 'Gửi sao kê');
+  await pressControls('Sao kê', 'Gửi sao kê');
 
   const [text] = sharing.shareText.mock.lastCall;
   expect(text).toContain('05/01/2027 Ghi nợ (Gạo): +500.000');
@@ -114,7 +114,7 @@ test('the statement is shared without the private note on the customer', async (
 test('the statement can be shared without the notes of its entries', async () => {
   const { sharing } = await openDebtor({ ledger: LEDGER });
 
-  await press('Sao kê', 'Kèm ghi chú của từng khoản', 'Gửi sao kê');
+  await pressControls('Sao kê', 'Kèm ghi chú của từng khoản', 'Gửi sao kê');
 
   expect(sharing.shareText.mock.lastCall[0]).toContain('05/01/2027 Ghi nợ: +500.000');
 });
@@ -122,7 +122,7 @@ test('the statement can be shared without the notes of its entries', async () =>
 test('the statement is shared as a PNG file', async () => {
   const { getSharedFile } = await openDebtor({ ledger: LEDGER });
 
-  await press('Sao kê', 'Tạo ảnh', 'Gửi ảnh');
+  await pressControls('Sao kê', 'Tạo ảnh', 'Gửi ảnh');
 
   await waitFor(() => expect(getSharedFile().name).toBe('sao-ke-2027-01-10.png'));
 });
@@ -132,7 +132,7 @@ test('the picture of a long statement moves earlier entries into the opening bal
     ledger: createDebtorLedger({ entries: Array.from({ length: 32 }, () => createDebt()) }),
   });
 
-  await press('Sao kê', 'Tạo ảnh');
+  await pressControls('Sao kê', 'Tạo ảnh');
 
   await expectLabelledAmount('Nợ đầu kỳ: 1.000.000 ₫');
 });
@@ -142,7 +142,7 @@ test('a statement too long to share as text is shared as a file', async () => {
     ledger: createDebtorLedger({ entries: Array.from({ length: 2_000 }, () => createDebt()) }),
   });
 
-  await press('Sao kê', 'Gửi sao kê');
+  await pressControls('Sao kê', 'Gửi sao kê');
 
   await waitFor(() =>
     expect(getSharedFile().bytes.toString()).toContain('Nợ cuối kỳ: 1.000.000.000'),
@@ -152,14 +152,14 @@ test('a statement too long to share as text is shared as a file', async () => {
 describe('the debt report', () => {
   async function openReport() {
     const app = await renderApp({ ledger: LEDGER });
-    await press('Báo cáo nợ');
+    await pressControls('Báo cáo nợ');
     return app;
   }
 
   test('gives each bar as text', async () => {
     await openReport();
 
-    await press('Theo tháng');
+    await pressControls('Theo tháng');
 
     await expectLabelledAmount('01/2027, Nợ mới 500.000 ₫, Đã thu 0 ₫');
   });
@@ -167,7 +167,7 @@ describe('the debt report', () => {
   test('leads from an age band to its customers', async () => {
     await openReport();
 
-    await press('Dưới 30 ngày', 'Nguyễn Thị Mai');
+    await pressControls('Dưới 30 ngày', 'Nguyễn Thị Mai');
 
     await expectLabelledAmount('Còn nợ: 500.000 ₫');
   });
@@ -175,7 +175,7 @@ describe('the debt report', () => {
   test('shares the debt book as a spreadsheet', async () => {
     const { getSharedFile } = await openReport();
 
-    await press('Xuất sổ nợ ra Excel');
+    await pressControls('Xuất sổ nợ ra Excel');
 
     const { bytes } = await waitFor(getSharedFile);
     expect((await readSpreadsheetRows(new Uint8Array(bytes))).flat()).toContain('500000');

@@ -5,10 +5,10 @@ import { createDebtorLedger, openDebtor } from '../support/flows';
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   findControl,
   pickDate,
-  press,
+  pressControls,
   queryControl,
 } from '../support/interactions';
 import { createCustomer, createDebt, createOrder, createPayment, NOW } from '../support/records';
@@ -31,13 +31,13 @@ describe('deleting a debt that has a write-off', () => {
       createPayment({ amount: 5_000, isWriteOff: true, occurredAt: NOW }),
     ];
     await openDebtor({ ledger: createDebtorLedger({ entries }) });
-    await press('+105.000 ₫', 'Xoá');
+    await pressControls('+105.000 ₫', 'Xoá');
   });
 
   test('says first that the write-off goes too', () => expectText(NOTICE));
 
   test('leaves no credit, and says why', async () => {
-    await press('Xoá khoản');
+    await pressControls('Xoá khoản');
 
     await expectLabelledAmount('Còn nợ: 0 ₫');
     await expectText(NOTICE);
@@ -47,17 +47,17 @@ describe('deleting a debt that has a write-off', () => {
 test('a write-off above the balance is refused in the sheet', async () => {
   await openDebtor();
 
-  await press('Tuỳ chọn khác', 'Bớt nợ', '6', '0', '0', '000');
+  await pressControls('Tuỳ chọn khác', 'Bớt nợ', '6', '0', '0', '000');
 
   await expectText('Không bớt được nhiều hơn số còn nợ');
 });
 
 test('a payment dated before the opening balance offers to move that date back', async () => {
   await openDebtor({ ledger: createDebtorLedger({ entries: [createDebt({ type: 'opening' })] }) });
-  await press('Thu tiền', '5', '000', 'Ngày: Hôm nay');
+  await pressControls('Thu tiền', '5', '000', 'Ngày: Hôm nay');
   await pickDate('20/12/2026');
 
-  await press('Thu 5.000 ₫', 'Lùi nợ cũ về 20/12/2026');
+  await pressControls('Thu 5.000 ₫', 'Lùi nợ cũ về 20/12/2026');
 
   expect(await findControl('−5.000 ₫')).toHaveTextContent(/Còn nợ 495.000 ₫/);
 });
@@ -70,7 +70,7 @@ test('a debt from an order is edited without a keypad', async () => {
     }),
   });
 
-  await press('+150.000 ₫', 'Sửa');
+  await pressControls('+150.000 ₫', 'Sửa');
 
   await expectText(/giữ đúng số tiền của đơn/);
   expect(queryControl('000')).toBeNull();
@@ -79,7 +79,7 @@ test('a debt from an order is edited without a keypad', async () => {
 test('a debt can become a payment', async () => {
   await openDebtor();
 
-  await press('+500.000 ₫', 'Đổi thành Thu tiền', 'Đổi thành Thu tiền');
+  await pressControls('+500.000 ₫', 'Đổi thành Thu tiền', 'Đổi thành Thu tiền');
 
   await expectLabelledAmount('Khách trả dư: −500.000 ₫');
 });
@@ -87,8 +87,8 @@ test('a debt can become a payment', async () => {
 test('an entry moves to another customer', async () => {
   await openMaiBesideLan();
 
-  await press('+500.000 ₫', 'Chuyển sang khách khác', 'Đỗ Lan', 'Chuyển sang khách này');
-  await press('Quay lại');
+  await pressControls('+500.000 ₫', 'Chuyển sang khách khác', 'Đỗ Lan', 'Chuyển sang khách này');
+  await pressControls('Quay lại');
 
   expect(await findControl('Đỗ Lan')).toBeOnTheScreen();
   await expectLabelledAmount('Tổng tiền khách nợ: 570.000 ₫');
@@ -98,25 +98,25 @@ test('an entry moves to another customer', async () => {
 describe('merging two customers', () => {
   beforeEach(async () => {
     await openMaiBesideLan();
-    await press('Tuỳ chọn khác', 'Gộp với khách khác', 'Đỗ Lan');
+    await pressControls('Tuỳ chọn khác', 'Gộp với khách khác', 'Đỗ Lan');
   });
 
   test('previews the merged balance', () => expectLabelledAmount('Còn nợ: 570.000 ₫'));
 
   test('leads to the merged customer', async () => {
-    await press('Gộp thành một khách');
+    await pressControls('Gộp thành một khách');
 
     expect(screen.getByRole('heading', { name: 'Đỗ Lan' })).toBeOnTheScreen();
   });
 
   test('can keep the other name', async () => {
-    await press('Nguyễn Thị Mai', 'Gộp thành một khách');
+    await pressControls('Nguyễn Thị Mai', 'Gộp thành một khách');
 
     expect(screen.getByRole('heading', { name: 'Nguyễn Thị Mai' })).toBeOnTheScreen();
   });
 
   test('can be undone', async () => {
-    await press('Gộp thành một khách', 'Hoàn tác', 'Quay lại');
+    await pressControls('Gộp thành một khách', 'Hoàn tác', 'Quay lại');
 
     await expectText('2 khách còn nợ');
   });
@@ -124,10 +124,10 @@ describe('merging two customers', () => {
 
 test('renaming onto an existing customer offers to merge', async () => {
   await openMaiBesideLan();
-  await press('Tuỳ chọn khác', 'Sửa thông tin khách');
-  await fill({ 'Tên khách': 'do lan' });
+  await pressControls('Tuỳ chọn khác', 'Sửa thông tin khách');
+  await fillFields({ 'Tên khách': 'do lan' });
 
-  await press('Lưu khách', 'Đỗ Lan', 'Gộp thành một khách', 'Quay lại');
+  await pressControls('Lưu khách', 'Đỗ Lan', 'Gộp thành một khách', 'Quay lại');
 
   await expectText('1 khách còn nợ');
 });
@@ -135,7 +135,7 @@ test('renaming onto an existing customer offers to merge', async () => {
 test('the toast names the customer', async () => {
   await openDebtor();
 
-  await press('Thu tiền', '5', '000', 'Thu 5.000 ₫');
+  await pressControls('Thu tiền', '5', '000', 'Thu 5.000 ₫');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     'Đã thu 5.000\u00a0₫, Nguyễn Thị Mai',

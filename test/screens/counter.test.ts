@@ -4,9 +4,9 @@ import { listRecords } from '../../src/domain/ledger/records';
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   fireAndSettle,
-  press,
+  pressControls,
   queryControl,
 } from '../support/interactions';
 import { createCustomer, createDebt, createLedger, createPayment, NOW } from '../support/records';
@@ -43,10 +43,10 @@ test.each([
   async (action, save, total) => {
     await openOverview();
 
-    await fill({ [SEARCH]: 'tu' }); // Tap 1 focuses the field.
-    await press(action); // Tap 2.
-    await press('5', '000');
-    await press(save); // Tap 3.
+    await fillFields({ [SEARCH]: 'tu' }); // Tap 1 focuses the field.
+    await pressControls(action); // Tap 2.
+    await pressControls('5', '000');
+    await pressControls(save); // Tap 3.
 
     await expectLabelledAmount(`Tổng tiền khách nợ: ${total}`);
   },
@@ -54,9 +54,9 @@ test.each([
 
 test('the search clears after saving', async () => {
   await openOverview();
-  await fill({ [SEARCH]: 'tu' });
+  await fillFields({ [SEARCH]: 'tu' });
 
-  await press('Ghi nợ', '5', '000', 'Ghi nợ 5.000 ₫');
+  await pressControls('Ghi nợ', '5', '000', 'Ghi nợ 5.000 ₫');
 
   expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue('');
 });
@@ -64,7 +64,7 @@ test('the search clears after saving', async () => {
 test('a search lists a paid-up namesake below the debtor', async () => {
   await openOverview();
 
-  await fill({ [SEARCH]: 'hoa' });
+  await fillFields({ [SEARCH]: 'hoa' });
 
   expect(listNames()).toEqual(['Cô Hoa Lan', 'Chị Hoa']);
 });
@@ -72,19 +72,19 @@ test('a search lists a paid-up namesake below the debtor', async () => {
 test("a name without a match becomes a customer with today's debt in three taps", async () => {
   await openOverview();
 
-  await fill({ [SEARCH]: 'bé na' }); // Tap 1 focuses the field.
-  await press('Thêm khách “Bé Na”'); // Tap 2.
-  await press('5', '000');
-  await press('Ghi nợ 5.000 ₫'); // Tap 3.
+  await fillFields({ [SEARCH]: 'bé na' }); // Tap 1 focuses the field.
+  await pressControls('Thêm khách “Bé Na”'); // Tap 2.
+  await pressControls('5', '000');
+  await pressControls('Ghi nợ 5.000 ₫'); // Tap 3.
 
   await expectLabelledAmount('Ghi nợ hôm nay: 95.000 ₫');
 });
 
 test('closing the first purchase adds no customer', async () => {
   const { readStoredLedger } = await openOverview();
-  await fill({ [SEARCH]: 'bé na' });
+  await fillFields({ [SEARCH]: 'bé na' });
 
-  await press('Thêm khách “Bé Na”', 'Đóng');
+  await pressControls('Thêm khách “Bé Na”', 'Đóng');
 
   expect(listRecords((await readStoredLedger()).customers)).toHaveLength(3);
 });
@@ -92,16 +92,16 @@ test('closing the first purchase adds no customer', async () => {
 test('a search for a name in the book does not offer to add it', async () => {
   await openOverview();
 
-  await fill({ [SEARCH]: 'chi hoa' });
+  await fillFields({ [SEARCH]: 'chi hoa' });
 
   expect(queryControl(/^Thêm khách/)).toBeNull();
 });
 
 test('a phone without a match opens the form with that phone', async () => {
   await openOverview();
-  await fill({ [SEARCH]: '0900000007' });
+  await fillFields({ [SEARCH]: '0900000007' });
 
-  await press('Thêm khách có số 0900 000 007');
+  await pressControls('Thêm khách có số 0900 000 007');
 
   expect(screen.getByLabelText('Số điện thoại')).toHaveDisplayValue('0900 000 007');
 });
@@ -118,7 +118,7 @@ test('the actions hide while the search field has focus', async () => {
 test('the list can be sorted by name', async () => {
   await openOverview();
 
-  await press('Sắp xếp: Nợ nhiều nhất', 'Tên từ A đến Z');
+  await pressControls('Sắp xếp: Nợ nhiều nhất', 'Tên từ A đến Z');
 
   expect(listNames()).toEqual(['Anh Tư', 'Cô Hoa Lan']);
 });
@@ -129,7 +129,7 @@ test.each([
 ])('"%s" opens the entries behind it', async (figure, total, name) => {
   await openOverview();
 
-  await press(figure);
+  await pressControls(figure);
 
   await expectLabelledAmount(total);
   expect(listNames()).toEqual([name]);
@@ -138,7 +138,7 @@ test.each([
 test('the note field says that the customer can see it', async () => {
   await openOverview();
 
-  await press('Anh Tư', 'Ghi nợ');
+  await pressControls('Anh Tư', 'Ghi nợ');
 
   await expectText('Khách thấy được ghi chú này.');
 });

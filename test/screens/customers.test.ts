@@ -6,10 +6,10 @@ import { createDebtorLedger, openDebtor } from '../support/flows';
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   findControl,
   pickDate,
-  press,
+  pressControls,
   queryControl,
 } from '../support/interactions';
 import { createCustomer, createDebt, createLedger } from '../support/records';
@@ -19,12 +19,12 @@ const SEARCH = 'Tìm tên hoặc số điện thoại';
 
 test('saving a customer with an opening balance leads to the detail', async () => {
   await renderApp();
-  await press('Thêm khách');
-  await fill({ 'Tên khách': 'Đỗ Lan', 'Nợ cũ': '645k' });
-  await press(/^Ngày ghi nợ cũ/);
+  await pressControls('Thêm khách');
+  await fillFields({ 'Tên khách': 'Đỗ Lan', 'Nợ cũ': '645k' });
+  await pressControls(/^Ngày ghi nợ cũ/);
   await pickDate('01/12/2026');
 
-  await press('Lưu khách');
+  await pressControls('Lưu khách');
 
   await expectLabelledAmount('Còn nợ: 645.000 ₫');
   await expectText('Thứ Ba, 01/12/2026');
@@ -34,9 +34,9 @@ test.each(['Nguyê', 'Nguyễn ', 'Nguyễn'.normalize('NFD')])(
   'the name field shows %j exactly as typed',
   async (text) => {
     await renderApp();
-    await press('Thêm khách');
+    await pressControls('Thêm khách');
 
-    await fill({ 'Tên khách': text });
+    await fillFields({ 'Tên khách': text });
 
     expect(screen.getByLabelText('Tên khách').props.value).toBe(text);
   },
@@ -49,10 +49,10 @@ test.each([
   [{ 'Nợ cũ': '12,5' }, 'Không đọc được số tiền. Ví dụ: 250.000'],
 ])('the form refuses %j at the field', async (texts, message) => {
   await renderApp();
-  await press('Thêm khách');
+  await pressControls('Thêm khách');
 
-  await fill(texts);
-  await press('Lưu khách');
+  await fillFields(texts);
+  await pressControls('Lưu khách');
 
   await expectText(message);
 });
@@ -60,14 +60,14 @@ test.each([
 test('a contact with several numbers fills the first', async () => {
   await renderApp();
 
-  await press('Thêm khách', 'Chọn từ danh bạ');
+  await pressControls('Thêm khách', 'Chọn từ danh bạ');
   expect(screen.getByLabelText('Số điện thoại')).toHaveDisplayValue('0900 000 011');
 });
 
 test('another number of the contact can be picked', async () => {
   await renderApp();
 
-  await press('Thêm khách', 'Chọn từ danh bạ', '0900 000 012');
+  await pressControls('Thêm khách', 'Chọn từ danh bạ', '0900 000 012');
 
   expect(screen.getByLabelText('Số điện thoại')).toHaveDisplayValue('0900 000 012');
 });
@@ -79,7 +79,7 @@ test('a permanent denial of contacts links to the system settings', async () => 
   };
   await renderApp({ contacts });
 
-  await press('Thêm khách', 'Chọn từ danh bạ', 'Mở cài đặt của máy');
+  await pressControls('Thêm khách', 'Chọn từ danh bạ', 'Mở cài đặt của máy');
 
   expect(contacts.openSystemSettings).toHaveBeenCalledTimes(1);
 });
@@ -87,7 +87,7 @@ test('a permanent denial of contacts links to the system settings', async () => 
 test('cancelling the contact picker says that the fields can be typed', async () => {
   await renderApp({ contacts: createContactStandIn({ status: 'cancelled' }) });
 
-  await press('Thêm khách', 'Chọn từ danh bạ');
+  await pressControls('Thêm khách', 'Chọn từ danh bạ');
 
   await expectText(/^Chưa chọn ai từ danh bạ/);
 });
@@ -95,16 +95,16 @@ test('cancelling the contact picker says that the fields can be typed', async ()
 describe('adding a customer whose name exists', () => {
   async function saveNamesake(texts = {}) {
     const app = await renderApp({ ledger: createDebtorLedger() });
-    await press('Thêm khách');
-    await fill({ 'Tên khách': 'nguyen thi mai', ...texts });
-    await press('Lưu khách');
+    await pressControls('Thêm khách');
+    await fillFields({ 'Tên khách': 'nguyen thi mai', ...texts });
+    await pressControls('Lưu khách');
     return app;
   }
 
   test('offers the existing customer', async () => {
     await saveNamesake();
 
-    await press('0900 000 001 · Còn nợ 500.000 ₫');
+    await pressControls('0900 000 001 · Còn nợ 500.000 ₫');
 
     await expectLabelledAmount('Còn nợ: 500.000 ₫');
   });
@@ -112,7 +112,7 @@ describe('adding a customer whose name exists', () => {
   test('offers to add the typed debt and note to the existing customer', async () => {
     await saveNamesake({ 'Nợ cũ': '120k', 'Ghi chú': 'Đầu hẻm' });
 
-    await press('0900 000 001 · Còn nợ 500.000 ₫', 'Thêm vào khách này');
+    await pressControls('0900 000 001 · Còn nợ 500.000 ₫', 'Thêm vào khách này');
 
     await expectLabelledAmount('Còn nợ: 620.000 ₫');
     await expectText('Đầu hẻm');
@@ -121,7 +121,7 @@ describe('adding a customer whose name exists', () => {
   test('can open the existing customer without the typed debt', async () => {
     await saveNamesake({ 'Nợ cũ': '120k' });
 
-    await press('0900 000 001 · Còn nợ 500.000 ₫', 'Không thêm, chỉ mở khách');
+    await pressControls('0900 000 001 · Còn nợ 500.000 ₫', 'Không thêm, chỉ mở khách');
 
     await expectLabelledAmount('Còn nợ: 500.000 ₫');
   });
@@ -129,7 +129,7 @@ describe('adding a customer whose name exists', () => {
   test('still allows a namesake', async () => {
     const { readStoredLedger } = await saveNamesake();
 
-    await press('Vẫn thêm khách mới');
+    await pressControls('Vẫn thêm khách mới');
 
     expect(countRecords((await readStoredLedger()).customers)).toBe(2);
   });
@@ -137,30 +137,30 @@ describe('adding a customer whose name exists', () => {
 
 test('leaving the form with unsaved input asks first', async () => {
   await renderApp();
-  await press('Thêm khách');
-  await fill({ 'Tên khách': 'Lan' });
+  await pressControls('Thêm khách');
+  await fillFields({ 'Tên khách': 'Lan' });
 
-  await press('Quay lại');
+  await pressControls('Quay lại');
 
   await expectText('Bỏ phần đang nhập?');
 });
 
 test('discarding the form adds no customer', async () => {
   await renderApp();
-  await press('Thêm khách');
-  await fill({ 'Tên khách': 'Lan' });
+  await pressControls('Thêm khách');
+  await fillFields({ 'Tên khách': 'Lan' });
 
-  await press('Quay lại', 'Bỏ, không lưu');
+  await pressControls('Quay lại', 'Bỏ, không lưu');
 
   await expectText('Chưa có khách nợ');
 });
 
 test('an edit returns to the detail with the new name', async () => {
   await openDebtor();
-  await press('Tuỳ chọn khác', 'Sửa thông tin khách');
+  await pressControls('Tuỳ chọn khác', 'Sửa thông tin khách');
 
-  await fill({ 'Tên khách': 'Chị Mai' });
-  await press('Lưu khách');
+  await fillFields({ 'Tên khách': 'Chị Mai' });
+  await pressControls('Lưu khách');
 
   expect(screen.getByRole('heading', { name: 'Chị Mai' })).toBeOnTheScreen();
 });
@@ -168,7 +168,7 @@ test('an edit returns to the detail with the new name', async () => {
 test('deleting a customer returns to the overview', async () => {
   await openDebtor();
 
-  await press('Tuỳ chọn khác', 'Xoá khách', 'Xoá khách');
+  await pressControls('Tuỳ chọn khác', 'Xoá khách', 'Xoá khách');
 
   await expectLabelledAmount('Tổng tiền khách nợ: 0 ₫');
 });
@@ -176,7 +176,7 @@ test('deleting a customer returns to the overview', async () => {
 test('undo brings back the debt of a deleted customer', async () => {
   await openDebtor();
 
-  await press('Tuỳ chọn khác', 'Xoá khách', 'Xoá khách', 'Hoàn tác');
+  await pressControls('Tuỳ chọn khác', 'Xoá khách', 'Xoá khách', 'Hoàn tác');
 
   await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
 });
@@ -186,7 +186,7 @@ test('tapping the phone number dials its digits only', async () => {
     ledger: createDebtorLedger({ customer: { phone: '*0900 000 001#' } }),
   });
 
-  await press(/^Gọi /);
+  await pressControls(/^Gọi /);
 
   expect(links.openUrl).toHaveBeenCalledWith('tel:0900000001');
 });
@@ -213,19 +213,19 @@ describe('an overview with a debtor, an overdue debtor and a settled customer', 
   });
 
   test('lists everyone under "Tất cả"', async () => {
-    await press('Tất cả (3)');
+    await pressControls('Tất cả (3)');
 
     expect(NAMES.filter(queryControl)).toEqual(NAMES);
   });
 
   test.each(['dang', 'thuy', '+84 900 000 001'])('finds a customer by "%s"', async (query) => {
-    await fill({ [SEARCH]: query });
+    await fillFields({ [SEARCH]: query });
 
     expect(NAMES.filter(queryControl)).toEqual(['Đặng Thuỷ']);
   });
 
   test('finds a paid-up customer while the filter is "Còn nợ"', async () => {
-    await fill({ [SEARCH]: 'lan' });
+    await fillFields({ [SEARCH]: 'lan' });
 
     expect(NAMES.filter(queryControl)).toEqual(['Đỗ Lan']);
   });
@@ -242,9 +242,9 @@ describe('an overview with a debtor, an overdue debtor and a settled customer', 
 test('a promise for today shows on the overview row', async () => {
   await openDebtor();
 
-  await press('Tuỳ chọn khác', 'Hẹn trả');
+  await pressControls('Tuỳ chọn khác', 'Hẹn trả');
   await pickDate('10/01/2027');
-  await press('Quay lại');
+  await pressControls('Quay lại');
 
   expect(await findControl('Nguyễn Thị Mai')).toHaveTextContent(/Hẹn hôm nay/);
 });
@@ -254,19 +254,19 @@ test.each([
   ['Đúng 350 ₫, lưu luôn', 'Còn nợ: 350 ₫'],
 ])('an opening balance below 1.000 ₫ is saved after the answer "%s"', async (answer, expected) => {
   await renderApp();
-  await press('Thêm khách');
-  await fill({ 'Tên khách': 'Đỗ Lan', 'Nợ cũ': '350' });
+  await pressControls('Thêm khách');
+  await fillFields({ 'Tên khách': 'Đỗ Lan', 'Nợ cũ': '350' });
 
-  await press('Lưu khách', answer);
+  await pressControls('Lưu khách', answer);
 
   await expectLabelledAmount(expected);
 });
 
 test('the date picker refuses a day before 2000', async () => {
   await renderApp();
-  await press('Thêm khách', /^Ngày ghi nợ cũ/);
+  await pressControls('Thêm khách', /^Ngày ghi nợ cũ/);
 
-  await fill({ 'Ngày/tháng/năm': '31/12/1999' });
+  await fillFields({ 'Ngày/tháng/năm': '31/12/1999' });
 
   expect(await findControl('Xong')).toBeDisabled();
 });
@@ -274,7 +274,7 @@ test('the date picker refuses a day before 2000', async () => {
 test('picking a contact on the edit form keeps the name', async () => {
   await openDebtor();
 
-  await press('Tuỳ chọn khác', 'Sửa thông tin khách', 'Chọn từ danh bạ');
+  await pressControls('Tuỳ chọn khác', 'Sửa thông tin khách', 'Chọn từ danh bạ');
 
   expect(screen.getByLabelText('Tên khách')).toHaveDisplayValue('Nguyễn Thị Mai');
   expect(screen.getByLabelText('Số điện thoại')).toHaveDisplayValue('0900 000 011');
@@ -284,7 +284,7 @@ test('deleting a customer says which credit sales leave the revenue', async () =
   const settings = { areCreditSalesInCounterTotals: false };
   await openDebtor({ ledger: createDebtorLedger({ settings }) });
 
-  await press('Tuỳ chọn khác', 'Xoá khách');
+  await pressControls('Tuỳ chọn khác', 'Xoá khách');
 
   await expectText(/500.000 ₫ tiền bán thiếu cũng bị bỏ khỏi doanh thu/);
 });
@@ -292,7 +292,7 @@ test('deleting a customer says which credit sales leave the revenue', async () =
 test('deleting a customer who owes says how much', async () => {
   await openDebtor();
 
-  await press('Tuỳ chọn khác', 'Xoá khách');
+  await pressControls('Tuỳ chọn khác', 'Xoá khách');
 
   await expectText(/^Khách còn nợ 500.000 ₫/);
 });

@@ -6,12 +6,12 @@ import { createDebtorLedger, openDebtor } from '../support/flows';
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   findControl,
   fireAndSettle,
   holdNextWrite,
   pickDate,
-  press,
+  pressControls,
   pressTwice,
   queryControl,
 } from '../support/interactions';
@@ -24,7 +24,7 @@ async function readAmounts({ readStoredLedger }) {
 test('a payment in full takes four taps from the overview', async () => {
   await renderApp({ ledger: createDebtorLedger() });
 
-  await press('Nguyễn Thị Mai', 'Thu tiền', 'Trả hết 500.000', 'Thu 500.000 ₫');
+  await pressControls('Nguyễn Thị Mai', 'Thu tiền', 'Trả hết 500.000', 'Thu 500.000 ₫');
 
   await expectLabelledAmount('Còn nợ: 0 ₫');
 });
@@ -32,7 +32,7 @@ test('a payment in full takes four taps from the overview', async () => {
 test('a repeated debt takes four taps from the overview', async () => {
   await renderApp({ ledger: createDebtorLedger() });
 
-  await press('Nguyễn Thị Mai', 'Ghi nợ', '500.000', 'Ghi nợ 500.000 ₫');
+  await pressControls('Nguyễn Thị Mai', 'Ghi nợ', '500.000', 'Ghi nợ 500.000 ₫');
 
   await expectLabelledAmount('Còn nợ: 1.000.000 ₫');
 });
@@ -40,17 +40,17 @@ test('a repeated debt takes four taps from the overview', async () => {
 test('a debt below 1.000 ₫ can be saved in thousands', async () => {
   await openDebtor();
 
-  await press('Ghi nợ', '3', '5', 'Ghi nợ 35 ₫', 'Lưu là 35.000 ₫');
+  await pressControls('Ghi nợ', '3', '5', 'Ghi nợ 35 ₫', 'Lưu là 35.000 ₫');
 
   await expectLabelledAmount('Còn nợ: 535.000 ₫');
 });
 
 test('a back-dated entry shows no time of day', async () => {
   await openDebtor();
-  await press('Ghi nợ', '5', '000', /^Ngày:/);
+  await pressControls('Ghi nợ', '5', '000', /^Ngày:/);
 
   await pickDate('02/01/2027');
-  await press('Ghi nợ 5.000 ₫');
+  await pressControls('Ghi nợ 5.000 ₫');
 
   await expectText(/Ghi bù/);
 });
@@ -58,14 +58,14 @@ test('a back-dated entry shows no time of day', async () => {
 test('the sheet previews the balance after the entry', async () => {
   await openDebtor();
 
-  await press('Thu tiền', '5', '5', 'Xoá một số', '000');
+  await pressControls('Thu tiền', '5', '5', 'Xoá một số', '000');
 
   await expectText('Sau khoản này: Còn nợ 495.000 ₫');
 });
 
 test('a keypad press re-renders nothing outside the sheet', async () => {
   await openDebtor();
-  await press('Thu tiền');
+  await pressControls('Thu tiền');
   // A re-render gives an element a new props object.
   const listProps = () =>
     screen
@@ -73,7 +73,7 @@ test('a keypad press re-renders nothing outside the sheet', async () => {
       .map(({ props }) => props);
   const propsBefore = listProps();
 
-  await press('5');
+  await pressControls('5');
 
   expect(listProps().map((props, index) => props === propsBefore[index])).toEqual([
     true,
@@ -85,14 +85,14 @@ test('a keypad press re-renders nothing outside the sheet', async () => {
 test('saving an entry plays a haptic tick', async () => {
   const { haptics } = await openDebtor();
 
-  await press('Thu tiền', '5', '000', 'Thu 5.000 ₫');
+  await pressControls('Thu tiền', '5', '000', 'Thu 5.000 ₫');
 
   expect(haptics.playTick).toHaveBeenCalledTimes(1);
 });
 
 test('pressing save twice during a pending write makes one entry', async () => {
   const app = await openDebtor();
-  await press('Thu tiền', '5', '000');
+  await pressControls('Thu tiền', '5', '000');
   const finishWrite = holdNextWrite(app.backend);
 
   await pressTwice('Thu 5.000 ₫');
@@ -104,19 +104,19 @@ test('pressing save twice during a pending write makes one entry', async () => {
 test('paying the same amount again afterwards makes a second entry', async () => {
   const app = await openDebtor();
 
-  await press('Thu tiền', '5', '000', 'Thu 5.000 ₫', 'Thu tiền', '5', '000', 'Thu 5.000 ₫');
+  await pressControls('Thu tiền', '5', '000', 'Thu 5.000 ₫', 'Thu tiền', '5', '000', 'Thu 5.000 ₫');
 
   expect(await readAmounts(app)).toEqual([500_000, 5_000, 5_000]);
 });
 
 test('a failed write shows an error and keeps the input for a retry', async () => {
   const app = await openDebtor();
-  await press('Thu tiền', '5', '000');
+  await pressControls('Thu tiền', '5', '000');
   app.backend.faults.schedule(0, 'error');
 
-  await press('Thu 5.000 ₫');
+  await pressControls('Thu 5.000 ₫');
   await expectText(/^Chưa lưu được/);
-  await press('Thu 5.000 ₫');
+  await pressControls('Thu 5.000 ₫');
 
   expect(await readAmounts(app)).toEqual([500_000, 5_000]);
 });
@@ -124,7 +124,7 @@ test('a failed write shows an error and keeps the input for a retry', async () =
 test('saving without an amount says so', async () => {
   await openDebtor();
 
-  await press('Thu tiền', 'Thu 0 ₫');
+  await pressControls('Thu tiền', 'Thu 0 ₫');
 
   await expectText('Chưa có số tiền');
 });
@@ -132,7 +132,7 @@ test('saving without an amount says so', async () => {
 test('a key that would pass the limit names the limit', async () => {
   await openDebtor();
 
-  await press('Ghi nợ', '2', '000', '000', '000', '0');
+  await pressControls('Ghi nợ', '2', '000', '000', '000', '0');
 
   await expectText('Số tiền tối đa là 10.000.000.000 ₫');
 });
@@ -140,7 +140,7 @@ test('a key that would pass the limit names the limit', async () => {
 test('an overpayment is not saved before its warning is answered', async () => {
   const app = await openDebtor();
 
-  await press('Thu tiền', '6', '0', '0', '000', 'Thu 600.000 ₫');
+  await pressControls('Thu tiền', '6', '0', '0', '000', 'Thu 600.000 ₫');
 
   expect(await readAmounts(app)).toEqual([500_000]);
 });
@@ -148,7 +148,7 @@ test('an overpayment is not saved before its warning is answered', async () => {
 test('a confirmed overpayment is labelled', async () => {
   await openDebtor();
 
-  await press('Thu tiền', '6', '0', '0', '000', 'Thu 600.000 ₫', 'Vẫn thu');
+  await pressControls('Thu tiền', '6', '0', '0', '000', 'Thu 600.000 ₫', 'Vẫn thu');
 
   await expectLabelledAmount('Khách trả dư: −100.000 ₫');
 });
@@ -156,9 +156,9 @@ test('a confirmed overpayment is labelled', async () => {
 test('an entry at 06:30 in Vietnam is grouped under today on a device in UTC', async () => {
   await openDebtor({ now: '2027-01-09T23:30:00.000Z' });
 
-  await press('Thu tiền', '5', '000', 'Ngày: Hôm nay');
+  await pressControls('Thu tiền', '5', '000', 'Ngày: Hôm nay');
   await pickDate('10/01/2027');
-  await press('Thu 5.000 ₫');
+  await pressControls('Thu 5.000 ₫');
 
   expect(screen.getByRole('heading', { name: 'Hôm nay' })).toBeOnTheScreen();
   expect(await findControl('−5.000 ₫')).toHaveTextContent(/06:30/);
@@ -167,9 +167,9 @@ test('an entry at 06:30 in Vietnam is grouped under today on a device in UTC', a
 test('a back-dated entry changes the running balance of later entries', async () => {
   await openDebtor();
 
-  await press('Ghi nợ', '1', '000', 'Ngày: Hôm nay');
+  await pressControls('Ghi nợ', '1', '000', 'Ngày: Hôm nay');
   await pickDate('01/12/2026');
-  await press('Ghi nợ 1.000 ₫');
+  await pressControls('Ghi nợ 1.000 ₫');
 
   expect(await findControl('+500.000 ₫')).toHaveTextContent(/Còn nợ 501.000 ₫/);
 });
@@ -177,7 +177,7 @@ test('a back-dated entry changes the running balance of later entries', async ()
 test('an entry is edited after confirmation', async () => {
   await openDebtor();
 
-  await press('+500.000 ₫', 'Sửa', 'Xoá một số', 'Lưu 50.000 ₫', 'Lưu thay đổi');
+  await pressControls('+500.000 ₫', 'Sửa', 'Xoá một số', 'Lưu 50.000 ₫', 'Lưu thay đổi');
 
   await expectLabelledAmount('Còn nợ: 50.000 ₫');
 });
@@ -185,7 +185,7 @@ test('an entry is edited after confirmation', async () => {
 test('an entry is deleted after confirmation', async () => {
   const app = await openDebtor();
 
-  await press('+500.000 ₫', 'Xoá', 'Xoá khoản');
+  await pressControls('+500.000 ₫', 'Xoá', 'Xoá khoản');
 
   expect(await readAmounts(app)).toEqual([]);
 });
@@ -193,7 +193,7 @@ test('an entry is deleted after confirmation', async () => {
 test('undo brings a deleted entry back', async () => {
   const app = await openDebtor();
 
-  await press('+500.000 ₫', 'Xoá', 'Xoá khoản', 'Hoàn tác');
+  await pressControls('+500.000 ₫', 'Xoá', 'Xoá khoản', 'Hoàn tác');
 
   expect(await readAmounts(app)).toEqual([500_000]);
 });
@@ -201,7 +201,7 @@ test('undo brings a deleted entry back', async () => {
 test('undo removes a saved entry', async () => {
   const app = await openDebtor();
 
-  await press('Thu tiền', '5', '000', 'Thu 5.000 ₫', 'Hoàn tác');
+  await pressControls('Thu tiền', '5', '000', 'Thu 5.000 ₫', 'Hoàn tác');
 
   expect(await readAmounts(app)).toEqual([500_000]);
 });
@@ -209,7 +209,7 @@ test('undo removes a saved entry', async () => {
 test('the undo offer disappears at the next commit', async () => {
   await openDebtor();
 
-  await press('Thu tiền', '5', '000', 'Thu 5.000 ₫', 'Quay lại', 'Cài đặt', 'Tối');
+  await pressControls('Thu tiền', '5', '000', 'Thu 5.000 ₫', 'Quay lại', 'Cài đặt', 'Tối');
 
   expect(queryControl('Hoàn tác')).toBeNull();
 });
@@ -217,7 +217,7 @@ test('the undo offer disappears at the next commit', async () => {
 test('the undo offer disappears when a sheet opens', async () => {
   await openDebtor();
 
-  await press('Thu tiền', '5', '000', 'Thu 5.000 ₫', 'Ghi nợ');
+  await pressControls('Thu tiền', '5', '000', 'Thu 5.000 ₫', 'Ghi nợ');
 
   expect(queryControl('Hoàn tác')).toBeNull();
 });
@@ -235,16 +235,16 @@ test("a screen reader reaches an overview row's swipe action", async () => {
 test('closing the sheet with a typed amount asks first', async () => {
   await openDebtor();
 
-  await press('Thu tiền', '5', '000', 'Đóng', 'Nhập tiếp');
+  await pressControls('Thu tiền', '5', '000', 'Đóng', 'Nhập tiếp');
 
   expect(await findControl('Thu 5.000 ₫')).toBeOnTheScreen();
 });
 
 test('a note past its limit is refused at the field', async () => {
   await openDebtor();
-  await press('Thu tiền', '5');
+  await pressControls('Thu tiền', '5');
 
-  await fill({ 'Ghi chú': 'a'.repeat(501) });
+  await fillFields({ 'Ghi chú': 'a'.repeat(501) });
 
   await expectText('Dài quá, tối đa 500 ký tự');
 });
@@ -252,7 +252,7 @@ test('a note past its limit is refused at the field', async () => {
 test("a write-off lowers the balance but not the day's collections", async () => {
   await openDebtor();
 
-  await press('Tuỳ chọn khác', 'Bớt nợ', '3', '000', 'Bớt 3.000 ₫', 'Quay lại');
+  await pressControls('Tuỳ chọn khác', 'Bớt nợ', '3', '000', 'Bớt 3.000 ₫', 'Quay lại');
 
   await expectLabelledAmount('Tổng tiền khách nợ: 497.000 ₫');
   await expectLabelledAmount('Đã thu hôm nay: 0 ₫');
@@ -262,7 +262,7 @@ if (Platform.OS === 'android') {
   test('the back button closes the top sheet', async () => {
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     await openDebtor();
-    await press('Thu tiền');
+    await pressControls('Thu tiền');
 
     await act(async () => addEventListener.mock.lastCall[1]());
 

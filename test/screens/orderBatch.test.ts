@@ -4,10 +4,10 @@ import { listOrders } from '../../src/domain/orders/lookup';
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   findControl,
   fireAndSettle,
-  press,
+  pressControls,
 } from '../support/interactions';
 import { openOrderList } from '../support/orderFlows';
 import { createOrder } from '../support/records';
@@ -21,7 +21,7 @@ const ORDERS = [
 
 async function openBatch() {
   const app = await openOrderList(ORDERS);
-  await press('Chọn đơn', 'DH0001', 'DH0002', 'Xử lý 2 đơn');
+  await pressControls('Chọn đơn', 'DH0001', 'DH0002', 'Xử lý 2 đơn');
   return app;
 }
 
@@ -32,10 +32,10 @@ async function listStoredOrders({ readStoredLedger }) {
 describe('a batch', () => {
   test('keeps its orders across searches', async () => {
     await openOrderList(ORDERS);
-    await press('Chọn đơn', 'DH0001');
+    await pressControls('Chọn đơn', 'DH0001');
 
-    await fill({ [SEARCH_LABEL]: 'binh' });
-    await press('Chọn tất cả', 'Xử lý 2 đơn');
+    await fillFields({ [SEARCH_LABEL]: 'binh' });
+    await pressControls('Chọn tất cả', 'Xử lý 2 đơn');
 
     await expectLabelledAmount('Cà phê rang xay: × 2');
   });
@@ -43,7 +43,7 @@ describe('a batch', () => {
   test('gives one text for the courier', async () => {
     const { clipboard } = await openBatch();
 
-    await press('Sao chép cho shipper');
+    await pressControls('Sao chép cho shipper');
 
     expect(clipboard.copyText.mock.calls[0][0].match(/DH\d+/g)).toEqual(['DH0001', 'DH0002']);
   });
@@ -51,7 +51,7 @@ describe('a batch', () => {
   test('leaves a cancelled order out of the packing list', async () => {
     await openOrderList([createOrder(), createOrder({ code: 'DH0002', status: 'cancelled' })]);
 
-    await press('Chọn đơn', 'Chọn tất cả', 'Xử lý 2 đơn');
+    await pressControls('Chọn đơn', 'Chọn tất cả', 'Xử lý 2 đơn');
 
     await expectLabelledAmount('Cà phê rang xay: × 1');
   });
@@ -59,7 +59,7 @@ describe('a batch', () => {
   test('is shared as an Excel file', async () => {
     const { sharing } = await openBatch();
 
-    await press('Xuất ra Excel');
+    await pressControls('Xuất ra Excel');
 
     await waitFor(() => expect(sharing.shareFile).toHaveBeenCalledTimes(1));
     expect(sharing.shareFile.mock.calls[0][1]).toMatch(/spreadsheetml/);
@@ -68,7 +68,7 @@ describe('a batch', () => {
   test('ships with the chosen courier', async () => {
     const app = await openBatch();
 
-    await press('GHTK', 'Giao 2 đơn');
+    await pressControls('GHTK', 'Giao 2 đơn');
 
     expect(await listStoredOrders(app)).toMatchObject([
       { status: 'shipping', courier: 'GHTK' },
@@ -81,7 +81,7 @@ describe('a batch', () => {
     const app = await openBatch();
     const setItem = jest.spyOn(app.backend, 'setItem');
 
-    await press('Huỷ đơn', 'Xác nhận huỷ');
+    await pressControls('Huỷ đơn', 'Xác nhận huỷ');
 
     expect(setItem).toHaveBeenCalledTimes(1);
     const statuses = (await listStoredOrders(app)).map(({ status }) => status);
@@ -92,7 +92,7 @@ describe('a batch', () => {
     await openOrderList([createOrder({ status: 'shipping' }), ORDERS[2]]);
 
     await fireAndSettle(await findControl('DH0001'), 'longPress');
-    await press('DH0003', 'Xử lý 2 đơn');
+    await pressControls('DH0003', 'Xử lý 2 đơn');
 
     await expectText(/không có trạng thái chung/);
   });
@@ -101,10 +101,10 @@ describe('a batch', () => {
 describe('the tracking number screen', () => {
   test('saves typed numbers', async () => {
     const app = await openBatch();
-    await press('Nhập mã vận đơn');
+    await pressControls('Nhập mã vận đơn');
 
-    await fill({ 'Mã vận đơn của DH0002': 'S100200302' });
-    await press('Lưu mã vận đơn');
+    await fillFields({ 'Mã vận đơn của DH0002': 'S100200302' });
+    await pressControls('Lưu mã vận đơn');
 
     const orders = await listStoredOrders(app);
     expect(orders.map((order) => order.trackingNumber)).toEqual([
@@ -116,20 +116,23 @@ describe('the tracking number screen', () => {
 
   test('refuses one number on two orders', async () => {
     await openBatch();
-    await press('Nhập mã vận đơn');
+    await pressControls('Nhập mã vận đơn');
 
-    await fill({ 'Mã vận đơn của DH0001': 'S100200301', 'Mã vận đơn của DH0002': 's100200301' });
-    await press('Lưu mã vận đơn');
+    await fillFields({
+      'Mã vận đơn của DH0001': 'S100200301',
+      'Mã vận đơn của DH0002': 's100200301',
+    });
+    await pressControls('Lưu mã vận đơn');
 
     await expectText('Hãy sửa mã vận đơn của DH0002');
   });
 
   test('shows the pasted lines that fit no order', async () => {
     await openBatch();
-    await press('Nhập mã vận đơn', 'Dán danh sách mã');
+    await pressControls('Nhập mã vận đơn', 'Dán danh sách mã');
 
-    await fill({ 'Danh sách mã vận đơn': 'DH0002 S100200302\nDH0009 S100200309' });
-    await press('Điền mã');
+    await fillFields({ 'Danh sách mã vận đơn': 'DH0002 S100200302\nDH0009 S100200309' });
+    await pressControls('Điền mã');
 
     expect(screen.getByLabelText('Mã vận đơn của DH0002')).toHaveDisplayValue('S100200302');
     await expectText(/1 dòng chưa ghép được.*DH0009/s);
@@ -140,17 +143,17 @@ test('thirty pasted orders are shipped with tracking numbers in at most 220 taps
   const app = await openOrderList([createOrder({ status: 'completed' })]);
   const suffixes = Array.from({ length: 30 }, (_, index) => String(index + 10));
   let tapCount = 0;
-  function tap(...names) {
+  function pressAndCount(...names) {
     tapCount += names.length;
-    return press(...names);
+    return pressControls(...names);
   }
 
-  await tap('Thêm đơn hàng');
+  await pressAndCount('Thêm đơn hàng');
   for (const suffix of suffixes) {
     app.clipboard.readText.mockResolvedValue(
       `Đỗ Lan\n09000000${suffix}\n${suffix} Lê Lợi, quận 1\n2 gói cà phê`,
     );
-    await tap(
+    await pressAndCount(
       'Dán tin nhắn',
       'Dán từ bộ nhớ tạm',
       'Điền vào đơn',
@@ -158,7 +161,7 @@ test('thirty pasted orders are shipped with tracking numbers in at most 220 taps
       'Lưu và thêm đơn',
     );
   }
-  await tap(
+  await pressAndCount(
     'Quay lại',
     'Chờ xử lý (30)',
     'Chọn đơn',
@@ -169,14 +172,14 @@ test('thirty pasted orders are shipped with tracking numbers in at most 220 taps
   app.clipboard.readText.mockResolvedValue(
     suffixes.map((suffix) => `S1002003${suffix}`).join('\n'),
   );
-  await tap(
+  await pressAndCount(
     'Nhập mã vận đơn',
     'Dán danh sách mã',
     'Dán từ bộ nhớ tạm',
     'Điền mã',
     'Lưu mã vận đơn',
   );
-  await tap('Xử lý 30 đơn', 'GHTK', 'Giao 30 đơn');
+  await pressAndCount('Xử lý 30 đơn', 'GHTK', 'Giao 30 đơn');
 
   expect((await listStoredOrders(app)).slice(1)).toMatchObject(
     suffixes.map((suffix) => ({

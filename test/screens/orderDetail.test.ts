@@ -5,10 +5,10 @@ import { BANK_ACCOUNT } from '../support/flows';
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   findControl,
   pickDate,
-  press,
+  pressControls,
   queryControl,
 } from '../support/interactions';
 import { openOrder } from '../support/orderFlows';
@@ -34,7 +34,7 @@ describe('the order detail', () => {
   test('leaves an order completed until reopening is confirmed', async () => {
     const app = await openOrder({ status: 'completed' });
 
-    await press('Về Đang giao');
+    await pressControls('Về Đang giao');
 
     expect(await readOrder(app)).toMatchObject({ status: 'completed' });
   });
@@ -42,7 +42,7 @@ describe('the order detail', () => {
   test('moves a completed order back to shipping on confirmation', async () => {
     const app = await openOrder({ status: 'completed' });
 
-    await press('Về Đang giao', 'Chuyển về Đang giao');
+    await pressControls('Về Đang giao', 'Chuyển về Đang giao');
 
     expect(await readOrder(app)).toMatchObject({ status: 'shipping' });
   });
@@ -50,9 +50,9 @@ describe('the order detail', () => {
   test('moves revenue to last year when the completion day is corrected', async () => {
     await openOrder({ status: 'completed' });
 
-    await press(/^Ngày hoàn thành/);
+    await pressControls(/^Ngày hoàn thành/);
     await pickDate('30/12/2026');
-    await press('Quay lại', 'Thuế');
+    await pressControls('Quay lại', 'Thuế');
 
     await expectLabelledAmount('1 đơn hoàn thành: 150.000 ₫');
   });
@@ -60,7 +60,7 @@ describe('the order detail', () => {
   test('copies the courier summary with the shop name and the COD amount', async () => {
     const { clipboard } = await openOrder({}, { settings: { shopName: 'Cô Ba' } });
 
-    await press('Sao chép cho shipper');
+    await pressControls('Sao chép cho shipper');
 
     expect(clipboard.copyText).toHaveBeenCalledWith(
       expect.stringMatching(/^Người gửi: Cô Ba\n[^]*Thu hộ \(COD\): 150.000\s₫$/),
@@ -70,7 +70,7 @@ describe('the order detail', () => {
   test("copies the buyer's confirmation", async () => {
     const { clipboard } = await openOrder();
 
-    await press('Sao chép xác nhận cho khách');
+    await pressControls('Sao chép xác nhận cho khách');
 
     expect(clipboard.copyText).toHaveBeenCalledWith(
       expect.stringMatching(/1 × Cà phê rang xay: 150.000\s₫/),
@@ -86,7 +86,7 @@ describe('the order detail', () => {
   test('deletes a cancelled order', async () => {
     await openOrder({ status: 'cancelled' });
 
-    await press('Tuỳ chọn khác', 'Xoá đơn', 'Xoá đơn');
+    await pressControls('Tuỳ chọn khác', 'Xoá đơn', 'Xoá đơn');
 
     await expectText('Chưa có đơn hàng');
   });
@@ -94,7 +94,7 @@ describe('the order detail', () => {
   test('leaves no COD once a QR payment is received', async () => {
     await openOrder({}, { settings: { bankAccount: BANK_ACCOUNT } });
 
-    await press('Mã QR', 'Đã nhận tiền');
+    await pressControls('Mã QR', 'Đã nhận tiền');
 
     await expectLabelledAmount('Thu hộ (COD): 0 ₫');
   });
@@ -103,7 +103,7 @@ describe('the order detail', () => {
 describe('an order recorded in the debt book', () => {
   beforeEach(async () => {
     await openOrder({ status: 'completed' }, { customers: [createCustomer()] });
-    await press('Ghi vào sổ nợ', '0900 000 001 · Hết nợ', 'Ghi nợ 150.000 ₫');
+    await pressControls('Ghi vào sổ nợ', '0900 000 001 · Hết nợ', 'Ghi nợ 150.000 ₫');
   });
 
   test('is locked, with the reason shown', async () => {
@@ -117,22 +117,22 @@ describe('an order recorded in the debt book', () => {
   });
 
   test('leads to its debt, which leads back to it', async () => {
-    await press('Xem sổ nợ', '+150.000 ₫', 'Xem đơn hàng');
+    await pressControls('Xem sổ nợ', '+150.000 ₫', 'Xem đơn hàng');
 
     expect(screen.getByRole('heading', { name: 'DH0001' })).toBeOnTheScreen();
   });
 
   test('is unlocked when its debt is deleted', async () => {
-    await press('Xem sổ nợ', '+150.000 ₫', 'Xoá', 'Xoá khoản', 'Quay lại');
+    await pressControls('Xem sổ nợ', '+150.000 ₫', 'Xoá', 'Xoá khoản', 'Quay lại');
 
     expect(await findControl('Về Đang giao')).toBeOnTheScreen();
   });
 
   test('still saves an edit of its note', async () => {
-    await press('Tuỳ chọn khác', 'Sửa đơn');
+    await pressControls('Tuỳ chọn khác', 'Sửa đơn');
 
-    await fill({ 'Ghi chú': 'Khách quen' });
-    await press('Lưu đơn');
+    await fillFields({ 'Ghi chú': 'Khách quen' });
+    await pressControls('Lưu đơn');
 
     await expectText(/Ghi chú: Khách quen/);
   });
@@ -156,7 +156,7 @@ describe('delivery', () => {
   test('takes no courier and no further tap in a shop that uses none', async () => {
     const app = await openOrder();
 
-    await press('Giao hàng');
+    await pressControls('Giao hàng');
 
     const { status, courier } = await readOrder(app);
     expect([status, courier]).toEqual(['shipping', undefined]);
@@ -165,7 +165,7 @@ describe('delivery', () => {
   test('takes the last courier', async () => {
     const app = await openOrder({}, { settings: { lastCourier: 'GHN' } });
 
-    await press('Giao hàng');
+    await pressControls('Giao hàng');
 
     expect(await readOrder(app)).toMatchObject({ status: 'shipping', courier: 'GHN' });
   });
@@ -176,7 +176,7 @@ describe('delivery', () => {
       { settings: { lastCourier: 'GHN' } },
     );
 
-    await press('Hoàn thành');
+    await pressControls('Hoàn thành');
 
     expect(await readOrder(app)).toMatchObject({ status: 'completed', courier: 'GHN' });
   });
@@ -184,9 +184,9 @@ describe('delivery', () => {
   test('takes a typed courier', async () => {
     const app = await openOrder();
 
-    await press('Khác…');
-    await fill({ 'Tên đơn vị hoặc người giao': 'Anh Tư' });
-    await press('Lưu', 'Giao hàng');
+    await pressControls('Khác…');
+    await fillFields({ 'Tên đơn vị hoặc người giao': 'Anh Tư' });
+    await pressControls('Lưu', 'Giao hàng');
 
     expect(await readOrder(app)).toMatchObject({ courier: 'Anh Tư' });
   });
@@ -194,9 +194,9 @@ describe('delivery', () => {
   test('stores a typed tracking number', async () => {
     const app = await openOrder({ status: 'shipping' });
 
-    await press('Mã vận đơn');
-    await fill({ 'Mã vận đơn': 'S100200301' });
-    await press('Lưu');
+    await pressControls('Mã vận đơn');
+    await fillFields({ 'Mã vận đơn': 'S100200301' });
+    await pressControls('Lưu');
 
     expect(await readOrder(app)).toMatchObject({ trackingNumber: 'S100200301' });
   });
@@ -204,7 +204,7 @@ describe('delivery', () => {
   test('offers the earlier completion day of a reopened order', async () => {
     const app = await openOrder({ status: 'completed' });
 
-    await press('Về Đang giao', 'Chuyển về Đang giao', 'Hoàn thành', 'Giữ ngày 05/01/2027');
+    await pressControls('Về Đang giao', 'Chuyển về Đang giao', 'Hoàn thành', 'Giữ ngày 05/01/2027');
 
     expect(await readOrder(app)).toMatchObject({ completedAt: '2027-01-05T03:00:00.000Z' });
   });
@@ -214,9 +214,9 @@ describe('cancelling', () => {
   test('stores the reason and the return fee', async () => {
     const app = await openOrder({ status: 'shipping' });
 
-    await press('Huỷ đơn', 'Khách không nhận');
-    await fill({ 'Phí hoàn': '15k' });
-    await press('Xác nhận huỷ');
+    await pressControls('Huỷ đơn', 'Khách không nhận');
+    await fillFields({ 'Phí hoàn': '15k' });
+    await pressControls('Xác nhận huỷ');
 
     expect(await readOrder(app)).toMatchObject({ cancelReason: 'refused', returnFee: 15_000 });
   });
@@ -224,9 +224,9 @@ describe('cancelling', () => {
   test('refuses a return fee that it cannot read', async () => {
     await openOrder({ status: 'shipping' });
 
-    await press('Huỷ đơn');
-    await fill({ 'Phí hoàn': '15.00' });
-    await press('Xác nhận huỷ');
+    await pressControls('Huỷ đơn');
+    await fillFields({ 'Phí hoàn': '15.00' });
+    await pressControls('Xác nhận huỷ');
 
     await expectText(/Không đọc được số tiền/);
   });
@@ -240,7 +240,7 @@ describe('cancelling', () => {
   test('is reverted only after a warning about the return fee', async () => {
     await openOrder({ status: 'cancelled', returnFee: 15_000 });
 
-    await press('Khôi phục đơn');
+    await pressControls('Khôi phục đơn');
 
     await expectText(/Phí hoàn 15\.000\s₫ sẽ bị xoá khỏi sổ chi/);
   });
@@ -250,7 +250,7 @@ test('"Ghi vào sổ nợ" names the customer before it records the debt', async
   const customers = [createCustomer({ name: 'Trần Văn Bình', phone: null })];
   const { readStoredLedger } = await openOrder({ status: 'completed' }, { customers });
 
-  await press('Ghi vào sổ nợ', 'Trần Văn Bình');
+  await pressControls('Ghi vào sổ nợ', 'Trần Văn Bình');
 
   await expectText('Ghi nợ cho Trần Văn Bình?');
   expect((await readStoredLedger()).debtEntries.size).toBe(0);

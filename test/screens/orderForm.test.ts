@@ -5,10 +5,10 @@ import { fillNewOrder } from '../support/flows';
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   findControl,
   holdNextWrite,
-  press,
+  pressControls,
   pressTwice,
 } from '../support/interactions';
 import { openOrder, openOrderList, pasteMessage } from '../support/orderFlows';
@@ -20,7 +20,7 @@ describe('the order form', () => {
     await renderApp();
     await fillNewOrder();
 
-    await press('Lưu đơn');
+    await pressControls('Lưu đơn');
 
     expect(screen.getByRole('heading', { name: 'DH0001' })).toBeOnTheScreen();
     await expectText('Chờ xử lý');
@@ -50,8 +50,8 @@ describe('the order form', () => {
     await renderApp();
     await fillNewOrder();
 
-    await fill(texts);
-    await press('Lưu đơn');
+    await fillFields(texts);
+    await pressControls('Lưu đơn');
 
     await expectText(message);
   });
@@ -60,7 +60,13 @@ describe('the order form', () => {
     const { clipboard } = await renderApp();
     clipboard.readText.mockResolvedValue('Tên: Đỗ Lan, sđt: +84900000002, đ/c: 5/12 Trần Phú');
 
-    await press('Đơn hàng', 'Thêm đơn hàng', 'Dán tin nhắn', 'Dán từ bộ nhớ tạm', 'Điền vào đơn');
+    await pressControls(
+      'Đơn hàng',
+      'Thêm đơn hàng',
+      'Dán tin nhắn',
+      'Dán từ bộ nhớ tạm',
+      'Điền vào đơn',
+    );
 
     const values = ['Tên khách', 'Số điện thoại', 'Địa chỉ giao hàng'].map(
       (label) => screen.getByLabelText(label).props.value,
@@ -70,7 +76,7 @@ describe('the order form', () => {
 
   test('says which fields a pasted message lacks', async () => {
     await openOrderList([]);
-    await press('Thêm đơn hàng');
+    await pressControls('Thêm đơn hàng');
 
     await pasteMessage('0900000002');
 
@@ -79,7 +85,7 @@ describe('the order form', () => {
 
   test("clears a repeated order's address when another recipient is pasted", async () => {
     await openOrder();
-    await press('Tuỳ chọn khác', 'Tạo đơn tương tự');
+    await pressControls('Tuỳ chọn khác', 'Tạo đơn tương tự');
 
     await pasteMessage('Đỗ Lan 0900000002');
 
@@ -88,30 +94,30 @@ describe('the order form', () => {
 
   test("clears a repeated order's address when a customer without one is picked", async () => {
     await openOrder({}, { customers: [createCustomer({ name: 'Trần Bình', phone: null })] });
-    await press('Tuỳ chọn khác', 'Tạo đơn tương tự');
+    await pressControls('Tuỳ chọn khác', 'Tạo đơn tương tự');
 
-    await fill({ 'Tên khách': 'binh' });
-    await press('Trần Bình');
+    await fillFields({ 'Tên khách': 'binh' });
+    await pressControls('Trần Bình');
 
     expect(screen.getByLabelText('Địa chỉ giao hàng')).toHaveDisplayValue('');
   });
 
   test('adds a proposed product only when it is confirmed', async () => {
     await openOrderList([createOrder()]);
-    await press('Thêm đơn hàng');
+    await pressControls('Thêm đơn hàng');
 
     await pasteMessage('Đỗ Lan 0900000002\nlấy 2 gói cà phê');
     await expectLabelledAmount('Tiền hàng: 0 ₫');
-    await press('Thêm 1 món vào đơn');
+    await pressControls('Thêm 1 món vào đơn');
 
     await expectLabelledAmount('Tiền hàng: 300.000 ₫');
   });
 
   test('warns about a phone that refused a parcel', async () => {
     await openOrderList([createOrder({ status: 'cancelled', cancelReason: 'refused' })]);
-    await press('Thêm đơn hàng');
+    await pressControls('Thêm đơn hàng');
 
-    await fill({ 'Số điện thoại': '+84 900 000 001' });
+    await fillFields({ 'Số điện thoại': '+84 900 000 001' });
 
     await expectText('Số này đã không nhận hàng 1 lần.');
   });
@@ -120,8 +126,8 @@ describe('the order form', () => {
     const { readStoredLedger } = await renderApp();
     await fillNewOrder();
 
-    await fill({ 'Giảm giá': '200000' });
-    await press('Lưu đơn', 'Sửa lại');
+    await fillFields({ 'Giảm giá': '200000' });
+    await pressControls('Lưu đơn', 'Sửa lại');
 
     expect(listOrders((await readStoredLedger()).orders)).toEqual([]);
   });
@@ -130,8 +136,8 @@ describe('the order form', () => {
     await renderApp();
     await fillNewOrder();
 
-    await fill({ 'Giảm giá': '200000' });
-    await press('Lưu đơn', 'Vẫn lưu');
+    await fillFields({ 'Giảm giá': '200000' });
+    await pressControls('Lưu đơn', 'Vẫn lưu');
 
     await expectText('Đã lưu đơn DH0001');
     await expectLabelledAmount('Tiền hàng: 0 ₫');
@@ -140,16 +146,20 @@ describe('the order form', () => {
   test('keeps only the channel and the shipping terms for the next order', async () => {
     const { readStoredLedger } = await renderApp();
     await fillNewOrder();
-    await press('Zalo', 'Shop trả ship');
-    await fill({
+    await pressControls('Zalo', 'Shop trả ship');
+    await fillFields({
       'Phí ship': '30000',
       'Khách trả trước': '50000',
       'Địa chỉ giao hàng': '12 Lê Lợi',
     });
 
-    await press('Lưu và thêm đơn');
-    await fill({ 'Tên khách': 'Bình', 'Tên sản phẩm, món 1': 'Trà', 'Đơn giá, món 1': '20000' });
-    await press('Lưu đơn');
+    await pressControls('Lưu và thêm đơn');
+    await fillFields({
+      'Tên khách': 'Bình',
+      'Tên sản phẩm, món 1': 'Trà',
+      'Đơn giá, món 1': '20000',
+    });
+    await pressControls('Lưu đơn');
 
     expect(listOrders((await readStoredLedger()).orders)[0]).toMatchObject({
       code: 'DH0002',
@@ -177,7 +187,7 @@ describe('the order form', () => {
     screen.unmount();
     await renderApp({ backend, deviceStorage });
 
-    await press('Lưu đơn', 'Quay lại');
+    await pressControls('Lưu đơn', 'Quay lại');
 
     expect(await findControl('DH0001')).toBeVisible();
   });
@@ -188,7 +198,7 @@ describe('the order form', () => {
     screen.unmount();
     await renderApp({ backend, deviceStorage });
 
-    await press('Quay lại');
+    await pressControls('Quay lại');
 
     await expectText('Bỏ phần đang nhập?');
   });
@@ -196,7 +206,7 @@ describe('the order form', () => {
   test.each(['Lưu đơn', 'Lưu và thêm đơn'])('brings nothing back after "%s"', async (label) => {
     const { backend, deviceStorage } = await renderApp();
     await fillNewOrder();
-    await press(label);
+    await pressControls(label);
 
     screen.unmount();
     await renderApp({ backend, deviceStorage });
@@ -207,20 +217,20 @@ describe('the order form', () => {
 
   test("fills an earlier customer's address from a suggestion", async () => {
     await openOrderList([createOrder()]);
-    await press('Thêm đơn hàng');
+    await pressControls('Thêm đơn hàng');
 
-    await fill({ 'Số điện thoại': '0900' });
-    await press('0900 000 001 · 12 Lê Lợi');
+    await fillFields({ 'Số điện thoại': '0900' });
+    await pressControls('0900 000 001 · 12 Lê Lợi');
 
     expect(screen.getByLabelText('Địa chỉ giao hàng')).toHaveDisplayValue('12 Lê Lợi');
   });
 
   test("fills an earlier product's price from a suggestion", async () => {
     await openOrderList([createOrder()]);
-    await press('Thêm đơn hàng');
+    await pressControls('Thêm đơn hàng');
 
-    await fill({ 'Tên sản phẩm, món 1': 'ca phe' });
-    await press('Cà phê rang xay');
+    await fillFields({ 'Tên sản phẩm, món 1': 'ca phe' });
+    await pressControls('Cà phê rang xay');
 
     await expectLabelledAmount('Tiền hàng: 150.000 ₫');
   });
@@ -228,7 +238,7 @@ describe('the order form', () => {
   test('copies an order under a new code, without its payment', async () => {
     const { readStoredLedger } = await openOrder({ status: 'completed', prepaid: 150_000 });
 
-    await press('Tuỳ chọn khác', 'Tạo đơn tương tự', 'Lưu đơn');
+    await pressControls('Tuỳ chọn khác', 'Tạo đơn tương tự', 'Lưu đơn');
 
     expect(screen.getByRole('heading', { name: 'DH0002' })).toBeOnTheScreen();
     expect(listOrders((await readStoredLedger()).orders)[0]).toMatchObject({
@@ -240,10 +250,10 @@ describe('the order form', () => {
 
   test('saves a tracking number on an existing order', async () => {
     const { readStoredLedger } = await openOrder();
-    await press('Tuỳ chọn khác', 'Sửa đơn');
+    await pressControls('Tuỳ chọn khác', 'Sửa đơn');
 
-    await fill({ 'Mã vận đơn': 'GHN123' });
-    await press('Lưu đơn');
+    await fillFields({ 'Mã vận đơn': 'GHN123' });
+    await pressControls('Lưu đơn');
 
     expect(listOrders((await readStoredLedger()).orders)[0].trackingNumber).toBe('GHN123');
   });

@@ -10,7 +10,7 @@ import {
   parseIncomeRows,
   parseShopeeRows,
 } from '../support/exports';
-import { expectLabelledAmount, expectText, press } from '../support/interactions';
+import { expectLabelledAmount, expectText, pressControls } from '../support/interactions';
 import { runCommand } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -18,7 +18,7 @@ describe('the order import', () => {
   async function pickFile(content = readFileSync('test/fixtures/marketplace/shopee.xlsx')) {
     const app = await renderApp();
     app.setPickedFiles(content);
-    await press('Đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp');
+    await pressControls('Đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp');
     return app;
   }
 
@@ -33,7 +33,7 @@ describe('the order import', () => {
   test('can be undone', async () => {
     const { readStoredLedger } = await pickFile();
 
-    await press('Nhập 8 đơn', 'Hoàn tác');
+    await pressControls('Nhập 8 đơn', 'Hoàn tác');
 
     expect(await readStoredLedger()).toMatchObject({
       orders: new Map(),
@@ -44,7 +44,7 @@ describe('the order import', () => {
   test('finds nothing new in the same file', async () => {
     await pickFile();
 
-    await press('Nhập 8 đơn', 'Xem đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp');
+    await pressControls('Nhập 8 đơn', 'Xem đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp');
 
     await expectLabelledAmount('Đơn không đổi: 8');
   });
@@ -60,7 +60,7 @@ describe('the order import', () => {
     const readBytes = jest.fn();
     files.pickFiles.mockResolvedValue([{ name: 'a.xlsx', byteCount: 21 * 1024 * 1024, readBytes }]);
 
-    await press('Đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp');
+    await pressControls('Đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp');
 
     await expectText(/giới hạn 20 MB/);
     expect(readBytes).not.toHaveBeenCalled();
@@ -73,14 +73,14 @@ const INCOME_FILE = formatCsv(createIncomeRows({}));
 async function pickFiles(contents, ledger) {
   const app = await renderApp({ ledger });
   app.setPickedFiles(...contents);
-  await press('Đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp');
+  await pressControls('Đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp');
   return app;
 }
 
 test('one undo reverts an order file and an income file', async () => {
   const { readStoredLedger } = await pickFiles([INCOME_FILE, ORDER_FILE]);
 
-  await press('Nhập 1 đơn, 1 khoản', 'Hoàn tác');
+  await pressControls('Nhập 1 đơn, 1 khoản', 'Hoàn tác');
 
   expect(await readStoredLedger()).toMatchObject({ orders: new Map(), payouts: new Map() });
 });
@@ -111,7 +111,7 @@ test("the owner can take the platform's status for an order that she cancelled",
   });
   const { readStoredLedger } = await pickFiles([ORDER_FILE], cancelled);
 
-  await press('Theo sàn', 'Nhập 1 đơn', 'Xem đơn hàng');
+  await pressControls('Theo sàn', 'Nhập 1 đơn', 'Xem đơn hàng');
 
   expect(listOrders((await readStoredLedger()).orders)[0].status).toBe('completed');
 });
@@ -122,11 +122,11 @@ test('reading can be stopped', async () => {
     { name: 'a.xlsx', byteCount: 1, readBytes: () => new Promise(() => undefined) },
   ]);
 
-  await press('Đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp', 'Dừng đọc');
+  await pressControls('Đơn hàng', 'Nhập đơn từ tệp', 'Chọn tệp', 'Dừng đọc');
   files.pickFiles.mockResolvedValue([
     { name: 'b.csv', byteCount: 1, readBytes: async () => new TextEncoder().encode(ORDER_FILE) },
   ]);
-  await press('Chọn tệp');
+  await pressControls('Chọn tệp');
 
   await expectLabelledAmount('Đơn mới: 1');
 });
@@ -137,7 +137,7 @@ describe('with a paid order', () => {
   test("the report's month view shows the platform's fee", async () => {
     await renderApp({ ledger });
 
-    await press('Đơn hàng', 'Báo cáo đơn hàng', 'Kỳ trước');
+    await pressControls('Đơn hàng', 'Báo cáo đơn hàng', 'Kỳ trước');
 
     await expectLabelledAmount('Phí Shopee: 40.000 ₫');
   });

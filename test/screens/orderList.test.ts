@@ -4,7 +4,7 @@ import {
   expectLabelledAmount,
   expectText,
   pickDate,
-  press,
+  pressControls,
   queryControl,
 } from '../support/interactions';
 import { openOrderList } from '../support/orderFlows';
@@ -34,7 +34,7 @@ describe('the order list', () => {
   test('filters by status', async () => {
     await openOrderList(ORDERS);
 
-    await press('Hoàn thành (1)');
+    await pressControls('Hoàn thành (1)');
 
     expect(CODES.filter(queryControl)).toEqual(['DH0003']);
   });
@@ -42,7 +42,7 @@ describe('the order list', () => {
   test('counts the statuses within the chosen channel', async () => {
     await openOrderList(ORDERS);
 
-    await press('Zalo');
+    await pressControls('Zalo');
 
     expect(['Tất cả (1)', 'Chờ xử lý (0)', 'Đang giao (1)'].filter(queryControl)).toHaveLength(3);
   });
@@ -50,7 +50,7 @@ describe('the order list', () => {
   test('shows the COD still to be collected under "Đang giao"', async () => {
     await openOrderList(ORDERS);
 
-    await press('Đang giao (1)');
+    await pressControls('Đang giao (1)');
 
     await expectText('COD còn phải thu: 150.000 ₫');
   });
@@ -64,7 +64,7 @@ describe('the order list', () => {
   test('filters by a preset period', async () => {
     await openOrderList(DATED_ORDERS);
 
-    await press(/^Lọc theo ngày đặt/, 'Tháng trước');
+    await pressControls(/^Lọc theo ngày đặt/, 'Tháng trước');
 
     expect(CODES.filter(queryControl)).toEqual(['DH0001']);
   });
@@ -72,9 +72,9 @@ describe('the order list', () => {
   test('filters by a span of days', async () => {
     await openOrderList(DATED_ORDERS);
 
-    await press(/^Lọc theo ngày đặt/, 'Chọn khoảng ngày', /^Đến ngày/);
+    await pressControls(/^Lọc theo ngày đặt/, 'Chọn khoảng ngày', /^Đến ngày/);
     await pickDate('02/01/2027');
-    await press('Xem đơn');
+    await pressControls('Xem đơn');
 
     expect(CODES.filter(queryControl)).toEqual(['DH0002']);
   });
@@ -105,7 +105,7 @@ describe('the order list', () => {
   test('leads to a report of completed revenue', async () => {
     await openOrderList(ORDERS);
 
-    await press('Báo cáo đơn hàng', 'Năm');
+    await pressControls('Báo cáo đơn hàng', 'Năm');
 
     await expectLabelledAmount('01/2027, Doanh thu 150.000 ₫');
   });

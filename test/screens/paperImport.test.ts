@@ -5,23 +5,23 @@ import { createDebtorLedger, fillPaperRows } from '../support/flows';
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   fireAndSettle,
   pickDate,
-  press,
+  pressControls,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 async function openImport(options) {
   const app = await renderApp(options);
-  await press('Nhập từ sổ giấy');
+  await pressControls('Nhập từ sổ giấy');
   return app;
 }
 
 async function pasteLines(text) {
-  await press('Dán danh sách');
-  await fill({ 'Danh sách khách nợ': text });
-  await press('Đưa vào bảng');
+  await pressControls('Dán danh sách');
+  await fillFields({ 'Danh sách khách nợ': text });
+  await pressControls('Đưa vào bảng');
 }
 
 test('fully blank rows are ignored', async () => {
@@ -31,7 +31,7 @@ test('fully blank rows are ignored', async () => {
     ['Mai', '250000'],
   ]);
 
-  await press('Lưu tất cả');
+  await pressControls('Lưu tất cả');
 
   const { debtEntries } = await readStoredLedger();
   expect([...debtEntries.values()].map((group) => [...group.values()])).toMatchObject([
@@ -56,7 +56,7 @@ test('pasted lines become rows that can be saved', async () => {
   await openImport();
 
   await pasteLines('Chị Mai 0900000001 250k\nChú Tư: 1tr2');
-  await press('Lưu tất cả');
+  await pressControls('Lưu tất cả');
 
   await expectLabelledAmount('Tổng tiền khách nợ: 1.450.000 ₫');
 });
@@ -74,8 +74,8 @@ test('a flagged line can be saved once its amount is typed', async () => {
   await openImport();
   await pasteLines('Anh Sơn nợ 500k đưa 200');
 
-  await fill({ 'Số tiền, dòng 1': '300000' });
-  await press('Lưu tất cả');
+  await fillFields({ 'Số tiền, dòng 1': '300000' });
+  await pressControls('Lưu tất cả');
 
   await expectLabelledAmount('Tổng tiền khách nợ: 300.000 ₫');
 });
@@ -83,10 +83,10 @@ test('a flagged line can be saved once its amount is typed', async () => {
 test('reading a list as thousands can be undone', async () => {
   await openImport();
   await pasteLines('Mai 350\nLan 1250');
-  await press('Đọc là nghìn đồng');
+  await pressControls('Đọc là nghìn đồng');
   await expectLabelledAmount('2 khách: 1.600.000 ₫');
 
-  await press('Hoàn tác');
+  await pressControls('Hoàn tác');
 
   await expectLabelledAmount('2 khách: 1.600 ₫');
 });
@@ -95,7 +95,7 @@ test('a repeated name blocks the save until it is answered', async () => {
   await openImport();
   await pasteLines('Cô Ba 100k\nco ba 50k');
 
-  await press('Lưu tất cả');
+  await pressControls('Lưu tất cả');
 
   await expectText('Còn 1 dòng cần sửa hoặc xoá. Chưa lưu dòng nào.');
 });
@@ -107,7 +107,7 @@ test.each([
   await openImport();
   await pasteLines('Cô Ba 100k\nCô Ba 50k');
 
-  await press(answer, 'Lưu tất cả');
+  await pressControls(answer, 'Lưu tất cả');
 
   await expectText(`${customerCount} khách còn nợ`);
 });
@@ -116,7 +116,7 @@ test('all repeated names can be answered at once', async () => {
   await openImport({ ledger: createDebtorLedger() });
   await pasteLines('Cô Ba 100k\nCô Ba 50k\nnguyen thi mai 20k');
 
-  await press('Đều cùng khách', 'Lưu tất cả');
+  await pressControls('Đều cùng khách', 'Lưu tất cả');
 
   await expectText('2 khách còn nợ');
 });
@@ -124,10 +124,10 @@ test('all repeated names can be answered at once', async () => {
 test('old debts are aged from the day of the list', async () => {
   await openImport();
   await pasteLines('Mai 250k');
-  await press(/^Nợ từ ngày/);
+  await pressControls(/^Nợ từ ngày/);
   await pickDate('01/08/2026');
 
-  await press('Lưu tất cả', 'Báo cáo nợ', /^Trên 90 ngày/);
+  await pressControls('Lưu tất cả', 'Báo cáo nợ', /^Trên 90 ngày/);
 
   await expectLabelledAmount('Nợ trên 90 ngày: 250.000 ₫');
 });
@@ -136,7 +136,7 @@ test('undo puts a removed row back in its position', async () => {
   await openImport();
   await pasteLines('Mai 250k\nLan 100k');
 
-  await press('Xoá dòng 1', 'Hoàn tác');
+  await pressControls('Xoá dòng 1', 'Hoàn tác');
 
   expect(screen.getByLabelText('Tên khách, dòng 1')).toHaveDisplayValue('Mai');
 });
@@ -144,7 +144,7 @@ test('undo puts a removed row back in its position', async () => {
 test('the list in progress comes back after a restart', async () => {
   const { backend, deviceStorage } = await openImport();
   await pasteLines('Mai 350\nLan 1250');
-  await press('Đọc là nghìn đồng');
+  await pressControls('Đọc là nghìn đồng');
   screen.unmount();
 
   await renderApp({ backend, deviceStorage });
@@ -155,7 +155,7 @@ test('the list in progress comes back after a restart', async () => {
 test('a saved list does not come back after a restart', async () => {
   const { backend, deviceStorage } = await openImport();
   await pasteLines('Mai 250k');
-  await press('Lưu tất cả');
+  await pressControls('Lưu tất cả');
   screen.unmount();
 
   await renderApp({ backend, deviceStorage });
@@ -168,7 +168,7 @@ test('saving an amount under 1.000 asks first', async () => {
   await openImport();
   await pasteLines('Mai 250');
 
-  await press('Lưu tất cả');
+  await pressControls('Lưu tất cả');
 
   await expectText('Lưu số tiền dưới 1.000 ₫?');
 });
@@ -178,7 +178,7 @@ test('a failed save of a long list shows the invalid row from its end', async ()
   const lines = Array.from({ length: 99 }, (_, index) => `Phòng ${index + 1} 250k`);
   await pasteLines([...lines, 'Anh Huy'].join('\n'));
 
-  await press('Lưu tất cả');
+  await pressControls('Lưu tất cả');
 
   await expectText('Dòng 100: Chưa có số tiền');
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { BANK_ACCOUNT } from '../support/flows';
-import { expectText, fill, press, queryControl } from '../support/interactions';
+import { expectText, fillFields, pressControls, queryControl } from '../support/interactions';
 import { createCustomer, createDebt, createLedger } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -26,7 +26,7 @@ const MAI_TEXT = `Chào Chị Mai, anh/chị còn thiếu Cô Ba 500.000\u00a0�
 
 async function openReminders() {
   const app = await renderApp({ ledger: LEDGER });
-  await press(/^Nhắc nợ/);
+  await pressControls(/^Nhắc nợ/);
   return app;
 }
 
@@ -43,7 +43,7 @@ test('a debtor who is not due is listed only under "Tất cả"', async () => {
   await openReminders();
   expect(queryControl('Chia sẻ cho Anh Huy')).toBeNull();
 
-  await press('Tất cả (4)');
+  await pressControls('Tất cả (4)');
 
   expect(queryControl('Chia sẻ cho Anh Huy')).not.toBeNull();
 });
@@ -51,7 +51,7 @@ test('a debtor who is not due is listed only under "Tất cả"', async () => {
 test('three customers are reminded in three taps', async () => {
   await openReminders();
 
-  await press('Zalo cho Chị Mai', 'Tin nhắn cho Chú Tư', 'Chia sẻ cho Bà Sáu');
+  await pressControls('Zalo cho Chị Mai', 'Tin nhắn cho Chú Tư', 'Chia sẻ cho Bà Sáu');
 
   await expectText('Vừa nhắc 3/3 khách');
   expect(screen.getAllByText('Đã nhắc hôm nay')).toHaveLength(3);
@@ -60,7 +60,7 @@ test('three customers are reminded in three taps', async () => {
 test('Zalo opens the chat with the text copied', async () => {
   const { clipboard, links } = await openReminders();
 
-  await press('Zalo cho Chị Mai');
+  await pressControls('Zalo cho Chị Mai');
 
   expect(clipboard.copyText).toHaveBeenCalledWith(MAI_TEXT);
   expect(links.openUrl).toHaveBeenCalledWith('https://zalo.me/0900000001');
@@ -69,7 +69,7 @@ test('Zalo opens the chat with the text copied', async () => {
 test('a text message opens with the text filled in', async () => {
   const { links } = await openReminders();
 
-  await press('Tin nhắn cho Chị Mai');
+  await pressControls('Tin nhắn cho Chị Mai');
 
   expect(decodeURIComponent(links.openUrl.mock.lastCall[0])).toBe(
     `sms:0900000001${Platform.select({ ios: '&', android: '?' })}body=${MAI_TEXT}`,
@@ -80,7 +80,7 @@ test('a link that does not open is no reminder', async () => {
   const { links } = await openReminders();
   links.openUrl.mockRejectedValue(new Error('no activity for the URL'));
 
-  await press('Tin nhắn cho Chị Mai');
+  await pressControls('Tin nhắn cho Chị Mai');
 
   await expectText('Chưa mở được ứng dụng để gửi. Hãy thử cách khác.');
   await expectText('Vừa nhắc 0/3 khách');
@@ -90,18 +90,18 @@ test('a dismissed share sheet is no reminder', async () => {
   const { sharing, readStoredLedger } = await openReminders();
   sharing.shareText.mockResolvedValue('dismissed');
 
-  await press('Chia sẻ cho Bà Sáu');
+  await pressControls('Chia sẻ cho Bà Sáu');
 
   expect((await readStoredLedger()).customers).toEqual(LEDGER.customers);
 });
 
 test('an edited template is filled in for each customer', async () => {
   const { sharing } = await openReminders();
-  await press(/^Sửa mẫu lời nhắc/);
-  await fill({ 'Lời nhắc': '{tên khách} ơi, còn' });
-  await press('số tiền', 'Lưu mẫu');
+  await pressControls(/^Sửa mẫu lời nhắc/);
+  await fillFields({ 'Lời nhắc': '{tên khách} ơi, còn' });
+  await pressControls('số tiền', 'Lưu mẫu');
 
-  await press('Chia sẻ cho Bà Sáu');
+  await pressControls('Chia sẻ cho Bà Sáu');
 
   expect(sharing.shareText).toHaveBeenCalledWith(`Bà Sáu ơi, còn 90.000\u00a0₫\n${ACCOUNT_LINE}`);
 });
@@ -109,15 +109,15 @@ test('an edited template is filled in for each customer', async () => {
 describe('the reminder of one customer', () => {
   async function editReminder(message) {
     const app = await openReminders();
-    await press(/Chưa nhắc$/);
-    await fill({ 'Lời nhắc': message });
+    await pressControls(/Chưa nhắc$/);
+    await fillFields({ 'Lời nhắc': message });
     return app;
   }
 
   test('is sent as edited, with the bank account', async () => {
     const { sharing } = await editReminder('Mai ơi');
 
-    await press('Chia sẻ cho Chị Mai');
+    await pressControls('Chia sẻ cho Chị Mai');
 
     expect(sharing.shareText).toHaveBeenCalledWith(`Mai ơi\n${ACCOUNT_LINE}`);
   });
@@ -125,7 +125,7 @@ describe('the reminder of one customer', () => {
   test('becomes the template once it is sent', async () => {
     const { readStoredLedger } = await editReminder('Chị Mai ơi, còn 500.000\u00a0₫ nha');
 
-    await press('Chép lời nhắc');
+    await pressControls('Chép lời nhắc');
 
     await waitFor(async () =>
       expect((await readStoredLedger()).settings.reminderTemplate).toBe(
@@ -137,7 +137,7 @@ describe('the reminder of one customer', () => {
   test('leaves the template alone when the switch is off', async () => {
     const { readStoredLedger } = await editReminder('Gửi giúp em nha');
 
-    await press('Dùng lời này cho các khách sau', 'Chia sẻ cho Chị Mai');
+    await pressControls('Dùng lời này cho các khách sau', 'Chia sẻ cho Chị Mai');
 
     expect((await readStoredLedger()).settings.reminderTemplate).toBeUndefined();
   });

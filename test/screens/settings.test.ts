@@ -7,9 +7,9 @@ import {
   createDeferred,
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   findControl,
-  press,
+  pressControls,
   queryControl,
 } from '../support/interactions';
 import { failMethod } from '../support/Phone';
@@ -26,23 +26,23 @@ function createSnapshotDirectory() {
 
 async function openSettings(options) {
   const app = await renderApp({ ledger: LEDGER, ...options });
-  await press('Cài đặt');
+  await pressControls('Cài đặt');
   return app;
 }
 
 async function pickBackup(text) {
   const app = await openSettings();
   app.setPickedFile(text);
-  await press('Khôi phục từ tệp');
+  await pressControls('Khôi phục từ tệp');
   return app;
 }
 
 test('the shop name appears above each tab', async () => {
   await openSettings();
-  await press(/^Tên cửa hàng/);
+  await pressControls(/^Tên cửa hàng/);
 
-  await fill({ 'Tên tiệm của bạn': 'Tạp hoá Cô Ba' });
-  await press('Lưu', 'Sổ nợ');
+  await fillFields({ 'Tên tiệm của bạn': 'Tạp hoá Cô Ba' });
+  await pressControls('Lưu', 'Sổ nợ');
 
   await expectText('Tạp hoá Cô Ba');
 });
@@ -50,7 +50,7 @@ test('the shop name appears above each tab', async () => {
 test('a chosen theme applies at once', async () => {
   await openSettings();
 
-  await press('Tối');
+  await pressControls('Tối');
 
   expect(screen.getByRole('heading', { name: 'Cài đặt' })).toHaveStyle({ color: '#ECEDEE' });
 });
@@ -73,7 +73,7 @@ describe('after the share sheet of a backup closes', () => {
   test('Settings claims no backup before the owner answers', async () => {
     await openSettings();
 
-    await press(/^Sao lưu ra tệp/);
+    await pressControls(/^Sao lưu ra tệp/);
 
     await findControl('Đã gửi');
     await expectText('Chưa sao lưu lần nào');
@@ -82,7 +82,7 @@ describe('after the share sheet of a backup closes', () => {
   test('the answer that the file was sent records the backup', async () => {
     await openSettings();
 
-    await press(/^Sao lưu ra tệp/, 'Đã gửi');
+    await pressControls(/^Sao lưu ra tệp/, 'Đã gửi');
 
     await expectText('Lần gần nhất: hôm nay');
   });
@@ -90,7 +90,7 @@ describe('after the share sheet of a backup closes', () => {
   test('the answer that it was not sent leaves the reminder on', async () => {
     await renderApp({ ledger: LEDGER, now: '2027-01-12T03:00:00.000Z' });
 
-    await press('Sao lưu ngay', 'Chưa gửi');
+    await pressControls('Sao lưu ngay', 'Chưa gửi');
 
     expect(await findControl('Sao lưu ngay')).toBeOnTheScreen();
   });
@@ -107,7 +107,7 @@ test('Settings says when the automatic copies are failing', async () => {
 
 test('Settings says when the backup directory was revoked', async () => {
   const { backupDirectory, backend, deviceStorage } = await openSettings();
-  await press(/^Tự sao lưu vào thư mục/, 'Chọn thư mục');
+  await pressControls(/^Tự sao lưu vào thư mục/, 'Chọn thư mục');
   await expectText('Documents · Hôm nay, 10:00');
   screen.unmount();
 
@@ -127,7 +127,7 @@ test('when sharing is unavailable, a message says that the file stays in the cac
   const { sharing, cache } = await openSettings();
   sharing.shareFile.mockResolvedValue('unavailable');
 
-  await press(/^Sao lưu ra tệp/);
+  await pressControls(/^Sao lưu ra tệp/);
 
   await expectText(/vẫn nằm trong bộ nhớ tạm/);
   expect([...cache.partsByName.keys()]).toEqual(['so-tiem-sao-luu-2027-01-10-10h00.json']);
@@ -157,7 +157,7 @@ test('the restore confirmation on an empty phone announces no change', async () 
   const { setPickedFile } = await renderApp();
   setPickedFile(BACKUP_V1_TEXT);
 
-  await press('Đã có bản sao lưu?');
+  await pressControls('Đã có bản sao lưu?');
 
   await expectText('Tạp hoá Cô Ba');
   expect(screen.queryByText(/sẽ đổi/)).toBeNull();
@@ -189,7 +189,7 @@ test('a backup above 200 MB is refused without being read', async () => {
   const source = { byteCount: 201 * 1024 * 1024, chunks: { [Symbol.iterator]: readChunks } };
   files.pickFile.mockResolvedValue({ open: async () => source });
 
-  await press('Khôi phục từ tệp');
+  await pressControls('Khôi phục từ tệp');
 
   await expectText('Tệp lớn hơn giới hạn 200 MB.');
   expect(readChunks).not.toHaveBeenCalled();
@@ -204,7 +204,7 @@ test('cancelling the validation stops reading the file', async () => {
   }
   files.pickFile.mockResolvedValue({ open: () => promise });
 
-  await press('Khôi phục từ tệp', 'Dừng lại');
+  await pressControls('Khôi phục từ tệp', 'Dừng lại');
   await act(async () => {
     resolve({ byteCount: BACKUP_V1_TEXT.length, chunks: readChunks() });
     await new Promise((resolveTimeout) => setTimeout(resolveTimeout, 50));
@@ -215,9 +215,9 @@ test('cancelling the validation stops reading the file', async () => {
 
 test('a mistaken restore is undone from the snapshot list', async () => {
   const { readStoredLedger } = await pickBackup(BACKUP_V1_TEXT);
-  await press('Khôi phục');
+  await pressControls('Khôi phục');
 
-  await press(/^Bản lưu tự động/, /Trước lần khôi phục/, 'Khôi phục', 'Sổ nợ');
+  await pressControls(/^Bản lưu tự động/, /Trước lần khôi phục/, 'Khôi phục', 'Sổ nợ');
 
   await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
   expect((await readStoredLedger()).settings.nextOrderNumber).toBe(43);
@@ -237,12 +237,12 @@ test.each(['XOA', 'xoá', 'xóa'])('typing %s deletes all data', async (word) =>
 
 test('delete-all leaves no typed search text on screen', async () => {
   await renderApp({ ledger: LEDGER });
-  await fill({ 'Tìm tên hoặc số điện thoại': 'Mai' });
-  await press('Cài đặt');
+  await fillFields({ 'Tìm tên hoặc số điện thoại': 'Mai' });
+  await pressControls('Cài đặt');
 
   await deleteAllData();
   await expectText('Đã xoá toàn bộ dữ liệu');
-  await press('Sổ nợ');
+  await pressControls('Sổ nợ');
 
   await expectText('Chưa có khách nợ');
   expect(screen.queryByDisplayValue('Mai')).toBeNull();
@@ -270,7 +270,7 @@ describe('after 7 days with changes and no backup', () => {
   test('a banner makes a backup', async () => {
     await renderApp({ ledger: LEDGER, now: '2027-01-12T03:00:00.000Z' });
 
-    await press('Sao lưu ngay');
+    await pressControls('Sao lưu ngay');
 
     await expectText(/Đã tạo tệp sao lưu/);
   });
@@ -281,7 +281,7 @@ describe('after 7 days with changes and no backup', () => {
       now: '2027-01-12T03:00:00.000Z',
     });
 
-    await press('Tự sao lưu', 'Chọn thư mục');
+    await pressControls('Tự sao lưu', 'Chọn thư mục');
 
     await expectText('Sẽ tự sao lưu vào Documents');
     expect([...backupDirectory.texts.keys()]).toEqual(['so-tiem-sao-luu-2027-01-12-10h00.json']);
@@ -290,7 +290,7 @@ describe('after 7 days with changes and no backup', () => {
   test('the banner can be dismissed', async () => {
     await renderApp({ ledger: LEDGER, now: '2027-01-12T03:00:00.000Z' });
 
-    await press('Để sau');
+    await pressControls('Để sau');
 
     expect(queryControl('Sao lưu ngay')).toBeNull();
   });

@@ -7,7 +7,7 @@ import {
   expectLabelledAmount,
   expectText,
   findControl,
-  press,
+  pressControls,
 } from '../support/interactions';
 import { createLargeLedger } from '../support/largeLedger';
 import { renderApp } from '../support/renderApp';
@@ -32,14 +32,14 @@ test('the total shows before a large ledger is open', async () => {
 
 test('a customer tapped in the preview opens once the ledger is open', async () => {
   const { finishOpen } = await restartWithHeldOpen();
-  await press(/Chị Mai/);
+  await pressControls(/Chị Mai/);
   await finishOpen();
   expect(await findControl('Sao kê')).toBeOnTheScreen();
 });
 
 test('recovery replaces the preview when the ledger is unreadable', async () => {
   const { finishOpen } = await restartWithHeldOpen();
-  await press(/Chị Mai/);
+  await pressControls(/Chị Mai/);
   await finishOpen({ status: 'unreadable' });
   await expectText('Không mở được sổ');
 });

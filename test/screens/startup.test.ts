@@ -7,9 +7,9 @@ import { createDebtorLedger } from '../support/flows';
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   findControl,
-  press,
+  pressControls,
   queryControl,
 } from '../support/interactions';
 import { createLedger, NOW } from '../support/records';
@@ -37,7 +37,7 @@ describe('at start', () => {
     const rowsBefore = new Map(backend.rows);
 
     await renderApp({ backend });
-    await press('Thử lại');
+    await pressControls('Thử lại');
 
     await expectText('Không mở được sổ');
     expect(backend.rows).toEqual(rowsBefore);
@@ -49,7 +49,7 @@ describe('at start', () => {
     [0, 1, 2].forEach((stepOffset) => backend.faults.schedule(stepOffset, 'error'));
     await renderApp({ backend });
 
-    await press('Thử lại');
+    await pressControls('Thử lại');
 
     await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
   });
@@ -58,7 +58,7 @@ describe('at start', () => {
     const { setPickedFile } = await renderApp({ backend: await createDamagedBackend() });
     setPickedFile(BACKUP_V1_TEXT);
 
-    await press('Khôi phục từ tệp', 'Khôi phục');
+    await pressControls('Khôi phục từ tệp', 'Khôi phục');
 
     await expectLabelledAmount('Tổng tiền khách nợ: 300.000 ₫');
   });
@@ -74,7 +74,7 @@ describe('at start', () => {
   test('an emptied store is recovered from its snapshot', async () => {
     await renderApp({ snapshotDirectory: createSnapshotDirectory() });
 
-    await press('Lấy lại bản 10/01/2027', 'Khôi phục');
+    await pressControls('Lấy lại bản 10/01/2027', 'Khôi phục');
 
     await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
   });
@@ -90,7 +90,7 @@ describe('at start', () => {
   test('an unreadable store without a snapshot is recovered from its pages', async () => {
     await renderApp({ backend: await createDamagedBackend() });
 
-    await press('Lấy lại phần đọc được', 'Khôi phục');
+    await pressControls('Lấy lại phần đọc được', 'Khôi phục');
 
     await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
   });
@@ -98,7 +98,7 @@ describe('at start', () => {
   test('a store that is behind its snapshot can be used as it is', async () => {
     await renderApp({ ledger: createLedger(), snapshotDirectory: createSnapshotDirectory() });
 
-    await press('Dùng tiếp sổ trên máy', 'Dùng sổ này');
+    await pressControls('Dùng tiếp sổ trên máy', 'Dùng sổ này');
 
     await expectText('Chưa có khách nợ');
   });
@@ -117,7 +117,7 @@ describe('at start', () => {
     await expectText('Mở sổ lâu hơn mọi khi');
     expect(systemUi.hideSplashScreen).toHaveBeenCalled();
 
-    await press('Thử lại');
+    await pressControls('Thử lại');
 
     await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
   });
@@ -125,7 +125,7 @@ describe('at start', () => {
   test('a declined snapshot is kept out of the rotation', async () => {
     await renderApp({ snapshotDirectory: createSnapshotDirectory() });
 
-    await press('Bắt đầu sổ mới', 'Dùng sổ trống', 'Cài đặt', /^Bản lưu tự động/);
+    await pressControls('Bắt đầu sổ mới', 'Dùng sổ trống', 'Cài đặt', /^Bản lưu tự động/);
 
     expect(await findControl(/Bản giữ lại của sổ trước/)).toBeOnTheScreen();
   });
@@ -136,10 +136,10 @@ test('after a rendering error, a Vietnamese screen can still make a backup', asy
     throw new Error('DatePicker throws in this test');
   }
   const { getSharedFile } = await renderApp({ ledger: LEDGER, DatePicker });
-  await press('Thêm khách', /^Ngày ghi nợ cũ/);
+  await pressControls('Thêm khách', /^Ngày ghi nợ cũ/);
   console.error.mockClear();
 
-  await press('Sao lưu ra tệp');
+  await pressControls('Sao lưu ra tệp');
 
   await expectText(/Đã tạo tệp sao lưu/);
   expect(getSharedFile().bytes.toString()).toContain('Nguyễn Thị Mai');
@@ -148,8 +148,8 @@ test('after a rendering error, a Vietnamese screen can still make a backup', asy
 describe('a paper list in progress', () => {
   async function typePaperRow() {
     const { backend, deviceStorage } = await renderApp();
-    await press('Nhập từ sổ giấy');
-    await fill({ 'Tên khách, dòng 1': 'Chị Mai' });
+    await pressControls('Nhập từ sổ giấy');
+    await fillFields({ 'Tên khách, dòng 1': 'Chị Mai' });
     return function restartApp() {
       screen.unmount();
       return renderApp({ backend, deviceStorage });
@@ -166,7 +166,7 @@ describe('a paper list in progress', () => {
 
   test('does not come back once the owner has discarded it', async () => {
     const restartApp = await typePaperRow();
-    await press('Quay lại', 'Bỏ, không lưu');
+    await pressControls('Quay lại', 'Bỏ, không lưu');
 
     const { deviceStorage } = await restartApp();
 

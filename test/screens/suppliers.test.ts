@@ -2,10 +2,10 @@ import { restartApp } from '../support/flows';
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   findControl,
   pickDate,
-  press,
+  pressControls,
   pressTwice,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -13,38 +13,38 @@ import { createSupplierLedger } from '../support/supplierRecords';
 
 async function openSupplier() {
   const app = await renderApp({ ledger: createSupplierLedger() });
-  await press('Nợ mối hàng', /Vựa gạo Cô Sáu/);
+  await pressControls('Nợ mối hàng', /Vựa gạo Cô Sáu/);
   return app;
 }
 
 test('a supplier is added from an empty book, with an opening balance', async () => {
   await renderApp();
-  await press('Nợ mối hàng', 'Thêm mối hàng');
-  await fill({ 'Tên mối hàng': 'Lò bánh mì', 'Nợ cũ': '1tr2' });
+  await pressControls('Nợ mối hàng', 'Thêm mối hàng');
+  await fillFields({ 'Tên mối hàng': 'Lò bánh mì', 'Nợ cũ': '1tr2' });
 
-  await press('Lưu mối hàng');
+  await pressControls('Lưu mối hàng');
 
   await expectLabelledAmount('Tiệm còn nợ: 1.200.000 ₫');
 });
 
 test('a second supplier of the same name needs a confirmation', async () => {
   await renderApp({ ledger: createSupplierLedger() });
-  await press('Nợ mối hàng', 'Thêm mối hàng');
-  await fill({ 'Tên mối hàng': 'vua gao co sau' });
+  await pressControls('Nợ mối hàng', 'Thêm mối hàng');
+  await fillFields({ 'Tên mối hàng': 'vua gao co sau' });
 
-  await press('Lưu mối hàng');
+  await pressControls('Lưu mối hàng');
 
   await expectText('Mối hàng đã có trong sổ?');
 });
 
 test('a purchase saved with a double tap is there once after a restart', async () => {
   const app = await openSupplier();
-  await press('Nhập thiếu', '7', '000');
+  await pressControls('Nhập thiếu', '7', '000');
   await pressTwice('Nhập thiếu 7.000 ₫');
   await expectText('Đã ghi nhập thiếu 7.000 ₫');
 
   await restartApp(app);
-  await press('Nợ mối hàng');
+  await pressControls('Nợ mối hàng');
 
   await expectLabelledAmount('Tổng tiền tiệm nợ: 507.000 ₫');
 });
@@ -52,7 +52,7 @@ test('a purchase saved with a double tap is there once after a restart', async (
 test('an overpayment is confirmed in the shop’s own words', async () => {
   await openSupplier();
 
-  await press('Trả tiền', '6', '0', '0', '000', 'Trả 600.000 ₫', 'Vẫn trả');
+  await pressControls('Trả tiền', '6', '0', '0', '000', 'Trả 600.000 ₫', 'Vẫn trả');
 
   expect(await findControl('−600.000 ₫')).toHaveTextContent(/Tiệm trả dư 100.000 ₫/);
 });
@@ -60,24 +60,24 @@ test('an overpayment is confirmed in the shop’s own words', async () => {
 test('an edit changes the balance', async () => {
   await openSupplier();
 
-  await press('+500.000 ₫', 'Sửa', '4', '000', 'Lưu 4.000 ₫', 'Lưu thay đổi');
+  await pressControls('+500.000 ₫', 'Sửa', '4', '000', 'Lưu 4.000 ₫', 'Lưu thay đổi');
 
   await expectLabelledAmount('Tiệm còn nợ: 4.000 ₫');
 });
 
 test('a deleted entry comes back with undo', async () => {
   await openSupplier();
-  await press('+500.000 ₫', 'Xoá', 'Xoá khoản');
+  await pressControls('+500.000 ₫', 'Xoá', 'Xoá khoản');
   await expectLabelledAmount('Tiệm còn nợ: 0 ₫');
 
-  await press('Hoàn tác');
+  await pressControls('Hoàn tác');
 
   await expectLabelledAmount('Tiệm còn nợ: 500.000 ₫');
 });
 
 test('a due day is shown once it is picked', async () => {
   await openSupplier();
-  await press('Tuỳ chọn khác', 'Hẹn trả');
+  await pressControls('Tuỳ chọn khác', 'Hẹn trả');
 
   await pickDate('20/01/2027');
 
@@ -87,24 +87,24 @@ test('a due day is shown once it is picked', async () => {
 test('deleting a supplier says what is owed and what leaves the cash book', async () => {
   await openSupplier();
 
-  await press('Tuỳ chọn khác', 'Xoá mối hàng');
+  await pressControls('Tuỳ chọn khác', 'Xoá mối hàng');
 
   await expectText(/Tiệm nợ 500.000 ₫.*500.000 ₫ tiền nhập hàng cũng bị bỏ khỏi sổ thu chi/);
 });
 
 test('a deleted supplier comes back with undo', async () => {
   await openSupplier();
-  await press('Tuỳ chọn khác', 'Xoá mối hàng', 'Xoá mối hàng');
+  await pressControls('Tuỳ chọn khác', 'Xoá mối hàng', 'Xoá mối hàng');
   await expectText('Chưa có mối hàng');
 
-  await press('Hoàn tác');
+  await pressControls('Hoàn tác');
 
   await expectLabelledAmount('Tổng tiền tiệm nợ: 500.000 ₫');
 });
 
 test('a voucher is stored with the purchase', async () => {
   await openSupplier();
-  await press('Nhập thiếu', '7', '000', 'Có chứng từ', 'Nhập thiếu 7.000 ₫');
+  await pressControls('Nhập thiếu', '7', '000', 'Có chứng từ', 'Nhập thiếu 7.000 ₫');
 
   expect(await findControl('+7.000 ₫')).toHaveTextContent(/Có chứng từ/);
 });
@@ -112,7 +112,7 @@ test('a voucher is stored with the purchase', async () => {
 test('a purchase in the cash book leads to its supplier', async () => {
   await renderApp({ ledger: createSupplierLedger() });
 
-  await press('Thuế', /Sổ thu chi/, /Nhập thiếu của Vựa gạo/, /Nhập thiếu của Vựa gạo/);
+  await pressControls('Thuế', /Sổ thu chi/, /Nhập thiếu của Vựa gạo/, /Nhập thiếu của Vựa gạo/);
 
   await expectLabelledAmount('Tiệm còn nợ: 500.000 ₫');
 });

@@ -15,9 +15,9 @@ import {
 import {
   expectLabelledAmount,
   expectText,
-  fill,
+  fillFields,
   holdNextWrite,
-  press,
+  pressControls,
   queryControl,
 } from '../support/interactions';
 import { createDebt, createLedger, createSale } from '../support/records';
@@ -32,21 +32,21 @@ const VAT_SWITCH = 'Giảm 20% thuế GTGT';
 
 async function openTax(ledger = LEDGER, options = {}) {
   const app = await renderApp({ ledger, ...options });
-  await press('Thuế');
+  await pressControls('Thuế');
   return app;
 }
 
 describe('quarters of 400, 240, 240 and 420 million give 14.050.000 ₫ after a restart', () => {
   test('when typed', async () => {
     const app = await openTax(EMPTY_LEDGER);
-    await press('Tự nhập');
+    await pressControls('Tự nhập');
     for (const [index, millions] of [400, 240, 240, 420].entries()) {
-      await press(`Quý ${index + 1}`);
-      await fill({ 'Doanh thu': `${millions}.000.000` });
+      await pressControls(`Quý ${index + 1}`);
+      await fillFields({ 'Doanh thu': `${millions}.000.000` });
     }
 
     await restartApp(app);
-    await press('Thuế');
+    await pressControls('Thuế');
 
     await expectLabelledAmount('Thuế ước tính: 14.050.000 ₫');
   });
@@ -58,7 +58,7 @@ describe('quarters of 400, 240, 240 and 420 million give 14.050.000 ₫ after a 
     }
 
     await restartApp(app);
-    await press('Thuế');
+    await pressControls('Thuế');
 
     await expectLabelledAmount('Thuế ước tính: 14.050.000 ₫');
   }, 90_000);
@@ -107,7 +107,7 @@ test("withheld tax of a running year is not presented as the year's settlement",
   const orders = [createSale(200_000_000, IN_2026, { channel: 'shopee' })];
   await openTax(createLedger({ orders }), { now: '2026-06-01T03:00:00.000Z' });
 
-  await press('Kê khai');
+  await pressControls('Kê khai');
 
   await expectText(/^Mới tính trên doanh thu đã có/);
 });
@@ -115,7 +115,7 @@ test("withheld tax of a running year is not presented as the year's settlement",
 test('credit sales count once the owner says that her counter totals leave them out', async () => {
   await openTax();
 
-  await press('Chưa gồm');
+  await pressControls('Chưa gồm');
 
   await expectLabelledAmount('Thuế GTGT: 12.005.000 ₫');
 });
@@ -123,7 +123,7 @@ test('credit sales count once the owner says that her counter totals leave them 
 test('counted credit sales have their own line', async () => {
   await openTax();
 
-  await press('Chưa gồm');
+  await pressControls('Chưa gồm');
 
   await expectLabelledAmount('Bán thiếu trong sổ nợ: 500.000 ₫');
 });
@@ -131,7 +131,7 @@ test('counted credit sales have their own line', async () => {
 test('credit sales inside the counter totals are not added', async () => {
   await openTax();
 
-  await press('Đã gồm rồi');
+  await pressControls('Đã gồm rồi');
 
   await expectText(/đã nằm trong tiền bán tại quầy/);
   await expectLabelledAmount('Thuế GTGT: 12.000.000 ₫');
@@ -140,7 +140,7 @@ test('credit sales inside the counter totals are not added', async () => {
 test('a revenue line leads to its records', async () => {
   await openTax();
 
-  await press(/1 đơn hoàn thành/, /DH0001/);
+  await pressControls(/1 đơn hoàn thành/, /DH0001/);
 
   await expectText(/12 Lê Lợi/);
 });
@@ -149,7 +149,7 @@ describe('typed revenue', () => {
   test('starts from the recorded revenue', async () => {
     await openTax();
 
-    await press('Tự nhập');
+    await pressControls('Tự nhập');
 
     expect(screen.getByLabelText('Doanh thu')).toHaveDisplayValue('1.200.000.000');
   });
@@ -158,7 +158,7 @@ describe('typed revenue', () => {
     await renderApp();
     await enterManualRevenue('1.200.000.000');
 
-    await press('Quý 1');
+    await pressControls('Quý 1');
 
     expect(screen.getByLabelText('Doanh thu')).toHaveDisplayValue('');
   });
@@ -167,8 +167,8 @@ describe('typed revenue', () => {
     const { backend } = await openTax(typeRevenue(EMPTY_LEDGER, {}));
     const finishWrite = holdNextWrite(backend);
 
-    await fill({ 'Doanh thu': '120000000' });
-    await fill({ 'Doanh thu': '1200000000' });
+    await fillFields({ 'Doanh thu': '120000000' });
+    await fillFields({ 'Doanh thu': '1200000000' });
     await finishWrite();
 
     await expectLabelledAmount('Thuế ước tính: 12.700.000 ₫');
@@ -177,8 +177,8 @@ describe('typed revenue', () => {
   test('that becomes unreadable shows a message, and the earlier figure stays', async () => {
     await openTax(typeRevenue(EMPTY_LEDGER, { year: 1_200 }));
 
-    await fill({ 'Doanh thu': '12' });
-    await fill({ 'Doanh thu': '12,5' });
+    await fillFields({ 'Doanh thu': '12' });
+    await fillFields({ 'Doanh thu': '12,5' });
 
     await expectText(/Không đọc được số tiền/);
     await expectLabelledAmount('Thuế ước tính: 12.700.000 ₫');
@@ -187,7 +187,7 @@ describe('typed revenue', () => {
   test('for a year that its quarters contradict can be dropped', async () => {
     await openTax(typeRevenue(EMPTY_LEDGER, { year: 2_000, Q1: 400, Q2: 240, Q3: 240, Q4: 420 }));
 
-    await press('Dùng tổng các quý');
+    await pressControls('Dùng tổng các quý');
 
     await expectLabelledAmount('Thuế ước tính: 14.050.000 ₫');
   });
@@ -195,10 +195,10 @@ describe('typed revenue', () => {
   test('goes with delete all', async () => {
     await renderApp();
     await enterManualRevenue('1.200.000.000');
-    await press('Cài đặt');
+    await pressControls('Cài đặt');
 
     await deleteAllData();
-    await press('Thuế');
+    await pressControls('Thuế');
 
     await expectLabelledAmount('Thuế ước tính: 0 ₫');
   });
@@ -207,7 +207,7 @@ describe('typed revenue', () => {
 test('the result follows the sector', async () => {
   await openTax();
 
-  await press(/^Ngành nghề/, /Quán ăn, quán nước/);
+  await pressControls(/^Ngành nghề/, /Quán ăn, quán nước/);
 
   await expectLabelledAmount('Thuế GTGT: 36.000.000 ₫');
 });
@@ -218,7 +218,7 @@ test.each([
 ])('the %s is remembered', async (_name, controls, expected) => {
   const { readStoredLedger } = await openTax();
 
-  await press(...controls);
+  await pressControls(...controls);
 
   expect((await readStoredLedger()).settings).toMatchObject(expected);
 });
@@ -232,7 +232,7 @@ test('the bar says in which quarter the threshold was passed', async () => {
 test('the income method says that it has no costs', async () => {
   await openTax();
 
-  await press('Theo thu nhập');
+  await pressControls('Theo thu nhập');
 
   await expectText(/^Chưa có chi phí nào được trừ/);
 });
@@ -248,13 +248,13 @@ test.each([
 
 test('typed withheld VAT and PIT are settled separately', async () => {
   await openTax(recordQuarters(EMPTY_LEDGER, [1_300]));
-  await press('Thuế sàn và giảm thuế');
+  await pressControls('Thuế sàn và giảm thuế');
 
-  await fill({
+  await fillFields({
     'Thuế GTGT sàn đã khấu trừ': '6.000.000',
     'Thuế TNCN sàn đã khấu trừ': '3.300.000',
   });
-  await press('Kê khai');
+  await pressControls('Kê khai');
 
   await expectLabelledAmount('Còn phải nộp: GTGT 7.000.000 ₫, TNCN 0 ₫');
   await expectLabelledAmount('Có thể được hoàn: GTGT 0 ₫, TNCN 2.250.000 ₫');
@@ -272,10 +272,10 @@ test('an exempt platform seller sees the estimated refund on the tab', async () 
 
 test('the VAT switch lowers the VAT of 2026 after a restart', async () => {
   const app = await openTax();
-  await press('Thuế sàn và giảm thuế', VAT_SWITCH);
+  await pressControls('Thuế sàn và giảm thuế', VAT_SWITCH);
 
   await restartApp(app);
-  await press('Thuế');
+  await pressControls('Thuế');
 
   await expectLabelledAmount('Thuế GTGT: 9.600.000 ₫');
 });
@@ -283,7 +283,7 @@ test('the VAT switch lowers the VAT of 2026 after a restart', async () => {
 test('2027 has no VAT switch', async () => {
   await openTax();
 
-  await press(/^Năm:/, 'Năm 2027', 'Thuế sàn và giảm thuế');
+  await pressControls(/^Năm:/, 'Năm 2027', 'Thuế sàn và giảm thuế');
 
   expect(screen.queryByLabelText(/^Giảm .* thuế GTGT$/)).toBeNull();
 });
@@ -291,7 +291,7 @@ test('2027 has no VAT switch', async () => {
 test('a forecast below the known revenue shows a message', async () => {
   await openTax(LEDGER, { now: '2026-06-01T03:00:00.000Z' });
 
-  await fill({ 'Dự báo doanh thu cả năm': '5' });
+  await fillFields({ 'Dự báo doanh thu cả năm': '5' });
 
   await expectText(/không được nhỏ hơn doanh thu đã có/);
 });
@@ -307,7 +307,7 @@ describe('the filing screen', () => {
   test('splits the quarter in which the threshold was passed', async () => {
     await openTax(ledger);
 
-    await press('Kê khai');
+    await pressControls('Kê khai');
 
     await expectLabelledAmount('Quý 4 (Vượt 1 tỷ): Tự bán 380.000.000 ₫, Qua sàn 40.000.000 ₫');
   });
@@ -315,7 +315,7 @@ describe('the filing screen', () => {
   test('dates the registration for e-invoices', async () => {
     await openTax(ledger);
 
-    await press('Kê khai');
+    await pressControls('Kê khai');
 
     await expectText('Chậm nhất 30/01/2027');
   });
@@ -324,9 +324,9 @@ describe('the filing screen', () => {
 describe('a saved estimate', () => {
   test('keeps its revenue lines after the records change', async () => {
     await openTax(addSale(LEDGER, '2026-05-01', 100_000_000));
-    await press('Lưu ước tính', 'Chưa gồm');
+    await pressControls('Lưu ước tính', 'Chưa gồm');
 
-    await press(/^Cả năm 2026/);
+    await pressControls(/^Cả năm 2026/);
 
     await expectLabelledAmount('Doanh thu khác: 100.000.000 ₫');
     await expectLabelledAmount('Thuế ước tính: 14.050.000 ₫');
@@ -344,7 +344,7 @@ describe('a saved estimate', () => {
       createLedger({ taxEstimates: [{ ...estimate, ...amounts, year: 2026, period: 'year' }] }),
     );
 
-    await press(/^Cả năm 2026/);
+    await pressControls(/^Cả năm 2026/);
 
     await expectLabelledAmount('Còn phải nộp: 10.000.000 ₫');
   });
@@ -352,7 +352,7 @@ describe('a saved estimate', () => {
   test('can be deleted', async () => {
     const { readStoredLedger } = await openTax();
 
-    await press('Lưu ước tính', /^Cả năm 2026/, 'Xoá ước tính', 'Xoá ước tính');
+    await pressControls('Lưu ước tính', /^Cả năm 2026/, 'Xoá ước tính', 'Xoá ước tính');
 
     expect(listTaxEstimates(await readStoredLedger())).toEqual([]);
   });
@@ -361,7 +361,7 @@ describe('a saved estimate', () => {
 test('the revenue book totals the figure on screen', async () => {
   const { getSharedFile } = await openTax();
 
-  await press('Chưa gồm', 'Xuất sổ doanh thu', 'Tạo tệp Excel');
+  await pressControls('Chưa gồm', 'Xuất sổ doanh thu', 'Tạo tệp Excel');
 
   const { bytes } = await waitFor(getSharedFile);
   expect(await readSpreadsheetRows(new Uint8Array(bytes))).toContainEqual([
@@ -375,19 +375,19 @@ test('the revenue book totals the figure on screen', async () => {
 test('the export sheet counts credit sales once they are answered there', async () => {
   await openTax();
 
-  await press('Xuất sổ doanh thu', 'Chưa gồm');
+  await pressControls('Xuất sổ doanh thu', 'Chưa gồm');
 
   await expectLabelledAmount('Cả năm 2026: 1.200.500.000 ₫');
 });
 
 test('the header of the revenue book is remembered', async () => {
   const { getSharedFile } = await openTax();
-  await press('Xuất sổ doanh thu');
-  await fill({ 'Mã số thuế': '0123456789' });
-  await press('Tạo tệp Excel');
+  await pressControls('Xuất sổ doanh thu');
+  await fillFields({ 'Mã số thuế': '0123456789' });
+  await pressControls('Tạo tệp Excel');
   await waitFor(getSharedFile);
 
-  await press('Xuất sổ doanh thu');
+  await pressControls('Xuất sổ doanh thu');
 
   expect(screen.getByLabelText('Mã số thuế')).toHaveDisplayValue('0123456789');
 });

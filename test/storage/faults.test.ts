@@ -112,7 +112,7 @@ describe.each(BACKENDS)('on %s', (_name, Backend) => {
     // A rejected write may have reached the disk whole, until a later write succeeds.
     let allowedLedgers = [ledger];
 
-    async function restart() {
+    async function restartStore() {
       ledger = await reopenLedger(backend);
       expect(allowedLedgers.some((allowed) => isDeepStrictEqual(allowed, ledger))).toBe(true);
       allowedLedgers = [ledger];
@@ -131,10 +131,10 @@ describe.each(BACKENDS)('on %s', (_name, Backend) => {
           allowedLedgers.push(nextLedger);
         }
       }
-      if (step.kind === 'restart' || backend.faults.isCrashed) await restart();
+      if (step.kind === 'restart' || backend.faults.isCrashed) await restartStore();
       backend.faults.reset();
     }
-    await restart();
+    await restartStore();
   }
 
   test('5,000 random sequences of errors and crashes lose no accepted write', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fill, press } from './interactions';
+import { fillFields, pressControls } from './interactions';
 import { createCustomer, createDebt, createLedger } from './records';
 import { renderApp } from './renderApp';
 
@@ -21,21 +21,24 @@ export function createDebtorLedger({ customer, ...records } = {}) {
 
 export async function openDebtor(options = {}) {
   const app = await renderApp({ ledger: createDebtorLedger(), ...options });
-  await press('Nguyễn Thị Mai');
+  await pressControls('Nguyễn Thị Mai');
   return app;
 }
 
 export async function fillPaperRows(rows) {
   for (const [index, [name, amount]] of rows.entries()) {
-    if (index >= 3) await press('Thêm dòng');
-    await fill({ [`Tên khách, dòng ${index + 1}`]: name, [`Số tiền, dòng ${index + 1}`]: amount });
+    if (index >= 3) await pressControls('Thêm dòng');
+    await fillFields({
+      [`Tên khách, dòng ${index + 1}`]: name,
+      [`Số tiền, dòng ${index + 1}`]: amount,
+    });
   }
 }
 
 /** Fills the order form with one item of 150.000 ₫. */
 export async function fillNewOrder() {
-  await press('Đơn hàng', 'Thêm đơn hàng');
-  await fill({
+  await pressControls('Đơn hàng', 'Thêm đơn hàng');
+  await fillFields({
     'Tên khách': 'Đỗ Lan',
     'Tên sản phẩm, món 1': 'Cà phê',
     'Đơn giá, món 1': '150.000',
@@ -43,19 +46,24 @@ export async function fillNewOrder() {
 }
 
 export async function enterManualRevenue(text) {
-  await press('Thuế', 'Tự nhập');
-  await fill({ 'Doanh thu': text });
+  await pressControls('Thuế', 'Tự nhập');
+  await fillFields({ 'Doanh thu': text });
 }
 
 export async function deleteAllData(word = 'XOA') {
-  await press('Xoá toàn bộ dữ liệu');
-  await fill({ 'Gõ XOA để xác nhận': word });
-  await press('Xoá hết');
+  await pressControls('Xoá toàn bộ dữ liệu');
+  await fillFields({ 'Gõ XOA để xác nhận': word });
+  await pressControls('Xoá hết');
 }
 
 /** Presses `choices` between the amount and the save button. */
 export async function recordSale(amount, ...choices) {
-  await press('Ghi doanh thu', ...String(amount).match(/000|\d/g), ...choices, /^Lưu [\d.]+\s₫$/);
+  await pressControls(
+    'Ghi doanh thu',
+    ...String(amount).match(/000|\d/g),
+    ...choices,
+    /^Lưu [\d.]+\s₫$/,
+  );
 }
 
 export function restartApp({ backend }) {

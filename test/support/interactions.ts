@@ -21,11 +21,11 @@ export function fireAndSettle(element, eventName, ...eventArguments) {
 /** Has no position, like a screen reader's press, so it is never taken for a double tap. */
 const PRESS_EVENT = { nativeEvent: {} };
 
-export async function press(...names) {
+export async function pressControls(...names) {
   for (const name of names) await fireAndSettle(await findControl(name), 'press', PRESS_EVENT);
 }
 
-export async function fill(textsByLabel) {
+export async function fillFields(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {
     await fireAndSettle(await screen.findByLabelText(label), 'changeText', text);
   }
@@ -33,8 +33,8 @@ export async function fill(textsByLabel) {
 
 /** Completes the date picker's stand-in. */
 export async function pickDate(date) {
-  await fill({ 'Ngày/tháng/năm': date });
-  await press('Xong');
+  await fillFields({ 'Ngày/tháng/năm': date });
+  await pressControls('Xong');
 }
 
 export async function expectText(text) {

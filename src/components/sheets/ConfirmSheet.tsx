@@ -24,18 +24,18 @@ function ConfirmSheet({
   onConfirm,
 }: Confirmation): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const footer = (
     <>
       <Button
         label={confirmLabel}
         variant={variant}
         onPress={() => {
-          close();
+          closeSheet();
           onConfirm();
         }}
       />
-      <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={close} />
+      <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={closeSheet} />
     </>
   );
   return (
@@ -53,9 +53,9 @@ export function useConfirm(): (confirmation: Confirmation) => void {
 /** Asks before typed input is thrown away. */
 export function useConfirmDiscard(): (onDiscard: () => void) => void {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const openConfirmation = useConfirm();
   return (onConfirm) =>
-    confirm({
+    openConfirmation({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
       confirmLabel: t('common.discard.confirm'),

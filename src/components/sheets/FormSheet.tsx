@@ -9,7 +9,9 @@ export function FormSheet({
   isDirty,
   ...sheetProps
 }: SheetProps & { isDirty: boolean }): ReactElement {
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const confirmDiscard = useConfirmDiscard();
-  return <Sheet {...sheetProps} onDismiss={isDirty ? () => confirmDiscard(close) : close} />;
+  return (
+    <Sheet {...sheetProps} onDismiss={isDirty ? () => confirmDiscard(closeSheet) : closeSheet} />
+  );
 }

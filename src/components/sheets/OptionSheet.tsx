@@ -22,7 +22,7 @@ interface OptionSheetProps {
 
 /** A menu or a picker. It closes when an option is chosen. */
 export function OptionSheet({ options, children, ...sheetProps }: OptionSheetProps): ReactElement {
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   return (
     <Sheet {...sheetProps}>
       {children}
@@ -35,7 +35,7 @@ export function OptionSheet({ options, children, ...sheetProps }: OptionSheetPro
               {...rowProps}
               trailing={isSelected ? <Icon name="check" color="primary" /> : null}
               onPress={() => {
-                close();
+                closeSheet();
                 onPress();
               }}
             />

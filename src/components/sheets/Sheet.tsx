@@ -51,17 +51,17 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const close = useCloseSheet();
-  const dismiss = (): void => (isLocked ? undefined : (onDismiss ?? close)());
-  useAndroidBackButton(dismiss);
-  const flingDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(dismiss);
+  const closeSheet = useCloseSheet();
+  const dismissSheet = (): void => (isLocked ? undefined : (onDismiss ?? closeSheet)());
+  useAndroidBackButton(dismissSheet);
+  const flingDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(dismissSheet);
 
   return (
     <View
       role="dialog"
       aria-modal
       aria-label={title}
-      onAccessibilityEscape={dismiss}
+      onAccessibilityEscape={dismissSheet}
       style={styles.fill}
     >
       <Animated.View entering={BACKDROP_IN} exiting={BACKDROP_OUT} style={styles.backdrop} />
@@ -72,7 +72,12 @@ export function Sheet({
           keyboardVerticalOffset={-bottom}
           style={[styles.container, { paddingTop: top + 8 }]}
         >
-          <Touchable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+          <Touchable
+            aria-hidden
+            tabIndex={-1}
+            onPress={dismissSheet}
+            style={StyleSheet.absoluteFill}
+          />
           <SheetToast />
           <View
             style={[styles.sheet, Boolean(list) && styles.fill, { paddingBottom: bottom + 12 }]}
@@ -82,7 +87,7 @@ export function Sheet({
                 <View style={styles.handle} />
                 <Row>
                   <SheetTitle title={title} subtitle={subtitle} />
-                  <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
+                  <IconButton icon="close" label={t('common.close')} onPress={dismissSheet} />
                 </Row>
               </View>
             </GestureDetector>

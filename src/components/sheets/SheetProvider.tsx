@@ -10,7 +10,7 @@ type OpenSheet = (sheet: ReactElement) => void;
 interface StackEntry {
   readonly key: number;
   readonly sheet: ReactElement;
-  readonly close: () => void;
+  readonly closeSheet: () => void;
 }
 
 const OpenSheetContext = createContext<OpenSheet | null>(null);
@@ -27,14 +27,14 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
 
   const openSheet: OpenSheet = (sheet) => {
     const key = ++openedCount.current;
-    const close = (): void => {
+    const closeSheet = (): void => {
       Keyboard.dismiss();
       setStack((entries) => entries.filter((entry) => entry.key !== key));
     };
     Keyboard.dismiss();
     // An earlier undo offer would change the data under the sheet.
     hideToast();
-    setStack((entries) => [...entries, { key, sheet, close }]);
+    setStack((entries) => [...entries, { key, sheet, closeSheet }]);
   };
 
   return (
@@ -42,7 +42,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
       <View collapsable={false} aria-hidden={stack.length > 0} style={styles.content}>
         <ToastScope isInFront={stack.length === 0}>{children}</ToastScope>
       </View>
-      {stack.map(({ key, sheet, close }, index) => (
+      {stack.map(({ key, sheet, closeSheet }, index) => (
         <View
           key={key}
           collapsable={false}
@@ -50,7 +50,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
           style={StyleSheet.absoluteFill}
         >
           <ToastScope isInFront={index === stack.length - 1}>
-            <CloseSheetContext value={close}>{sheet}</CloseSheetContext>
+            <CloseSheetContext value={closeSheet}>{sheet}</CloseSheetContext>
           </ToastScope>
         </View>
       ))}

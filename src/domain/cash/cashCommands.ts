@@ -1,4 +1,4 @@
-import { assertNotFuture, assertPositiveAmount } from '../assertions';
+import { assertRecordDay, assertPositiveAmount } from '../assertions';
 import { getDay, getMonth, type Day } from '../calendar';
 import { applyChanges } from '../ledger/applyChanges';
 import { deleteRecord, putRecord } from '../ledger/changes';
@@ -42,7 +42,7 @@ function buildCashEntry(
 ): CashEntry {
   const day = input.day ?? getDay(now);
   assertPositiveAmount(input.amount);
-  if (day !== previousEntry?.day) assertNotFuture(day, now);
+  if (day !== previousEntry?.day) assertRecordDay(day, now);
   return {
     id: previousEntry?.id ?? createId(),
     type,

@@ -1,4 +1,4 @@
-import { assertNotFuture } from '../assertions';
+import { assertRecordDay } from '../assertions';
 import { getDay, type Day } from '../calendar';
 import { deleteRecord, putRecord } from '../ledger/changes';
 import { findRecord, listRecords } from '../ledger/records';
@@ -102,7 +102,7 @@ export function correctCodReceipt(
   { now }: CommandContext,
 ): LedgerChange[] {
   const receipt = { ...requireCodReceipt(ledger, receiptId), ...fields };
-  if (fields.day !== undefined) assertNotFuture(fields.day, now);
+  if (fields.day !== undefined) assertRecordDay(fields.day, now);
   assertReceivedAmount(receipt);
   return [putRecord('codReceipts', receipt)];
 }

@@ -1,5 +1,5 @@
 import type { Collection, RecordGroup } from '../ledger/types';
-import { concatenate } from '../lists';
+import { concatenateLists } from '../lists';
 import { memoizeByReference } from '../memoizeByReference';
 import { listGroupOrders, listOrderGroups } from '../orders/lookup';
 import type { Order } from '../orders/types';
@@ -12,6 +12,6 @@ export function createOrderFilter(
     listGroupOrders(group).filter(isMatch),
   );
   return memoizeByReference((orders: Collection<Order>) =>
-    concatenate(listOrderGroups(orders).map(filterGroup)),
+    concatenateLists(listOrderGroups(orders).map(filterGroup)),
   );
 }

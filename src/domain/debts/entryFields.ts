@@ -1,4 +1,4 @@
-import { assertMaxLength, assertNotFuture, assertPositiveAmount } from '../assertions';
+import { assertMaxLength, assertRecordDay, assertPositiveAmount } from '../assertions';
 import { getDay, moveToDay, type Day, type Instant } from '../calendar';
 import type { CommandContext } from '../ledger/types';
 import { MAX_TEXT_LENGTH } from '../limits';
@@ -24,7 +24,7 @@ export function editEntry<Entry extends AccountEntry>(
   assertPositiveAmount(amount);
   assertMaxLength(editedEntry.note, MAX_TEXT_LENGTH);
   if (day === null || day === getDay(entry.occurredAt)) return editedEntry;
-  assertNotFuture(day, now);
+  assertRecordDay(day, now);
   const occurredAt = moveToDay(entry.occurredAt, day, now);
   return positionWithinDay({ ...editedEntry, occurredAt }, otherEntries, now);
 }

@@ -1,4 +1,4 @@
-import { concatenate } from '../lists';
+import { concatenateLists } from '../lists';
 import { memoizeByReference } from '../memoizeByReference';
 import type { Collection, RecordGroup } from './types';
 
@@ -29,7 +29,7 @@ export function listGroupRecords<Item>(group: RecordGroup<Item>): Item[] {
 
 /** In no defined order. */
 export function listRecords<Item>(collection: Collection<Item>): Item[] {
-  return concatenate([...collection.values()].map(listGroupRecords));
+  return concatenateLists([...collection.values()].map(listGroupRecords));
 }
 
 export function countRecords(collection: Collection<unknown>): number {

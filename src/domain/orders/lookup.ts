@@ -1,6 +1,6 @@
 import { createSortedSelector, findRecord, getGroup } from '../ledger/records';
 import type { Collection, Ledger, RecordGroup } from '../ledger/types';
-import { concatenate } from '../lists';
+import { concatenateLists } from '../lists';
 import { memoizeByReference } from '../memoizeByReference';
 import { compareText } from '../text';
 import { getOrderNumber } from './orderCode';
@@ -29,7 +29,7 @@ export const listOrderGroups = memoizeByReference(
 
 /** Newest first. */
 export const listOrders = memoizeByReference((orders: Collection<Order>): readonly Order[] =>
-  concatenate(listOrderGroups(orders).map(listGroupOrders)),
+  concatenateLists(listOrderGroups(orders).map(listGroupOrders)),
 );
 
 /** Oldest first, which is the order in which a batch is packed. A missing order is left out. */

@@ -1,4 +1,4 @@
-import { assertNotFuture } from '../assertions';
+import { assertRecordDay } from '../assertions';
 import { moveToDay, type Day } from '../calendar';
 import { deleteRecord, putRecord } from '../ledger/changes';
 import { updateSettings } from '../ledger/settings';
@@ -151,7 +151,7 @@ export function correctCompletionDay(
 ): LedgerChange[] {
   const order = requireOrder(ledger, input.orderId);
   if (order.completedAt === null) throw new UserFacingError('orders.errors.notCompleted');
-  assertNotFuture(input.day, now);
+  assertRecordDay(input.day, now);
   const completedAt = moveToDay(order.completedAt, input.day, now);
   return [
     putRecord('orders', { ...order, completedAt, isCompletedAtCorrected: true, updatedAt: now }),

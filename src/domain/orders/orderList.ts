@@ -1,6 +1,6 @@
 import { getDay, getDayRange, isInRange, type Day, type InstantRange } from '../calendar';
 import type { Collection, RecordGroup } from '../ledger/types';
-import { concatenate, groupBy } from '../lists';
+import { concatenateLists, groupBy } from '../lists';
 import { memoizeByReference } from '../memoizeByReference';
 import { sumAmounts } from '../money';
 import { createSearchKey, createSearchMatcher } from '../search';
@@ -136,7 +136,10 @@ export function filterOrders(orders: Collection<Order>, filter: OrderFilter): Or
   for (const status of ['all', ...ORDER_STATUSES] as const) {
     monthlyLists.forEach((lists) => (countsByStatus[status] += lists[status].length));
   }
-  return { orders: concatenate(monthlyLists.map((lists) => lists[filter.status])), countsByStatus };
+  return {
+    orders: concatenateLists(monthlyLists.map((lists) => lists[filter.status])),
+    countsByStatus,
+  };
 }
 
 export interface DaySummary {

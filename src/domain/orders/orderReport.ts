@@ -10,7 +10,7 @@ import {
   type Month,
 } from '../calendar';
 import { getYearSpan, listMonths } from '../cash/months';
-import { concatenate, groupBy } from '../lists';
+import { concatenateLists, groupBy } from '../lists';
 import { addAmounts, sumAmounts } from '../money';
 import { compareText } from '../text';
 import { calculateRevenue, getOrderRevenue } from './revenue';
@@ -55,7 +55,7 @@ function summarizeOrders(orders: readonly Order[]): RevenueShare {
 
 function listTopProducts(orders: readonly Order[]): ProductSales[] {
   const salesByName = new Map<string, ProductSales>();
-  for (const item of concatenate(orders.map((order) => order.items))) {
+  for (const item of concatenateLists(orders.map((order) => order.items))) {
     const { productName } = item;
     let sales = salesByName.get(productName);
     if (sales === undefined) {

@@ -1,6 +1,6 @@
 import { isInRange, type Instant, type InstantRange } from '../calendar';
 import type { Collection, RecordGroup } from '../ledger/types';
-import { concatenate } from '../lists';
+import { concatenateLists } from '../lists';
 import { memoizeByReference } from '../memoizeByReference';
 import { sumAmounts } from '../money';
 import { calculateGoodsValue } from './totals';
@@ -69,7 +69,7 @@ export function listCompletedOrders(
         : completedOrders.filter(({ completedAt }) => isInRange(completedAt, range)),
     );
   }
-  return concatenate(lists);
+  return concatenateLists(lists);
 }
 
 /** A marketplace withholds tax from these orders. */

@@ -4,7 +4,7 @@ import { compareEntries } from '../debts/entryOrder';
 import type { EntryType } from '../debts/types';
 import { createSortedSelector, findRecord, getGroup } from '../ledger/records';
 import type { Ledger } from '../ledger/types';
-import { concatenate } from '../lists';
+import { concatenateLists } from '../lists';
 import { UserFacingError } from '../UserFacingError';
 import type { Supplier, SupplierEntry } from './types';
 
@@ -53,5 +53,5 @@ export function listSupplierEntriesInRange(
       (entry) => entry.type === type && isInRange(entry.occurredAt, range),
     ),
   );
-  return concatenate(lists).sort(compareEntries);
+  return concatenateLists(lists).sort(compareEntries);
 }

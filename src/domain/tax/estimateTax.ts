@@ -48,7 +48,10 @@ export function isExempt(annualRevenue: number, ruleSet: TaxRuleSet): boolean {
 }
 
 /** Multiplies before dividing, so that the period's ratio adds no rounding error. */
-function prorateAmount(annualValue: DecimalValue, { revenue, annualRevenue }: TaxInput): DecimalValue {
+function prorateAmount(
+  annualValue: DecimalValue,
+  { revenue, annualRevenue }: TaxInput,
+): DecimalValue {
   return annualValue.times(revenue).dividedBy(annualRevenue);
 }
 
@@ -102,7 +105,9 @@ function createIncomeMethodSteps(input: TaxInput, ruleSet: TaxRuleSet): PitSteps
   const { revenue, costs, lossOffset = 0, annualRevenue } = input;
   const { incomeMethodDeduction: deduction } = ruleSet;
   const rate = getIncomePitRate(annualRevenue, ruleSet);
-  const income = new Decimal(revenue - costs - lossOffset).minus(prorateAmount(new Decimal(deduction), input));
+  const income = new Decimal(revenue - costs - lossOffset).minus(
+    prorateAmount(new Decimal(deduction), input),
+  );
   const taxableIncome = Decimal.max(income, 0);
   const deductionText =
     deduction === 0 ? '' : ` − ${formatInteger(deduction)}${formatProration(input)}`;

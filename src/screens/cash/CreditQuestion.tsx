@@ -18,7 +18,7 @@ interface CreditAnswer {
 
 function useCreditAnswers(): CreditAnswer[] {
   const { t } = useTranslation();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
   const savedAnswer = useSetting('areCreditSalesInCounterTotals');
   return (['included', 'excluded'] as const).map((answer) => {
     const areCreditSalesInCounterTotals = answer === 'included';
@@ -28,7 +28,7 @@ function useCreditAnswers(): CreditAnswer[] {
       hint,
       isSelected: savedAnswer === areCreditSalesInCounterTotals,
       onPress: () =>
-        execute(updateSettings, { areCreditSalesInCounterTotals }, { undoMessage: hint }),
+        executeCommand(updateSettings, { areCreditSalesInCounterTotals }, { undoMessage: hint }),
     };
   });
 }

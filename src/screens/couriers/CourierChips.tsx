@@ -21,14 +21,14 @@ const OTHER_COURIER = 1;
 function OtherCourierSheet({ onSelect }: Pick<CourierChipsProps, 'onSelect'>): ReactElement {
   const { t } = useTranslation();
   const ledger = useLedger();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   return (
     <SingleFieldSheet
       title={t('couriers.otherTitle')}
       field={{ label: t('couriers.otherLabel'), placeholder: t('couriers.otherExample') }}
       onSubmit={(text) => {
         onSelect(normalizeCourier(ledger, text));
-        close();
+        closeSheet();
       }}
     />
   );

@@ -39,7 +39,7 @@ export function useSaveCustomer(
   const { t } = useTranslation();
   const ledger = useLedger();
   const openSheet = useOpenSheet();
-  const { execute, isSaving: isAdding } = useCommand();
+  const { executeCommand, isSaving: isAdding } = useCommand();
   const { runCorrection, isSaving: isCorrecting } = useCorrection();
 
   function askAboutSimilar(
@@ -102,7 +102,7 @@ export function useSaveCustomer(
         icon: 'account-plus-outline',
         title: t('debts.form.addAnyway'),
         onPress: () =>
-          execute(addCustomers, [input], {
+          executeCommand(addCustomers, [input], {
             onSuccess: ({ changes }) => {
               const customer = findPutRecord(changes, 'customers');
               if (customer) showCustomer(customer.id);

@@ -55,7 +55,7 @@ export function BankAccountSheet({ onDone }: BankAccountSheetProps): ReactElemen
   const account = useSetting('bankAccount');
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
   const { control, handleSubmit, formState } = useForm<BankAccount>({
     defaultValues: account ?? BLANK_ACCOUNT,
     resolver: yupResolver(bankAccountSchema),
@@ -63,7 +63,7 @@ export function BankAccountSheet({ onDone }: BankAccountSheetProps): ReactElemen
   const { field: bank, fieldState: bankState } = useController({ control, name: 'bankBin' });
 
   const saveAccount = handleSubmit((values) =>
-    execute(
+    executeCommand(
       updateSettings,
       { bankAccount: normalizeBankAccount(values) },
       {
@@ -110,7 +110,7 @@ export function BankAccountSheet({ onDone }: BankAccountSheetProps): ReactElemen
           variant="link"
           label={t('collection.bank.remove')}
           onPress={() =>
-            execute(removeBankAccount, undefined, {
+            executeCommand(removeBankAccount, undefined, {
               undoMessage: t('collection.bank.removed'),
               onSuccess: closeSheet,
             })

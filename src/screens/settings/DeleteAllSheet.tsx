@@ -18,9 +18,9 @@ export function DeleteAllSheet({ onDeleted }: { onDeleted: () => void }): ReactE
   const { t } = useTranslation();
   const data = useAppData();
   const { files } = useServices();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const showToast = useShowToast();
-  const { run, isRunning } = useAction('settings.deleteAll.failed');
+  const { runAction, isRunning } = useAction('settings.deleteAll.failed');
   const [text, setText] = useState('');
   const isConfirmed = foldText(text) === foldText(t('settings.deleteAll.word'));
 
@@ -28,7 +28,7 @@ export function DeleteAllSheet({ onDeleted }: { onDeleted: () => void }): ReactE
     const result = await deleteAllData(data, files);
     onDeleted();
     if (result === 'incomplete') throw new UserFacingError('settings.deleteAll.incomplete');
-    close();
+    closeSheet();
     showToast({ message: t('settings.deleteAll.done') });
   }
 
@@ -42,7 +42,7 @@ export function DeleteAllSheet({ onDeleted }: { onDeleted: () => void }): ReactE
           label={t('settings.deleteAll.confirm')}
           isDisabled={!isConfirmed}
           isLoading={isRunning}
-          onPress={() => run(deleteAll)}
+          onPress={() => runAction(deleteAll)}
         />
       }
     >

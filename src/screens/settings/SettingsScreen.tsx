@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactElement {
   const { shopName, theme, bankAccount } = useLedgerValue((ledger) => ledger.settings);
   const today = useToday();
   const openSheet = useOpenSheet();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
 
   const ruleSet = getTaxRuleSet(getCurrentTaxYear(today));
   const ruleVersion = t('settings.taxRules.version', {
@@ -59,7 +59,7 @@ export function SettingsScreen(): ReactElement {
           label={t('settings.theme.title')}
           values={THEME_PREFERENCES}
           selectedValue={theme}
-          onSelect={(value) => execute(updateSettings, { theme: value })}
+          onSelect={(value) => executeCommand(updateSettings, { theme: value })}
           getLabel={(value) => t(`settings.theme.${value}`)}
         />
       </Field>

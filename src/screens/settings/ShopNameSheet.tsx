@@ -16,18 +16,18 @@ const shopNameSchema = createTextSchema(MAX_NAME_LENGTH);
 
 export function ShopNameSheet(): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const savedName = useSetting('shopName');
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
   const [name, setName] = useState(savedName);
   const error = findFieldError(shopNameSchema, name);
 
-  function save(): void {
+  function saveName(): void {
     if (error !== undefined) return;
-    void execute(
+    void executeCommand(
       updateSettings,
       { shopName: normalizeText(name) },
-      { undoMessage: t('settings.shopName.saved'), onSuccess: close },
+      { undoMessage: t('settings.shopName.saved'), onSuccess: closeSheet },
     );
   }
 
@@ -35,7 +35,7 @@ export function ShopNameSheet(): ReactElement {
     <FormSheet
       title={t('settings.shopName.title')}
       isDirty={name !== savedName}
-      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={save} />}
+      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={saveName} />}
     >
       <TextField
         label={t('settings.shopName.label')}
@@ -45,7 +45,7 @@ export function ShopNameSheet(): ReactElement {
         onChangeText={setName}
         autoCapitalize="words"
         enterKeyHint="done"
-        onSubmitEditing={save}
+        onSubmitEditing={saveName}
       />
     </FormSheet>
   );

@@ -33,7 +33,7 @@ export function ContactPicker({
 }: ContactPickerProps): ReactElement {
   const { t } = useTranslation();
   const { contacts } = useServices();
-  const { run } = useAction('common.contacts.failed');
+  const { runAction } = useAction('common.contacts.failed');
   const [result, setResult] = useState<ContactResult | null>(null);
   const phones = listPhones(result);
 
@@ -48,7 +48,7 @@ export function ContactPicker({
 
   const settingsAction = {
     label: t('common.contacts.openSettings'),
-    onPress: () => run(contacts.openSystemSettings),
+    onPress: () => runAction(contacts.openSystemSettings),
   };
   return (
     <Column gap={4}>
@@ -58,7 +58,7 @@ export function ContactPicker({
             variant="link"
             icon="contacts-outline"
             label={t('common.contacts.pick')}
-            onPress={() => run(pickContact)}
+            onPress={() => runAction(pickContact)}
           />
         }
       >

@@ -29,7 +29,7 @@ export function PasteSheet({
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const closeSheet = useCloseSheet();
-  const { run } = useAction('common.errors.pasteFailed');
+  const { runAction } = useAction('common.errors.pasteFailed');
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
 
@@ -70,7 +70,7 @@ export function PasteSheet({
         variant="tinted"
         icon="content-paste"
         label={t('common.pasteFromClipboard')}
-        onPress={() => run(pasteClipboard)}
+        onPress={() => runAction(pasteClipboard)}
       />
     </FormSheet>
   );

@@ -33,7 +33,7 @@ export function SingleFieldSheet({
     setErrorMessage(undefined);
   }
 
-  function submit(): void {
+  function submitText(): void {
     try {
       onSubmit(text);
     } catch (error) {
@@ -45,7 +45,7 @@ export function SingleFieldSheet({
     <FormSheet
       {...sheetProps}
       isDirty={text !== initialText}
-      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submit} />}
+      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submitText} />}
     >
       <TextField
         autoFocus
@@ -54,7 +54,7 @@ export function SingleFieldSheet({
         error={errorMessage}
         value={text}
         onChangeText={changeText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitText}
       />
     </FormSheet>
   );

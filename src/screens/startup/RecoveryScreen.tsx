@@ -26,18 +26,18 @@ function OtherChoices({ problem, onReopen }: RecoveryScreenProps): ReactElement 
   const data = useAppData();
   // Empty, unless the store is only behind.
   const storedLedger = useLedger();
-  const confirm = useConfirm();
-  const { run, isRunning } = useAction('common.errors.writeFailed');
+  const openConfirmation = useConfirm();
+  const { runAction, isRunning } = useAction('common.errors.writeFailed');
   const restoreFromFile = useRestoreFromFile(onReopen);
   const openSnapshotList = useSnapshotList(onReopen);
   const choice = problem === 'behind' ? 'keepStored' : 'startEmpty';
 
   function confirmStoredLedger(): void {
-    confirm({
+    openConfirmation({
       title: t(`startup.${choice}.title`),
       message: t(`startup.${choice}.message`),
       confirmLabel: t(`startup.${choice}.confirm`),
-      onConfirm: () => run(() => restoreLedger(data, storedLedger).then(onReopen)),
+      onConfirm: () => runAction(() => restoreLedger(data, storedLedger).then(onReopen)),
     });
   }
 

@@ -36,7 +36,7 @@ export function SupplierEntrySheet({
   const { t } = useTranslation();
   const today = useToday();
   const askConfirmation = useConfirm();
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
   const onSuccess = useCloseAfterSave();
   // Read once: the preview must not count the new entry twice while the sheet slides away.
   const [ledger] = useState(useAppData().session.getLedger);
@@ -60,7 +60,7 @@ export function SupplierEntrySheet({
     askToMoveOpening(day, (shouldMoveOpening) => {
       const input = { ...target, ...fields, shouldMoveOpening };
       const onConfirm = (): void =>
-        void execute(saveSupplierEntry, input, { undoMessage, undoDetail: name, onSuccess });
+        void executeCommand(saveSupplierEntry, input, { undoMessage, undoDetail: name, onSuccess });
       return question ? askConfirmation({ ...question, onConfirm }) : onConfirm();
     });
   }

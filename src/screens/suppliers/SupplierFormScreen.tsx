@@ -26,7 +26,7 @@ export function SupplierFormScreen({
   const ledger = useLedger();
   const today = useToday();
   const askConfirmation = useConfirm();
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
   const supplier = supplierId === undefined ? undefined : findSupplier(ledger, supplierId);
   const entries = supplier ? getSupplierEntries(ledger, supplier.id) : [];
   const openingEntries = entries.filter(({ type }) => type === 'opening');
@@ -43,7 +43,7 @@ export function SupplierFormScreen({
 
   function submitSupplier(input: CustomerInput): void {
     const onConfirm = (): void =>
-      void execute(
+      void executeCommand(
         saveSupplier,
         { ...input, supplierId },
         { undoMessage: supplier && t('suppliers.form.saved'), onSuccess: showSupplier },

@@ -21,7 +21,7 @@ export function SupplierHistoryRow({
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const askConfirmation = useConfirm();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
 
   function confirmDeletion(): void {
     const question = createDeleteQuestion(SUPPLIER_WORDING, entry);
@@ -30,7 +30,7 @@ export function SupplierHistoryRow({
       ...question,
       message: [question.message, ...notices].join(' '),
       onConfirm: () =>
-        execute(deleteSupplierEntry, entry.id, {
+        executeCommand(deleteSupplierEntry, entry.id, {
           undoMessage: t('debts.entry.deleted', { amount: formatMoney(entry.amount) }),
           undoDetail: supplier.name,
         }),

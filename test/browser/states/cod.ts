@@ -1,4 +1,4 @@
-import { fill, press, shortenViewport } from '../steps';
+import { fillFields, pressControls, shortenViewport } from '../steps';
 
 const STATEMENT = [
   'S100200126 1.000.000 32.000',
@@ -9,30 +9,35 @@ const STATEMENT = [
   'S100200999 215.000 22.000',
 ].join('\n');
 
-const openCod = press('Đơn hàng', /^Tiền COD/);
-const openSources = press('Dò theo bảng kê của GHTK');
+const openCod = pressControls('Đơn hàng', /^Tiền COD/);
+const openSources = pressControls('Dò theo bảng kê của GHTK');
 const pasteStatement = [
   openCod,
   openSources,
-  press(/^Dán bảng kê/),
-  fill({ 'Nội dung bảng kê': STATEMENT }),
-  press('Dò các đơn'),
+  pressControls(/^Dán bảng kê/),
+  fillFields({ 'Nội dung bảng kê': STATEMENT }),
+  pressControls('Dò các đơn'),
 ];
-const openReceipts = [openCod, press('Các lần nhận tiền')];
+const openReceipts = [openCod, pressControls('Các lần nhận tiền')];
 
 export const STATES = {
   'cod-empty': ['extreme', openCod],
   cod: ['sample', openCod],
   'cod-sources': ['sample', openCod, openSources],
-  'cod-statement': ['sample', ...pasteStatement, fill({ 'Thực nhận': '1.674.000' })],
-  'cod-statement-rows': ['sample', ...pasteStatement, press('Xem')],
-  'cod-keyboard': ['sample', ...pasteStatement, fill({ 'Thực nhận': '1674000' }), shortenViewport],
-  'cod-invalid': ['sample', openCod, press('Chọn tất cả', 'Đã nhận tiền COD')],
+  'cod-statement': ['sample', ...pasteStatement, fillFields({ 'Thực nhận': '1.674.000' })],
+  'cod-statement-rows': ['sample', ...pasteStatement, pressControls('Xem')],
+  'cod-keyboard': [
+    'sample',
+    ...pasteStatement,
+    fillFields({ 'Thực nhận': '1674000' }),
+    shortenViewport,
+  ],
+  'cod-invalid': ['sample', openCod, pressControls('Chọn tất cả', 'Đã nhận tiền COD')],
   'cod-extreme': [
     'extreme',
-    press('Đơn hàng', /^DH0001/, 'GHN', 'Hoàn thành', 'Mở Tiền COD', 'Chọn tất cả'),
-    fill({ 'Thực nhận': '9.000.000.000' }),
+    pressControls('Đơn hàng', /^DH0001/, 'GHN', 'Hoàn thành', 'Mở Tiền COD', 'Chọn tất cả'),
+    fillFields({ 'Thực nhận': '9.000.000.000' }),
   ],
   'cod-receipts': ['sample', ...openReceipts],
-  'cod-receipt': ['sample', ...openReceipts, press(/^GHTK/)],
+  'cod-receipt': ['sample', ...openReceipts, pressControls(/^GHTK/)],
 };

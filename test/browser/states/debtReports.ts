@@ -1,13 +1,13 @@
-import { press, waitForText } from '../steps';
+import { pressControls, waitForText } from '../steps';
 
 export const STATES = {
-  'debt-report': ['sample', press('Báo cáo nợ')],
+  'debt-report': ['sample', pressControls('Báo cáo nợ')],
   'debt-report-months': [
     'sample',
-    press('Báo cáo nợ', 'Theo tháng'),
+    pressControls('Báo cáo nợ', 'Theo tháng'),
     waitForText('Không tính nợ cũ'),
   ],
-  'debt-report-extreme': ['extreme', press('Báo cáo nợ'), waitForText('Không tính nợ cũ')],
-  'debt-age': ['sample', press('Báo cáo nợ', /^Trên 90 ngày/)],
-  'debt-age-empty': ['extreme', press('Báo cáo nợ', /^Trên 90 ngày/)],
+  'debt-report-extreme': ['extreme', pressControls('Báo cáo nợ'), waitForText('Không tính nợ cũ')],
+  'debt-age': ['sample', pressControls('Báo cáo nợ', /^Trên 90 ngày/)],
+  'debt-age-empty': ['extreme', pressControls('Báo cáo nợ', /^Trên 90 ngày/)],
 };

@@ -1,10 +1,10 @@
-import { fill, openCompletedOrder, openOrder, press, waitForText } from '../steps';
+import { fillFields, openCompletedOrder, openOrder, pressControls, waitForText } from '../steps';
 
 function openSampleOrder(code) {
   return [
-    press('Đơn hàng'),
-    fill({ 'Tìm khách, số điện thoại, sản phẩm': code }),
-    press(new RegExp(`^${code}`)),
+    pressControls('Đơn hàng'),
+    fillFields({ 'Tìm khách, số điện thoại, sản phẩm': code }),
+    pressControls(new RegExp(`^${code}`)),
   ];
 }
 
@@ -13,30 +13,30 @@ const openHeldOrder = openSampleOrder('DH0114');
 export const STATES = {
   order: ['sample', ...openOrder],
   'order-completed': ['sample', ...openCompletedOrder, waitForText('Lịch sử')],
-  'order-extreme': ['extreme', press('Đơn hàng', /^DH0001/)],
+  'order-extreme': ['extreme', pressControls('Đơn hàng', /^DH0001/)],
   'order-held': ['sample', ...openHeldOrder],
   'order-received': ['sample', ...openSampleOrder('DH0106')],
   'order-refused': ['sample', ...openSampleOrder('DH0110')],
-  'order-cancel': ['sample', ...openSampleOrder('DH0126'), press('Huỷ đơn')],
-  'order-tracking-number': ['sample', ...openOrder, press(/^Mã vận đơn/)],
-  'order-courier': ['sample', ...openHeldOrder, press(/^Đơn vị giao hàng/)],
-  'order-other-courier': ['sample', ...openOrder, press('Khác…', 'Lưu')],
-  'order-reopen': ['sample', ...openCompletedOrder, press('Về Đang giao')],
+  'order-cancel': ['sample', ...openSampleOrder('DH0126'), pressControls('Huỷ đơn')],
+  'order-tracking-number': ['sample', ...openOrder, pressControls(/^Mã vận đơn/)],
+  'order-courier': ['sample', ...openHeldOrder, pressControls(/^Đơn vị giao hàng/)],
+  'order-other-courier': ['sample', ...openOrder, pressControls('Khác…', 'Lưu')],
+  'order-reopen': ['sample', ...openCompletedOrder, pressControls('Về Đang giao')],
   'order-completion-day': [
     'sample',
     ...openCompletedOrder,
-    press('Về Đang giao', 'Chuyển về Đang giao', 'Hoàn thành'),
+    pressControls('Về Đang giao', 'Chuyển về Đang giao', 'Hoàn thành'),
   ],
-  'order-record-debt': ['sample', ...openCompletedOrder, press('Ghi vào sổ nợ')],
+  'order-record-debt': ['sample', ...openCompletedOrder, pressControls('Ghi vào sổ nợ')],
   'order-confirm-debt': [
     'sample',
     ...openCompletedOrder,
-    press('Ghi vào sổ nợ', /^Thêm khách mới/),
+    pressControls('Ghi vào sổ nợ', /^Thêm khách mới/),
   ],
   'order-linked': [
     'sample',
     ...openCompletedOrder,
-    press('Ghi vào sổ nợ', /^Thêm khách mới/, /^Ghi nợ \d/),
+    pressControls('Ghi vào sổ nợ', /^Thêm khách mới/, /^Ghi nợ \d/),
     waitForText('bị khoá'),
   ],
 };

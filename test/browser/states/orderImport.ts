@@ -1,4 +1,4 @@
-import { createFile, pickFile, press, waitForText } from '../steps';
+import { createFile, pickFile, pressControls, waitForText } from '../steps';
 
 const SHOPEE_PATH = 'test/fixtures/marketplace/shopee.xlsx';
 const ORDER_HEADER =
@@ -25,7 +25,7 @@ const INCOME_FILE = createCsv(
   'Order,261220AAAA0001,2026-12-26,255500,-3000,-1500',
   'Order,261118AAAA0009,2026-12-02,102200,-1200,-600',
 );
-const openImport = press('Đơn hàng', 'Nhập đơn từ tệp');
+const openImport = pressControls('Đơn hàng', 'Nhập đơn từ tệp');
 const pickBothFiles = [
   openImport,
   pickFile('Chọn tệp', [createOrderFile('Hoàn thành'), INCOME_FILE]),
@@ -70,7 +70,7 @@ export const STATES = {
     'empty',
     openImport,
     pickFile('Chọn tệp', createOrderFile('Đang giao')),
-    press(
+    pressControls(
       'Nhập 2 đơn',
       'Xem đơn hàng',
       /^DH0002/,
@@ -80,19 +80,19 @@ export const STATES = {
       'Nhập đơn từ tệp',
     ),
     pickFile('Chọn tệp', createOrderFile('Hoàn thành')),
-    press('Theo sàn'),
+    pressControls('Theo sàn'),
   ],
   'order-import-done': [
     'empty',
     openImport,
     pickFile('Chọn tệp', SHOPEE_PATH),
-    press('Nhập 8 đơn'),
+    pressControls('Nhập 8 đơn'),
     waitForText('Đã nhập xong'),
   ],
   'order-payout': [
     'empty',
     ...pickBothFiles,
-    press('Nhập 2 đơn, 2 khoản', 'Xem đơn hàng', /^DH0001/),
+    pressControls('Nhập 2 đơn, 2 khoản', 'Xem đơn hàng', /^DH0001/),
     waitForText('Phí sàn'),
   ],
 };

@@ -1,4 +1,4 @@
-import { createFile, pickFile, press, waitForText } from '../steps';
+import { createFile, pickFile, pressControls, waitForText } from '../steps';
 
 const BACKUP_PATH = 'test/fixtures/backup-v1.json';
 /** Keeps the picked file loading, so that the progress sheet stays on screen. */
@@ -17,41 +17,60 @@ export const STATES = {
   'start-timeout': ['loading', passTimeout, waitForText('lâu hơn mọi khi')],
   'start-behind': ['behind', waitForText('Lấy lại bản')],
   'start-remains': ['unreadable-without-snapshot', waitForText('Lấy lại phần đọc được')],
-  'start-restore': ['emptied', press(/^Lấy lại bản/), waitForText('Khôi phục bản này')],
+  'start-restore': ['emptied', pressControls(/^Lấy lại bản/), waitForText('Khôi phục bản này')],
   'backup-reminder': ['backup-due', waitForText('Sao lưu ngay')],
-  'backup-question': ['sample', press('Cài đặt', /^Sao lưu ra tệp/), waitForText('Chưa gửi')],
-  'backup-directory': ['sample', press('Cài đặt', /^Tự sao lưu vào thư mục/)],
-  'copies-failing': ['copies-failing', press('Cài đặt'), waitForText('Đang không lưu được')],
-  'backup-directory-revoked': ['copies-failing', press('Cài đặt', /Không còn mở được thư mục/)],
+  'backup-question': [
+    'sample',
+    pressControls('Cài đặt', /^Sao lưu ra tệp/),
+    waitForText('Chưa gửi'),
+  ],
+  'backup-directory': ['sample', pressControls('Cài đặt', /^Tự sao lưu vào thư mục/)],
+  'copies-failing': [
+    'copies-failing',
+    pressControls('Cài đặt'),
+    waitForText('Đang không lưu được'),
+  ],
+  'backup-directory-revoked': [
+    'copies-failing',
+    pressControls('Cài đặt', /Không còn mở được thư mục/),
+  ],
   'start-loading': ['loading', ({ page }) => page.getByRole('progressbar').waitFor()],
   'start-unreadable': ['unreadable', waitForText('Lấy lại bản')],
   'start-newer-format': ['newer-format', waitForText('Cần cập nhật')],
   'start-emptied': ['emptied', waitForText('Lấy lại bản')],
-  'start-crash': ['crash', press('Thêm khách', /^Ngày ghi nợ cũ/), waitForText('trục trặc')],
+  'start-crash': [
+    'crash',
+    pressControls('Thêm khách', /^Ngày ghi nợ cũ/),
+    waitForText('trục trặc'),
+  ],
   'restore-checking': [
     'sample',
-    press('Cài đặt'),
+    pressControls('Cài đặt'),
     stallFileReads,
     pickFile('Khôi phục từ tệp', BACKUP_PATH),
     waitForText('Dừng lại'),
   ],
   'restore-confirm': [
     'sample',
-    press('Cài đặt'),
+    pressControls('Cài đặt'),
     pickFile('Khôi phục từ tệp', BACKUP_PATH),
     waitForText('Khôi phục bản này'),
   ],
   'restore-invalid': [
     'sample',
-    press('Cài đặt'),
+    pressControls('Cài đặt'),
     pickFile('Khôi phục từ tệp', createFile('{')),
     waitForText('không hợp lệ'),
   ],
-  snapshots: ['sample', press('Cài đặt', /^Bản lưu tự động/), waitForText('Bản lưu trong ngày')],
+  snapshots: [
+    'sample',
+    pressControls('Cài đặt', /^Bản lưu tự động/),
+    waitForText('Bản lưu trong ngày'),
+  ],
   'snapshots-empty': [
     'empty',
-    press('Cài đặt', /^Bản lưu tự động/),
+    pressControls('Cài đặt', /^Bản lưu tự động/),
     waitForText('Chưa có bản lưu nào'),
   ],
-  'delete-all': ['sample', press('Cài đặt', 'Xoá toàn bộ dữ liệu')],
+  'delete-all': ['sample', pressControls('Cài đặt', 'Xoá toàn bộ dữ liệu')],
 };

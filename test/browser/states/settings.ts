@@ -1,18 +1,18 @@
-import { press, waitForText } from '../steps';
+import { pressControls, waitForText } from '../steps';
 
 export const STATES = {
-  settings: ['sample', press('Cài đặt')],
-  'settings-extreme': ['extreme', press('Cài đặt')],
-  'shop-name': ['sample', press('Cài đặt', /^Tên cửa hàng/)],
+  settings: ['sample', pressControls('Cài đặt')],
+  'settings-extreme': ['extreme', pressControls('Cài đặt')],
+  'shop-name': ['sample', pressControls('Cài đặt', /^Tên cửa hàng/)],
   'bank-account-invalid': [
     'empty',
-    press('Cài đặt', /^Tài khoản nhận tiền/, 'Lưu tài khoản'),
+    pressControls('Cài đặt', /^Tài khoản nhận tiền/, 'Lưu tài khoản'),
     waitForText('Chưa chọn ngân hàng'),
   ],
-  'bank-picker': ['empty', press('Cài đặt', /^Tài khoản nhận tiền/, /^Ngân hàng/)],
+  'bank-picker': ['empty', pressControls('Cài đặt', /^Tài khoản nhận tiền/, /^Ngân hàng/)],
   'bank-test': [
     'sample',
-    press('Cài đặt', /^Tài khoản nhận tiền/, 'Lưu tài khoản'),
+    pressControls('Cài đặt', /^Tài khoản nhận tiền/, 'Lưu tài khoản'),
     waitForText('Quét thử trước'),
   ],
 };

@@ -1,6 +1,6 @@
-import { press, waitForText } from '../steps';
+import { pressControls, waitForText } from '../steps';
 
 export const STATES = {
   'start-preview': ['preview', waitForText('Đang mở sổ…')],
-  'start-preview-tapped': ['preview', press(/Mai/), waitForText('Đang mở sổ của')],
+  'start-preview-tapped': ['preview', pressControls(/Mai/), waitForText('Đang mở sổ của')],
 };

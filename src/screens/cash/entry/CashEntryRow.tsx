@@ -25,7 +25,7 @@ export function CashEntryRow({ entry, title, ...rowProps }: CashEntryRowProps): 
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const confirmAction = useConfirm();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
   const amount = formatMoney(entry.amount);
 
   const editAction = {
@@ -43,7 +43,9 @@ export function CashEntryRow({ entry, title, ...rowProps }: CashEntryRowProps): 
         message: t('cash.deleteMessage', { amount }),
         confirmLabel: t('debts.entry.deleteConfirm'),
         onConfirm: () =>
-          execute(deleteCashEntry, entry.id, { undoMessage: t('debts.entry.deleted', { amount }) }),
+          executeCommand(deleteCashEntry, entry.id, {
+            undoMessage: t('debts.entry.deleted', { amount }),
+          }),
       }),
   } as const;
 

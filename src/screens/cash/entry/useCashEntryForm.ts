@@ -44,7 +44,7 @@ export function useCashEntryForm(
   const closeSheet = useCloseSheet();
   const confirmAction = useConfirm();
   const today = useToday();
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
   const initial = { note: entry?.note ?? '', day: entry?.day ?? null };
   const keypad = useKeypadAmount(entry?.amount ?? 0);
   const [note, setNote] = useState(initial.note);
@@ -54,7 +54,7 @@ export function useCashEntryForm(
   const saveEntry: CashEntryForm['saveEntry'] = (command, input) => {
     const savedDay = input.day ?? today;
     const commitEntry = (): Promise<void> =>
-      execute(command, input, {
+      executeCommand(command, input, {
         undoMessage: entry ? t('debts.entry.updated') : t(`cash.${type}.saved`, { amount }),
         undoDetail: t('cash.savedFor', {
           period: formatEntryPeriod({ span: input.span, day: savedDay }),

@@ -33,8 +33,8 @@ const MAX_SCALED_LENGTH = 10;
 export function ReceiptFooter({ courier, settlement }: ReceiptFooterProps): ReactElement {
   const { selectedOrders, amountText, setAmountText } = settlement;
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { execute, isSaving } = useCommand();
+  const openConfirmation = useConfirm();
+  const { executeCommand, isSaving } = useCommand();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const totals = calculateSettledTotals(selectedOrders);
   const amount = parseReceivedAmount(amountText, totals.codTotal);
@@ -57,7 +57,7 @@ export function ReceiptFooter({ courier, settlement }: ReceiptFooterProps): Reac
       fee: formatMoney(shopShare),
     };
     const saveReceipt = (): Promise<void> =>
-      execute(
+      executeCommand(
         receiveCod,
         { courier, amount, orderIds: selectedOrders.map(({ id }) => id) },
         {
@@ -67,7 +67,7 @@ export function ReceiptFooter({ courier, settlement }: ReceiptFooterProps): Reac
         },
       );
     if (shopShare <= totals.codTotal * MAX_USUAL_FEE_RATIO) return void saveReceipt();
-    confirm({
+    openConfirmation({
       title: t('cod.largeFeeTitle'),
       message: t('cod.largeFeeMessage', values),
       confirmLabel: t('cod.largeFeeConfirm', values),

@@ -23,7 +23,7 @@ export function StatementButton({ courier, onRead }: StatementButtonProps): Reac
   const { t } = useTranslation();
   const { files } = useServices();
   const openSheet = useOpenSheet();
-  const { run, isRunning } = useAction('orderImport.errors.unreadable');
+  const { runAction, isRunning } = useAction('orderImport.errors.unreadable');
 
   async function readFile(): Promise<void> {
     const file = await files.pickFile();
@@ -64,7 +64,7 @@ export function StatementButton({ courier, onRead }: StatementButtonProps): Reac
             icon: 'file-table-outline',
             title: t('cod.statement.pickFile'),
             subtitle: t('cod.statement.pickFileHint', { courier }),
-            onPress: () => run(readFile),
+            onPress: () => runAction(readFile),
           },
           {
             icon: 'content-paste',

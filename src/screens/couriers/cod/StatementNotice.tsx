@@ -25,10 +25,10 @@ interface ProblemSheetProps {
 
 function ProblemSheet({ problems, onOpenOrder }: ProblemSheetProps): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
 
   function openOrder(orderId: string): void {
-    close();
+    closeSheet();
     onOpenOrder(orderId);
   }
 

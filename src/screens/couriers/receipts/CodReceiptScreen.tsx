@@ -32,7 +32,7 @@ export function CodReceiptScreen({ route, navigation }: ScreenProps<'CodReceipt'
   const { receiptId } = route.params;
   const { t } = useTranslation();
   const ledger = useLedger();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
   const receipt = findCodReceipt(ledger, receiptId);
   if (receipt === undefined) return <MissingRecordScreen title={t('cod.receipt.missing')} />;
 
@@ -63,7 +63,7 @@ export function CodReceiptScreen({ route, navigation }: ScreenProps<'CodReceipt'
         label={t('cod.receipt.day')}
         day={receipt.day}
         onPick={(day) =>
-          execute(
+          executeCommand(
             correctCodReceipt,
             { receiptId, day },
             { undoMessage: t('cod.receipt.corrected', { courier }) },

@@ -18,16 +18,19 @@ import { SingleFieldSheet } from '../../shared/SingleFieldSheet';
 
 function ReceivedAmountSheet({ receipt }: { receipt: CodReceipt }): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
-  const { execute, isSaving } = useCommand();
+  const closeSheet = useCloseSheet();
+  const { executeCommand, isSaving } = useCommand();
 
   function saveAmount(text: string): void {
     const amount = parseReceivedAmount(text, receipt.codTotal);
     if (typeof amount !== 'number') throw amount;
-    void execute(
+    void executeCommand(
       correctCodReceipt,
       { receiptId: receipt.id, amount },
-      { undoMessage: t('cod.receipt.corrected', { courier: receipt.courier }), onSuccess: close },
+      {
+        undoMessage: t('cod.receipt.corrected', { courier: receipt.courier }),
+        onSuccess: closeSheet,
+      },
     );
   }
 
@@ -47,17 +50,17 @@ export function ReceiptMenuButton({ receipt }: { receipt: CodReceipt }): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const confirm = useConfirm();
-  const { execute } = useCommand();
+  const openConfirmation = useConfirm();
+  const { executeCommand } = useCommand();
   const values = { courier: receipt.courier, amount: formatMoney(receipt.amount) };
 
   function confirmDeletion(): void {
-    confirm({
+    openConfirmation({
       title: t('cod.receipt.deleteTitle', values),
       message: t('cod.receipt.deleteMessage', values),
       confirmLabel: t('cod.receipt.deleteConfirm'),
       onConfirm: () =>
-        execute(deleteCodReceipt, receipt.id, {
+        executeCommand(deleteCodReceipt, receipt.id, {
           undoMessage: t('cod.receipt.deleted', values),
           onSuccess: () => navigation.goBack(),
         }),

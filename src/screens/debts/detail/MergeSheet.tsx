@@ -54,7 +54,7 @@ export function MergeSheet({ customerIds, edit, onMerged }: MergeSheetProps): Re
   const { t } = useTranslation();
   const today = useToday();
   const closeSheet = useCloseSheet();
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
   // Read once: one of the two is gone from the ledger while the sheet slides away.
   const [storedLedger] = useState(useAppData().session.getLedger);
   const [keptId, setKeptId] = useState(customerIds[0]);
@@ -67,7 +67,7 @@ export function MergeSheet({ customerIds, edit, onMerged }: MergeSheetProps): Re
   const preview = previewCommand(storedLedger, mergeCustomers, input, today);
 
   function saveMerge(): void {
-    void execute(mergeCustomers, input, {
+    void executeCommand(mergeCustomers, input, {
       undoMessage: t('debts.merge.merged'),
       undoDetail: requireCustomer(ledger, keptId).name,
       onSuccess: () => {

@@ -16,14 +16,14 @@ export function useDeleteAccount(
   const { t } = useTranslation();
   const navigation = useNavigation();
   const askConfirmation = useConfirm();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
   return (message) =>
     askConfirmation({
       title: t(`${section}.detail.deleteTitle`),
       message,
       confirmLabel: t(`${section}.detail.delete`),
       onConfirm: () =>
-        execute(deleteAccount, id, {
+        executeCommand(deleteAccount, id, {
           undoMessage: t(`${section}.detail.accountDeleted`),
           undoDetail: name,
           onSuccess: () => navigation.goBack(),

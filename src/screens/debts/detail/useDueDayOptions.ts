@@ -18,12 +18,12 @@ export function useDueDayOptions(
   const { t } = useTranslation();
   const pickDay = usePickDay();
   const today = useToday();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
 
   function saveDueDay(day: Day | null): void {
     const undoMessage =
       day === null ? t('debts.due.cleared') : t('debts.due.saved', { date: formatDate(day) });
-    void execute(setDueDay, day, { undoMessage, undoDetail: name });
+    void executeCommand(setDueDay, day, { undoMessage, undoDetail: name });
   }
 
   return [

@@ -22,7 +22,7 @@ interface FirstDebtSheetProps {
 export function FirstDebtSheet({ name, phone, onSaved }: FirstDebtSheetProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
   const onSuccess = useCloseAfterSave(onSaved);
 
   function previewEntry(fields: EntryFields): EntryPreview {
@@ -33,7 +33,7 @@ export function FirstDebtSheet({ name, phone, onSaved }: FirstDebtSheetProps): R
 
   function saveEntry(fields: EntryFields): void {
     const undoMessage = t('debts.entry.saved.debt', { amount: formatMoney(fields.amount) });
-    void execute(
+    void executeCommand(
       addCustomerWithDebt,
       { name, phone, ...fields },
       { undoMessage, undoDetail: name, onSuccess },

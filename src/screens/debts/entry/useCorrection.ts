@@ -51,7 +51,7 @@ export function useCorrection(): CorrectionRunner {
   const today = useToday();
   const askConfirmation = useConfirm();
   const showToast = useShowToast();
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
 
   const runCorrection: CorrectionRunner['runCorrection'] = (command, input, options) => {
     const { customerIds, isWriteOff, question, undoMessage, onSuccess } = options;
@@ -69,7 +69,7 @@ export function useCorrection(): CorrectionRunner {
         : [];
     const name = findCustomer(ledger, customerIds.at(-1) ?? '')?.name;
     const onConfirm = (): Promise<void> =>
-      execute(command, input, {
+      executeCommand(command, input, {
         undoMessage,
         undoDetail: [name, ...notices].join('\n'),
         onSuccess,

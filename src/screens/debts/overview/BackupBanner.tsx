@@ -20,7 +20,7 @@ function BackupReminder(): ReactElement {
   const { directoryBackups } = useAppData();
   const directory = useDeviceValue('backupDirectory');
   const openSheet = useOpenSheet();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
   const { createBackup, isBackingUp } = useBackup();
 
   const isDirectoryOffered = directoryBackups && (directory === undefined || directory.problem);
@@ -31,7 +31,7 @@ function BackupReminder(): ReactElement {
   const actions = [
     {
       label: t('settings.backup.later'),
-      onPress: () => execute(updateSettings, { backupReminderDismissedAt: clock.getNow() }),
+      onPress: () => executeCommand(updateSettings, { backupReminderDismissedAt: clock.getNow() }),
     },
     ...(isDirectoryOffered ? [directoryAction] : []),
     { label: t('settings.backup.now'), onPress: createBackup },

@@ -36,12 +36,12 @@ export function useSavePaperRows({
   const navigation = useNavigation();
   const askConfirmation = useConfirm();
   const showToast = useShowToast();
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
   const allowLeaving = useLeaveGuard(filledMatches.length > 0);
 
   function commitRows(): void {
     const rows = filledMatches.map(({ row, debtorId }) => ({ row, debtorId: debtorId as string }));
-    void execute(
+    void executeCommand(
       addPaperDebts,
       { rows, day },
       {

@@ -65,7 +65,7 @@ export function ReminderRow({ summary, settings, today }: ReminderRowProps): Rea
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const sendReminder = useSendReminder();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
   const { customer, balance } = summary;
 
   function sendTemplate(channel: ReminderChannel): void {
@@ -73,7 +73,7 @@ export function ReminderRow({ summary, settings, today }: ReminderRowProps): Rea
     sendReminder(channel, {
       phone: customer.phone,
       text: appendBankAccount(message, settings),
-      onHandedOver: () => execute(recordReminder, { customerId: customer.id }),
+      onHandedOver: () => executeCommand(recordReminder, { customerId: customer.id }),
     });
   }
 

@@ -40,7 +40,7 @@ export function ReminderSheet({ customer, balance }: ReminderSheetProps): ReactE
   const copyText = useCopyText();
   const sendReminder = useSendReminder();
   const { shareImage, isSharing } = useSharing();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
   const today = useToday();
   const settings = useLedgerValue((ledger) => ledger.settings);
   const card = useRef<View>(null);
@@ -61,7 +61,7 @@ export function ReminderSheet({ customer, balance }: ReminderSheetProps): ReactE
   function saveReminder(): void {
     const template = isEdited && shouldKeepWording && editedTemplate ? editedTemplate : undefined;
     setSentMessage(message);
-    void execute(recordReminder, { customerId: customer.id, template });
+    void executeCommand(recordReminder, { customerId: customer.id, template });
   }
 
   const footer = (

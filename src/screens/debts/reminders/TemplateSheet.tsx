@@ -24,7 +24,7 @@ import { useLedgerValue } from '../../../hooks/useLedger';
 export function TemplateSheet({ example }: { example: ReminderRecipient }): ReactElement {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
   const settings = useLedgerValue((ledger) => ledger.settings);
   const [template, setTemplate] = useState(getReminderTemplate(settings));
   const [cursorIndex, setCursorIndex] = useState<number>();
@@ -43,7 +43,7 @@ export function TemplateSheet({ example }: { example: ReminderRecipient }): Reac
   function saveTemplate(): void {
     setIsErrorShown(true);
     if (error !== null) return;
-    void execute(
+    void executeCommand(
       updateSettings,
       { reminderTemplate: normalizeText(template) },
       { undoMessage: t('collection.reminder.template.saved'), onSuccess: closeSheet },

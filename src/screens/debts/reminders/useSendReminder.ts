@@ -19,10 +19,10 @@ export function useSendReminder(): (channel: ReminderChannel, reminder: Reminder
   const { t } = useTranslation();
   const { clipboard, links, sharing } = useServices();
   const showToast = useShowToast();
-  const { run } = useAction('collection.reminder.errors.sendFailed');
+  const { runAction } = useAction('collection.reminder.errors.sendFailed');
 
   return (channel, { phone, text, onHandedOver }) =>
-    run(async () => {
+    runAction(async () => {
       if (channel === 'share' || phone === null) {
         if ((await sharing.shareText(text)) === 'dismissed') return;
       } else if (channel === 'sms') {

@@ -34,7 +34,7 @@ export function BatchSheet({
   const { t } = useTranslation();
   const ledger = useLedger();
   const today = useToday();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const showToast = useShowToast();
   const copyText = useCopyText();
   const { shareSpreadsheet, isSharing } = useSharing();
@@ -54,12 +54,12 @@ export function BatchSheet({
   }
 
   function enterTrackingNumbers(): void {
-    close();
+    closeSheet();
     onEnterTrackingNumbers(activeOrders.map(({ id }) => id));
   }
 
   function closeAfterStatusChange(): void {
-    close();
+    closeSheet();
     onStatusChanged();
   }
 

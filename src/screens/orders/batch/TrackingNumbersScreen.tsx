@@ -37,7 +37,7 @@ export function TrackingNumbersScreen({
   const ledger = useLedger();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
   const [orders] = useState(() => listOrdersById(ledger.orders, new Set(route.params.orderIds)));
   const [numbers, setNumbers] = useState<TrackingNumbers>(() =>
     Object.fromEntries(orders.map(({ id, trackingNumber = '' }) => [id, trackingNumber])),
@@ -80,7 +80,7 @@ export function TrackingNumbersScreen({
     } else if (edits.length === 0) leaveScreen();
     else {
       const undoMessage = t('orders.trackingList.saved', { orderCount: edits.length });
-      void execute(setTrackingNumbers, edits, { undoMessage, onSuccess: leaveScreen });
+      void executeCommand(setTrackingNumbers, edits, { undoMessage, onSuccess: leaveScreen });
     }
   }
 

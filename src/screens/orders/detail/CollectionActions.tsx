@@ -17,7 +17,7 @@ export function CollectionActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const openPaymentQr = useOpenPaymentQr();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
   const { cod } = calculateOrderTotals(order);
 
   function openQr(): void {
@@ -26,7 +26,7 @@ export function CollectionActions({ order }: { order: Order }): ReactElement {
       caption: t('orders.detail.qrCaption', { name: order.customerName, code: order.code }),
       purpose: order.code,
       onReceived: () =>
-        execute(markOrderPaid, order.id, {
+        executeCommand(markOrderPaid, order.id, {
           undoMessage: t('orders.detail.paid'),
           undoDetail: formatOrderName(order),
         }),

@@ -17,11 +17,11 @@ export function OrderMenuButton({ order, codState }: OrderPartProps): ReactEleme
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const confirm = useConfirm();
-  const { execute } = useCommand();
+  const openConfirmation = useConfirm();
+  const { executeCommand } = useCommand();
 
   function confirmDeletion(): void {
-    confirm({
+    openConfirmation({
       title: t('orders.detail.deleteTitle', { code }),
       message:
         returnFee === undefined
@@ -29,7 +29,7 @@ export function OrderMenuButton({ order, codState }: OrderPartProps): ReactEleme
           : t('orders.detail.deleteWithFeeMessage', { amount: formatMoney(returnFee) }),
       confirmLabel: t('orders.detail.delete'),
       onConfirm: () =>
-        execute(deleteOrder, orderId, {
+        executeCommand(deleteOrder, orderId, {
           undoMessage: t('orders.detail.deleted', { code }),
           onSuccess: () => navigation.goBack(),
         }),

@@ -23,9 +23,9 @@ import { describeCustomer } from '../../shared/describeCustomer';
 export function RecordDebtSheet({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const ledger = useLedger();
-  const confirm = useConfirm();
-  const close = useCloseSheet();
-  const { execute } = useCommand();
+  const openConfirmation = useConfirm();
+  const closeSheet = useCloseSheet();
+  const { executeCommand } = useCommand();
   const [query, setQuery] = useState('');
   const amount = formatMoney(calculateOrderTotals(order).cod);
 
@@ -46,19 +46,19 @@ export function RecordDebtSheet({ order }: { order: Order }): ReactElement {
       courier !== undefined && t('orders.debt.leavesCourier', { courier }),
     ];
     const note = t('orders.debt.entryNote', { code });
-    confirm({
+    openConfirmation({
       title: t('orders.debt.confirmTitle', values),
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('orders.debt.confirm', values),
       variant: 'primary',
       onConfirm: () =>
-        execute(
+        executeCommand(
           recordOrderAsDebt,
           { orderId: order.id, customerId: customer?.id ?? null, note },
           {
             undoMessage: t('orders.debt.recorded', values),
             undoDetail: values.name,
-            onSuccess: close,
+            onSuccess: closeSheet,
           },
         ),
     });

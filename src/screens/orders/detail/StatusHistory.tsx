@@ -16,7 +16,7 @@ import { DateField } from '../../shared/DateField';
 export function StatusHistory({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
   const events = order.statusChanges
     .map(({ id, to, at }) => ({ id, label: t(`orders.statuses.${to}`), at }))
     .reverse();
@@ -31,7 +31,7 @@ export function StatusHistory({ order }: { order: Order }): ReactElement {
           label={t('orders.detail.completedAt')}
           day={getDay(order.completedAt)}
           onPick={(day) =>
-            execute(
+            executeCommand(
               correctCompletionDay,
               { orderId: order.id, day },
               { undoMessage: t('orders.detail.completionCorrected', { date: formatDate(day) }) },

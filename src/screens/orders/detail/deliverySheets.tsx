@@ -17,17 +17,17 @@ import { formatOrderName } from '../status/formatStatusChange';
 
 export function TrackingNumberSheet({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
-  const { execute, isSaving } = useCommand();
+  const closeSheet = useCloseSheet();
+  const { executeCommand, isSaving } = useCommand();
 
   function saveTrackingNumber(text: string): void {
-    void execute(
+    void executeCommand(
       setTrackingNumbers,
       [{ orderId: order.id, trackingNumber: normalizeTrackingNumber(text) }],
       {
         undoMessage: t('orders.detail.trackingNumberSaved'),
         undoDetail: formatOrderName(order),
-        onSuccess: close,
+        onSuccess: closeSheet,
       },
     );
   }
@@ -46,18 +46,18 @@ export function TrackingNumberSheet({ order }: { order: Order }): ReactElement {
 
 export function CourierSheet({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
-  const { execute } = useCommand();
+  const closeSheet = useCloseSheet();
+  const { executeCommand } = useCommand();
 
   function saveCourier(courier: CourierChoice): void {
     const values = { courier: courier ?? t('couriers.none') };
-    void execute(
+    void executeCommand(
       setCourier,
       { orderId: order.id, courier },
       {
         undoMessage: t('orders.detail.courierSaved', values),
         undoDetail: formatOrderName(order),
-        onSuccess: close,
+        onSuccess: closeSheet,
       },
     );
   }

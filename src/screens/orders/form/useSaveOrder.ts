@@ -22,9 +22,9 @@ interface OrderSaver {
 
 export function useSaveOrder(editedOrder: Order | undefined, isLocked: boolean): OrderSaver {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const openConfirmation = useConfirm();
   const showToast = useShowToast();
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
 
   const saveOrder: OrderSaver['saveOrder'] = (input, onSaved) => {
     function onSuccess({ changes }: Commit): void {
@@ -38,15 +38,15 @@ export function useSaveOrder(editedOrder: Order | undefined, isLocked: boolean):
     }
 
     function commitOrder(): void {
-      if (editedOrder === undefined) void execute(addOrder, input, { onSuccess });
-      else void execute(updateOrder, { ...input, orderId: editedOrder.id }, { onSuccess });
+      if (editedOrder === undefined) void executeCommand(addOrder, input, { onSuccess });
+      else void executeCommand(updateOrder, { ...input, orderId: editedOrder.id }, { onSuccess });
     }
 
     // The command refuses a total above the limit, and a locked order's amounts cannot change.
     if (isLocked || !isTotalWithinLimit(input)) return commitOrder();
     const subtotal = sumAmounts(input.items, calculateLineTotal);
     if (input.discount <= subtotal) return commitOrder();
-    confirm({
+    openConfirmation({
       title: t('orders.form.discountTitle'),
       message: t('orders.form.discountMessage', {
         subtotal: formatMoney(subtotal),

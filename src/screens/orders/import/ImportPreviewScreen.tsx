@@ -69,7 +69,7 @@ export function ImportPreviewScreen({
 }: ImportPreviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { execute, undo, isSaving } = useCommand();
+  const { executeCommand, undoCommit, isSaving } = useCommand();
   const [commit, setCommit] = useState<Commit | null>(null);
   const [acceptedOrderIds, setAcceptedOrderIds] = useState<ReadonlySet<string>>(new Set());
   const summary = summarizeChoices(plan, acceptedOrderIds);
@@ -83,7 +83,7 @@ export function ImportPreviewScreen({
         variant="link"
         label={t('common.undo')}
         isLoading={isSaving}
-        onPress={() => undo(commit, () => setCommit(null))}
+        onPress={() => undoCommit(commit, () => setCommit(null))}
       />
     </>
   ) : (
@@ -93,7 +93,7 @@ export function ImportPreviewScreen({
           label={confirmLabel}
           isLoading={isSaving}
           onPress={() =>
-            execute(commitImport, { plan, acceptedOrderIds }, { onSuccess: setCommit })
+            executeCommand(commitImport, { plan, acceptedOrderIds }, { onSuccess: setCommit })
           }
         />
       )}

@@ -32,7 +32,7 @@ function describeFailure(error: unknown, fileCount: number): ImportState {
 export function usePlatformFiles(): PlatformFiles {
   const { files } = useServices();
   const { session } = useAppData();
-  const { run } = useAction('orderImport.errors.unreadable');
+  const { runAction } = useAction('orderImport.errors.unreadable');
   const [state, setState] = useState<ImportState>({ stage: 'idle' });
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -61,5 +61,5 @@ export function usePlatformFiles(): PlatformFiles {
     setState({ stage: 'idle' });
   }
 
-  return { state, pickFiles: () => run(pickFiles), cancelReading };
+  return { state, pickFiles: () => runAction(pickFiles), cancelReading };
 }

@@ -15,11 +15,11 @@ interface DaySpanSheetProps {
 /** A day that passes the other end of the span takes that end with it. */
 export function DaySpanSheet({ initialSpan, onApply }: DaySpanSheetProps): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const [{ firstDay, lastDay }, setSpan] = useState(initialSpan);
 
   function applySpan(): void {
-    close();
+    closeSheet();
     onApply({ firstDay, lastDay });
   }
 

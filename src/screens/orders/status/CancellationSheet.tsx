@@ -21,8 +21,8 @@ interface CancellationSheetProps {
 
 export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
-  const { execute, isSaving } = useCommand();
+  const closeSheet = useCloseSheet();
+  const { executeCommand, isSaving } = useCommand();
   const editedOrder = orders.find(({ status }) => status === 'cancelled');
   const initialFeeText = editedOrder?.returnFee ? formatInteger(editedOrder.returnFee) : '';
   const [reason, setReason] = useState<CancelReason | 'none'>(editedOrder?.cancelReason ?? 'none');
@@ -35,7 +35,7 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
     : t('orders.cancel.title', { code: orders[0]?.code });
 
   function onSuccess(): void {
-    close();
+    closeSheet();
     onSaved?.();
   }
 
@@ -44,7 +44,7 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
     if (returnFee === null) return;
     const cancellation = { reason: reason === 'none' ? null : reason, returnFee };
     if (editedOrder) {
-      void execute(
+      void executeCommand(
         updateCancellation,
         { ...cancellation, orderId: editedOrder.id },
         {
@@ -54,7 +54,7 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
         },
       );
     } else {
-      void execute(
+      void executeCommand(
         cancelOrders,
         { ...cancellation, orderIds: orders.map(({ id }) => id) },
         { ...formatStatusChange(orders, 'cancelled'), onSuccess },

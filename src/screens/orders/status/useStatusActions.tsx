@@ -35,15 +35,18 @@ interface StatusActions {
 export function useStatusActions(orders: readonly Order[], onChanged?: () => void): StatusActions {
   const { t } = useTranslation();
   const today = useToday();
-  const confirm = useConfirm();
+  const openConfirmation = useConfirm();
   const openSheet = useOpenSheet();
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
   const [lastStatus, setLastStatus] = useState<OrderStatus | null>(null);
   const orderIds = orders.map(({ id }) => id);
 
   function saveStatus<Input>(status: OrderStatus, command: Command<Input>, input: Input): void {
     setLastStatus(status);
-    void execute(command, input, { ...formatStatusChange(orders, status), onSuccess: onChanged });
+    void executeCommand(command, input, {
+      ...formatStatusChange(orders, status),
+      onSuccess: onChanged,
+    });
   }
 
   function markCompleted(courier?: CourierChoice): void {
@@ -79,7 +82,7 @@ export function useStatusActions(orders: readonly Order[], onChanged?: () => voi
   }
 
   function confirmReopening(): void {
-    confirm({
+    openConfirmation({
       title: t('orders.status.reopenTitle'),
       message: t('orders.status.reopenMessage'),
       confirmLabel: t('orders.status.reopenConfirm'),
@@ -94,7 +97,7 @@ export function useStatusActions(orders: readonly Order[], onChanged?: () => voi
       saveStatus('pending', changeOrderStatuses, { orderIds, status: 'pending' });
     const { returnFeeTotal } = calculateSettledTotals(orders);
     if (returnFeeTotal === 0) return onConfirm();
-    confirm({
+    openConfirmation({
       title: t('orders.status.restoreTitle'),
       message: t('orders.status.restoreMessage', { amount: formatMoney(returnFeeTotal) }),
       confirmLabel: t('orders.status.restoreConfirm'),

@@ -14,20 +14,20 @@ export function BackupDirectorySheet(): ReactElement {
   const { t } = useTranslation();
   const { directoryBackups } = useAppData();
   const directory = useDeviceValue('backupDirectory');
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const showToast = useShowToast();
-  const { run, isRunning } = useAction('settings.directory.pickFailed');
+  const { runAction, isRunning } = useAction('settings.directory.pickFailed');
 
   async function pickDirectory(): Promise<void> {
     const picked = await directoryBackups?.pickDirectory();
     if (!picked) return;
-    close();
+    closeSheet();
     showToast({ message: t('settings.directory.picked', { name: picked.name }) });
   }
 
   async function stopBackups(): Promise<void> {
     await directoryBackups?.forgetDirectory();
-    close();
+    closeSheet();
     showToast({ message: t('settings.directory.stopped') });
   }
 
@@ -37,7 +37,7 @@ export function BackupDirectorySheet(): ReactElement {
         icon="folder-outline"
         label={t(directory ? 'settings.directory.change' : 'settings.directory.pick')}
         isLoading={isRunning}
-        onPress={() => run(pickDirectory)}
+        onPress={() => runAction(pickDirectory)}
       />
       {directory && !isRunning ? (
         <Button variant="secondary" label={t('settings.directory.stop')} onPress={stopBackups} />

@@ -12,22 +12,22 @@ import { useToday } from '../../../hooks/useToday';
 export function BackupQuestion(): ReactElement | null {
   const { t } = useTranslation();
   const { deviceState } = useAppData();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
   const today = useToday();
   const backup = useDeviceValue('unconfirmedBackup');
   if (backup === undefined) return null;
 
-  const dismiss = (): void => void deviceState.setValue('unconfirmedBackup', undefined);
+  const dismissQuestion = (): void => void deviceState.setValue('unconfirmedBackup', undefined);
   const time = formatRelativeInstant(backup.exportedAt, today).toLowerCase();
   return (
     <Notice
       icon="help-circle-outline"
       message={t('settings.backup.question', { time })}
       actions={[
-        { label: t('settings.backup.notSent'), onPress: dismiss },
+        { label: t('settings.backup.notSent'), onPress: dismissQuestion },
         {
           label: t('settings.backup.sent'),
-          onPress: () => execute(confirmBackup, backup, { onSuccess: dismiss }),
+          onPress: () => executeCommand(confirmBackup, backup, { onSuccess: dismissQuestion }),
         },
       ]}
     />

@@ -29,13 +29,13 @@ export function ConfirmRestoreSheet({
   // The comparison must not change while the sheet waits for the snapshot of the restored data.
   const [currentLedger] = useState(useLedger());
   const isCurrentBlank = isBlankLedger(currentLedger);
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const showToast = useShowToast();
-  const { run, isRunning } = useAction('common.errors.writeFailed');
+  const { runAction, isRunning } = useAction('common.errors.writeFailed');
 
   async function restoreCandidate(): Promise<void> {
     await restoreLedger(data, candidate.ledger);
-    close();
+    closeSheet();
     showToast({ message: t('settings.restore.done') });
     onRestored?.();
   }
@@ -48,7 +48,7 @@ export function ConfirmRestoreSheet({
         <Button
           label={t('settings.restore.confirm')}
           isLoading={isRunning}
-          onPress={() => run(restoreCandidate)}
+          onPress={() => runAction(restoreCandidate)}
         />
       }
     >

@@ -21,7 +21,7 @@ interface RestoreSheetProps {
 /** Validates a backup or a snapshot, and then asks whether it should replace all data. */
 export function RestoreSheet({ load, onRestored }: RestoreSheetProps): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseSheet();
+  const closeSheet = useCloseSheet();
   const validation = useValidation(load);
 
   if (validation.stage === 'valid') {
@@ -31,7 +31,9 @@ export function RestoreSheet({ load, onRestored }: RestoreSheetProps): ReactElem
     return (
       <Sheet
         title={t('settings.restore.checking')}
-        footer={<Button variant="secondary" label={t('settings.restore.cancel')} onPress={close} />}
+        footer={
+          <Button variant="secondary" label={t('settings.restore.cancel')} onPress={closeSheet} />
+        }
       >
         <ProgressBar label={t('settings.restore.checking')} progress={validation.progress} />
         <Caption>{t('backup.unchanged')}</Caption>
@@ -46,7 +48,7 @@ export function RestoreSheet({ load, onRestored }: RestoreSheetProps): ReactElem
   return (
     <Sheet
       title={t(isNewerFormat ? 'backup.newerFormatTitle' : 'backup.invalidTitle')}
-      footer={<Button label={t('common.understood')} onPress={close} />}
+      footer={<Button label={t('common.understood')} onPress={closeSheet} />}
     >
       <Notice tone="danger" icon="file-alert-outline" message={message} />
       <AppText color="textSecondary">{t('backup.unchanged')}</AppText>

@@ -7,9 +7,9 @@ import { RestoreSheet } from './RestoreSheet';
 export function useRestoreFromFile(onRestored?: () => void): () => void {
   const { files } = useServices();
   const openSheet = useOpenSheet();
-  const { run } = useAction('backup.faults.unreadable');
+  const { runAction } = useAction('backup.faults.unreadable');
   return () =>
-    run(async () => {
+    runAction(async () => {
       const file = await files.pickFile();
       if (file)
         openSheet(<RestoreSheet load={createFileLoader(file.open)} onRestored={onRestored} />);

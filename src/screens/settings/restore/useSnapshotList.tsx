@@ -18,10 +18,10 @@ export function useSnapshotList(onRestored?: () => void): () => void {
   const data = useAppData();
   const openSheet = useOpenSheet();
   const today = useToday();
-  const { run } = useAction('settings.snapshots.failed');
+  const { runAction } = useAction('settings.snapshots.failed');
 
   return () =>
-    run(async () => {
+    runAction(async () => {
       const options = (await listLocalSources(data)).map(({ kind, createdAt, load }) => ({
         icon: SOURCE_ICONS[kind],
         title: createdAt

@@ -25,7 +25,7 @@ interface LiveEstimateProps extends EstimateProps {
 /** The result for the current inputs, then what it means for the owner, then the inputs. */
 export function LiveEstimate({ onSaleSaved, ...props }: LiveEstimateProps): ReactElement {
   const { t } = useTranslation();
-  const { execute, isSaving } = useCommand();
+  const { executeCommand, isSaving } = useCommand();
   const { figures, estimate } = props;
   const draft = createEstimateDraft(figures, estimate);
   const rate = formatPercent(figures.ruleSet.pitReductionRate);
@@ -54,7 +54,9 @@ export function LiveEstimate({ onSaleSaved, ...props }: LiveEstimateProps): Reac
       <Button
         label={t('tax.saved.save')}
         isLoading={isSaving}
-        onPress={() => execute(saveTaxEstimate, draft, { undoMessage: t('tax.saved.saved') })}
+        onPress={() =>
+          executeCommand(saveTaxEstimate, draft, { undoMessage: t('tax.saved.saved') })
+        }
       />
     </>
   );

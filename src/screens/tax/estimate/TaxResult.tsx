@@ -40,7 +40,9 @@ export function TaxResult({ estimate, title, reductionLabel }: TaxResultProps): 
           </>
         ) : null}
       </SummaryCard>
-      <Caption isCompact align="center">{t('tax.disclaimer')}</Caption>
+      <Caption isCompact align="center">
+        {t('tax.disclaimer')}
+      </Caption>
     </>
   );
 }

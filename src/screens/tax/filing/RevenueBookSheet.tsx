@@ -36,7 +36,7 @@ export function RevenueBookSheet({ year, period }: YearPeriod): ReactElement {
   const ledger = useLedger();
   const today = useToday();
   const { shopName, revenueBookHeader: savedHeader } = ledger.settings;
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
   const { shareSpreadsheet, isSharing } = useSharing();
   const { control, handleSubmit, formState } = useForm<RevenueBookHeader>({
     defaultValues: savedHeader ?? {
@@ -55,7 +55,7 @@ export function RevenueBookSheet({ year, period }: YearPeriod): ReactElement {
 
   const exportBook = handleSubmit(async (values) => {
     const revenueBookHeader = normalizeRevenueBookHeader(values);
-    await execute(updateSettings, { revenueBookHeader });
+    await executeCommand(updateSettings, { revenueBookHeader });
     const periodSuffix = period === 'year' ? '' : `-${period}`;
     shareSpreadsheet(
       `so-doanh-thu-${year}${periodSuffix}.xlsx`,

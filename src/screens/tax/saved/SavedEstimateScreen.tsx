@@ -28,7 +28,7 @@ export function SavedEstimateScreen({
   const { estimateId } = route.params;
   const { t } = useTranslation();
   const confirmAction = useConfirm();
-  const { execute } = useCommand();
+  const { executeCommand } = useCommand();
   const estimate = useLedgerValue((ledger) => findRecord(ledger.taxEstimates, estimateId));
   if (estimate === undefined) return <MissingRecordScreen title={t('tax.saved.missingTitle')} />;
 
@@ -38,7 +38,7 @@ export function SavedEstimateScreen({
       message: t('tax.saved.deleteMessage', { period: formatPeriod(estimate).toLowerCase() }),
       confirmLabel: t('tax.saved.delete'),
       onConfirm: () =>
-        execute(deleteTaxEstimate, estimateId, {
+        executeCommand(deleteTaxEstimate, estimateId, {
           undoMessage: t('tax.saved.deleted'),
           onSuccess: () => navigation.goBack(),
         }),
