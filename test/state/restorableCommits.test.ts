@@ -18,11 +18,11 @@ function putOrder(_ledger, fields) {
 }
 
 const LONG_SALE = { amount: 1_000, note: 'x'.repeat(501), day: null, span: 'single' };
-const BLANK_ITEM = { id: 'item1', productName: '', quantity: 1, unitPrice: 1_000 };
+const LONG_ITEM = { id: 'item1', productName: 'x'.repeat(401), quantity: 1, unitPrice: 1_000 };
 
 test.each([
   ['a field', saveSale, LONG_SALE, 'Ghi chú'],
-  ['an order item', putOrder, { items: [BLANK_ITEM] }, 'Tên sản phẩm'],
+  ['an order item', putOrder, { items: [LONG_ITEM] }, 'Tên sản phẩm'],
   ['a rule over several fields', putOrder, { prepaid: 9_000_000_000 }, 'trả trước'],
   ['a setting', updateSettings, { shopName: 'x'.repeat(81) }, 'Tên cửa hàng'],
 ])(
