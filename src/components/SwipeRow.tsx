@@ -1,4 +1,4 @@
-import { useRef, useState, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -17,6 +17,8 @@ interface SwipeAction extends LabelledAction {
 }
 
 interface SwipeRowProps extends ComponentProps<typeof ListRow> {
+  /** An open row closes when its list reuses it for another record. */
+  readonly recordId: string;
   /** Revealed by a swipe to the left. */
   readonly rightActions: readonly SwipeAction[];
   /** Revealed by a swipe to the right. */
@@ -30,6 +32,7 @@ const ACTION_WIDTH = 84;
  * A screen reader gets all of them as custom actions.
  */
 export function SwipeRow({
+  recordId,
   rightActions,
   leftActions = [],
   ...rowProps
@@ -38,6 +41,11 @@ export function SwipeRow({
   const swipeable = useRef<SwipeableMethods>(null);
   const [isRevealed, setIsRevealed] = useState(false);
   const actions = [...leftActions, ...rightActions];
+
+  useEffect(() => {
+    const openRow = isRevealed ? swipeable.current : null;
+    return () => openRow?.close();
+  }, [isRevealed, recordId]);
 
   function runAction(action: SwipeAction | undefined): void {
     swipeable.current?.close();

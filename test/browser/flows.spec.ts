@@ -155,6 +155,17 @@ test('swiping an entry offers to delete it', async ({ app }) => {
   await app.expectLabelledAmount('Còn nợ: 1.450.000 ₫');
 });
 
+test('a swiped entry closes when a new entry takes its position', async ({ app }) => {
+  await app.open('sample');
+  await app.pressControls(MAI);
+  await app.swipe(/^Thu tiền .*Chuyển khoản/, -130);
+  await expect(app.getControl('Xoá')).toBeVisible();
+
+  await app.pressControls('Ghi nợ', '285.000', /^Ghi nợ 285/);
+
+  await expect(app.getControl('Xoá')).toBeHidden();
+});
+
 test('tapping the backdrop closes a sheet', async ({ app, page }) => {
   await app.open('sample');
   await app.pressControls(MAI, 'Tuỳ chọn khác');

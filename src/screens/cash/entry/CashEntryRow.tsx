@@ -64,6 +64,7 @@ export function CashEntryRow({ entry, title, ...rowProps }: CashEntryRowProps): 
 
   return (
     <SwipeRow
+      recordId={entry.id}
       {...rowProps}
       onPress={openMenu}
       rightActions={[

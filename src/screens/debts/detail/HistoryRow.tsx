@@ -62,6 +62,7 @@ export function HistoryRow({
 
   return (
     <SwipeRow
+      recordId={entry.id}
       leading={<IconCircle icon={icon} tone={iconTone} />}
       onPress={openMenu}
       rightActions={[

@@ -16,6 +16,7 @@ export function AccountRow({ onOpen, onAddEntry, ...content }: AccountRowProps):
   const { wording, customer } = content;
   return (
     <SwipeRow
+      recordId={customer.id}
       leading={<Avatar name={customer.name} />}
       onPress={onOpen}
       leftActions={[
