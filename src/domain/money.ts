@@ -8,7 +8,7 @@ export type DecimalValue = BaseDecimal;
 
 export const CURRENCY_SYMBOL = '₫';
 
-function assertSafeInteger(amount: number): number {
+export function assertSafeInteger(amount: number): number {
   if (!Number.isSafeInteger(amount)) {
     throw new RangeError(`amount ${amount} is not a safe integer`);
   }

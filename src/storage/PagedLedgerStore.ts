@@ -48,6 +48,8 @@ export class PagedLedgerStore implements LedgerStore {
   private isNewerFormat = false;
   private hasStalePages = false;
   private hasCompactionFailed = false;
+  /** The log's change count up to which no compaction can be due. */
+  private uncountedUntil = 0;
   private openCount = 0;
 
   constructor(private readonly storage: KeyValueStorage) {}
@@ -65,6 +67,7 @@ export class PagedLedgerStore implements LedgerStore {
 
     const { ledger, position } = reading;
     this.position = position;
+    this.uncountedUntil = 0;
     this.hasStalePages = reading.hasStalePages;
     this.isHeadDurable = ledger !== null && position.head.formatVersion === STORE_FORMAT_VERSION;
     if (ledger === null) return { status: 'empty' };
@@ -103,6 +106,7 @@ export class PagedLedgerStore implements LedgerStore {
       throw error;
     }
     this.position = position;
+    this.uncountedUntil = 0;
     this.isHeadDurable = true;
     // Stale pages are never read, and a later compaction removes them.
     await this.removeStalePages(position.head).catch(() => undefined);
@@ -111,10 +115,8 @@ export class PagedLedgerStore implements LedgerStore {
   async compact(ledger: Ledger): Promise<void> {
     if (this.position === null || this.hasCompactionFailed) return;
     const { head, changeCount, version } = this.position;
-    const liveCount = countLiveChanges(ledger);
-    const obsoleteCount = changeCount - liveCount;
     try {
-      if (obsoleteCount > liveCount) await this.replaceAll(ledger, version);
+      if (this.isCompactionDue(ledger, changeCount)) await this.replaceAll(ledger, version);
       else if (this.hasStalePages) await this.removeStalePages(head);
     } catch {
       // The log is still whole. A full disk would fail again, so wait for the next start.
@@ -133,6 +135,15 @@ export class PagedLedgerStore implements LedgerStore {
     this.position = { ...position, head };
     this.isHeadDurable = false;
     await this.removeStalePages(head);
+  }
+
+  /** Due once obsolete changes outnumber live records. Counting those visits every group. */
+  private isCompactionDue(ledger: Ledger, changeCount: number): boolean {
+    if (changeCount <= this.uncountedUntil) return false;
+    const margin = 2 * countLiveChanges(ledger) - changeCount;
+    // A change lowers the margin by at most 3, which a deletion does.
+    this.uncountedUntil = margin < 0 ? 0 : changeCount + margin / 3;
+    return margin < 0;
   }
 
   private requirePosition(): LogPosition {

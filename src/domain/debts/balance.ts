@@ -2,7 +2,7 @@ import type { Instant } from '../calendar';
 import { getGroup } from '../ledger/records';
 import type { Ledger, RecordGroup } from '../ledger/types';
 import { memoizeByReference } from '../memoizeByReference';
-import { addAmounts } from '../money';
+import { assertSafeInteger } from '../money';
 import type { DebtEntry } from './types';
 
 export function getSignedAmount(entry: Pick<DebtEntry, 'type' | 'amount'>): number {
@@ -28,7 +28,7 @@ export const summarizeEntries = memoizeByReference(
       if (occurredAt > lastEntryAt) lastEntryAt = occurredAt;
     });
     // Both sums only grow, so checking their total checks every step.
-    addAmounts(charged, paid);
+    assertSafeInteger(charged + paid);
     return { balance: charged - paid, lastEntryAt: lastEntryAt || null };
   },
 );

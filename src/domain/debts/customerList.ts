@@ -1,5 +1,5 @@
 import type { Instant } from '../calendar';
-import { createIncrementalSort } from '../createIncrementalSort';
+import { createIncrementalSort } from '../incremental';
 import { filterUpTo } from '../lists';
 import { memoizeByReference } from '../memoizeByReference';
 import { findPhone, formatPhone } from '../phone';

@@ -1,8 +1,8 @@
-import { createIncrementalSort } from '../createIncrementalSort';
+import { createIncrementalSort } from '../incremental';
 import { getGroup, listRecords } from '../ledger/records';
 import type { Collection, Ledger } from '../ledger/types';
 import { memoizeByReference, memoizeByReferences } from '../memoizeByReference';
-import { addAmounts } from '../money';
+import { assertSafeInteger } from '../money';
 import { normalizePhone } from '../phone';
 import { createSearchKey, createSearchMatcher, foldText } from '../search';
 import { compareText } from '../text';
@@ -48,13 +48,16 @@ const summarizeDebts = memoizeByReferences(
   (customers: Collection<Customer>, entries: Collection<DebtEntry>): DebtOverview => {
     const unsortedSummaries = summarizeCustomers(customers, entries);
     const summaries = sortByBalance(unsortedSummaries);
-    const debtorSummaries: CustomerSummary[] = [];
+    let debtorCount = 0;
     let totalOutstanding = 0;
-    for (const summary of summaries) {
-      if (summary.balance <= 0) break;
-      debtorSummaries.push(summary);
-      totalOutstanding = addAmounts(totalOutstanding, summary.balance);
+    for (const { balance } of summaries) {
+      if (balance <= 0) break;
+      debtorCount++;
+      totalOutstanding += balance;
     }
+    // The sum only grows, so checking it checks every step.
+    assertSafeInteger(totalOutstanding);
+    const debtorSummaries = summaries.slice(0, debtorCount);
     return { unsortedSummaries, summaries, debtorSummaries, totalOutstanding };
   },
 );

@@ -1,4 +1,5 @@
 import { addDays, getDay, getStartOfDay, type Day } from '../../calendar';
+import { createIncrementalFilter } from '../../incremental';
 import type { Ledger } from '../../ledger/types';
 import { getDebtOverview } from '../overview';
 import type { Customer, CustomerSummary } from '../types';
@@ -8,23 +9,20 @@ export const SILENT_DAY_COUNT = 30;
 /** After a reminder, the customer is left out of the count for this many days. */
 const REMINDER_INTERVAL_DAY_COUNT = 7;
 
+function createReminderMatcher(today: Day): (summary: CustomerSummary) => boolean {
+  const silenceEnd = getStartOfDay(addDays(today, 1 - SILENT_DAY_COUNT));
+  return ({ balance, lastEntryAt, customer: { dueDay } }) =>
+    balance > 0 && (dueDay === undefined ? (lastEntryAt ?? '') < silenceEnd : dueDay <= today);
+}
+
 /**
  * Returns the debtors who are due or overdue, then the silent ones, each by balance. A reminder
  * does not change the order, so that no row moves while the owner goes down the list.
  */
 export function listCustomersToRemind(ledger: Ledger, today: Day): CustomerSummary[] {
-  const silenceEnd = getStartOfDay(addDays(today, 1 - SILENT_DAY_COUNT));
-  const dueCustomers: CustomerSummary[] = [];
-  const silentCustomers: CustomerSummary[] = [];
-  for (const summary of getDebtOverview(ledger).debtorSummaries) {
-    const { dueDay } = summary.customer;
-    if (dueDay === undefined) {
-      if ((summary.lastEntryAt ?? '') < silenceEnd) silentCustomers.push(summary);
-    } else if (dueDay <= today) {
-      dueCustomers.push(summary);
-    }
-  }
-  return dueCustomers.concat(silentCustomers);
+  const debtors = getDebtOverview(ledger).debtorSummaries.filter(createReminderMatcher(today));
+  const hasDueDay = ({ customer }: CustomerSummary): boolean => customer.dueDay !== undefined;
+  return debtors.filter(hasDueDay).concat(debtors.filter((summary) => !hasDueDay(summary)));
 }
 
 /** A reminder that was sent before a promised day does not count once that day has come. */
@@ -35,8 +33,11 @@ export function isRecentlyReminded({ lastRemindedAt, dueDay }: Customer, today: 
   return !hasFallenDueSince && remindedDay > addDays(today, -REMINDER_INTERVAL_DAY_COUNT);
 }
 
+const selectUnreminded = createIncrementalFilter<CustomerSummary>((today) => {
+  const needsReminder = createReminderMatcher(today);
+  return (summary) => needsReminder(summary) && !isRecentlyReminded(summary.customer, today);
+});
+
 export function countCustomersToRemind(ledger: Ledger, today: Day): number {
-  return listCustomersToRemind(ledger, today).filter(
-    ({ customer }) => !isRecentlyReminded(customer, today),
-  ).length;
+  return selectUnreminded(getDebtOverview(ledger).unsortedSummaries, today).size;
 }

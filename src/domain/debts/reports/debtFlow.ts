@@ -1,9 +1,10 @@
 import type { Instant, InstantRange } from '../../calendar';
+import { createIncrementalFilter } from '../../incremental';
 import type { Ledger } from '../../ledger/types';
 import { addAmounts } from '../../money';
 import { sortEntries } from '../lookup';
 import { getDebtOverview } from '../overview';
-import { getEntryKind, type DebtEntry } from '../types';
+import { getEntryKind, type CustomerSummary, type DebtEntry } from '../types';
 
 export interface DebtFlow {
   /** Excludes opening balances. */
@@ -52,11 +53,16 @@ function summarizeFlow(entries: readonly DebtEntry[]): DebtFlow {
   return { newDebt, collected };
 }
 
+const selectActiveSince = createIncrementalFilter<CustomerSummary>(
+  (start) =>
+    ({ lastEntryAt }) =>
+      lastEntryAt !== null && lastEntryAt >= start,
+);
+
 /** For a day or so. It sorts no history, which would be most of the time that a write takes. */
 export function calculateDebtFlow(ledger: Ledger, { start, end }: InstantRange): DebtFlow {
   const entriesInRange: DebtEntry[] = [];
-  for (const { entries, lastEntryAt } of getDebtOverview(ledger).unsortedSummaries) {
-    if (lastEntryAt === null || lastEntryAt < start) continue;
+  for (const { entries } of selectActiveSince(getDebtOverview(ledger).unsortedSummaries, start)) {
     entries.forEach((entry) => {
       if (entry.occurredAt >= start && entry.occurredAt < end) entriesInRange.push(entry);
     });
