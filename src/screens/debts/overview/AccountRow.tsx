@@ -7,16 +7,17 @@ import { CustomerRowContent } from './CustomerRowContent';
 
 interface AccountRowProps extends ComponentProps<typeof CustomerRowContent> {
   readonly wording: AccountWording;
+  readonly id: string;
   readonly onOpen: () => void;
   readonly onAddEntry: (kind: 'debt' | 'payment') => void;
 }
 
 /** A tap opens the account, and a swipe starts a debt or a payment. */
-export function AccountRow({ onOpen, onAddEntry, ...content }: AccountRowProps): ReactElement {
+export function AccountRow({ id, onOpen, onAddEntry, ...content }: AccountRowProps): ReactElement {
   const { wording, customer } = content;
   return (
     <SwipeRow
-      recordId={customer.id}
+      recordId={id}
       leading={<Avatar name={customer.name} />}
       onPress={onOpen}
       leftActions={[
