@@ -80,6 +80,7 @@ export function SupplierListScreen({ navigation }: ScreenProps<'Suppliers'>): Re
         ListEmptyComponent={hasSuppliers ? <NoSearchResult query={query} /> : emptyBook}
         renderItem={({ item: { supplier, ...figures } }) => (
           <AccountRow
+            id={supplier.id}
             {...figures}
             customer={supplier}
             wording={SUPPLIER_WORDING}
