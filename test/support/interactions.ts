@@ -11,8 +11,9 @@ export function queryControl(name) {
 }
 
 /** Fires an event, and lets the commit and the renders that it starts finish. */
-export function fireAndSettle(element, eventName, ...eventArguments) {
-  return act(async () => {
+export async function fireAndSettle(element, eventName, ...eventArguments) {
+  // `act` returns a thenable that cannot be chained, so it is awaited here.
+  await act(async () => {
     fireEvent(element, eventName, ...eventArguments);
     await new Promise((resolve) => setTimeout(resolve, 0));
   });
