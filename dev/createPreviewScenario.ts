@@ -14,9 +14,9 @@ export function createPreviewScenario(now: Instant): Partial<Services> {
     validityKey: getValidityKey(INITIAL_VERSION),
     preview: createOverviewPreview(ledger, now),
   });
-  const open = (): Promise<never> => new Promise(() => undefined);
+  const openLog = (): Promise<never> => new Promise(() => undefined);
   return {
-    ledgerStore: Object.assign(new MemoryLedgerStore(ledger), { open }),
+    ledgerStore: Object.assign(new MemoryLedgerStore(ledger), { openLog }),
     deviceStorage: new MemoryKeyValueStorage(new Map([['device/overviewPreview', stored]])),
   };
 }

@@ -78,7 +78,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   sample: (now) => ({ ...createStore(createSampleLedger(now)), ...createSnapshotDirectory(now) }),
   extreme: (now) => createStore(createExtremeLedger(now)),
   large: (now) => createStore(generateShopLedger(LARGE_SIZE, 11, now)),
-  loading: () => createStore(null, { open: () => NEVER }),
+  loading: () => createStore(null, { openLog: () => NEVER }),
   preview: createPreviewScenario,
   'write-failure': (now) => createStore(createSampleLedger(now), { isWriteFailing: true }),
   'write-pending': (now) => createStore(createSampleLedger(now), { commit: () => NEVER }),

@@ -26,11 +26,11 @@ export class MemoryBackupDirectory implements BackupDirectoryService {
       uri = fileName.replace('.json', ` (${number}).json`);
     }
     this.texts.set(uri, '');
-    const append = (text: string): void => {
+    const appendText = (text: string): void => {
       if (this.isFull) throw new Error(`Write to ${uri} rejected because isFull is true`);
       this.texts.set(uri, this.texts.get(uri) + text);
     };
-    return { uri, append };
+    return { uri, appendText };
   }
 
   removeFile(fileUri: string): void {

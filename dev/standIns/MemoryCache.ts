@@ -9,7 +9,7 @@ export class MemoryCache {
   readonly createCacheFile = (name: string): CacheFile => {
     const parts: FilePart[] = [];
     this.partsByName.set(name, parts);
-    return { name, uri: name, append: (content) => void parts.push(content) };
+    return { name, uri: name, appendContent: (content) => void parts.push(content) };
   };
 
   readonly clearCache = (): void => this.partsByName.clear();

@@ -8,7 +8,7 @@ export class MemoryLedgerStore implements LedgerStore {
 
   constructor(private ledger: Ledger | null = null) {}
 
-  async open(): Promise<OpenResult> {
+  async openLog(): Promise<OpenResult> {
     const { ledger, version } = this;
     return ledger === null ? { status: 'empty' } : { status: 'opened', ledger, version };
   }
@@ -31,7 +31,7 @@ export class MemoryLedgerStore implements LedgerStore {
     this.version = version;
   }
 
-  async compact(): Promise<void> {
+  async compactLog(): Promise<void> {
     // Only the latest ledger is held, so nothing is ever obsolete.
   }
 

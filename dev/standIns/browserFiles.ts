@@ -13,7 +13,7 @@ function toPickedFile(file: File): PickedFile {
     name: file.name,
     byteCount: file.size,
     readBytes,
-    open: () => readBytes().then(createByteSource),
+    openBytes: () => readBytes().then(createByteSource),
   };
 }
 

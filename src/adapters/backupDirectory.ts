@@ -28,7 +28,7 @@ export const backupDirectory: BackupDirectoryService = {
   createFile(directoryUri, fileName) {
     // `File.create` throws on a content URI.
     const file = new Directory(directoryUri).createFile(fileName, 'application/json');
-    return { uri: file.uri, append: (text) => file.write(text, { append: true }) };
+    return { uri: file.uri, appendText: (text) => file.write(text, { append: true }) };
   },
 
   removeFile(fileUri) {

@@ -38,7 +38,7 @@ async function pickFiles(multiple: boolean): Promise<PickedFile[]> {
       name,
       byteCount: file.size,
       readBytes: () => file.bytes(),
-      open: () => openPickedFile(file),
+      openBytes: () => openPickedFile(file),
     };
   });
 }
@@ -53,7 +53,7 @@ export const files: FileService = {
     return {
       name: fileName,
       uri: file.uri,
-      append: (content) => appendToFile(file, content),
+      appendContent: (content) => appendToFile(file, content),
     };
   },
 

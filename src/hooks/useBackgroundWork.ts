@@ -19,11 +19,11 @@ function useAutomaticCopies(): void {
     const schedules = scheduleAllCopies(data);
     // Timers stop in the background, and the process can end there.
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') schedules.forEach((schedule) => schedule.flush());
+      if (state === 'background') schedules.forEach((schedule) => schedule.runPendingCopy());
     });
     return () => {
       subscription.remove();
-      schedules.forEach((schedule) => schedule.stop());
+      schedules.forEach((schedule) => schedule.stopCopying());
     };
   }, [data]);
 }

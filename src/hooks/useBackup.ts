@@ -25,7 +25,8 @@ export function useBackup(): { isBackingUp: boolean; createBackup: () => void } 
     shareFile({
       fileName: getBackupFileName(exportedAt),
       mimeType: 'application/json',
-      write: (file) => forEachInSlices(serializeBackup(exportedLedger, exportedAt), file.append),
+      writeContent: (file) =>
+        forEachInSlices(serializeBackup(exportedLedger, exportedAt), file.appendContent),
       onPresented: () => {
         showToast({ message: t('settings.backup.created') });
         void deviceState.setValue('unconfirmedBackup', { exportedAt, revision: version.revision });

@@ -12,7 +12,7 @@ interface SharedFile {
   /** Built from fixed text and dates only, never from what the owner typed. */
   readonly fileName: string;
   readonly mimeType: string;
-  readonly write: (file: CacheFile) => Promise<void> | void;
+  readonly writeContent: (file: CacheFile) => Promise<void> | void;
   readonly onPresented?: () => void;
 }
 
@@ -33,12 +33,12 @@ export function useSharing(): Sharing {
   const textAction = useAction('common.errors.shareFailed');
   const fileAction = useAction('common.errors.fileFailed');
 
-  const shareFile: Sharing['shareFile'] = ({ fileName, mimeType, write, onPresented }) =>
+  const shareFile: Sharing['shareFile'] = ({ fileName, mimeType, writeContent, onPresented }) =>
     fileAction.runAction(async () => {
       // Lets the loading state paint before a large file is built.
       await yieldToEventLoop();
       const file = files.createCacheFile(fileName);
-      await write(file);
+      await writeContent(file);
       const result = await sharing.shareFile(file, mimeType);
       if (result === 'unavailable') {
         throw new UserFacingError('common.errors.sharingUnavailable', { fileName });
@@ -52,15 +52,16 @@ export function useSharing(): Sharing {
     shareFile,
     shareImage: (fileName, view, onPresented) => {
       if (view === null) return;
-      const write = async (file: CacheFile): Promise<void> =>
-        file.append(await sharing.captureImage(view));
-      shareFile({ fileName, mimeType: 'image/png', write, onPresented });
+      const writeContent = async (file: CacheFile): Promise<void> =>
+        file.appendContent(await sharing.captureImage(view));
+      shareFile({ fileName, mimeType: 'image/png', writeContent, onPresented });
     },
     shareSpreadsheet: (fileName, createWorksheets, onPresented) =>
       shareFile({
         fileName,
         mimeType: XLSX_MIME_TYPE,
-        write: async (file) => file.append(await writeSpreadsheet(createWorksheets())),
+        writeContent: async (file) =>
+          file.appendContent(await writeSpreadsheet(createWorksheets())),
         onPresented,
       }),
   };

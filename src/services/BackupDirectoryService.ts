@@ -5,7 +5,7 @@ export interface PickedDirectory {
 
 export interface DirectoryFile {
   readonly uri: string;
-  append(text: string): void;
+  appendText(text: string): void;
 }
 
 /** A directory outside the app, which an uninstall leaves alone. */

@@ -5,13 +5,13 @@ export interface PickedFile {
   /** Known without reading the file, so a file past a limit is refused quickly. */
   readonly byteCount: number;
   readBytes(): Promise<Uint8Array>;
-  open(): Promise<ByteSource>;
+  openBytes(): Promise<ByteSource>;
 }
 
 export interface CacheFile {
   readonly name: string;
   readonly uri: string;
-  append(content: string | Uint8Array): void;
+  appendContent(content: string | Uint8Array): void;
 }
 
 export interface FileService {

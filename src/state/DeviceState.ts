@@ -55,7 +55,7 @@ export class DeviceState extends Observable {
   }
 
   /** Never rejects: a value that cannot be read is absent, and the ledger opens without it. */
-  async load(): Promise<void> {
+  async loadValues(): Promise<void> {
     for (const key of await retryRead(() => this.listKeys()).catch(() => [])) {
       const name = key.slice(KEY_PREFIX.length) as ValueName;
       const value = await retryRead(() => readDeviceValue(this.storage, name)).catch(
@@ -79,7 +79,7 @@ export class DeviceState extends Observable {
     this.unsavedNames.add(name);
     this.notifyListeners();
     // After a failure the name stays unsaved, so the next call writes it again.
-    await this.queue.enqueue(() => this.writeUnsavedValues()).catch(() => undefined);
+    await this.queue.enqueueTask(() => this.writeUnsavedValues()).catch(() => undefined);
   }
 
   /** Rejects when a value may remain on disk. */
@@ -87,7 +87,7 @@ export class DeviceState extends Observable {
     this.values = {};
     this.unsavedNames.clear();
     this.notifyListeners();
-    return this.queue.enqueue(async () => this.removeKeys(await this.listKeys()));
+    return this.queue.enqueueTask(async () => this.removeKeys(await this.listKeys()));
   }
 
   private async listKeys(): Promise<string[]> {

@@ -47,19 +47,19 @@ export class DirectoryBackups {
   async pickDirectory(): Promise<PickedDirectory | null> {
     const picked = await this.service.pickDirectory();
     if (picked === null) return null;
-    await this.queue.enqueue(() => this.setDirectory({ ...picked, backups: [] }));
+    await this.queue.enqueueTask(() => this.setDirectory({ ...picked, backups: [] }));
     await this.saveBackup();
     return picked;
   }
 
   /** The files stay. */
-  forgetDirectory(): Promise<void> {
-    return this.queue.enqueue(() => this.setDirectory(undefined));
+  deselectDirectory(): Promise<void> {
+    return this.queue.enqueueTask(() => this.setDirectory(undefined));
   }
 
   /** Does nothing without a directory or a change. A failure is also recorded for Settings. */
   saveBackup(): Promise<void> {
-    return this.queue.enqueue(async () => {
+    return this.queue.enqueueTask(async () => {
       const directory = this.deviceState.getValue('backupDirectory');
       if (directory === undefined) return;
       if (!this.service.isAccessible(directory.uri)) {
@@ -103,7 +103,7 @@ export class DirectoryBackups {
     const file = this.service.createFile(directory.uri, getBackupFileName(createdAt));
     await this.updateDirectory({ partialFileUri: file.uri });
     try {
-      await forEachInSlices(joinShortParts(serializeBackup(ledger, createdAt)), file.append);
+      await forEachInSlices(joinShortParts(serializeBackup(ledger, createdAt)), file.appendText);
     } catch (error) {
       this.service.removeFile(file.uri);
       await this.updateDirectory({ partialFileUri: undefined });

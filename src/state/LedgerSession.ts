@@ -47,7 +47,7 @@ export class LedgerSession extends Observable {
 
   /** Runs `command` inside the write queue, so that it sees the latest ledger. */
   execute<Input>(command: Command<Input>, input: Input): Promise<Commit> {
-    return this.queue.enqueue(async () => {
+    return this.queue.enqueueTask(async () => {
       const previousLedger = this.ledger;
       const changes = command(previousLedger, input, this.createContext());
       if (changes.length > 0) {
@@ -56,7 +56,7 @@ export class LedgerSession extends Observable {
         const version = this.createNextVersion(this.nextLineageId);
         await this.store.commit(changes, nextLedger, version);
         this.publishLedger(nextLedger, version);
-        void this.queue.enqueue(() => this.store.compact(this.ledger));
+        void this.queue.enqueueTask(() => this.store.compactLog(this.ledger));
       }
       return { changes, previousLedger, ledger: this.ledger };
     });
@@ -75,7 +75,7 @@ export class LedgerSession extends Observable {
     createLedger: (ledger: Ledger) => Ledger | Promise<Ledger>,
     lineageId = this.createContext().createId(),
   ): Promise<void> {
-    return this.queue.enqueue(async () => {
+    return this.queue.enqueueTask(async () => {
       const nextLedger = await createLedger(this.ledger);
       const version = this.createNextVersion(lineageId);
       await this.store.replaceAll(nextLedger, version);
@@ -84,7 +84,7 @@ export class LedgerSession extends Observable {
   }
 
   removeOtherLogs(): Promise<void> {
-    return this.queue.enqueue(() => this.store.removeOtherLogs());
+    return this.queue.enqueueTask(() => this.store.removeOtherLogs());
   }
 
   private createNextVersion(lineageId: string): LedgerVersion {

@@ -2,7 +2,7 @@
 export class TaskQueue {
   private tail: Promise<unknown> = Promise.resolve();
 
-  enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+  enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = this.tail.then(task);
     // The caller receives the rejection through `result`; later tasks still run.
     this.tail = result.catch(() => undefined);

@@ -54,9 +54,9 @@ export async function openLedger(services: StorageServices): Promise<OpenedLedge
   const snapshots = new SnapshotManager(services.snapshotDirectory, clock.getNow);
   const deviceState = new DeviceState(services.deviceStorage);
   const [result, listing] = await Promise.all([
-    store.open(),
+    store.openLog(),
     snapshots.listSnapshots().catch(() => null),
-    deviceState.load(),
+    deviceState.loadValues(),
   ]);
 
   const problem = findProblem(result, listing);

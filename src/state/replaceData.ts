@@ -35,7 +35,7 @@ export async function restoreLedger(data: AppData, ledger: Ledger): Promise<void
 
 async function removeCopies(data: AppData): Promise<PromiseSettledResult<void>[]> {
   const { session, snapshots, directoryBackups, deviceState } = data;
-  await directoryBackups?.forgetDirectory();
+  await directoryBackups?.deselectDirectory();
   return [
     ...(await Promise.allSettled([session.removeOtherLogs(), deviceState.clearValues()])),
     // Last, because a snapshot that remains tells the next start to finish the deletion.

@@ -30,7 +30,7 @@ export interface LocalSource {
   readonly kind: LocalSourceKind;
   readonly createdAt?: Instant;
   readonly isOfLedgerInUse: boolean;
-  readonly load: LoadCandidate;
+  readonly loadCandidate: LoadCandidate;
 }
 
 async function readBackup(source: ByteSource, options: SliceOptions): Promise<Backup> {
@@ -44,12 +44,12 @@ export function createFileLoader(openFile: () => Promise<ByteSource>): LoadCandi
 }
 
 function createRemainsSource(log: DamagedLog): LocalSource {
-  const load: LoadCandidate = async (options) => {
+  const loadCandidate: LoadCandidate = async (options) => {
     const ledger = await runInSlices(removeInvalidRecords(await log.readRemains()), options);
     if (isBlankLedger(ledger)) throw new UserFacingError('backup.faults.noRemains');
     return { kind: 'remains', ledger };
   };
-  return { kind: 'remains', isOfLedgerInUse: false, load };
+  return { kind: 'remains', isOfLedgerInUse: false, loadCandidate };
 }
 
 /** Snapshots, newest first, and then the remains of damaged logs. */
@@ -63,7 +63,7 @@ export async function listLocalSources({ snapshots, store }: AppData): Promise<L
     const { createdAt, version } = snapshot;
     const isOfLedgerInUse = version.lineageId === latestDaily?.version.lineageId;
     const kind = snapshot.kind === 'daily' && !isOfLedgerInUse ? 'kept' : snapshot.kind;
-    const load: LoadCandidate = async (options) => {
+    const loadCandidate: LoadCandidate = async (options) => {
       const backup = await readBackup(await snapshots.openSnapshot(snapshot), options);
       const start = { ledger: backup.ledger, version };
       const log = snapshot === latestDaily ? damagedLogs[0] : undefined;
@@ -71,7 +71,7 @@ export async function listLocalSources({ snapshots, store }: AppData): Promise<L
       const replayedCommitCount = end.version.revision - version.revision;
       return { kind, ledger: end.ledger, exportedAt: backup.exportedAt, replayedCommitCount };
     };
-    return { kind, createdAt, isOfLedgerInUse, load };
+    return { kind, createdAt, isOfLedgerInUse, loadCandidate };
   }
 
   return [...listing.map(createSnapshotSource), ...damagedLogs.map(createRemainsSource)];
@@ -88,7 +88,7 @@ export async function findRecoveryCandidate(
     ...sources.filter(({ isOfLedgerInUse }) => !isOfLedgerInUse),
   ];
   for (const source of inUseFirst) {
-    const candidate = await source.load(options).catch(() => null);
+    const candidate = await source.loadCandidate(options).catch(() => null);
     if (candidate !== null || options.signal?.aborted) return candidate;
   }
   return null;

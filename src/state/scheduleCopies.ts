@@ -14,8 +14,8 @@ const DELAY_MILLISECONDS_PER_RECORD = 2;
 
 interface CopySchedule {
   /** Runs a pending copy now. */
-  flush(): void;
-  stop(): void;
+  runPendingCopy(): void;
+  stopCopying(): void;
 }
 
 /**
@@ -30,7 +30,7 @@ function scheduleCopies(
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
-  function flush(): void {
+  function runPendingCopy(): void {
     if (timer === undefined) return;
     clearTimeout(timer);
     timer = undefined;
@@ -38,7 +38,7 @@ function scheduleCopies(
   }
 
   function startTimer(delayMilliseconds: number): void {
-    if (!isStopped) timer ??= setTimeout(flush, delayMilliseconds);
+    if (!isStopped) timer ??= setTimeout(runPendingCopy, delayMilliseconds);
   }
 
   startTimer(START_DELAY_MILLISECONDS);
@@ -47,8 +47,8 @@ function scheduleCopies(
     startTimer(Math.min(Math.max(delay, minimumDelayMilliseconds), MAX_DELAY_MILLISECONDS));
   });
   return {
-    flush,
-    stop() {
+    runPendingCopy,
+    stopCopying() {
       isStopped = true;
       clearTimeout(timer);
       unsubscribe();

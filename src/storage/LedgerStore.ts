@@ -19,8 +19,8 @@ export interface DamagedLog {
 /** Writes must not overlap. Each is atomic, and rejects when it did not take effect. */
 export interface LedgerStore {
   /** Never writes. A later call supersedes one that is still pending. */
-  open(): Promise<OpenResult>;
-  /** Never writes, and is much faster than `open`. Null when it cannot tell. */
+  openLog(): Promise<OpenResult>;
+  /** Never writes, and is much faster than `openLog`. Null when it cannot tell. */
   readVersion(): Promise<LedgerVersion | null>;
   /** `nextLedger` is the stored ledger with `changes` applied. */
   commit(
@@ -31,7 +31,7 @@ export interface LedgerStore {
   /** The only write that is allowed after an `unreadable` open. None is after `newerFormat`. */
   replaceAll(ledger: Ledger, version: LedgerVersion): Promise<void>;
   /** Drops obsolete data when that is due. `ledger` is the stored ledger. Never rejects. */
-  compact(ledger: Ledger): Promise<void>;
+  compactLog(ledger: Ledger): Promise<void>;
   /** Newest first. */
   listDamagedLogs(): Promise<DamagedLog[]>;
   /** Removes every log but the current one, damaged ones too. Rejects when any may remain. */

@@ -2,7 +2,7 @@ import { iterateRecordsAsChanges } from '../domain/ledger/ledger';
 import { countAllRecords } from '../domain/ledger/statistics';
 import type { Ledger, LedgerChange } from '../domain/ledger/types';
 import { NewerFormatError } from './changeCodec';
-import { createDamagedLog, surveyDamage } from './damagedLogs';
+import { createDamagedLog, scanForDamage } from './damagedLogs';
 import {
   FIRST_HEAD,
   HEAD_KEY,
@@ -38,7 +38,7 @@ function countLiveChanges(ledger: Ledger): number {
 
 /** An append-only log in pages. docs/storage.md gives the format and the reason for each rule. */
 export class PagedLedgerStore implements LedgerStore {
-  /** Null until `open` succeeds or a recovery replaces the data. */
+  /** Null until `openLog` succeeds or a recovery replaces the data. */
   private position: LogPosition | null = null;
   /**
    * False in an empty store, under a head of format 1, and after a rejected write that the backend
@@ -54,7 +54,7 @@ export class PagedLedgerStore implements LedgerStore {
 
   constructor(private readonly storage: KeyValueStorage) {}
 
-  async open(): Promise<OpenResult> {
+  async openLog(): Promise<OpenResult> {
     const openCount = ++this.openCount;
     this.position = null;
     const reading = await retryRead(() => readLog(this.storage)).catch((error: unknown) => ({
@@ -112,7 +112,7 @@ export class PagedLedgerStore implements LedgerStore {
     await this.removeStalePages(position.head).catch(() => undefined);
   }
 
-  async compact(ledger: Ledger): Promise<void> {
+  async compactLog(ledger: Ledger): Promise<void> {
     if (this.position === null || this.hasCompactionFailed) return;
     const { head, changeCount, version } = this.position;
     try {
@@ -125,7 +125,7 @@ export class PagedLedgerStore implements LedgerStore {
   }
 
   async listDamagedLogs(): Promise<DamagedLog[]> {
-    const { damagedGenerations } = this.position?.head ?? (await surveyDamage(this.storage));
+    const { damagedGenerations } = this.position?.head ?? (await scanForDamage(this.storage));
     return damagedGenerations.map((generation) => createDamagedLog(this.storage, generation));
   }
 
@@ -153,7 +153,7 @@ export class PagedLedgerStore implements LedgerStore {
 
   private async prepareNextHead(): Promise<Head> {
     if (this.position === null) {
-      const { unusedGeneration, damagedGenerations } = await surveyDamage(this.storage);
+      const { unusedGeneration, damagedGenerations } = await scanForDamage(this.storage);
       return { ...FIRST_HEAD, generation: unusedGeneration, damagedGenerations };
     }
     const { head } = this.position;

@@ -28,7 +28,7 @@ interface Segment {
 async function forEachReadableSegment(
   storage: KeyValueStorage,
   generation: number,
-  visit: (segment: Segment) => void,
+  visitSegment: (segment: Segment) => void,
 ): Promise<void> {
   const decodeChange = createChangeDecoder();
 
@@ -45,7 +45,7 @@ async function forEachReadableSegment(
   const timer = new SliceTimer(SLICE_MILLISECONDS);
   for (const index of listPageIndexes(await retryRead(() => storage.getAllKeys()), generation)) {
     if (timer.isElapsed()) await timer.startNextSlice();
-    (await readSegments(getPageKey(generation, index)).catch(() => [])).forEach(visit);
+    (await readSegments(getPageKey(generation, index)).catch(() => [])).forEach(visitSegment);
   }
 }
 
@@ -72,14 +72,14 @@ export function createDamagedLog(storage: KeyValueStorage, generation: number): 
   };
 }
 
-interface DamageSurvey {
+interface DamageScan {
   /** Newest first. */
   readonly damagedGenerations: readonly number[];
   readonly unusedGeneration: number;
 }
 
 /** For a store that failed to open. Throws `NewerFormatError` when its head turns out to be newer. */
-export async function surveyDamage(storage: KeyValueStorage): Promise<DamageSurvey> {
+export async function scanForDamage(storage: KeyValueStorage): Promise<DamageScan> {
   const head = parseHead((await retryRead(() => storage.getItem(HEAD_KEY))) ?? '');
   const keys = await retryRead(() => storage.getAllKeys());
   const generations = [...new Set(keys.map(getPageGeneration))]

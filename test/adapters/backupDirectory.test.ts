@@ -53,8 +53,8 @@ test('isAccessible is false for a directory that is gone, as a revoked one appea
 test('a created file holds each appended part', async () => {
   const file = backupDirectory.createFile(directory.uri, 'a.json');
 
-  file.append('Sổ ');
-  file.append('Tiệm');
+  file.appendText('Sổ ');
+  file.appendText('Tiệm');
 
   expect(await new File(file.uri).text()).toBe('Sổ Tiệm');
 });
@@ -67,13 +67,13 @@ test('createFile throws when the provider creates no file', () => {
   expect(() => backupDirectory.createFile(directory.uri, 'a.json')).toThrow('UNABLE_TO_CREATE');
 });
 
-test('append throws when the disk is full', () => {
+test('appendText throws when the disk is full', () => {
   const file = backupDirectory.createFile(directory.uri, 'a.json');
   jest.spyOn(File.prototype, 'write').mockImplementation(() => {
     throw new Error('write failed: ENOSPC');
   });
 
-  expect(() => file.append('a')).toThrow('ENOSPC');
+  expect(() => file.appendText('a')).toThrow('ENOSPC');
 });
 
 test('removeFile removes a file', () => {

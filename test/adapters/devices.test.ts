@@ -157,5 +157,5 @@ test('ids are distinct', () => {
 });
 
 test("the store opens on AsyncStorage's own mock", async () => {
-  expect(await ledgerStore.open()).toEqual({ status: 'empty' });
+  expect(await ledgerStore.openLog()).toEqual({ status: 'empty' });
 });

@@ -40,7 +40,7 @@ test('pickFile measures the file itself, because the picker can leave its size o
 
   const file = await files.pickFile();
 
-  expect([file.byteCount, readText(await file.open())]).toEqual([3, 'abc']);
+  expect([file.byteCount, readText(await file.openBytes())]).toEqual([3, 'abc']);
 });
 
 test("only iOS uses the picker's own copy, which Expo Go on Android cannot read", async () => {
@@ -55,7 +55,7 @@ test("only iOS uses the picker's own copy, which Expo Go on Android cannot read"
 
 test('clearCache leaves no copy of a file that was opened', async () => {
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: createPickerCopy('abc').uri }] });
-  await (await files.pickFile()).open();
+  await (await files.pickFile()).openBytes();
 
   files.clearCache();
 
@@ -63,11 +63,11 @@ test('clearCache leaves no copy of a file that was opened', async () => {
 });
 
 test('createCacheFile replaces an earlier file and appends each part', async () => {
-  files.createCacheFile('a.txt').append('old');
+  files.createCacheFile('a.txt').appendContent('old');
 
   const file = files.createCacheFile('a.txt');
-  file.append('Sổ ');
-  file.append('Tiệm');
+  file.appendContent('Sổ ');
+  file.appendContent('Tiệm');
 
   expect(await new File(file.uri).text()).toBe('Sổ Tiệm');
 });

@@ -12,7 +12,7 @@ import {
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
-const testOn = (platform) => (Platform.OS === platform ? test : test.skip);
+const getPlatformTest = (platform) => (Platform.OS === platform ? test : test.skip);
 
 describe('Touchable', () => {
   async function countPresses(...nativeEvents) {
@@ -60,7 +60,7 @@ describe('the keypad', () => {
     expect(queryControl('Thu 4 ₫')).toBeOnTheScreen();
   });
 
-  testOn('ios')('has VoiceOver read the typed amount', async () => {
+  getPlatformTest('ios')('has VoiceOver read the typed amount', async () => {
     await openDebtor();
 
     await pressControls('Thu tiền', '5', '000');
@@ -96,18 +96,21 @@ test('a toast is drawn once, by the sheet in front', async () => {
   expect(toasts[0]).toBeVisible();
 });
 
-testOn('android')('an amount field passes a drag on to its form, and still submits', async () => {
-  await renderApp();
+getPlatformTest('android')(
+  'an amount field passes a drag on to its form, and still submits',
+  async () => {
+    await renderApp();
 
-  await pressControls('Thêm khách');
+    await pressControls('Thêm khách');
 
-  expect((await screen.findByLabelText('Nợ cũ')).props).toMatchObject({
-    multiline: true,
-    submitBehavior: expect.stringMatching(/^(submit|blurAndSubmit)$/),
-  });
-});
+    expect((await screen.findByLabelText('Nợ cũ')).props).toMatchObject({
+      multiline: true,
+      submitBehavior: expect.stringMatching(/^(submit|blurAndSubmit)$/),
+    });
+  },
+);
 
-testOn('ios')(
+getPlatformTest('ios')(
   'the back swipe starts only at the edge, so that rows keep their swipes',
   async () => {
     await openDebtor();

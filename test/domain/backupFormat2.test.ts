@@ -6,9 +6,9 @@ import { createCustomer, createDebt, createLedger } from '../support/records';
 const LEDGER = readBackup(BACKUP_V1_TEXT);
 const TEXT = writeBackup(LEDGER);
 
-function mutateText(mutate) {
+function mutateText(mutateFile) {
   const file = JSON.parse(TEXT);
-  mutate(file);
+  mutateFile(file);
   return JSON.stringify(file);
 }
 
@@ -68,8 +68,8 @@ test.each([
   ['Đơn hàng', 'a changed shipping fee', (file) => file.orders[0].shippingFee++],
   ['Ước tính thuế', 'a removed list', (file) => delete file.taxEstimates],
   ['Khách', 'removed totals', (file) => delete file.totals],
-])('the list "%s" fails its totals after %s', (label, _name, mutate) => {
-  expect(getErrorMessage(() => readBackup(mutateText(mutate)))).toContain(
+])('the list "%s" fails its totals after %s', (label, _name, mutateFile) => {
+  expect(getErrorMessage(() => readBackup(mutateText(mutateFile)))).toContain(
     `Phần “${label}” không khớp`,
   );
 });
@@ -98,8 +98,10 @@ test.each([
       file.formatVersion = 3;
     },
   ],
-])('a file with %s is refused as newer', (_name, mutate) => {
-  expect(getErrorMessage(() => readBackup(mutateText(mutate)))).toContain('bản Sổ Tiệm mới hơn');
+])('a file with %s is refused as newer', (_name, mutateFile) => {
+  expect(getErrorMessage(() => readBackup(mutateText(mutateFile)))).toContain(
+    'bản Sổ Tiệm mới hơn',
+  );
 });
 
 test('an entry that format 1 stored under a mistyped year restores', () => {

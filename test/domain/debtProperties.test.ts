@@ -63,10 +63,10 @@ const COMMANDS = {
   deleteCustomer: (ledger, input) => deleteCustomer(ledger, input.customerId),
 };
 
-function pickMostly(usualValues, rareValues) {
+function createWeightedArbitrary(validValues, edgeValues) {
   return fc.oneof(
-    { weight: 9, arbitrary: fc.constantFrom(...usualValues) },
-    { weight: 1, arbitrary: fc.constantFrom(...rareValues) },
+    { weight: 9, arbitrary: fc.constantFrom(...validValues) },
+    { weight: 1, arbitrary: fc.constantFrom(...edgeValues) },
   );
 }
 
@@ -78,14 +78,17 @@ function createStepArbitrary(commandNames, kinds = ['debt', 'payment', 'writeOff
     otherIndex: fc.nat(20),
     entryIndex: fc.nat(20),
     kind: fc.constantFrom(...kinds),
-    amount: pickMostly([1_000, 2_000, 3_000, 6_000], [0, 0.5, 10_000_000_000, 10_000_000_001]),
-    day: pickMostly(
+    amount: createWeightedArbitrary(
+      [1_000, 2_000, 3_000, 6_000],
+      [0, 0.5, 10_000_000_000, 10_000_000_001],
+    ),
+    day: createWeightedArbitrary(
       ['2027-01-10', '2027-01-10', '2027-01-05', '2027-01-07', '2026-12-31'],
       ['0202-01-05', '1999-12-31', '2000-01-01', '2026-02-30', '2027-01-20', '3027-01-01'],
     ),
-    name: pickMostly(['Mai'], [' ', 'a'.repeat(81)]),
-    phone: pickMostly(['', '0900000002'], ['1'.repeat(65)]),
-    note: pickMostly(['', 'Gạo'], ['a'.repeat(499), 'b'.repeat(501)]),
+    name: createWeightedArbitrary(['Mai'], [' ', 'a'.repeat(81)]),
+    phone: createWeightedArbitrary(['', '0900000002'], ['1'.repeat(65)]),
+    note: createWeightedArbitrary(['', 'Gạo'], ['a'.repeat(499), 'b'.repeat(501)]),
     shouldMoveOpening: fc.boolean(),
   });
 }
@@ -122,13 +125,13 @@ function listChanges(ledger, step, stepIndex) {
 }
 
 /** Calls `check` with the ledgers before and after each step of many random sequences. */
-function checkEachStep(stepArbitrary, check) {
+function checkEachStep(stepArbitrary, assertOutcome) {
   fc.assert(
     fc.property(fc.array(stepArbitrary, { minLength: 10, maxLength: 25 }), (steps) => {
       steps.reduce((previousLedger, step, stepIndex) => {
         const changes = listChanges(previousLedger, step, stepIndex);
         const ledger = applyChanges(previousLedger, changes);
-        check({ previousLedger, ledger, changes, commandName: step.commandName });
+        assertOutcome({ previousLedger, ledger, changes, commandName: step.commandName });
         return ledger;
       }, LEDGER);
     }),

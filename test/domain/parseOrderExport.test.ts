@@ -13,8 +13,8 @@ test.each([
   ],
   ['another column order', (rows) => rows.map((row) => [...row].reverse())],
   ['blank rows and a repeated header', ([header, row]) => [header, ['', ' ', '-'], row, header]],
-])('a file with %s gives the same orders', (_name, transform) => {
-  expect(parseOrderExport(transform(createShopeeRows({})))).toEqual(parseShopeeRows({}));
+])('a file with %s gives the same orders', (_name, transformRows) => {
+  expect(parseOrderExport(transformRows(createShopeeRows({})))).toEqual(parseShopeeRows({}));
 });
 
 test.each([

@@ -224,9 +224,9 @@ test('a heading about debts ends the section of payments', () => {
 
 test('an accepted row has no number besides its amount and its phone', () => {
   const AMOUNTS = { '250k': 250_000, '1tr2': 1_200_000, '1.200': 1_200, 35: 35, '80.000đ': 80_000 };
-  const strayNumbers = ['12/10', '2x', '090000001', '3 trăm', 'hai triệu', 'rưỡi', '-40', '5kg'];
+  const nonAmounts = ['12/10', '2x', '090000001', '3 trăm', 'hai triệu', 'rưỡi', '-40', '5kg'];
   const otherParts = ['nợ', 'tiền gạo', 'Lan', '0900000001', ':', '-'];
-  const parts = fc.array(fc.constantFrom(...Object.keys(AMOUNTS), ...strayNumbers, ...otherParts), {
+  const parts = fc.array(fc.constantFrom(...Object.keys(AMOUNTS), ...nonAmounts, ...otherParts), {
     maxLength: 4,
   });
   let acceptedCount = 0;

@@ -25,35 +25,41 @@ function createOrderLedger(overrides, settings) {
 }
 
 describe('shipOrders', () => {
-  const ship = (courier, ledger = createOrderLedger()) =>
+  const shipWithCourier = (courier, ledger = createOrderLedger()) =>
     runCommand(ledger, shipOrders, { orderIds, courier });
 
   test('records the courier', () => {
-    expect(findOrder(ship('GHN'), orderId)).toMatchObject({ status: 'shipping', courier: 'GHN' });
+    expect(findOrder(shipWithCourier('GHN'), orderId)).toMatchObject({
+      status: 'shipping',
+      courier: 'GHN',
+    });
   });
 
   test('offers the last courier first', () => {
-    expect(listCouriers(ship('Anh Tư'))[0]).toBe('Anh Tư');
+    expect(listCouriers(shipWithCourier('Anh Tư'))[0]).toBe('Anh Tư');
   });
 
   test('keeps the spelling of a known courier', () => {
-    expect(ship(' viettel post ').settings.lastCourier).toBe('Viettel Post');
+    expect(shipWithCourier(' viettel post ').settings.lastCourier).toBe('Viettel Post');
   });
 
   test('forgets the last courier when the shop delivers', () => {
-    const ledger = ship(null, createOrderLedger({}, { lastCourier: 'GHN' }));
+    const ledger = shipWithCourier(null, createOrderLedger({}, { lastCourier: 'GHN' }));
 
     expect(ledger.settings).not.toHaveProperty('lastCourier');
   });
 
   test('gives a marketplace order no courier', () => {
-    const ledger = ship('GHN', createOrderLedger({ channel: 'shopee', externalId: '2701' }));
+    const ledger = shipWithCourier(
+      'GHN',
+      createOrderLedger({ channel: 'shopee', externalId: '2701' }),
+    );
 
     expect(findOrder(ledger, orderId)).not.toHaveProperty('courier');
   });
 
   test('refuses a courier name that a backup could not hold', () => {
-    expect(getErrorMessage(() => ship('a'.repeat(81)))).toBe('Dài quá, tối đa 80 ký tự');
+    expect(getErrorMessage(() => shipWithCourier('a'.repeat(81)))).toBe('Dài quá, tối đa 80 ký tự');
   });
 });
 

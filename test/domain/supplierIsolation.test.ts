@@ -40,12 +40,12 @@ function removeSuppliers(ledger) {
   return { ...ledger, suppliers, supplierEntries };
 }
 
-const FIGURES = {
+const SELECTORS = {
   'customer balance or total': (ledger) => {
     const { summaries, totalOutstanding } = getDebtOverview(ledger);
     return [totalOutstanding, summaries.map(({ id, balance }) => [id, balance])];
   },
-  'figure of today': (ledger) => [
+  'total of today': (ledger) => [
     calculateDebtFlow(ledger, getDayRange(TODAY)),
     listDayEntries(ledger, TODAY),
   ],
@@ -60,12 +60,12 @@ const FIGURES = {
   ],
 };
 
-test.each(Object.entries(FIGURES))('supplier records change no %s', (_name, selectFigure) => {
-  const expected = selectFigure(removeSuppliers(SAMPLE_LEDGER));
+test.each(Object.entries(SELECTORS))('supplier records change no %s', (_name, selectResult) => {
+  const expected = selectResult(removeSuppliers(SAMPLE_LEDGER));
 
   fc.assert(
     fc.property(ledgerArbitrary, (ledger) => {
-      expect(selectFigure(ledger)).toEqual(expected);
+      expect(selectResult(ledger)).toEqual(expected);
     }),
     { numRuns: 40 },
   );

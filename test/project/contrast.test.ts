@@ -13,20 +13,20 @@ function getContrast(foreground, background) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-function pairEach(foregrounds, backgrounds) {
+function listColorPairs(foregrounds, backgrounds) {
   return foregrounds.flatMap((foreground) =>
     backgrounds.map((background) => [foreground, background]),
   );
 }
 
 const TEXT_PAIRS = [
-  ...pairEach(
+  ...listColorPairs(
     ['text', 'textSecondary', 'primary', 'danger', 'success', 'warning'],
     ['background', 'surface', 'totalsBackground', 'inputBackground'],
   ),
-  ...pairEach(['text', 'textSecondary'], ['segmentTrack']),
-  ...pairEach(['onPrimary'], ['primary', 'danger', 'success']),
-  ...pairEach(['onSummary', 'onSummarySecondary'], ['summaryStart', 'summaryEnd']),
+  ...listColorPairs(['text', 'textSecondary'], ['segmentTrack']),
+  ...listColorPairs(['onPrimary'], ['primary', 'danger', 'success']),
+  ...listColorPairs(['onSummary', 'onSummarySecondary'], ['summaryStart', 'summaryEnd']),
   ...Object.values(TONES).map(({ foreground, background }) => [foreground, background]),
   ['text', 'segmentSelected'],
 ];

@@ -9,7 +9,7 @@ import {
   fillFields,
   findControl,
   fireAndSettle,
-  holdNextWrite,
+  deferNextWrite,
   pickDate,
   pressControls,
   pressTwice,
@@ -93,7 +93,7 @@ test('saving an entry plays a haptic tick', async () => {
 test('pressing save twice during a pending write makes one entry', async () => {
   const app = await openDebtor();
   await pressControls('Thu tiền', '5', '000');
-  const finishWrite = holdNextWrite(app.backend);
+  const finishWrite = deferNextWrite(app.backend);
 
   await pressTwice('Thu 5.000 ₫');
   await finishWrite();
@@ -112,7 +112,7 @@ test('paying the same amount again afterwards makes a second entry', async () =>
 test('a failed write shows an error and keeps the input for a retry', async () => {
   const app = await openDebtor();
   await pressControls('Thu tiền', '5', '000');
-  app.backend.faults.schedule(0, 'error');
+  app.backend.faults.scheduleFault(0, 'error');
 
   await pressControls('Thu 5.000 ₫');
   await expectText(/^Chưa lưu được/);

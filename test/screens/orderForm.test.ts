@@ -7,7 +7,7 @@ import {
   expectText,
   fillFields,
   findControl,
-  holdNextWrite,
+  deferNextWrite,
   pressControls,
   pressTwice,
 } from '../support/interactions';
@@ -29,7 +29,7 @@ describe('the order form', () => {
   test('makes one order when save is pressed twice during a pending write', async () => {
     const { backend, readStoredLedger } = await renderApp();
     await fillNewOrder();
-    const finishWrite = holdNextWrite(backend);
+    const finishWrite = deferNextWrite(backend);
 
     await pressTwice('Lưu đơn');
     await finishWrite();

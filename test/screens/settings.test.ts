@@ -187,7 +187,7 @@ test('a backup above 200 MB is refused without being read', async () => {
   const { files } = await openSettings();
   const readChunks = jest.fn();
   const source = { byteCount: 201 * 1024 * 1024, chunks: { [Symbol.iterator]: readChunks } };
-  files.pickFile.mockResolvedValue({ open: async () => source });
+  files.pickFile.mockResolvedValue({ openBytes: async () => source });
 
   await pressControls('Khôi phục từ tệp');
 
@@ -202,7 +202,7 @@ test('cancelling the validation stops reading the file', async () => {
   function* readChunks() {
     for (const line of BACKUP_V1_TEXT.split('\n')) yield readChunk(line);
   }
-  files.pickFile.mockResolvedValue({ open: () => promise });
+  files.pickFile.mockResolvedValue({ openBytes: () => promise });
 
   await pressControls('Khôi phục từ tệp', 'Dừng lại');
   await act(async () => {

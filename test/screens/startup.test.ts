@@ -46,7 +46,7 @@ describe('at start', () => {
   test("reads that keep failing succeed on the owner's retry", async () => {
     const backend = new AndroidBackend();
     await createStore(backend, LEDGER);
-    [0, 1, 2].forEach((stepOffset) => backend.faults.schedule(stepOffset, 'error'));
+    [0, 1, 2].forEach((stepOffset) => backend.faults.scheduleFault(stepOffset, 'error'));
     await renderApp({ backend });
 
     await pressControls('Thử lại');

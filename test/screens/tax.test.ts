@@ -16,7 +16,7 @@ import {
   expectLabelledAmount,
   expectText,
   fillFields,
-  holdNextWrite,
+  deferNextWrite,
   pressControls,
   queryControl,
 } from '../support/interactions';
@@ -165,7 +165,7 @@ describe('typed revenue', () => {
 
   test('keeps a key that is pressed while a write is pending', async () => {
     const { backend } = await openTax(typeRevenue(EMPTY_LEDGER, {}));
-    const finishWrite = holdNextWrite(backend);
+    const finishWrite = deferNextWrite(backend);
 
     await fillFields({ 'Doanh thu': '120000000' });
     await fillFields({ 'Doanh thu': '1200000000' });

@@ -3,7 +3,7 @@ import { DeviceState } from '../../src/state/DeviceState';
 
 async function loadState(storage) {
   const state = new DeviceState(storage);
-  await state.load();
+  await state.loadValues();
   return state;
 }
 

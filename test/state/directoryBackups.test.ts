@@ -32,12 +32,12 @@ test('picking a directory writes a dated backup at once', async () => {
 
 test('a small ledger reaches the directory in one write', async () => {
   const phone = await startPhone('a');
-  const append = jest.fn();
-  phone.backupDirectory.createFile = () => ({ uri: 'backup.json', append });
+  const appendText = jest.fn();
+  phone.backupDirectory.createFile = () => ({ uri: 'backup.json', appendText });
 
   await phone.data.directoryBackups.pickDirectory();
 
-  expect(append).toHaveBeenCalledTimes(1);
+  expect(appendText).toHaveBeenCalledTimes(1);
 });
 
 test('a cancelled picker sets no directory', async () => {
@@ -51,7 +51,7 @@ test('a cancelled picker sets no directory', async () => {
 
 test("after a restart, a change replaces the day's backup within five minutes", async () => {
   const phone = await startWithDirectory();
-  await phone.start();
+  await phone.startApp();
   await phone.waitMinutes(1);
 
   await phone.addCustomers('b');
@@ -73,7 +73,7 @@ test('the backups of the latest seven days are kept', async () => {
 test("a restored ledger does not replace the same day's backup of the former one", async () => {
   const phone = await startWithDirectory();
 
-  await phone.restore(createLedgerWithIds('b'));
+  await phone.restoreLedger(createLedgerWithIds('b'));
   await phone.waitMinutes(5);
 
   expect(listBackedUpIds(phone)).toEqual([['a'], ['b']]);
@@ -82,7 +82,7 @@ test("a restored ledger does not replace the same day's backup of the former one
 test('a new installation never removes the backups of the old one', async () => {
   const phone = new Phone();
   phone.backupDirectory = (await startWithDirectory()).backupDirectory;
-  await phone.start();
+  await phone.startApp();
   await phone.data.directoryBackups.pickDirectory();
 
   await phone.useForDays(9);
@@ -103,7 +103,7 @@ test('a revoked directory is reported at the next start, without a change', asyn
   const phone = await startWithDirectory();
   phone.backupDirectory.isRevoked = true;
 
-  await phone.start();
+  await phone.startApp();
   await phone.waitMinutes(1);
 
   expect(getProblem(phone)).toBe('inaccessible');
@@ -112,13 +112,13 @@ test('a revoked directory is reported at the next start, without a change', asyn
 test('a partial file that could not be removed is removed by the next backup', async () => {
   const phone = await startWithDirectory();
   phone.backupDirectory.isFull = true;
-  const repair = failMethod(phone.backupDirectory, 'removeFile');
+  const removeFault = failMethod(phone.backupDirectory, 'removeFile');
   await phone.addCustomers('b');
   await phone.waitMinutes(1);
-  repair();
+  removeFault();
   phone.backupDirectory.isFull = false;
 
-  await phone.start();
+  await phone.startApp();
   await phone.waitMinutes(1);
 
   expect(listBackedUpIds(phone)).toEqual([['a', 'b']]);

@@ -180,9 +180,9 @@ describe('after any sequence of commands', () => {
     return { storage, ledger: session.getLedger(), modelBalances, committedActions };
   }
 
-  function assertAfterSteps(check) {
+  function assertAfterSteps(assertOutcome) {
     return fc.assert(
-      fc.asyncProperty(steps, async (sequence) => check(await runSteps(sequence))),
+      fc.asyncProperty(steps, async (sequence) => assertOutcome(await runSteps(sequence))),
       { numRuns: 50 },
     );
   }

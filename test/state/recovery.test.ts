@@ -31,32 +31,32 @@ async function startWithThreePages() {
 }
 
 describe('an emptied store', () => {
-  async function loseCopiedStore() {
+  async function clearCopiedStore() {
     const phone = await startPhone('a');
     await phone.waitMinutes(5);
-    phone.loseStore();
+    phone.clearStore();
     return phone;
   }
 
   test('is a recovery state after one failed listing', async () => {
-    const phone = await loseCopiedStore();
+    const phone = await clearCopiedStore();
     jest.spyOn(phone.snapshotDirectory, 'listFileNames').mockRejectedValueOnce(new Error('EIO'));
 
-    expect(await phone.start()).toBe('emptied');
+    expect(await phone.startApp()).toBe('emptied');
   });
 
   test('does not open as a new ledger while the listing keeps failing', async () => {
-    const phone = await loseCopiedStore();
+    const phone = await clearCopiedStore();
     failMethod(phone.snapshotDirectory, 'listFileNames');
 
-    expect(await phone.start()).toBe('unreadable');
+    expect(await phone.startApp()).toBe('unreadable');
   });
 
   test('keeps the declined snapshot through 30 days of a new ledger', async () => {
-    const phone = await loseCopiedStore();
-    await phone.start();
-    await phone.restore(EMPTY_LEDGER);
-    await phone.start();
+    const phone = await clearCopiedStore();
+    await phone.startApp();
+    await phone.restoreLedger(EMPTY_LEDGER);
+    await phone.startApp();
 
     await phone.useForDays(30);
 
@@ -65,41 +65,44 @@ describe('an emptied store', () => {
 });
 
 describe('a store that lost its last page', () => {
-  async function loseCopiedPage() {
+  async function deleteCopiedPage() {
     const phone = await startWithThreePages();
     await phone.waitMinutes(5);
-    phone.loseLastPage();
+    phone.deleteLastPage();
     return phone;
   }
 
   test('is behind its snapshot', async () => {
-    expect(await (await loseCopiedPage()).start()).toBe('behind');
+    expect(await (await deleteCopiedPage()).startApp()).toBe('behind');
   });
 
   test('is still behind after a restore that failed', async () => {
-    const phone = await loseCopiedPage();
-    await phone.start();
-    const repair = failMethod(phone.backend, 'setItem');
-    await expect(phone.restore(createLedgerWithIds('x'))).rejects.toThrow();
-    repair();
+    const phone = await deleteCopiedPage();
+    await phone.startApp();
+    const removeFault = failMethod(phone.backend, 'setItem');
+    await expect(phone.restoreLedger(createLedgerWithIds('x'))).rejects.toThrow();
+    removeFault();
 
-    expect([await phone.start(), await listOfferedIds(phone)]).toEqual(['behind', ['a', 'b', 'c']]);
+    expect([await phone.startApp(), await listOfferedIds(phone)]).toEqual([
+      'behind',
+      ['a', 'b', 'c'],
+    ]);
   });
 
   test('opens normally once the owner has chosen to go on with it', async () => {
-    const phone = await loseCopiedPage();
-    await phone.start();
+    const phone = await deleteCopiedPage();
+    await phone.startApp();
 
-    await phone.restore(phone.data.session.getLedger());
+    await phone.restoreLedger(phone.data.session.getLedger());
 
-    expect([await phone.start(), phone.getCustomerIds()]).toEqual([null, ['a', 'b']]);
+    expect([await phone.startApp(), phone.getCustomerIds()]).toEqual([null, ['a', 'b']]);
   });
 
   test('does not rotate the snapshot away when a failed listing hid the loss', async () => {
-    const phone = await loseCopiedPage();
-    const repair = failMethod(phone.snapshotDirectory, 'listFileNames');
-    await phone.start();
-    repair();
+    const phone = await deleteCopiedPage();
+    const removeFault = failMethod(phone.snapshotDirectory, 'listFileNames');
+    await phone.startApp();
+    removeFault();
 
     await phone.useForDays(30);
 
@@ -114,7 +117,7 @@ describe('a store with a damaged page', () => {
     await phone.addCustomers('d');
     phone.damagePage(0);
 
-    await phone.start();
+    await phone.startApp();
 
     expect(await listOfferedIds(phone)).toEqual(['a', 'b', 'c', 'd']);
   });
@@ -127,7 +130,7 @@ describe('a store with a damaged page', () => {
     await phone.addCustomers('c');
     phone.damagePage(1);
 
-    await phone.start();
+    await phone.startApp();
 
     expect(await listOfferedIds(phone)).toEqual(['a']);
   });
@@ -136,7 +139,7 @@ describe('a store with a damaged page', () => {
     const phone = await startWithThreePages();
     phone.damagePage(1);
 
-    await phone.start();
+    await phone.startApp();
 
     expect(await listOfferedIds(phone)).toEqual(['a', 'c']);
   });
@@ -144,10 +147,10 @@ describe('a store with a damaged page', () => {
   test('keeps its intact pages restorable after a recovery from another source', async () => {
     const phone = await startWithThreePages();
     phone.damagePage(1);
-    await phone.start();
+    await phone.startApp();
 
-    await phone.restore(createLedgerWithIds('x'));
-    await phone.start();
+    await phone.restoreLedger(createLedgerWithIds('x'));
+    await phone.startApp();
 
     expect(await listRestorableIds(phone)).toEqual([['x'], ['a', 'c']]);
   });
@@ -159,7 +162,7 @@ describe('a store with a damaged page', () => {
       putRecord('orders', createOrder({ code: 'DH0007' })),
     ]);
     phone.damagePage(1);
-    await phone.start();
+    await phone.startApp();
 
     const { ledger } = await phone.findRecoveryCandidate();
 
@@ -169,19 +172,19 @@ describe('a store with a damaged page', () => {
 
 test('a store that could not be read at recovery is restorable whole once it can', async () => {
   const phone = await startWithThreePages();
-  const repair = failMethod(phone.backend, 'multiGet');
-  await phone.start();
-  repair();
+  const removeFault = failMethod(phone.backend, 'multiGet');
+  await phone.startApp();
+  removeFault();
 
-  await phone.restore(EMPTY_LEDGER);
+  await phone.restoreLedger(EMPTY_LEDGER);
 
   expect(await listRestorableIds(phone)).toEqual([['a', 'b', 'c']]);
 });
 
 describe('after the store is lost, recovery offers', () => {
   async function listIdsOfferedAfterLoss(phone) {
-    phone.loseStore();
-    await phone.start();
+    phone.clearStore();
+    await phone.startApp();
     return listOfferedIds(phone);
   }
 
@@ -189,7 +192,7 @@ describe('after the store is lost, recovery offers', () => {
     const phone = await startPhone('replaced');
     await phone.waitMinutes(5);
 
-    await phone.restore(createLedgerWithIds('restored'));
+    await phone.restoreLedger(createLedgerWithIds('restored'));
 
     expect(await listIdsOfferedAfterLoss(phone)).toEqual(['restored']);
   });
@@ -223,10 +226,10 @@ describe('format 1 snapshots', () => {
   test.each(['daily', 'beforeRestore', 'kept'])('of the kind %s restore whole', async (kind) => {
     const phone = new Phone();
     phone.snapshotDirectory.texts.set(`${kind}-1799000000000.json`, BACKUP_V1_TEXT);
-    await phone.start();
+    await phone.startApp();
 
-    await phone.restore((await phone.findRecoveryCandidate()).ledger);
-    await phone.start();
+    await phone.restoreLedger((await phone.findRecoveryCandidate()).ledger);
+    await phone.startApp();
 
     expect(phone.data.session.getLedger()).toStrictEqual(readBackup(BACKUP_V1_TEXT));
   });
@@ -239,7 +242,7 @@ describe('format 1 snapshots', () => {
     phone.snapshotDirectory.texts.set('daily-1799000000000.json', BACKUP_V1_TEXT);
     phone.snapshotDirectory.texts.set(otherFileName, writeBackup(createLedgerWithIds('other')));
 
-    await phone.start();
+    await phone.startApp();
 
     expect(await listOfferedIds(phone)).toEqual(['c1', 'c2']);
   });

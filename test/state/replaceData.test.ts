@@ -10,8 +10,8 @@ describe('a restore', () => {
     await phone.waitMinutes(1);
     await phone.addCustomers('b', 'c');
 
-    await phone.restore(createLedgerWithIds('wrong1'));
-    await phone.restore(createLedgerWithIds('wrong2'));
+    await phone.restoreLedger(createLedgerWithIds('wrong1'));
+    await phone.restoreLedger(createLedgerWithIds('wrong2'));
 
     expect((await phone.loadLocalLedgers()).map(listCustomerIds)).toContainEqual(['a', 'b', 'c']);
   });
@@ -20,7 +20,7 @@ describe('a restore', () => {
     const phone = await startPhone('a');
     failMethod(phone.snapshotDirectory, 'appendToFile');
 
-    await expect(phone.restore(createLedgerWithIds('b'))).rejects.toThrow();
+    await expect(phone.restoreLedger(createLedgerWithIds('b'))).rejects.toThrow();
 
     expect(phone.getCustomerIds()).toEqual(['a']);
   });
@@ -34,7 +34,7 @@ describe('a restore', () => {
       appendToFile(fileName, text);
     };
 
-    await expect(phone.restore(createLedgerWithIds('restored'))).rejects.toThrow('ENOSPC');
+    await expect(phone.restoreLedger(createLedgerWithIds('restored'))).rejects.toThrow('ENOSPC');
 
     expect(phone.getCustomerIds()).toEqual(['a']);
   });
@@ -43,10 +43,10 @@ describe('a restore', () => {
     const phone = await startPhone('replaced');
     await phone.waitMinutes(5);
     phone.data.session.subscribe(() => failMethod(phone.snapshotDirectory, 'appendToFile'));
-    await phone.restore(createLedgerWithIds('restored'));
+    await phone.restoreLedger(createLedgerWithIds('restored'));
 
-    phone.loseStore();
-    await phone.start();
+    phone.clearStore();
+    await phone.startApp();
 
     expect(listCustomerIds((await phone.findRecoveryCandidate()).ledger)).toEqual(['restored']);
   });
@@ -55,7 +55,7 @@ describe('a restore', () => {
     const phone = await startPhone();
     failMethod(phone.snapshotDirectory, 'appendToFile');
 
-    await phone.restore(createLedgerWithIds('a'));
+    await phone.restoreLedger(createLedgerWithIds('a'));
 
     expect(phone.getCustomerIds()).toEqual(['a']);
   });
@@ -64,7 +64,7 @@ describe('a restore', () => {
     const phone = await startPhone('a');
     failMethod(phone.backend, 'setItem');
 
-    await expect(phone.restore(createLedgerWithIds('rejected'))).rejects.toThrow();
+    await expect(phone.restoreLedger(createLedgerWithIds('rejected'))).rejects.toThrow();
 
     expect([...phone.snapshotDirectory.texts.values()].join()).not.toContain('rejected');
   });
@@ -73,17 +73,17 @@ describe('a restore', () => {
     const phone = await startPhone('a');
     failMethod(phone.backend, 'setItem');
 
-    await expect(phone.restore(createLedgerWithIds('b'))).rejects.toThrow();
-    await expect(phone.restore(createLedgerWithIds('b'))).rejects.toThrow();
+    await expect(phone.restoreLedger(createLedgerWithIds('b'))).rejects.toThrow();
+    await expect(phone.restoreLedger(createLedgerWithIds('b'))).rejects.toThrow();
 
     expect((await phone.loadLocalLedgers()).map(listCustomerIds)).toEqual([['a']]);
   });
 
   test('of an older backup does not lower nextOrderNumber', async () => {
     const phone = await startPhone();
-    await phone.restore(createLedger({ settings: { nextOrderNumber: 50 } }));
+    await phone.restoreLedger(createLedger({ settings: { nextOrderNumber: 50 } }));
 
-    await phone.restore(createLedgerWithIds('a'));
+    await phone.restoreLedger(createLedgerWithIds('a'));
 
     expect(phone.data.session.getLedger().settings.nextOrderNumber).toBe(50);
   });
@@ -114,8 +114,8 @@ describe('delete-all', () => {
   test('removes a damaged log', async () => {
     const phone = await startUsedPhone();
     phone.backend.rows.delete('head');
-    await phone.start();
-    await phone.restore(createLedgerWithIds('a'));
+    await phone.startApp();
+    await phone.restoreLedger(createLedgerWithIds('a'));
 
     await phone.deleteAll();
 
@@ -135,17 +135,17 @@ describe('delete-all', () => {
 
     await phone.deleteAll();
 
-    expect(await phone.start()).toBeNull();
+    expect(await phone.startApp()).toBeNull();
   });
 
   test('that the end of the process interrupted is finished by the next start', async () => {
     const phone = await startUsedPhone();
     jest
-      .spyOn(phone.data.directoryBackups, 'forgetDirectory')
+      .spyOn(phone.data.directoryBackups, 'deselectDirectory')
       .mockRejectedValue(new Error('Ended'));
     await expect(phone.deleteAll()).rejects.toThrow('Ended');
 
-    await phone.start();
+    await phone.startApp();
 
     expect(readDisk(phone)).not.toContain('secret');
   });
@@ -155,16 +155,16 @@ describe('delete-all', () => {
     await phone.deleteAll();
     await phone.data.deviceState.setValue('paperDraft', ['Mai']);
 
-    await phone.start();
+    await phone.startApp();
 
     expect(phone.data.deviceState.getValue('paperDraft')).toEqual(['Mai']);
   });
 
   test('is not mistaken for a restore of an empty ledger, whose copies stay', async () => {
     const phone = await startUsedPhone();
-    await phone.restore(createLedger());
+    await phone.restoreLedger(createLedger());
 
-    await phone.start();
+    await phone.startApp();
 
     expect((await phone.loadLocalLedgers()).map(listCustomerIds)).toContainEqual(['secret']);
   });
@@ -178,7 +178,7 @@ describe('delete-all', () => {
     };
     await expect(phone.deleteAll()).rejects.toThrow('SQLITE_IOERR');
 
-    await phone.start();
+    await phone.startApp();
 
     expect(phone.getCustomerIds()).toEqual(['secret']);
   });
@@ -207,9 +207,9 @@ describe('delete-all', () => {
 
     test('is completed by a second attempt', async () => {
       const phone = await startUsedPhone();
-      const repair = failMethod(phone[targetName], methodName);
+      const removeFault = failMethod(phone[targetName], methodName);
       await phone.deleteAll();
-      repair();
+      removeFault();
 
       await phone.deleteAll();
 

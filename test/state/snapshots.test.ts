@@ -77,7 +77,7 @@ describe('the automatic copy', () => {
   test('is made after a start when the process ended before it', async () => {
     const phone = await startPhone('a');
 
-    await phone.start();
+    await phone.startApp();
     await phone.waitMinutes(1);
 
     expect(await listCopiedIds(phone)).toEqual([['a']]);
@@ -88,7 +88,7 @@ describe('the automatic copy', () => {
     await phone.waitMinutes(5);
 
     phone.moveClock(1);
-    await phone.start();
+    await phone.startApp();
     await phone.waitMinutes(5);
 
     expect(await listCopiedIds(phone)).toEqual([['a']]);
@@ -126,10 +126,10 @@ describe('when the automatic copy fails', () => {
   async function failSecondCopy() {
     const phone = await startPhone('a');
     await phone.waitMinutes(5);
-    const repair = failMethod(phone.snapshotDirectory, 'renameFile');
+    const removeFault = failMethod(phone.snapshotDirectory, 'renameFile');
     await phone.addCustomers('b');
     await phone.waitMinutes(5);
-    return { phone, repair };
+    return { phone, removeFault };
   }
 
   test('only the earlier file is on disk', async () => {
@@ -147,9 +147,9 @@ describe('when the automatic copy fails', () => {
   });
 
   test('it is retried without another change, which ends the report', async () => {
-    const { phone, repair } = await failSecondCopy();
+    const { phone, removeFault } = await failSecondCopy();
 
-    repair();
+    removeFault();
     await phone.waitMinutes(1);
 
     expect([(await listCopiedIds(phone))[0], phone.data.snapshots.isFailing()]).toEqual([
@@ -177,7 +177,7 @@ describe('rotation', () => {
   async function replaceLedger() {
     const phone = await startPhone('replaced');
     await phone.waitMinutes(5);
-    await phone.restore(createLedgerWithIds('restored'));
+    await phone.restoreLedger(createLedgerWithIds('restored'));
     return phone;
   }
 

@@ -15,8 +15,17 @@ const FAULTS = {
 const timelineArbitrary = fc.array(
   fc.record({
     action: fc.constantFrom(
-      ...['save', 'save', 'saveFullPage', 'saveFullPage', 'wait', 'wait', 'wait', 'restore'],
-      ...['restart', 'moveClock', 'loseStore', 'loseLastPage', 'damageFirstPage'],
+      ...[
+        'saveCustomer',
+        'saveCustomer',
+        'saveFullPage',
+        'saveFullPage',
+        'waitForCopies',
+        'waitForCopies',
+        'waitForCopies',
+        'restoreBackup',
+      ],
+      ...['restartApp', 'moveClock', 'clearStore', 'deleteLastPage', 'damageFirstPage'],
     ),
     // It lasts through all the retries of the action.
     fault: fc.option(fc.constantFrom(...Object.keys(FAULTS)), { freq: 2 }),
@@ -26,7 +35,7 @@ const timelineArbitrary = fc.array(
   { minLength: 8, maxLength: 25 },
 );
 
-/** Plays a timeline, and keeps a model of what the owner may expect. Each save adds a unique id. */
+/** Runs a sequence of steps, and keeps a model of what the owner may expect. Each save adds a unique id. */
 class Timeline {
   phone = new Phone();
   idCount = 0;
@@ -42,13 +51,15 @@ class Timeline {
 
   async runStep({ action, fault, dayCount, acceptsOffer }) {
     this.fault = fault;
-    const repair = fault ? failMethod(this.phone[FAULTS[fault][0]], FAULTS[fault][1]) : () => {};
+    const removeFault = fault
+      ? failMethod(this.phone[FAULTS[fault][0]], FAULTS[fault][1])
+      : () => {};
     const problem = await this[action](dayCount);
-    repair();
-    if (problem) await this.recover(acceptsOffer);
+    removeFault();
+    if (problem) await this.recoverLedger(acceptsOffer);
   }
 
-  async write(writeLedger, id) {
+  async runWrite(writeLedger, id) {
     const [{ status }] = await Promise.allSettled([writeLedger()]);
     if (status === 'rejected') return;
     if (id) this.savedIds.add(id);
@@ -56,19 +67,19 @@ class Timeline {
     this.isLossHidden = false;
   }
 
-  save() {
+  saveCustomer() {
     const id = `saved${++this.idCount}`;
-    return this.write(() => this.phone.addCustomers(id), id);
+    return this.runWrite(() => this.phone.addCustomers(id), id);
   }
 
   saveFullPage() {
     const id = `saved${++this.idCount}`;
-    return this.write(() => this.phone.addCustomerOnFullPage(id), id);
+    return this.runWrite(() => this.phone.addCustomerOnFullPage(id), id);
   }
 
-  async restore() {
+  async restoreBackup() {
     const id = `restored${++this.idCount}`;
-    await this.write(() => this.phone.restore(createLedgerWithIds(id)), id);
+    await this.runWrite(() => this.phone.restoreLedger(createLedgerWithIds(id)), id);
     if (this.fault === null) this.markCopied();
   }
 
@@ -77,7 +88,7 @@ class Timeline {
     this.isCopied = this.recentStates[0].length > 0;
   }
 
-  async wait() {
+  async waitForCopies() {
     await this.phone.waitMinutes(5);
     // Behind a hidden loss the snapshot is ahead of the ledger, and stays so until a change.
     if (this.fault !== null || this.isLossHidden) return;
@@ -94,8 +105,8 @@ class Timeline {
     this.phone.moveClock(dayCount);
   }
 
-  async restart() {
-    const problem = await this.phone.start();
+  async restartApp() {
+    const problem = await this.phone.startApp();
     if (problem !== null) return problem;
     const ids = this.phone.getCustomerIds();
     this.isLossHidden = this.fault === 'listing';
@@ -104,50 +115,50 @@ class Timeline {
     return null;
   }
 
-  destroyData(destroy) {
+  destroyData(damageDisk) {
     const { backend, snapshotDirectory } = this.phone;
     const listTexts = () => [...backend.rows.values(), ...snapshotDirectory.texts.values()];
     const isOnDisk = (id) => listTexts().some((text) => text.includes(`"${id}"`));
     const idsOnDisk = [...this.savedIds].filter(isOnDisk);
-    if (this.phone.listPageKeys().length > 0) destroy();
+    if (this.phone.listPageKeys().length > 0) damageDisk();
     idsOnDisk.filter((id) => !isOnDisk(id)).forEach((id) => this.savedIds.delete(id));
-    return this.restart();
+    return this.restartApp();
   }
 
-  loseStore() {
-    return this.destroyData(() => this.phone.loseStore());
+  clearStore() {
+    return this.destroyData(() => this.phone.clearStore());
   }
 
-  loseLastPage() {
-    return this.destroyData(() => this.phone.loseLastPage());
+  deleteLastPage() {
+    return this.destroyData(() => this.phone.deleteLastPage());
   }
 
   damageFirstPage() {
     return this.destroyData(() => this.phone.damagePage(0));
   }
 
-  async recover(acceptsOffer) {
+  async recoverLedger(acceptsOffer) {
     const candidate = await this.phone.findRecoveryCandidate();
     if (this.isCopied) {
       const offered = candidate && listCustomerIds(candidate.ledger);
       this.offers.push({ offered, allowed: [...this.recentStates] });
     }
     const storedLedger = this.phone.data.session.getLedger();
-    await this.phone.restore(acceptsOffer && candidate ? candidate.ledger : storedLedger);
+    await this.phone.restoreLedger(acceptsOffer && candidate ? candidate.ledger : storedLedger);
     this.markCopied();
     this.fault = null;
-    if (await this.restart()) await this.recover(acceptsOffer);
+    if (await this.restartApp()) await this.recoverLedger(acceptsOffer);
   }
 }
 
-function assertOverTimelines(check) {
+function assertOverTimelines(assertTimeline) {
   return fc.assert(
     fc.asyncProperty(timelineArbitrary, async (steps) => {
       jest.clearAllTimers();
       const timeline = new Timeline();
-      await timeline.phone.start();
+      await timeline.phone.startApp();
       for (const step of steps) await timeline.runStep(step);
-      await check(timeline);
+      await assertTimeline(timeline);
     }),
     { numRuns: 100 },
   );

@@ -46,7 +46,7 @@ describe.each(COLLECTION_NAMES)('the collection %s', (name) => {
   test('survives a compaction', async () => {
     const { storage, store, ledger } = await commitAll(puts, deletes, puts, deletes, puts);
 
-    await store.compact(ledger);
+    await store.compactLog(ledger);
 
     expect(storage.values.has('page/1/0')).toBe(false);
     expect((await reopenLedger(storage))[name]).toEqual(SAMPLE_LEDGER[name]);

@@ -12,17 +12,21 @@ import { commitChanges, putCustomer } from '../support/stores';
 
 function createMemorySubject() {
   const store = new MemoryLedgerStore();
-  return { store, reopen: () => store.open(), failNextWrite: () => (store.isWriteFailing = true) };
+  return {
+    store,
+    reopenLedger: () => store.openLog(),
+    failNextWrite: () => (store.isWriteFailing = true),
+  };
 }
 
 function createPagedSubject(backend) {
   return {
     store: new PagedLedgerStore(backend),
-    reopen: () => {
-      backend.restart();
-      return new PagedLedgerStore(backend).open();
+    reopenLedger: () => {
+      backend.restartProcess();
+      return new PagedLedgerStore(backend).openLog();
     },
-    failNextWrite: () => backend.faults.schedule(0, 'error'),
+    failNextWrite: () => backend.faults.scheduleFault(0, 'error'),
   };
 }
 
@@ -35,52 +39,52 @@ describe.each([
 ])('%s', (_name, createSubject) => {
   async function openSubject() {
     const subject = createSubject();
-    await subject.store.open();
+    await subject.store.openLog();
     return subject;
   }
 
   test('opens as empty before the first write', async () => {
-    expect(await createSubject().store.open()).toEqual({ status: 'empty' });
+    expect(await createSubject().store.openLog()).toEqual({ status: 'empty' });
   });
 
   test('reopens with a committed change', async () => {
-    const { store, reopen } = await openSubject();
+    const { store, reopenLedger } = await openSubject();
 
     await commitChanges(store, EMPTY_LEDGER, [putCustomer('a')]);
 
-    expect((await reopen()).ledger).toEqual(
+    expect((await reopenLedger()).ledger).toEqual(
       createLedger({ customers: [createCustomer({ id: 'a' })] }),
     );
   });
 
   test('reopens without a deleted record', async () => {
-    const { store, reopen } = await openSubject();
+    const { store, reopenLedger } = await openSubject();
     const ledger = await commitChanges(store, EMPTY_LEDGER, [putCustomer('a')]);
 
     await commitChanges(store, ledger, [deleteRecord('customers', { id: 'a' })]);
 
-    expect((await reopen()).ledger).toEqual(EMPTY_LEDGER);
+    expect((await reopenLedger()).ledger).toEqual(EMPTY_LEDGER);
   });
 
   test('rejects a failed commit and keeps the old ledger', async () => {
-    const { store, reopen, failNextWrite } = await openSubject();
+    const { store, reopenLedger, failNextWrite } = await openSubject();
     const ledger = await commitChanges(store, EMPTY_LEDGER, [putCustomer('a')]);
     failNextWrite();
 
     await expect(commitChanges(store, ledger, [putCustomer('b')])).rejects.toThrow();
 
-    expect((await reopen()).ledger).toEqual(ledger);
+    expect((await reopenLedger()).ledger).toEqual(ledger);
   });
 
   test('reopens with exactly the ledger of the last replaceAll', async () => {
     await fc.assert(
       fc.asyncProperty(ledgerArbitrary, ledgerArbitrary, async (first, second) => {
-        const { store, reopen } = await openSubject();
+        const { store, reopenLedger } = await openSubject();
         await store.replaceAll(first, INITIAL_VERSION);
         await store.replaceAll(second, INITIAL_VERSION);
-        await store.compact(second);
+        await store.compactLog(second);
 
-        expect((await reopen()).ledger).toStrictEqual(second);
+        expect((await reopenLedger()).ledger).toStrictEqual(second);
       }),
     );
   });

@@ -30,11 +30,11 @@ const PAPER_CHANGES = addCustomers(STORED_LEDGER, Array(1_000).fill(PAPER_ROW), 
 
 function createCommit(ledger, changes) {
   const nextLedger = applyChanges(ledger, changes);
-  return { nextLedger, write: (store) => store.commit(changes, nextLedger, INITIAL_VERSION) };
+  return { nextLedger, writeLedger: (store) => store.commit(changes, nextLedger, INITIAL_VERSION) };
 }
 
 function createReplacement(nextLedger) {
-  return { nextLedger, write: (store) => store.replaceAll(nextLedger, INITIAL_VERSION) };
+  return { nextLedger, writeLedger: (store) => store.replaceAll(nextLedger, INITIAL_VERSION) };
 }
 
 const OPERATIONS = {
@@ -47,26 +47,30 @@ const OPERATIONS = {
   'a compaction': {
     ledger: STORED_LEDGER,
     nextLedger: STORED_LEDGER,
-    prepare: (store) =>
+    prepareStore: (store) =>
       commitChanges(
         store,
         STORED_LEDGER,
         Array(5).fill(putCustomer('customer0', FULL_PAGE_LENGTH)),
       ),
-    write: (store) => store.compact(STORED_LEDGER),
+    writeLedger: (store) => store.compactLog(STORED_LEDGER),
   },
 };
 
 describe.each(BACKENDS)('on %s', (_name, Backend) => {
   /** Returns false once `stepOffset` is past the operation's last step. */
-  async function checkFaultAtStep({ ledger, nextLedger, prepare, write }, fault, stepOffset) {
+  async function checkFaultAtStep(
+    { ledger, nextLedger, prepareStore, writeLedger },
+    fault,
+    stepOffset,
+  ) {
     const backend = new Backend();
     const store = await createStore(backend, ledger === EMPTY_LEDGER ? undefined : ledger);
-    await prepare?.(store);
+    await prepareStore?.(store);
     const faultStep = backend.faults.stepCount + stepOffset;
-    backend.faults.schedule(stepOffset, fault);
+    backend.faults.scheduleFault(stepOffset, fault);
 
-    const isAccepted = await write(store).then(
+    const isAccepted = await writeLedger(store).then(
       () => true,
       () => false,
     );
@@ -99,7 +103,8 @@ describe.each(BACKENDS)('on %s', (_name, Backend) => {
   function planAction({ kind, id, noteLength }, ledger) {
     if (kind === 'put') return createCommit(ledger, [putCustomer(id, noteLength)]);
     if (kind === 'delete') return createCommit(ledger, [deleteRecord('customers', { id })]);
-    if (kind === 'compact') return { nextLedger: ledger, write: (store) => store.compact(ledger) };
+    if (kind === 'compact')
+      return { nextLedger: ledger, writeLedger: (store) => store.compactLog(ledger) };
     return createReplacement(
       applyChanges(EMPTY_LEDGER, [putCustomer(id, noteLength), putCustomer('d')]),
     );
@@ -121,10 +126,12 @@ describe.each(BACKENDS)('on %s', (_name, Backend) => {
 
     for (const step of actions) {
       if (step.kind !== 'restart') {
-        const { nextLedger, write } = planAction(step, ledger);
-        step.faults.forEach(([stepOffset, fault]) => backend.faults.schedule(stepOffset, fault));
+        const { nextLedger, writeLedger } = planAction(step, ledger);
+        step.faults.forEach(([stepOffset, fault]) =>
+          backend.faults.scheduleFault(stepOffset, fault),
+        );
         try {
-          await write(store);
+          await writeLedger(store);
           ledger = nextLedger;
           if (step.kind !== 'compact') allowedLedgers = [nextLedger];
         } catch {
@@ -132,7 +139,7 @@ describe.each(BACKENDS)('on %s', (_name, Backend) => {
         }
       }
       if (step.kind === 'restart' || backend.faults.isCrashed) await restartStore();
-      backend.faults.reset();
+      backend.faults.clearFaults();
     }
     await restartStore();
   }

@@ -86,15 +86,15 @@ describe.each(BACKENDS)('the upgrade on %s', (_name, Backend) => {
   };
 
   /** Returns false once `stepOffset` is past the write's last step. */
-  async function checkFaultAtStep(write, fault, stepOffset) {
+  async function checkFaultAtStep(writeLedger, fault, stepOffset) {
     const backend = await writeVersion1Log(new Backend());
     const ledger = await reopenLedger(backend);
     const nextLedger = applyChanges(ledger, changes);
     const store = await createStore(backend);
     const faultStep = backend.faults.stepCount + stepOffset;
-    backend.faults.schedule(stepOffset, fault);
+    backend.faults.scheduleFault(stepOffset, fault);
 
-    const [{ status }] = await Promise.allSettled([write(store, nextLedger)]);
+    const [{ status }] = await Promise.allSettled([writeLedger(store, nextLedger)]);
     const isFaultReached = backend.faults.stepCount > faultStep;
 
     const allowedLedgers = status === 'fulfilled' ? [nextLedger] : [ledger, nextLedger];

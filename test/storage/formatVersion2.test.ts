@@ -9,7 +9,7 @@ import { readBackup, writeBackup } from '../support/backups';
 // The fixtures are frozen. They have every collection, optional field and kind of stored item.
 
 function openPages() {
-  return new PagedLedgerStore(new MemoryKeyValueStorage(new Map(Object.entries(pages)))).open();
+  return new PagedLedgerStore(new MemoryKeyValueStorage(new Map(Object.entries(pages)))).openLog();
 }
 
 test('the version 2 pages open at their last commit, as the version 2 backup', async () => {

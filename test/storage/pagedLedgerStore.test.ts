@@ -56,7 +56,7 @@ test('compaction removes a deleted customer from the disk', async () => {
   const ledger = createLedger({ customers: [createCustomer({ name: 'Đỗ Lan' })] });
   const store = await createStore(storage, ledger);
 
-  await store.compact(
+  await store.compactLog(
     await commitChanges(store, ledger, [deleteRecord('customers', { id: 'customer1' })]),
   );
 
@@ -81,7 +81,7 @@ test.each([
     );
     const setItem = jest.spyOn(storage, 'setItem');
 
-    await store.compact(nextLedger);
+    await store.compactLog(nextLedger);
 
     expect(setItem).toHaveBeenCalledTimes(writeCount);
   },
@@ -125,16 +125,16 @@ describe.each([
     'newerFormat',
     (values) => values.set('page/2/1', '[{"type":"putPet"}]'),
   ],
-])('a store with %s', (_name, status, damage) => {
+])('a store with %s', (_name, status, damageValues) => {
   async function createDamagedStorage() {
     const storage = new MemoryKeyValueStorage();
     await createStore(storage, createLedgerOfPages(3));
-    damage(storage.values);
+    damageValues(storage.values);
     return storage;
   }
 
   test(`opens as ${status}`, async () => {
-    expect(await new PagedLedgerStore(await createDamagedStorage()).open()).toEqual({ status });
+    expect(await new PagedLedgerStore(await createDamagedStorage()).openLog()).toEqual({ status });
   });
 
   test('is not written to by an open, a commit or a compaction', async () => {
@@ -143,7 +143,7 @@ describe.each([
     const store = await createStore(storage);
 
     await expect(commitChanges(store, EMPTY_LEDGER, [putCustomer('a')])).rejects.toThrow();
-    await store.compact(EMPTY_LEDGER);
+    await store.compactLog(EMPTY_LEDGER);
 
     expect(storage.values).toEqual(valuesBefore);
   });
@@ -184,7 +184,7 @@ test('an interrupted recovery leaves exactly the damaged pages', async () => {
   backend.rows.delete('head');
   const store = await createStore(backend);
   // Steps 0 and 1 survey the store, and step 2 writes the first page.
-  backend.faults.schedule(3, 'error');
+  backend.faults.scheduleFault(3, 'error');
 
   await expect(
     store.replaceAll(createLedgerOfPages(2, 'recovered'), INITIAL_VERSION),
@@ -196,7 +196,7 @@ test('an interrupted recovery leaves exactly the damaged pages', async () => {
 test('a newer store that failed to be read is not overwritten by a recovery', async () => {
   const backend = new AndroidBackend();
   backend.rows.set('head', '{"formatVersion":3}');
-  [0, 1, 2].forEach((stepOffset) => backend.faults.schedule(stepOffset, 'error'));
+  [0, 1, 2].forEach((stepOffset) => backend.faults.scheduleFault(stepOffset, 'error'));
 
   await expect(createStore(backend, EMPTY_LEDGER)).rejects.toThrow('formatVersion 3');
 
@@ -206,9 +206,9 @@ test('a newer store that failed to be read is not overwritten by a recovery', as
 test('open retries a read that failed', async () => {
   const backend = new AndroidBackend();
   await createStore(backend, createLedgerOfPages(1));
-  backend.faults.schedule(2, 'error');
+  backend.faults.scheduleFault(2, 'error');
 
-  expect((await new PagedLedgerStore(backend).open()).status).toBe('opened');
+  expect((await new PagedLedgerStore(backend).openLog()).status).toBe('opened');
 });
 
 test('an open that ends after its retry does not make a commit overwrite another', async () => {
@@ -224,13 +224,13 @@ test('an open that ends after its retry does not make a commit overwrite another
     }),
   );
   const store = new PagedLedgerStore(storage);
-  const hungOpen = store.open();
+  const pendingOpen = store.openLog();
   await readStarted;
-  await store.open();
+  await store.openLog();
   ledger = await commitChanges(store, ledger, [putCustomer('a')]);
 
   resolveRead(firstPages);
-  await hungOpen;
+  await pendingOpen;
   ledger = await commitChanges(store, ledger, [putCustomer('b')]);
 
   expect(await reopenLedger(storage)).toEqual(ledger);
@@ -242,9 +242,12 @@ test('compaction keeps the version', async () => {
   const version = { lineageId: 'a', revision: 7 };
   const changes = Array(9).fill(putCustomer('a'));
 
-  await store.compact(await commitChanges(store, EMPTY_LEDGER, changes, version));
+  await store.compactLog(await commitChanges(store, EMPTY_LEDGER, changes, version));
 
-  expect([storage.values.has('page/2/0'), (await store.open()).version]).toEqual([true, version]);
+  expect([storage.values.has('page/2/0'), (await store.openLog()).version]).toEqual([
+    true,
+    version,
+  ]);
 });
 
 test('compaction removes the pages that an interrupted replace-all left', async () => {
@@ -253,17 +256,17 @@ test('compaction removes the pages that an interrupted replace-all left', async 
   await createStore(storage, ledger);
   storage.values.set('page/3/0', '[]');
 
-  await (await createStore(storage)).compact(ledger);
+  await (await createStore(storage)).compactLog(ledger);
 
   expect([...storage.values.keys()]).toEqual(['head', 'page/2/0']);
 });
 
 describe('when each page takes 30 ms', () => {
   /** Returns the highest number of pages that `run` handles without a pause. */
-  async function countPagesPerSlice(target, methodName, run) {
+  async function countPagesPerSlice(target, methodName, runOperation) {
     const pageCounts = [0];
     let time = 0;
-    const method = target[methodName].bind(target);
+    const callOriginal = target[methodName].bind(target);
     const realSetTimeout = setTimeout;
     jest.spyOn(Date, 'now').mockImplementation(() => time);
     jest.spyOn(target, methodName).mockImplementation((...parameters) => {
@@ -271,13 +274,13 @@ describe('when each page takes 30 ms', () => {
         time += 30;
         pageCounts[pageCounts.length - 1]++;
       }
-      return method(...parameters);
+      return callOriginal(...parameters);
     });
     jest.spyOn(globalThis, 'setTimeout').mockImplementation((callback) => {
       pageCounts.push(0);
       return realSetTimeout(callback);
     });
-    await run();
+    await runOperation();
     return Math.max(...pageCounts);
   }
 

@@ -15,9 +15,9 @@ import {
 // the file at offset 0 and the manifest at offset 1.
 
 async function failCommit(backend, store, ledger, change, stepOffset) {
-  backend.faults.schedule(stepOffset, 'error');
+  backend.faults.scheduleFault(stepOffset, 'error');
   await commitChanges(store, ledger, [change]).catch(() => undefined);
-  backend.faults.reset();
+  backend.faults.clearFaults();
 }
 
 test('rule 1: the next commit overwrites a large rejected change, leaving no stray page', async () => {
@@ -43,7 +43,7 @@ test('rule 2: a short page that replaces a long rejected one cannot lose its fil
   await failCommit(backend, store, ledger, putCustomer('rejected', 2_000), 1);
 
   // Step 0 rewrites the head. Step 2 would follow the deletion of an unpadded page's file.
-  backend.faults.schedule(2, 'crash');
+  backend.faults.scheduleFault(2, 'crash');
   await commitChanges(store, ledger, [putCustomer('short')]).catch(() => undefined);
 
   expect(listRecords((await reopenLedger(backend)).customers).map(({ id }) => id)).toEqual([
@@ -67,7 +67,7 @@ test('rule 4: pages of a failed replace-all do not join the next one', async () 
   const backend = new IosBackend();
   const store = await createStore(backend, createLedgerOfPages(1));
   // Step 0 lists the keys, and steps 1 to 6 write three pages. Step 7 writes the head.
-  backend.faults.schedule(7, 'error');
+  backend.faults.scheduleFault(7, 'error');
   await expect(
     store.replaceAll(createLedgerOfPages(3, 'rejected'), INITIAL_VERSION),
   ).rejects.toThrow();

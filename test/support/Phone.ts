@@ -45,9 +45,9 @@ export class Phone {
   schedules = [];
 
   /** Starts the app, and resolves to the problem that it found. */
-  async start() {
-    this.schedules.forEach((schedule) => schedule.stop());
-    this.backend.restart();
+  async startApp() {
+    this.schedules.forEach((schedule) => schedule.stopCopying());
+    this.backend.restartProcess();
     const { data, problem } = await runUntilSettled(
       openLedger({
         ledgerStore: new PagedLedgerStore(this.backend),
@@ -98,7 +98,7 @@ export class Phone {
     }
   }
 
-  restore(ledger) {
+  restoreLedger(ledger) {
     return runUntilSettled(restoreLedger(this.data, ledger));
   }
 
@@ -113,7 +113,9 @@ export class Phone {
   /** Returns the ledger of each copy that Settings lists and that can be restored. */
   async loadLocalLedgers() {
     const sources = await listLocalSources(this.data);
-    const loads = await runUntilSettled(Promise.allSettled(sources.map(({ load }) => load({}))));
+    const loads = await runUntilSettled(
+      Promise.allSettled(sources.map(({ loadCandidate }) => loadCandidate({}))),
+    );
     return loads.filter(({ value }) => value).map(({ value }) => value.ledger);
   }
 
@@ -123,11 +125,11 @@ export class Phone {
     return [...this.backend.rows.keys()].filter((key) => key.startsWith(`page/${generation}/`));
   }
 
-  loseStore() {
+  clearStore() {
     this.backend.rows.clear();
   }
 
-  loseLastPage() {
+  deleteLastPage() {
     this.backend.rows.delete(this.listPageKeys().at(-1));
   }
 
@@ -146,7 +148,7 @@ export function failMethod(target, methodName) {
 
 export async function startPhone(...customerIds) {
   const phone = new Phone();
-  await phone.start();
+  await phone.startApp();
   await phone.addCustomers(...customerIds);
   return phone;
 }

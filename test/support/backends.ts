@@ -1,5 +1,5 @@
 // Models of AsyncStorage 2.2's two native backends, written from their source. Each calls
-// `faults.step()` before every disk operation, which is where an error or a crash can strike.
+// `faults.runStep()` before every disk operation, which is where an error or a crash can be injected.
 
 class CrashError extends Error {}
 
@@ -9,19 +9,19 @@ class FaultInjector {
   /** Maps a step's index to 'error' or 'crash'. */
   faultsByStep = new Map();
 
-  schedule(stepOffset, fault) {
+  scheduleFault(stepOffset, fault) {
     this.faultsByStep.set(this.stepCount + stepOffset, fault);
   }
 
-  /** After a crash every step throws, as a dead process touches no disk. */
-  step() {
+  /** After a crash every step throws, as a terminated process makes no disk access. */
+  runStep() {
     const fault = this.faultsByStep.get(this.stepCount++);
     if (fault === 'crash') this.isCrashed = true;
     if (this.isCrashed) throw new CrashError(`Crashed before step ${this.stepCount}`);
     if (fault === 'error') throw new Error(`Injected error at step ${this.stepCount}`);
   }
 
-  reset() {
+  clearFaults() {
     this.isCrashed = false;
     this.faultsByStep.clear();
   }
@@ -35,8 +35,8 @@ export class AndroidBackend {
   rows = new Map();
   capacity = Infinity;
 
-  restart() {
-    this.faults.reset();
+  restartProcess() {
+    this.faults.clearFaults();
   }
 
   getUsedLength() {
@@ -56,17 +56,17 @@ export class AndroidBackend {
   }
 
   async multiGet(keys) {
-    this.faults.step();
+    this.faults.runStep();
     return keys.map((key) => [key, this.readRow(key)]);
   }
 
   async getAllKeys() {
-    this.faults.step();
+    this.faults.runStep();
     return [...this.rows.keys()];
   }
 
   async setItem(key, value) {
-    this.faults.step();
+    this.faults.runStep();
     const growth = value.length - (this.rows.get(key)?.length ?? 0);
     if (this.capacity !== Infinity && this.getUsedLength() + growth > this.capacity) {
       throw new Error(`SQLITE_FULL at capacity ${this.capacity}`);
@@ -75,7 +75,7 @@ export class AndroidBackend {
   }
 
   async multiRemove(keys) {
-    this.faults.step();
+    this.faults.runStep();
     keys.forEach((key) => this.rows.delete(key));
   }
 }
@@ -90,19 +90,19 @@ export class IosBackend {
   diskManifest = new Map();
   manifest = new Map();
 
-  restart() {
-    this.faults.reset();
+  restartProcess() {
+    this.faults.clearFaults();
     this.manifest = new Map(this.diskManifest);
   }
 
   writeManifest() {
-    this.faults.step();
+    this.faults.runStep();
     this.diskManifest = new Map(this.manifest);
   }
 
   removeFile(key) {
     if (this.manifest.get(key) !== IN_FILE) return;
-    this.faults.step();
+    this.faults.runStep();
     this.files.delete(key);
   }
 
@@ -111,7 +111,7 @@ export class IosBackend {
   }
 
   async multiGet(keys) {
-    this.faults.step();
+    this.faults.runStep();
     return keys.map((key) => {
       const value = this.manifest.get(key);
       return [key, (value === IN_FILE ? this.files.get(key) : value) ?? null];
@@ -119,7 +119,7 @@ export class IosBackend {
   }
 
   async getAllKeys() {
-    this.faults.step();
+    this.faults.runStep();
     return [...this.manifest.keys()];
   }
 
@@ -130,7 +130,7 @@ export class IosBackend {
       this.writeManifest();
       return;
     }
-    this.faults.step();
+    this.faults.runStep();
     this.files.set(key, value);
     if (this.manifest.get(key) === IN_FILE) return;
     this.manifest.set(key, IN_FILE);

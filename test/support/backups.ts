@@ -21,9 +21,9 @@ export function readBackup(text) {
   return runToEnd(parseBackup(createByteSource(Buffer.from(text)))).ledger;
 }
 
-/** Returns the version 1 fixture after `mutate` has changed its parsed form. */
-export function mutateBackup(mutate) {
+/** Returns the version 1 fixture after `mutateFile` has changed its parsed form. */
+export function mutateBackup(mutateFile) {
   const file = JSON.parse(BACKUP_V1_TEXT);
-  mutate(file);
+  mutateFile(file);
   return JSON.stringify(file);
 }

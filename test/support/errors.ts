@@ -1,15 +1,15 @@
 import { UserFacingError } from '../../src/domain/UserFacingError';
 import { formatMessage } from '../../src/formatters/formatMessage';
 
-/** Returns the message that the owner would see when `action` is refused. */
-export function getErrorMessage(action) {
+/** Returns the message that the owner would see when `runAction` is refused. */
+export function getErrorMessage(runAction) {
   try {
-    action();
+    runAction();
   } catch (error) {
     if (error instanceof UserFacingError) return formatMessage(error).replaceAll('\u00a0', ' ');
     throw error;
   }
-  throw new Error('action returned without a refusal');
+  throw new Error('runAction returned without throwing a UserFacingError');
 }
 
 /** An asymmetric matcher for a `Message` or `UserFacingError` whose translation contains `text`. */

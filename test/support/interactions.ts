@@ -48,7 +48,7 @@ export async function expectLabelledAmount(name) {
 }
 
 /** Holds the next storage write until the returned function is called. */
-export function holdNextWrite(backend) {
+export function deferNextWrite(backend) {
   const { promise, resolve } = createDeferred();
   const setItem = backend.setItem.bind(backend);
   jest

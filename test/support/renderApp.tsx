@@ -19,7 +19,7 @@ function createPickedFile(content, index = 0) {
     name: `file${index + 1}`,
     byteCount: bytes.length,
     readBytes: async () => new Uint8Array(bytes),
-    open: async () => createByteSource(bytes),
+    openBytes: async () => createByteSource(bytes),
   };
 }
 

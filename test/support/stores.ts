@@ -8,17 +8,17 @@ import { createCustomer, createLedger } from './records';
 /** Returns an opened store that holds `ledger`. */
 export async function createStore(backend, ledger) {
   const store = new PagedLedgerStore(backend);
-  await store.open();
+  await store.openLog();
   if (ledger) await store.replaceAll(ledger, INITIAL_VERSION);
   return store;
 }
 
 /** Returns the ledger that the next start of the app would see. */
 export async function reopenLedger(backend) {
-  backend.restart?.();
-  const result = await new PagedLedgerStore(backend).open();
+  backend.restartProcess?.();
+  const result = await new PagedLedgerStore(backend).openLog();
   if (result.status === 'empty') return EMPTY_LEDGER;
-  if (result.status !== 'opened') throw new Error(`open returned status ${result.status}`);
+  if (result.status !== 'opened') throw new Error(`openLog returned status ${result.status}`);
   return result.ledger;
 }
 

@@ -12,15 +12,15 @@ interface SecondTapBlur {
 
 /** A text input takes the focus natively, so the focus that a second tap gives it is taken back. */
 export function useSecondTapBlur(): SecondTapBlur {
-  const refusalDeadline = useRef(0);
+  const blurDeadline = useRef(0);
   return {
     recordTouch: (event) => {
       const isSecondTap = tapFilter.isSecondTap(event);
-      refusalDeadline.current = isSecondTap ? performance.now() + DOUBLE_TAP_MILLISECONDS : 0;
+      blurDeadline.current = isSecondTap ? performance.now() + DOUBLE_TAP_MILLISECONDS : 0;
       return false;
     },
     blurAfterSecondTap: (event) => {
-      if (performance.now() < refusalDeadline.current) event.currentTarget.blur();
+      if (performance.now() < blurDeadline.current) event.currentTarget.blur();
     },
   };
 }

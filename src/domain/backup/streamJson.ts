@@ -7,7 +7,7 @@ import { UserFacingError } from '../UserFacingError';
 /** About 3 ms of parsing on Hermes. */
 const BYTES_PER_STEP = 8 * 1024;
 
-function* feedParser(parser: JSONParser, { byteCount, chunks }: ByteSource): SlicedTask<void> {
+function* writeChunks(parser: JSONParser, { byteCount, chunks }: ByteSource): SlicedTask<void> {
   let parsedByteCount = 0;
   for (const chunk of chunks) {
     for (let start = 0; start < chunk.length; start += BYTES_PER_STEP) {
@@ -37,6 +37,6 @@ export function* streamJson(
   parser.onError = () => {
     throw new UserFacingError('backup.faults.notJson');
   };
-  yield* feedParser(parser, source);
+  yield* writeChunks(parser, source);
   return root;
 }

@@ -146,8 +146,8 @@ export function saveSale(
   const parts = input.includesParts ? findSaleOverlap(ledger, draft).parts : [];
   const isInPlace = previousEntry !== undefined && !isSaleMoved(previousEntry, draft);
   // A new amount for a running month covers the days up to now.
-  const isSameFigure = isInPlace && entry.amount === previousEntry.amount;
-  const fields = isSameFigure ? entry : buildSale(entry, input.span, getDay(context.now));
+  const isSameAmount = isInPlace && entry.amount === previousEntry.amount;
+  const fields = isSameAmount ? entry : buildSale(entry, input.span, getDay(context.now));
   const sale = isInPlace ? { ...previousEntry, ...fields } : fields;
   const removal = previousEntry && !isInPlace ? deleteCashEntry(ledger, previousEntry.id) : [];
   const changes = [

@@ -3,7 +3,7 @@ import { getDay, moveToDay, type Day, type Instant } from '../calendar';
 import type { CommandContext } from '../ledger/types';
 import { MAX_TEXT_LENGTH } from '../limits';
 import { normalizeText } from '../text';
-import { compareEntries, positionWithinDay } from './entryOrder';
+import { compareEntries, setTimeWithinDay } from './entryOrder';
 import { getEntryType, type AccountEntry, type EntryKind } from './types';
 
 export interface EntryFields {
@@ -26,7 +26,7 @@ export function editEntry<Entry extends AccountEntry>(
   if (day === null || day === getDay(entry.occurredAt)) return editedEntry;
   assertRecordDay(day, now);
   const occurredAt = moveToDay(entry.occurredAt, day, now);
-  return positionWithinDay({ ...editedEntry, occurredAt }, otherEntries, now);
+  return setTimeWithinDay({ ...editedEntry, occurredAt }, otherEntries, now);
 }
 
 export function buildAccountEntry(
@@ -45,7 +45,7 @@ export function buildAccountEntry(
   };
   const entry = editEntry(blankEntry, input, otherEntries, now);
   // An opening balance leads its day even when that day is today.
-  return input.kind === 'opening' ? positionWithinDay(entry, otherEntries, now) : entry;
+  return input.kind === 'opening' ? setTimeWithinDay(entry, otherEntries, now) : entry;
 }
 
 export interface OpeningFields {

@@ -34,7 +34,7 @@ function findSuccessor(
  * entries already on its day, except that an opening balance leads them, and a debt precedes a
  * payment that would otherwise show as an overpayment. `otherEntries` is oldest first.
  */
-export function positionWithinDay<Entry extends AccountEntry>(
+export function setTimeWithinDay<Entry extends AccountEntry>(
   entry: Entry,
   otherEntries: readonly AccountEntry[],
   now: Instant,

@@ -43,7 +43,7 @@ export class SnapshotManager extends Observable {
   /** Does nothing when the version has its snapshot. `getCurrent` runs after any pending removal. */
   async saveDaily(getCurrent: () => VersionedLedger): Promise<void> {
     try {
-      await this.queue.enqueue(() => this.saveAndRotate(getCurrent()));
+      await this.queue.enqueueTask(() => this.saveAndRotate(getCurrent()));
       this.setFailed(false);
     } catch (error) {
       this.setFailed(true);
@@ -52,7 +52,7 @@ export class SnapshotManager extends Observable {
   }
 
   saveBeforeRestore(current: VersionedLedger): Promise<void> {
-    return this.queue.enqueue(async () => {
+    return this.queue.enqueueTask(async () => {
       const snapshots = await this.listSnapshots();
       const isSaved = snapshots.some(
         ({ kind, version }) => kind === 'beforeRestore' && isSameVersion(version, current.version),
@@ -63,16 +63,16 @@ export class SnapshotManager extends Observable {
 
   /** Writes the file of the snapshot that `saveDaily` takes once `ledger` is restored. */
   stageRestore(ledger: Ledger): Promise<void> {
-    return this.queue.enqueue(() => this.stageLedger(ledger, this.getNow()));
+    return this.queue.enqueueTask(() => this.stageLedger(ledger, this.getNow()));
   }
 
   /** Frees the disk that `stageRestore` took. Never rejects. */
   cancelRestore(): Promise<void> {
-    return this.queue.enqueue(async () => this.removePartialFile()).catch(() => undefined);
+    return this.queue.enqueueTask(async () => this.removePartialFile()).catch(() => undefined);
   }
 
   removeAllSnapshots(): Promise<void> {
-    return this.queue.enqueue(async () => {
+    return this.queue.enqueueTask(async () => {
       for (const fileName of await retryRead(() => this.directory.listFileNames())) {
         this.directory.removeFile(fileName);
       }

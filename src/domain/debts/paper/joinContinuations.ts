@@ -4,7 +4,7 @@ import { isAccentedGoodsWord, isFillerWord, isPaymentPhrase } from './vocabulary
 import { isAboutPayment } from './wordRules';
 
 /** True of "trả 100k" and "12/3 gạo 50k". False of "Trả Tú 100k", which has no leading name either. */
-function namesNobody({ name, phone, line }: PaperDebt): boolean {
+function lacksCustomer({ name, phone, line }: PaperDebt): boolean {
   if (name !== '' || phone !== null) return false;
   const tokens = tokenizeLine(line);
   return tokens.every(
@@ -18,7 +18,7 @@ function namesNobody({ name, phone, line }: PaperDebt): boolean {
 }
 
 function isContinuation(previous: PaperDebt, debt: PaperDebt): boolean {
-  if (debt.fault === 'total' || previous.name === '' || !namesNobody(debt)) return false;
+  if (debt.fault === 'total' || previous.name === '' || !lacksCustomer(debt)) return false;
   // Under a complete row, a plain amount is more likely a total or a forgotten name.
   return debt.fault !== 'noName' || previous.fault !== null;
 }

@@ -30,7 +30,7 @@ function sumUnpaidSince(entries: readonly DebtEntry[], balance: number, start: s
   return Math.min(debtSum, balance);
 }
 
-function totalBand(debtors: readonly AgeBandDebtor[]): AgeBandTotal {
+function sumBand(debtors: readonly AgeBandDebtor[]): AgeBandTotal {
   return { debtors, amount: sumAmounts(debtors, ({ amount }) => amount) };
 }
 
@@ -51,8 +51,8 @@ export function calculateDebtAges(ledger: Ledger, today: Day): Record<AgeBand, A
     if (balance > amountUpTo90) over90.push({ summary, amount: balance - amountUpTo90 });
   }
   return {
-    under30: totalBand(under30),
-    from30To90: totalBand(from30To90),
-    over90: totalBand(over90),
+    under30: sumBand(under30),
+    from30To90: sumBand(from30To90),
+    over90: sumBand(over90),
   };
 }

@@ -29,8 +29,8 @@ function splitAtSeparators(text: string): Word[][] {
     const gap = text.slice(previous?.end, word.start);
     const isSentenceEnd = gap.includes('. ') && !ABBREVIATION.test(previous?.foldedText ?? '');
     // The comma in "12, Lê Lợi" does not part the house number from its street.
-    const isLoneNumber = group.length === 1 && isNumeric(previous);
-    if (previous && (isLoneNumber || !(SEPARATOR.test(gap) || isSentenceEnd))) group.push(word);
+    const isSingleNumber = group.length === 1 && isNumeric(previous);
+    if (previous && (isSingleNumber || !(SEPARATOR.test(gap) || isSentenceEnd))) group.push(word);
     else groups.push([word]);
   }
   return groups;

@@ -53,9 +53,9 @@ function scoreName(clauses: readonly Clause[], index: number): number {
     const startsAddress = isHouseNumber(next.tokens, 0) || isKind(next.tokens[0], 'site');
     return Number(startsAddress || isPersonLike(clause)) * 2;
   }
-  const isLonePlace = isPlace && !isFamilyName(clause.words[0]);
+  const isPlaceNameOnly = isPlace && !isFamilyName(clause.words[0]);
   return (
-    (isLonePlace ? 0 : 2) +
+    (isPlaceNameOnly ? 0 : 2) +
     (isBeforePhone ? 5 : 0) +
     Number(isPersonLike(clause)) +
     Number(clause.words.every(isCapitalized))

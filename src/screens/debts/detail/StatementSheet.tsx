@@ -60,7 +60,7 @@ export function StatementSheet({
       shareFile({
         fileName: `sao-ke-${today}.txt`,
         mimeType: 'text/plain',
-        write: (file) => file.append(text),
+        writeContent: (file) => file.appendContent(text),
       });
   }
 

@@ -26,7 +26,7 @@ export function BackupDirectorySheet(): ReactElement {
   }
 
   async function stopBackups(): Promise<void> {
-    await directoryBackups?.forgetDirectory();
+    await directoryBackups?.deselectDirectory();
     closeSheet();
     showToast({ message: t('settings.directory.stopped') });
   }

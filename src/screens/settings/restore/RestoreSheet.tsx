@@ -14,15 +14,15 @@ import { ConfirmRestoreSheet } from './ConfirmRestoreSheet';
 import { useValidation } from './useValidation';
 
 interface RestoreSheetProps {
-  readonly load: LoadCandidate;
+  readonly loadCandidate: LoadCandidate;
   readonly onRestored?: () => void;
 }
 
 /** Validates a backup or a snapshot, and then asks whether it should replace all data. */
-export function RestoreSheet({ load, onRestored }: RestoreSheetProps): ReactElement {
+export function RestoreSheet({ loadCandidate, onRestored }: RestoreSheetProps): ReactElement {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
-  const validation = useValidation(load);
+  const validation = useValidation(loadCandidate);
 
   if (validation.stage === 'valid') {
     return <ConfirmRestoreSheet candidate={validation.result} onRestored={onRestored} />;

@@ -12,6 +12,8 @@ export function useRestoreFromFile(onRestored?: () => void): () => void {
     runAction(async () => {
       const file = await files.pickFile();
       if (file)
-        openSheet(<RestoreSheet load={createFileLoader(file.open)} onRestored={onRestored} />);
+        openSheet(
+          <RestoreSheet loadCandidate={createFileLoader(file.openBytes)} onRestored={onRestored} />,
+        );
     });
 }

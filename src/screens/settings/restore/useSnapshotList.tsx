@@ -22,13 +22,14 @@ export function useSnapshotList(onRestored?: () => void): () => void {
 
   return () =>
     runAction(async () => {
-      const options = (await listLocalSources(data)).map(({ kind, createdAt, load }) => ({
+      const options = (await listLocalSources(data)).map(({ kind, createdAt, loadCandidate }) => ({
         icon: SOURCE_ICONS[kind],
         title: createdAt
           ? formatRelativeInstant(createdAt, today)
           : t('settings.snapshots.damaged'),
         subtitle: t(`settings.snapshots.kinds.${kind}`),
-        onPress: () => openSheet(<RestoreSheet load={load} onRestored={onRestored} />),
+        onPress: () =>
+          openSheet(<RestoreSheet loadCandidate={loadCandidate} onRestored={onRestored} />),
       }));
       openSheet(
         <OptionSheet title={t('settings.snapshots.title')} options={options}>

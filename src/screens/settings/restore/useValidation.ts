@@ -7,13 +7,13 @@ type Validation<Result> =
   | { readonly stage: 'invalid'; readonly error: unknown }
   | { readonly stage: 'valid'; readonly result: Result };
 
-/** Calls `load` once, and reports its progress. Unmounting cancels the work. */
+/** Calls `loadResult` once, and reports its progress. Unmounting cancels the work. */
 export function useValidation<Result>(
-  load: (options: SliceOptions) => Promise<Result>,
+  loadResult: (options: SliceOptions) => Promise<Result>,
 ): Validation<Result> {
   const [percent, setPercent] = useState(0);
   const [outcome, setOutcome] = useState<Validation<Result> | null>(null);
-  const startLoading = useEffectEvent(load);
+  const startLoading = useEffectEvent(loadResult);
 
   useEffect(() => {
     const controller = new AbortController();
