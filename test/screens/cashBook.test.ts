@@ -39,9 +39,9 @@ test('two taps, the digits and save record a sale today', async () => {
 
 test('a double tap on save records one sale', async () => {
   const app = await openCashBook(EMPTY_LEDGER);
-  await pressControls('Ghi doanh thu', '7');
+  await pressControls('Ghi doanh thu', '7', '000');
 
-  await pressTwice('Lưu 7 ₫');
+  await pressTwice('Lưu 7.000 ₫');
 
   await expectText(/^Đã ghi doanh thu/);
   expect(await readEntries(app)).toHaveLength(1);
@@ -50,9 +50,9 @@ test('a double tap on save records one sale', async () => {
 test('a sum on the keypad is saved as its result', async () => {
   await openCashBook(EMPTY_LEDGER);
 
-  await pressControls('Ghi doanh thu', '2', 'Nhân', '3', 'Cộng', '4', 'Lưu 10 ₫');
+  await pressControls('Ghi doanh thu', '2', 'Nhân', '3', '000', 'Cộng', '4', 'Lưu 6.004 ₫');
 
-  await expectLabelledAmount('Doanh thu: 10 ₫');
+  await expectLabelledAmount('Doanh thu: 6.004 ₫');
 });
 
 test('saving without an amount shows a message', async () => {
@@ -65,22 +65,22 @@ test('saving without an amount shows a message', async () => {
 
 test('an expense is stored with its category, note and voucher', async () => {
   const app = await openCashBook(EMPTY_LEDGER);
-  await pressControls('Ghi chi', '9', 'Lãi vay', 'Có chứng từ');
+  await pressControls('Ghi chi', '9', '000', 'Lãi vay', 'Có chứng từ');
   await fillFields({ 'Ghi chú': 'Ngân hàng' });
 
-  await pressControls('Lưu 9 ₫');
+  await pressControls('Lưu 9.000 ₫');
 
   expect(await readEntries(app)).toMatchObject([
-    { type: 'expense', amount: 9, category: 'interest', note: 'Ngân hàng', hasVoucher: true },
+    { type: 'expense', amount: 9_000, category: 'interest', note: 'Ngân hàng', hasVoucher: true },
   ]);
 });
 
 test('the book moves to the month of a back-dated entry', async () => {
   await openCashBook();
-  await pressControls('Ghi doanh thu', '7', /^Ngày:/);
+  await pressControls('Ghi doanh thu', '7', '000', /^Ngày:/);
   await pickDate('20/11/2026');
 
-  await pressControls('Lưu 7 ₫');
+  await pressControls('Lưu 7.000 ₫');
 
   await expectText('Tháng 11/2026');
 });

@@ -52,11 +52,6 @@ export function isIdentityChanged(customer: Customer, values: CustomerInput): bo
   );
 }
 
-/** A notebook kept in thousands says 250 for 250.000 ₫, so a typed amount this small is doubted. */
-export function isSuspiciouslySmall(amount: number): boolean {
-  return amount > 0 && amount < 1_000;
-}
-
 export function readCustomerForm(values: CustomerFormValues): CustomerInput {
   return { ...values, openingAmount: readAmountField(values.openingAmount) };
 }

@@ -8,18 +8,15 @@ import { Notice } from '../../components/Notice';
 import { FormLayout } from '../../components/screen/FormLayout';
 import { BackHeader } from '../../components/screen/ScreenHeader';
 import type { CustomerInput } from '../../domain/debts/customerCommands';
-import {
-  isSuspiciouslySmall,
-  readCustomerForm,
-  type CustomerFormValues,
-} from '../../domain/debts/customerForm';
+import { readCustomerForm, type CustomerFormValues } from '../../domain/debts/customerForm';
 import type { Account, AccountEntry } from '../../domain/debts/types';
 import { formatInteger } from '../../domain/money';
 import { formatPhone } from '../../domain/phone';
+import { listDoubtfulAmounts } from '../../domain/smallAmounts';
 import { ContactPicker } from '../shared/ContactPicker';
 import { DateField } from '../shared/DateField';
+import { useAskAboutThousands } from '../shared/useAskAboutThousands';
 import type { AccountWording } from './accountWording';
-import { useAskAboutThousands } from './useAskAboutThousands';
 
 interface AccountFormProps {
   readonly wording: AccountWording;
@@ -48,12 +45,10 @@ export function AccountForm({
 
   function submitAccount(values: CustomerFormValues): void {
     const input = readCustomerForm(values);
-    const amount = input.openingAmount;
-    if (!isSuspiciouslySmall(amount) || amount === openingEntries[0]?.amount) {
-      return onSave(input);
-    }
-    return askAboutThousands(amount, (openingAmount) => {
-      setValue('openingAmount', formatInteger(openingAmount), EDIT_OPTIONS);
+    const amounts = listDoubtfulAmounts([input.openingAmount], [openingEntries[0]?.amount]);
+    askAboutThousands(amounts, (factor) => {
+      const openingAmount = input.openingAmount * factor;
+      if (factor > 1) setValue('openingAmount', formatInteger(openingAmount), EDIT_OPTIONS);
       onSave({ ...input, openingAmount });
     });
   }

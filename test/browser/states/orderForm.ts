@@ -42,5 +42,17 @@ export const STATES = {
     pressControls('Lưu đơn'),
     waitForText('Giảm giá lớn hơn tiền hàng?'),
   ],
+  'order-form-thousands': [
+    'empty',
+    pressControls('Đơn hàng', 'Thêm đơn hàng'),
+    fillFields({
+      'Tên khách': 'Đỗ Lan',
+      'Tên sản phẩm, món 1': 'Cà phê',
+      'Đơn giá, món 1': '150',
+      'Phí ship': '30',
+    }),
+    pressControls('Lưu đơn'),
+    waitForText('Lưu số tiền dưới 1.000'),
+  ],
   'order-paste': ['empty', pressControls('Đơn hàng', 'Thêm đơn hàng', 'Dán tin nhắn')],
 };

@@ -1,8 +1,7 @@
 import { formatInteger } from '../../money';
-import { isSuspiciouslySmall } from '../customerForm';
+import { isSuspiciouslySmall, THOUSAND } from '../../smallAmounts';
 import { getPaperAmount, type PaperRow } from './paperRows';
 
-const THOUSAND = 1_000;
 /** A debt is seldom smaller, so a bare number below this suggests a list written in thousands. */
 const MIN_USUAL_AMOUNT = 10_000;
 const MAX_COUNT_OF_THOUSANDS = 99_999;

@@ -25,7 +25,9 @@ export function ExpenseSheet(props: CashEntrySheetProps): ReactElement {
       color="danger"
       form={form}
       isDirty={category !== initial.category || hasVoucher !== initial.hasVoucher}
-      onSubmit={() => form.saveEntry(saveExpense, { ...form.input, category, hasVoucher })}
+      onSubmit={(amount) =>
+        form.saveEntry(saveExpense, { ...form.input, amount, category, hasVoucher })
+      }
     >
       <ChipGroup
         label={t('cash.category')}

@@ -18,7 +18,7 @@ interface KeypadSheetProps {
   /** True when a field outside `form` has changed. */
   readonly isDirty: boolean;
   /** Called only with a valid amount and note. */
-  readonly onSubmit: () => void;
+  readonly onSubmit: (amount: number) => void;
   readonly children: ReactNode;
 }
 
@@ -37,7 +37,7 @@ export function KeypadSheet({
 
   function submitEntry(): void {
     setHasSubmitted(true);
-    if (error === undefined) onSubmit();
+    if (error === undefined) form.confirmAmount(onSubmit);
   }
 
   return (

@@ -48,9 +48,9 @@ export function SaleSheet({ viewedMonth, ...props }: SaleSheetProps): ReactEleme
     if (firstMonth !== month) form.setDay(getClosingDay({ firstMonth, monthCount: 1 }, today));
   }
 
-  function submitSale(): void {
-    askAboutOverlap({ ...input, day }, (answers) =>
-      form.saveEntry(saveSale, { ...input, ...answers }),
+  function submitSale(amount: number): void {
+    askAboutOverlap({ ...input, amount, day }, (answers) =>
+      form.saveEntry(saveSale, { ...input, amount, ...answers }),
     );
   }
 

@@ -8,11 +8,13 @@ import type { CashEntryInput } from '../../../domain/cash/cashCommands';
 import type { CashEntry, SaleSpan } from '../../../domain/cash/types';
 import type { Command } from '../../../domain/ledger/types';
 import { formatMoney } from '../../../domain/money';
+import { listDoubtfulAmounts } from '../../../domain/smallAmounts';
 import { formatEntryPeriod } from '../../../formatters/cashFormat';
 import { useCommand } from '../../../hooks/useCommand';
 import { useKeypadAmount, type KeypadAmount } from '../../../hooks/useKeypadAmount';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
+import { useAskAboutThousands } from '../../shared/useAskAboutThousands';
 
 export interface CashEntrySheetProps {
   /** The entry to edit. Without it, saving adds one. */
@@ -27,6 +29,8 @@ export interface CashEntryForm {
   readonly isSaving: boolean;
   readonly setNote: (note: string) => void;
   readonly setDay: (day: Day | null) => void;
+  /** Passes on the keypad's amount, after asking whether a small one is in thousands. */
+  readonly confirmAmount: (onConfirm: (amount: number) => void) => void;
   /** Confirms an edit, saves, and closes the sheet. */
   readonly saveEntry: <Input extends CashEntryInput & { readonly span?: SaleSpan }>(
     command: Command<Input>,
@@ -43,15 +47,21 @@ export function useCashEntryForm(
   const { haptics } = useServices();
   const closeSheet = useCloseSheet();
   const confirmAction = useConfirm();
+  const askAboutThousands = useAskAboutThousands();
   const today = useToday();
   const { executeCommand, isSaving } = useCommand();
   const initial = { note: entry?.note ?? '', day: entry?.day ?? null };
   const keypad = useKeypadAmount(entry?.amount ?? 0);
   const [note, setNote] = useState(initial.note);
   const [day, setDay] = useState(initial.day);
-  const amount = formatMoney(keypad.amount);
+
+  function confirmAmount(onConfirm: (amount: number) => void): void {
+    const amounts = listDoubtfulAmounts([keypad.amount], [entry?.amount]);
+    askAboutThousands(amounts, (factor) => onConfirm(keypad.amount * factor));
+  }
 
   const saveEntry: CashEntryForm['saveEntry'] = (command, input) => {
+    const amount = formatMoney(input.amount);
     const savedDay = input.day ?? today;
     const commitEntry = (): Promise<void> =>
       executeCommand(command, input, {
@@ -69,7 +79,7 @@ export function useCashEntryForm(
     confirmAction({
       title: t('debts.entry.editConfirmTitle'),
       message:
-        entry.amount === keypad.amount
+        entry.amount === input.amount
           ? t('cash.editSameAmountMessage')
           : t('cash.editMessage', { previousAmount: formatMoney(entry.amount), amount }),
       confirmLabel: t('debts.entry.editConfirm'),
@@ -85,6 +95,7 @@ export function useCashEntryForm(
     isSaving,
     setNote,
     setDay,
+    confirmAmount,
     saveEntry,
   };
 }

@@ -10,15 +10,15 @@ import { Notice } from '../../../components/Notice';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import { getDay } from '../../../domain/calendar';
 import { getSignedAmount } from '../../../domain/debts/balance';
-import { isSuspiciouslySmall } from '../../../domain/debts/customerForm';
 import type { EntryFields } from '../../../domain/debts/entryFields';
 import type { AccountEntry, EntryKind } from '../../../domain/debts/types';
 import type { Message } from '../../../domain/Message';
 import { formatMoney } from '../../../domain/money';
+import { listDoubtfulAmounts } from '../../../domain/smallAmounts';
 import { useKeypadAmount } from '../../../hooks/useKeypadAmount';
+import { useAskAboutThousands } from '../../shared/useAskAboutThousands';
 import type { AccountWording } from '../accountWording';
 import { ENTRY_APPEARANCES } from '../entryAppearance';
-import { useAskAboutThousands } from '../useAskAboutThousands';
 import { AmountChips } from './AmountChips';
 import { EntryDetailsRow } from './EntryDetailsRow';
 
@@ -81,18 +81,17 @@ export function EntrySheet({
   const fields = { amount, note, day };
   const preview = amountError ? { balance, error: amountError } : previewEntry(fields);
 
-  function submitAmount(pickedAmount: number): void {
-    const pickedFields = { ...fields, amount: pickedAmount };
-    onSubmit(pickedFields, previewEntry(pickedFields).balance);
+  function submitAmount(factor: number): void {
+    const pickedFields = { ...fields, amount: amount * factor };
+    onSubmit(pickedFields, factor === 1 ? preview.balance : previewEntry(pickedFields).balance);
   }
 
   function submitEntry(): void {
     setHasSubmitted(true);
     if (preview.error !== undefined) return;
-    // A small amount is expected when it is already stored, or when it settles the account.
-    const isExpected = amount === entry?.amount || preview.balance === 0;
-    if (isSuspiciouslySmall(amount) && !isExpected) askAboutThousands(amount, submitAmount);
-    else onSubmit(fields, preview.balance);
+    // A small amount is expected when it settles the account.
+    const amounts = preview.balance === 0 ? [] : listDoubtfulAmounts([amount], [entry?.amount]);
+    askAboutThousands(amounts, submitAmount);
   }
 
   const kindLabel = wording.getKindLabel(kind);

@@ -19,6 +19,7 @@ import { Notice } from '../../../components/Notice';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import {
+  createOrderFormValues,
   orderFormSchema,
   readOrderForm,
   type OrderFormValues,
@@ -85,9 +86,9 @@ export function OrderForm({
     });
 
   const saveAndStartNext = (values: OrderFormValues): void =>
-    saveOrder(readOrderForm(values), () => {
+    saveOrder(readOrderForm(values), (order) => {
       onDraftChange(undefined);
-      onStartNext(values);
+      onStartNext(createOrderFormValues(order));
     });
 
   const footer = (

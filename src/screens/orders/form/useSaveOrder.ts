@@ -10,23 +10,27 @@ import {
   calculateOrderTotals,
   isTotalWithinLimit,
 } from '../../../domain/orders/totals';
+import { listTypedAmounts, scaleTypedAmounts } from '../../../domain/orders/typedAmounts';
 import type { Order } from '../../../domain/orders/types';
+import { listDoubtfulAmounts } from '../../../domain/smallAmounts';
 import { useCommand } from '../../../hooks/useCommand';
 import type { Commit } from '../../../state/LedgerSession';
+import { useAskAboutThousands } from '../../shared/useAskAboutThousands';
 
 interface OrderSaver {
   readonly isSaving: boolean;
-  /** Asks first when the discount is above the goods value. */
+  /** Asks first about amounts below 1.000 ₫, and about a discount above the goods value. */
   readonly saveOrder: (input: OrderInput, onSaved: (order: Order) => void) => void;
 }
 
 export function useSaveOrder(editedOrder: Order | undefined, isLocked: boolean): OrderSaver {
   const { t } = useTranslation();
   const openConfirmation = useConfirm();
+  const askAboutThousands = useAskAboutThousands();
   const showToast = useShowToast();
   const { executeCommand, isSaving } = useCommand();
 
-  const saveOrder: OrderSaver['saveOrder'] = (input, onSaved) => {
+  function confirmDiscountAndSave(input: OrderInput, onSaved: (order: Order) => void): void {
     function onSuccess({ changes }: Commit): void {
       const order = findPutRecord(changes, 'orders');
       if (order === undefined) return;
@@ -57,7 +61,15 @@ export function useSaveOrder(editedOrder: Order | undefined, isLocked: boolean):
       cancelLabel: t('orders.form.discountCancel'),
       onConfirm: commitOrder,
     });
-  };
+  }
+
+  function saveOrder(input: OrderInput, onSaved: (order: Order) => void): void {
+    const storedAmounts = editedOrder ? listTypedAmounts(editedOrder) : [];
+    const amounts = listDoubtfulAmounts(listTypedAmounts(input), storedAmounts);
+    askAboutThousands(amounts, (factor) =>
+      confirmDiscountAndSave(scaleTypedAmounts(input, amounts, factor), onSaved),
+    );
+  }
 
   return { isSaving, saveOrder };
 }

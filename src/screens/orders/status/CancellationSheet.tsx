@@ -10,7 +10,9 @@ import { useCloseSheet } from '../../../components/sheets/SheetProvider';
 import { cancelOrders, updateCancellation } from '../../../domain/couriers/returns';
 import { formatInteger, parseAmount } from '../../../domain/money';
 import { CANCEL_REASONS, type CancelReason, type Order } from '../../../domain/orders/types';
+import { listDoubtfulAmounts } from '../../../domain/smallAmounts';
 import { useCommand } from '../../../hooks/useCommand';
+import { useAskAboutThousands } from '../../shared/useAskAboutThousands';
 import { formatOrderName, formatStatusChange } from './formatStatusChange';
 
 interface CancellationSheetProps {
@@ -22,13 +24,14 @@ interface CancellationSheetProps {
 export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): ReactElement {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
+  const askAboutThousands = useAskAboutThousands();
   const { executeCommand, isSaving } = useCommand();
   const editedOrder = orders.find(({ status }) => status === 'cancelled');
   const initialFeeText = editedOrder?.returnFee ? formatInteger(editedOrder.returnFee) : '';
   const [reason, setReason] = useState<CancelReason | 'none'>(editedOrder?.cancelReason ?? 'none');
   const [feeText, setFeeText] = useState(initialFeeText);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const returnFee = feeText.trim() === '' ? 0 : parseAmount(feeText);
+  const typedFee = feeText.trim() === '' ? 0 : parseAmount(feeText);
   const isBatch = orders.length > 1;
   const cancelTitle = isBatch
     ? t('orders.cancel.titleMany', { orderCount: orders.length })
@@ -39,9 +42,7 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
     onSaved?.();
   }
 
-  function saveCancellation(): void {
-    setIsSubmitted(true);
-    if (returnFee === null) return;
+  function saveCancellation(returnFee: number): void {
     const cancellation = { reason: reason === 'none' ? null : reason, returnFee };
     if (editedOrder) {
       void executeCommand(
@@ -62,6 +63,13 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
     }
   }
 
+  function submitCancellation(): void {
+    setIsSubmitted(true);
+    if (typedFee === null) return;
+    const amounts = listDoubtfulAmounts([typedFee], [editedOrder?.returnFee]);
+    askAboutThousands(amounts, (factor) => saveCancellation(typedFee * factor));
+  }
+
   return (
     <FormSheet
       title={editedOrder ? t('orders.cancel.editTitle') : cancelTitle}
@@ -71,7 +79,7 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
           label={t(editedOrder ? 'common.save' : 'orders.cancel.confirm')}
           variant={editedOrder ? 'primary' : 'danger'}
           isLoading={isSaving}
-          onPress={saveCancellation}
+          onPress={submitCancellation}
         />
       }
     >
@@ -87,7 +95,7 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
       <AmountField
         label={t(isBatch ? 'orders.cancel.returnFeeEach' : 'orders.cancel.returnFee')}
         hint={t('orders.cancel.returnFeeHint')}
-        error={isSubmitted && returnFee === null ? t('common.validation.amountUnreadable') : ''}
+        error={isSubmitted && typedFee === null ? t('common.validation.amountUnreadable') : ''}
         placeholder="0"
         selectTextOnFocus
         value={feeText}
