@@ -171,7 +171,10 @@ module.exports = defineConfig([
   { files: ['src/theme/**'], rules: restrictSyntax('color') },
   // Marketplace headers and the words of a pasted list are input to match, not text to show.
   {
-    files: ['src/domain/marketplace/reading/*Formats.ts', 'src/domain/debts/paper/vocabulary.ts'],
+    files: [
+      'src/domain/marketplace/reading/*Formats.ts',
+      'src/domain/debts/paper/*{v,V}ocabulary.ts',
+    ],
     rules: restrictSyntax('vietnamese'),
   },
   {

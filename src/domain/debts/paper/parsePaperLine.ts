@@ -1,5 +1,6 @@
 import { parseAmount } from '../../money';
 import { findPhone } from '../../phone';
+import { isNameUnderstood } from './isNameUnderstood';
 import { tokenizeLine, type Token } from './tokenizeLine';
 import { createUnreadDebt, type ListUnit, type PaperDebt, type PaperFault } from './types';
 import {
@@ -84,6 +85,12 @@ function readName(text: string, words: readonly Token[]): string {
   return isGoods ? '' : sliceTokens(text, nameWords);
 }
 
+/** The end of a cell, or the tab that replaces a phone, shows where a name ends. */
+function isNameClear(text: string, nameWords: readonly Token[]): boolean {
+  const isDelimited = /^[ ")]*[\t,;|]/.test(text.slice(nameWords.at(-1)?.end));
+  return isDelimited || isNameUnderstood(text, nameWords);
+}
+
 export function hasOwnUnit(numberText: string): boolean {
   return /[^\d., ]/.test(numberText);
 }
@@ -147,8 +154,11 @@ export function parsePaperLine(line: string, unit: ListUnit | null): PaperDebt {
     leadingName === '' ? [trailingWords, leadingWords] : [leadingWords, trailingWords];
   const name = readName(text, nameWords);
   if (name === '' && phone === null) return flagLine('noName');
-  const filler = [...nameWords.slice(findFillerIndex(nameWords)), ...otherWords];
-  if (!filler.every(isKnownWord)) return flagLine('unknownText');
+  const fillerIndex = findFillerIndex(nameWords);
+  const filler = [...nameWords.slice(fillerIndex), ...otherWords];
+  if (!filler.every(isKnownWord) || !isNameClear(text, nameWords.slice(0, fillerIndex))) {
+    return flagLine('unknownText');
+  }
 
   const goods = filler.filter((word) => !isFillerWord(word.text));
   const note = goods.map((word) => word.text).join(' ');

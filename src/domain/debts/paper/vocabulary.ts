@@ -10,7 +10,7 @@ function createExactVocabulary(phraseList: string): Vocabulary {
 }
 
 /** Matches each phrase with its own accents or with none: "trả" and "tra", but not "trà". */
-function createVocabulary(phraseList: string): Vocabulary {
+export function createVocabulary(phraseList: string): Vocabulary {
   return createExactVocabulary(`${phraseList}, ${foldText(phraseList)}`);
 }
 

@@ -15,7 +15,7 @@ import {
   isPaymentPhrase,
 } from './vocabulary';
 
-function getWord(tokens: readonly Token[], index: number): string {
+export function getWord(tokens: readonly Token[], index: number): string {
   const token = tokens[index];
   return token?.kind === 'word' ? token.text : '';
 }
@@ -30,7 +30,7 @@ export function isNamePosition(tokens: readonly Token[], index: number): boolean
   return index === 0 || followsHonorific || followsPrefix;
 }
 
-function isCapitalized(line: string, token: Token | undefined): boolean {
+export function isCapitalized(line: string, token: Token | undefined): boolean {
   if (token?.kind !== 'word') return false;
   const word = line.slice(token.start, token.end);
   return word !== token.text && word.slice(1) === token.text.slice(1);
@@ -64,8 +64,13 @@ export function isAboutPayment(line: string, tokens: readonly Token[], index: nu
   // "Nợ anh Tú" is what the shop owes him, and "Công nợ anh Tú" what he owes.
   if (isOwingVerb(word) && isHonorific(nextWord))
     return !/^c[ôo]ng$/.test(getWord(tokens, index - 1));
-  // "Hoàn" is the one such word that is a name with the same accent.
-  if (isAccentedPaymentWord(word)) return !/^hoàn$/.test(word) || !isNamePosition(tokens, index);
+  // "Hoàn" is the one such word that is a name with the same accent, as in "Lê Xuân Hoàn".
+  if (/^hoàn$/.test(word)) {
+    const endsGivenName =
+      isMiddleName(getWord(tokens, index - 1)) && isCapitalized(line, tokens[index]);
+    return !endsGivenName && !isNamePosition(tokens, index);
+  }
+  if (isAccentedPaymentWord(word)) return true;
   if (!isAmbiguousPaymentWord(word)) return false;
   if (index === 0) return nextWord !== '' && !startsName(word, nextWord);
   return !isNamePosition(tokens, index) && !continuesName(line, tokens, index);
