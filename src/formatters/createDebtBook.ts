@@ -1,9 +1,9 @@
-import type { Day } from '../domain/calendar';
+import { getDay, type Day } from '../domain/calendar';
 import { getSignedAmount } from '../domain/debts/balance';
 import { calculateHistory } from '../domain/debts/history';
 import { getEntries } from '../domain/debts/lookup';
 import { getDebtOverview } from '../domain/debts/overview';
-import { getEntryKind } from '../domain/debts/types';
+import { getEntryKind, isBackDated } from '../domain/debts/types';
 import type { Ledger } from '../domain/ledger/types';
 import { sumAmounts } from '../domain/money';
 import type { Worksheet } from '../domain/Worksheet';
@@ -31,7 +31,7 @@ export function createDebtBook(ledger: Ledger, today: Day): Worksheet[] {
     calculateHistory(getEntries(ledger, customer.id)).map(({ entry, balanceAfter }) => [
       customer.name,
       customer.phone ?? '',
-      { instant: entry.occurredAt },
+      isBackDated(entry) ? { day: getDay(entry.occurredAt) } : { instant: entry.occurredAt },
       kindLabels[getEntryKind(entry)],
       getSignedAmount(entry),
       ...splitBalance(balanceAfter),

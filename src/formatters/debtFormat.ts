@@ -1,6 +1,6 @@
-import { countDaysBetween, formatDate, getDay, getTimeOfDay, type Day } from '../domain/calendar';
+import { countDaysBetween, formatDate, getTimeOfDay, type Day } from '../domain/calendar';
 import { getSignedAmount } from '../domain/debts/balance';
-import type { AccountEntry, DebtEntry } from '../domain/debts/types';
+import { isBackDated, type AccountEntry, type DebtEntry } from '../domain/debts/types';
 import { formatInteger, formatMoney } from '../domain/money';
 import { translate } from '../locales/i18n';
 
@@ -9,10 +9,8 @@ export function formatSignedAmount(entry: Pick<DebtEntry, 'type' | 'amount'>): s
   return (signedAmount > 0 ? '+' : '') + formatMoney(signedAmount);
 }
 
-/** The owner picks no time for a back-dated entry, so none is shown. */
-export function formatEntryTime({ occurredAt, createdAt }: AccountEntry): string {
-  const isBackDated = getDay(occurredAt) < getDay(createdAt);
-  return isBackDated ? translate('debts.detail.backDated') : getTimeOfDay(occurredAt);
+export function formatEntryTime(entry: AccountEntry): string {
+  return isBackDated(entry) ? translate('debts.detail.backDated') : getTimeOfDay(entry.occurredAt);
 }
 
 export function formatBalance(balance: number): string {

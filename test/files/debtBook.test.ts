@@ -9,7 +9,10 @@ const LEDGER = createLedger({
     createCustomer({ dueDay: '2027-01-15' }),
     createCustomer({ id: 'ba', name: 'Cô Ba', phone: null }),
   ],
-  entries: [createDebt(), createPayment({ customerId: 'ba', amount: 20_000 })],
+  entries: [
+    createDebt(),
+    createPayment({ customerId: 'ba', amount: 20_000, occurredAt: '2026-12-01T01:00:00.000Z' }),
+  ],
 });
 
 async function readSheet(name) {
@@ -40,4 +43,8 @@ test.each([
   ['Các khoản', 'C2', '05/01/2027 10:00'],
 ])('%s!%s is a date cell that shows %s', async (sheetName, address, text) => {
   expect((await readSheet(sheetName))[address]).toMatchObject({ t: 'n', w: text });
+});
+
+test('a back-dated entry has no time, because the owner picked none', async () => {
+  expect((await readSheet('Các khoản')).C3).toMatchObject({ t: 'n', w: '01/12/2026' });
 });

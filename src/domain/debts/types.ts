@@ -1,4 +1,4 @@
-import type { Day, Instant } from '../calendar';
+import { getDay, type Day, type Instant } from '../calendar';
 import type { RecordGroup } from '../ledger/types';
 
 export interface DuePromise {
@@ -61,6 +61,11 @@ export type EntryKind = EntryType | 'writeOff';
 
 export function getEntryKind(entry: AccountEntry): EntryKind {
   return entry.isWriteOff ? 'writeOff' : entry.type;
+}
+
+/** The owner picks no time for a back-dated entry, so the time in `occurredAt` only orders it. */
+export function isBackDated({ occurredAt, createdAt }: AccountEntry): boolean {
+  return getDay(occurredAt) < getDay(createdAt);
 }
 
 /** A debt that records an order is counted by that order. */
