@@ -44,7 +44,7 @@ test('isAccessible is true for a directory that exists', () => {
   expect(backupDirectory.isAccessible(directory.uri)).toBe(true);
 });
 
-test('isAccessible is false for a directory that is gone, as a revoked one appears to be', () => {
+test('isAccessible is false for a missing directory, as a revoked one appears to be', () => {
   directory.delete();
 
   expect(backupDirectory.isAccessible(directory.uri)).toBe(false);

@@ -16,16 +16,16 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 const picker = Platform.select({
   android: {
     getProps: () => DateTimePickerAndroid.open.mock.lastCall[0],
-    pick: (date) => act(async () => picker.getProps().onValueChange({}, date)),
-    cancel: () => act(async () => picker.getProps().onDismiss()),
+    pickDate: (date) => act(async () => picker.getProps().onValueChange({}, date)),
+    cancelPicker: () => act(async () => picker.getProps().onDismiss()),
   },
   ios: {
     getProps: () => screen.UNSAFE_getByType('DateTimePicker').props,
-    pick: (date) =>
+    pickDate: (date) =>
       fireAndSettle(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date).then(() =>
         pressControls('Xong'),
       ),
-    cancel: () => pressControls('Đóng'),
+    cancelPicker: () => pressControls('Đóng'),
   },
 });
 
@@ -35,21 +35,22 @@ beforeEach(async () => {
   await pressControls('Thêm khách', /^Ngày ghi nợ cũ/);
 });
 
-test("the picker starts on Vietnam's today and allows no later day", () => {
-  expect(picker.getProps()).toMatchObject({
-    value: new Date(2027, 0, 10, 12),
-    maximumDate: new Date(2027, 0, 10, 23, 59, 59),
-  });
+test("the picker starts on Vietnam's today", () => {
+  expect(picker.getProps().value).toEqual(new Date(2027, 0, 10, 12));
+});
+
+test('the picker allows no day after today', () => {
+  expect(picker.getProps().maximumDate).toEqual(new Date(2027, 0, 10, 23, 59, 59));
 });
 
 test('the day on screen is picked, whatever its time', async () => {
-  await picker.pick(new Date(2026, 11, 1, 23, 59));
+  await picker.pickDate(new Date(2026, 11, 1, 23, 59));
 
   expect(await findControl('Ngày ghi nợ cũ: 01/12/2026')).toBeOnTheScreen();
 });
 
 test('cancelling returns to the form with the day unchanged', async () => {
-  await picker.cancel();
+  await picker.cancelPicker();
 
   expect(await findControl('Ngày ghi nợ cũ: Hôm nay')).toBeOnTheScreen();
 });

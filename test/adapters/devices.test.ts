@@ -8,6 +8,7 @@ import { Appearance, Platform, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { createDeviceServices } from '../../src/adapters/createDeviceServices';
+import { getPlatformTest } from '../support/platformTest';
 
 // Each reply below is one that the module's native source can give.
 
@@ -65,9 +66,9 @@ test.each([
   expect(await contacts.pickContact()).toEqual(expected);
 });
 
-test('the tick uses the call that works on this platform, and ignores its failure', () => {
-  impactAsync.mockRejectedValue(new Error('Unavailable'));
-  performAndroidHapticsAsync.mockRejectedValue(new Error('Unavailable'));
+test('playTick uses the call that works on this platform', () => {
+  impactAsync.mockResolvedValue();
+  performAndroidHapticsAsync.mockResolvedValue();
 
   haptics.playTick();
 
@@ -77,6 +78,15 @@ test('the tick uses the call that works on this platform, and ignores its failur
     android: [],
     [Platform.OS]: [[Platform.select({ ios: 'light', android: 'clock-tick' })]],
   });
+});
+
+test('playTick ignores a device that cannot vibrate', async () => {
+  impactAsync.mockRejectedValue(new Error('Unavailable'));
+  performAndroidHapticsAsync.mockRejectedValue(new Error('Unavailable'));
+
+  expect(() => haptics.playTick()).not.toThrow();
+  // Jest fails the test on an unhandled rejection, which Node reports before the next timer.
+  await new Promise((resolve) => setTimeout(resolve, 0));
 });
 
 test('shareFile reports a device that cannot share', async () => {
@@ -105,19 +115,27 @@ test.each([
   expect(await sharing.shareText('Chào')).toBe(expected);
 });
 
-test('shareFile offers no "Save Image" for an image on iOS, and uses expo-sharing on Android', async () => {
-  isAvailableAsync.mockResolvedValue(true);
-  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+describe('shareFile of an image', () => {
+  beforeEach(async () => {
+    isAvailableAsync.mockResolvedValue(true);
+    jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await sharing.shareFile({ name: 'a.png', uri: 'file:///cache/a.png' }, 'image/png');
+  });
 
-  await sharing.shareFile({ name: 'a.png', uri: 'file:///cache/a.png' }, 'image/png');
+  getPlatformTest('ios')('offers no "Save Image" on iOS', () => {
+    expect(Share.share.mock.calls).toEqual([
+      [
+        { url: 'file:///cache/a.png' },
+        { excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'] },
+      ],
+    ]);
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
 
-  const iosArguments = [
-    { url: 'file:///cache/a.png' },
-    { excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'] },
-  ];
-  expect([Share.share.mock.calls, shareAsync.mock.calls.length]).toEqual(
-    Platform.select({ ios: [[iosArguments], 0], android: [[], 1] }),
-  );
+  getPlatformTest('android')('uses expo-sharing on Android', () => {
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+    expect(Share.share).not.toHaveBeenCalled();
+  });
 });
 
 test('captureImage decodes the base64 reply', async () => {
@@ -129,7 +147,7 @@ test('captureImage decodes the base64 reply', async () => {
 test('copyText rejects when the clipboard refuses the text', async () => {
   setStringAsync.mockResolvedValue(false);
 
-  await expect(clipboard.copyText('a')).rejects.toThrow();
+  await expect(clipboard.copyText('a')).rejects.toThrow('setStringAsync returned false');
 });
 
 test('openUrl opens a tel: link', async () => {

@@ -25,10 +25,17 @@ function createPickerCopy(text) {
   return file;
 }
 
-test('pickFile accepts any type and resolves to null on cancel', async () => {
+test('pickFile resolves to null on cancel', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await files.pickFile()).toBeNull();
+});
+
+test('pickFile accepts any type', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  await files.pickFile();
+
   expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
 });
 
@@ -40,7 +47,18 @@ test('pickFile measures the file itself, because the picker can leave its size o
 
   const file = await files.pickFile();
 
-  expect([file.byteCount, readText(await file.openBytes())]).toEqual([3, 'abc']);
+  expect(file.byteCount).toBe(3);
+});
+
+test('a picked file opens with its content', async () => {
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: createPickerCopy('abc').uri }],
+  });
+
+  const file = await files.pickFile();
+
+  expect(readText(await file.openBytes())).toBe('abc');
 });
 
 test("only iOS uses the picker's own copy, which Expo Go on Android cannot read", async () => {
@@ -62,10 +80,18 @@ test('clearCache leaves no copy of a file that was opened', async () => {
   expect(Paths.cache.list()).toEqual([]);
 });
 
-test('createCacheFile replaces an earlier file and appends each part', async () => {
+test('createCacheFile replaces an earlier file', async () => {
   files.createCacheFile('a.txt').appendContent('old');
 
   const file = files.createCacheFile('a.txt');
+  file.appendContent('new');
+
+  expect(await new File(file.uri).text()).toBe('new');
+});
+
+test('a cache file holds each appended part', async () => {
+  const file = files.createCacheFile('a.txt');
+
   file.appendContent('Sổ ');
   file.appendContent('Tiệm');
 
@@ -80,19 +106,23 @@ test('clearCache removes exports and picked copies', () => {
   expect(uris.map((uri) => new File(uri).exists)).toEqual([false, false]);
 });
 
-test('a snapshot is appended to, renamed and read back', async () => {
+test('a snapshot holds each appended part', async () => {
   snapshotDirectory.appendToFile('partial.tmp', 'a');
   snapshotDirectory.appendToFile('partial.tmp', 'b');
 
-  snapshotDirectory.renameFile('partial.tmp', 'daily-1.json');
-
-  expect([
-    await snapshotDirectory.listFileNames(),
-    readText(await snapshotDirectory.openFile('daily-1.json')),
-  ]).toEqual([['daily-1.json'], 'ab']);
+  expect(readText(await snapshotDirectory.openFile('partial.tmp'))).toBe('ab');
 });
 
-test('snapshots lie in the documents, which the system never purges', () => {
+test('renameFile moves a snapshot to its new name', async () => {
+  snapshotDirectory.appendToFile('partial.tmp', 'a');
+
+  snapshotDirectory.renameFile('partial.tmp', 'daily-1.json');
+
+  expect(await snapshotDirectory.listFileNames()).toEqual(['daily-1.json']);
+  expect(readText(await snapshotDirectory.openFile('daily-1.json'))).toBe('a');
+});
+
+test('snapshots are stored in the document directory, which the system never purges', () => {
   snapshotDirectory.appendToFile('daily-1.json', 'a');
 
   expect(new Directory(Paths.document, 'ledger-snapshots').list()).toHaveLength(1);
@@ -105,7 +135,8 @@ test('a listing moves the snapshots of version 1.0.0 out of the cache', async ()
 
   const fileNames = await snapshotDirectory.listFileNames();
 
-  expect([fileNames, cachedFile.exists]).toEqual([['daily-1.json'], false]);
+  expect(fileNames).toEqual(['daily-1.json']);
+  expect(cachedFile.exists).toBe(false);
   expect(readText(await snapshotDirectory.openFile('daily-1.json'))).toBe('a');
 });
 

@@ -54,7 +54,11 @@ test.each([
   expect(typeKeys(keys)).toMatchObject({ text, isKeyRefused: true });
 });
 
-test('formatExpression groups thousands and spaces the operators', () => {
+test('formatExpression groups thousands', () => {
+  expect(formatExpression(typeKeys('3 × 1 2 000'))).toBe('3 × 12.000');
+});
+
+test('formatExpression spaces a trailing operator', () => {
   expect(formatExpression(typeKeys('3 × 1 2 000 +'))).toBe('3 × 12.000 +');
 });
 

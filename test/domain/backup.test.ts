@@ -173,8 +173,8 @@ test.each([
     'Đơn thứ 1 không hợp lệ. Ngày hoàn thành không khớp với trạng thái.',
     (file) => (file.orders[0].completedAt = null),
   ],
-])('a damaged backup is refused with: %s', (message, mutate) => {
-  expect(getErrorMessage(() => readBackup(mutateBackup(mutate)))).toContain(message);
+])('a damaged backup is refused with: %s', (message, mutateFile) => {
+  expect(getErrorMessage(() => readBackup(mutateBackup(mutateFile)))).toContain(message);
 });
 
 describe('a damaged backup is refused or satisfies every rule', () => {

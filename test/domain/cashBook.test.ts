@@ -93,7 +93,7 @@ describe("a month's total of 100 over days of 5 and 7", () => {
     expect([getRevenue(movedLedger, '2026-11'), getRevenue(movedLedger)]).toEqual([5, 100]);
   });
 
-  test('leaves the days behind when it is moved to another month', () => {
+  test('releases the days when it is moved to another month', () => {
     const movedLedger = addSale(ledger, '2026-11-30', 100, { span: 'month', entryId: totalId });
 
     expect([getRevenue(movedLedger, '2026-11'), getRevenue(movedLedger)]).toEqual([100, 12]);

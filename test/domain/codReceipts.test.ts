@@ -31,8 +31,8 @@ function receiveAmount(amount, orderIds = HELD_IDS, ledger = createParcelLedger(
   return runCommand(ledger, receiveCod, { courier: 'GHTK', orderIds, amount });
 }
 
-function listFeeAmounts(ledger) {
-  return listCourierFees(ledger, JANUARY).map(({ amount }) => amount);
+function listFeeAmounts(ledger, range = JANUARY) {
+  return listCourierFees(ledger, range).map(({ amount }) => amount);
 }
 
 describe('getCodOverview', () => {
@@ -139,6 +139,7 @@ describe('a settled order', () => {
     const corrected = runCommand(ledger, correctCodReceipt, { receiptId, day: '2026-12-31' });
 
     expect(listFeeAmounts(corrected)).toEqual([]);
+    expect(listFeeAmounts(corrected, getMonthRange('2026-12'))).toEqual([6_000]);
   });
 });
 

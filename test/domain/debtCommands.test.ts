@@ -136,15 +136,23 @@ test('setDueDay refuses a past day', () => {
   ).toBe('Ngày hẹn trả phải từ hôm nay trở đi.');
 });
 
-test('addCustomers stores trimmed NFC text and a normalized phone', () => {
-  const ledger = runCommand(EMPTY_LEDGER, addCustomers, [
-    { ...CUSTOMER_INPUT, name: ' Nguyễn '.normalize('NFD'), phone: '+84 900 000 001' },
-  ]);
+test('addCustomers stores the name trimmed, in NFC', () => {
+  const input = { ...CUSTOMER_INPUT, name: ' Nguyễn '.normalize('NFD') };
 
-  expect(listRecords(ledger.customers)).toMatchObject([{ name: 'Nguyễn', phone: '0900000001' }]);
+  const ledger = runCommand(EMPTY_LEDGER, addCustomers, [input]);
+
+  expect(listRecords(ledger.customers)).toMatchObject([{ name: 'Nguyễn' }]);
 });
 
-test('updateCustomer edits the opening entry and adds no second one', () => {
+test('addCustomers normalizes the phone', () => {
+  const input = { ...CUSTOMER_INPUT, phone: '+84 900 000 001' };
+
+  const ledger = runCommand(EMPTY_LEDGER, addCustomers, [input]);
+
+  expect(listRecords(ledger.customers)).toMatchObject([{ phone: '0900000001' }]);
+});
+
+test('updateCustomer edits the existing opening entry', () => {
   const ledger = createLedger({
     customers: [createCustomer()],
     entries: [createDebt({ type: 'opening' })],

@@ -126,7 +126,7 @@ describe('a write-off of 5.000 on a debt of 105.000', () => {
 test.each([
   [0, []],
   [2_000, [2_000, 0]],
-])('an opening balance changed to %d takes its write-off along', (openingAmount, expected) => {
+])('an opening balance changed to %d adjusts its write-off', (openingAmount, expected) => {
   const ledger = createAccount([
     ['opening', 105_000],
     ['writeOff', 5_000],
@@ -163,15 +163,15 @@ describe.each([
     ['deleted', deleteEntry],
     ['moved to another customer', moveEntry],
     ['switched to a debt', switchEntryType],
-  ])('comes back when the full payment is %s', (_action, command) => {
+  ])('is restored when the full payment is %s', (_action, command) => {
     expect(getDueDay(runOnEntry(paid, command, paymentId))).toBe('2027-01-15');
   });
 
-  test('comes back when the full payment is edited down', () => {
+  test('is restored when the full payment is reduced', () => {
     expect(getDueDay(runEdit(paid, paymentId, 20_000))).toBe('2027-01-15');
   });
 
-  test('does not come back with a new purchase', () => {
+  test('is not restored by a new purchase', () => {
     expect(getDueDay(runAdd(paid, 'debt', 30_000))).toBeUndefined();
   });
 
@@ -259,15 +259,18 @@ describe('a debt linked to an order', () => {
   });
 });
 
-test('addToCustomer keeps the stored name and note', () => {
+test('addToCustomer keeps the stored name', () => {
   const input = { ...CUSTOMER_INPUT, note: 'Đầu hẻm', openingAmount: 0 };
-
   const ledger = runCommand(createAccount([], { note: 'Bán xôi' }), addToCustomer, input);
 
-  expect(findCustomer(ledger, customerId)).toMatchObject({
-    name: 'Nguyễn Thị Mai',
-    note: 'Bán xôi\nĐầu hẻm',
-  });
+  expect(findCustomer(ledger, customerId).name).toBe('Nguyễn Thị Mai');
+});
+
+test('addToCustomer appends to the stored note', () => {
+  const input = { ...CUSTOMER_INPUT, note: 'Đầu hẻm', openingAmount: 0 };
+  const ledger = runCommand(createAccount([], { note: 'Bán xôi' }), addToCustomer, input);
+
+  expect(findCustomer(ledger, customerId).note).toBe('Bán xôi\nĐầu hẻm');
 });
 
 describe('mergeCustomers', () => {

@@ -46,7 +46,7 @@ test('listFirstOrders returns the beginning of the whole list', () => {
   );
 });
 
-test('listFirstOrders completes a day that spans two groups, and reads no further', () => {
+test('listFirstOrders stops at the end of a day that spans two groups', () => {
   const instants = [
     '2026-11-15T03:00:00.000Z',
     '2026-12-31T17:00:00.000Z',

@@ -66,7 +66,7 @@ describe.each([
     expect(listConflictFields(importTogether(ledger, [COMPLETED]), COMPLETED)).toEqual([field]);
   });
 
-  test("gives way when she takes the platform's version", () => {
+  test("is replaced when the owner takes the platform's version", () => {
     expect(acceptFile(ledger, COMPLETED)).toMatchObject(platformFields);
   });
 });
@@ -83,7 +83,7 @@ test('a status that is merely ahead of the file is no conflict', () => {
   ).toEqual([]);
 });
 
-test("the platform's cancellation of an order that she completed is a conflict", () => {
+test("the platform's cancellation of an order that the owner completed is a conflict", () => {
   expect(
     listConflictFields(changeStatus(importInSequence([SHIPPING]), 'completed'), CANCELLED),
   ).toEqual(['status']);
@@ -99,7 +99,7 @@ test('a corrected completion day is a conflict', () => {
   expect(listConflictFields(corrected, COMPLETED)).toEqual(['completedAt']);
 });
 
-test('a return that she put back stays put back', () => {
+test('a return that the owner reverted stays reverted', () => {
   const ledger = editOrder(importInSequence([PARTLY_RETURNED]), { items: [TEA_ITEM] });
 
   expect(importFile(ledger, PARTLY_RETURNED).items[0].quantity).toBe(2);
@@ -137,7 +137,7 @@ describe('a typed order', () => {
     ).toHaveLength(2);
   });
 
-  test('with her own product name and the same value is no conflict', () => {
+  test("with the owner's product name and the same value is no conflict", () => {
     expect(listConflictFields(createTypedLedger(), COMPLETED)).toEqual([]);
   });
 
@@ -165,7 +165,7 @@ describe('a typed order', () => {
       ]);
     });
 
-    test("keeps its status and amounts, even if she takes the platform's version", () => {
+    test("is unchanged, even if the owner takes the platform's version", () => {
       expect(acceptFile(ledger, file)).toMatchObject({
         status: 'completed',
         items: [{ unitPrice: 150_000 }],

@@ -39,26 +39,36 @@ test('an imported order has no shipping fee and no COD', () => {
   });
 });
 
-test('a later file advances the status and records the change', () => {
+test('a later file advances the status', () => {
   const [order] = listOrders(importFiles([SHIPPING, COMPLETED]).orders);
 
   expect(order).toMatchObject({
     code: 'DH0001',
+    status: 'completed',
     completedAt: '2026-12-05T03:00:00.000Z',
-    statusChanges: [{ to: 'shipping' }, { to: 'completed' }],
   });
+});
+
+test('the status change from a later file is recorded', () => {
+  const [order] = listOrders(importFiles([SHIPPING, COMPLETED]).orders);
+
+  expect(order.statusChanges).toMatchObject([{ to: 'shipping' }, { to: 'completed' }]);
 });
 
 test('an older file does not move the status back', () => {
   expect(listOrders(importFiles([COMPLETED, SHIPPING]).orders)[0].status).toBe('completed');
 });
 
-test('a full return cancels a completed order and keeps its quantities', () => {
-  expect(listOrders(importFiles([COMPLETED, FULLY_RETURNED]).orders)[0]).toMatchObject({
-    status: 'cancelled',
-    completedAt: null,
-    items: [{ quantity: 2 }],
-  });
+test('a full return cancels a completed order', () => {
+  const [order] = listOrders(importFiles([COMPLETED, FULLY_RETURNED]).orders);
+
+  expect(order).toMatchObject({ status: 'cancelled', completedAt: null });
+});
+
+test('a fully returned order keeps its quantities', () => {
+  const [order] = listOrders(importFiles([COMPLETED, FULLY_RETURNED]).orders);
+
+  expect(order.items).toMatchObject([{ quantity: 2 }]);
 });
 
 test.each([

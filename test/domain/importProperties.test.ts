@@ -147,7 +147,7 @@ test('files picked together give what they give one by one', () => {
   });
 });
 
-test('a second import of the same files has no change and no conflict', () => {
+test('a second import of the same files has an empty plan', () => {
   assertForAnyFiles(({ otherFiles }) => {
     expect(planExports(importInSequence(otherFiles), ...otherFiles)).toMatchObject({
       changes: [],

@@ -74,7 +74,7 @@ test('a return fee matches with its sign', () => {
   expect(listOutcomes('S100200304\t0\t-15.000', ledger)).toEqual(['DH0004 matched']);
 });
 
-test('an unknown parcel is listed by row number, but a title, header or total is not', () => {
+test('only the row of an unknown parcel is unmatched, among a title, a header and a total', () => {
   const text = 'Bảng kê ngày 09/01/2027\nMã vận đơn;Tiền COD\n\nS999999;90.000\nTổng cộng;90.000';
 
   expect(matchText(text).unmatchedRows.map(({ row }) => row.rowNumber)).toEqual([4]);

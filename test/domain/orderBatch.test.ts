@@ -35,7 +35,7 @@ test('listPackingLines adds up a product whatever its letter case', () => {
   ]);
 });
 
-test('formatCourierText lists the filled fields of one order and ends with its COD', () => {
+test('formatCourierText lists the filled fields of one order', () => {
   expect(splitLines(formatCourierText(LEDGER, [BINH]))).toEqual([
     'Người gửi: Cô Ba',
     'Mã đơn: DH0002',
@@ -95,7 +95,7 @@ test.each([
   );
 });
 
-test('createBatchWorkbook writes the phone as text and the amounts as numbers', () => {
+test("createBatchWorkbook writes each of an order's fields in its own type", () => {
   expect(createBatchWorkbook(LEDGER, [MAI])[0].rows[1].slice(2)).toEqual([
     'Nguyễn Thị Mai',
     '0900000001',

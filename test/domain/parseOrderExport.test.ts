@@ -83,7 +83,7 @@ test.each([
   });
 });
 
-test('one bad row skips its whole order, also when the rows are not adjacent', () => {
+test('one invalid row skips its whole order, also when the rows are not adjacent', () => {
   const { skippedRows } = parseShopeeRows({}, { 'Mã đơn hàng': 'OTHER' }, { 'Số lượng': 'x' });
 
   expect(skippedRows).toMatchObject([

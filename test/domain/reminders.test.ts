@@ -86,8 +86,12 @@ describe('a template', () => {
     expect(fillTemplate('{a}', { a: '{b} $&', b: 'x' })).toBe('{b} $&');
   });
 
-  test.each([' ', 'Chào {ai}', 'a'.repeat(1_001)])('%j is refused', (template) => {
-    expect(findTemplateError(template, values)).not.toBeNull();
+  test.each([
+    ['that is blank', ' ', 'collection.reminder.errors.blank'],
+    ['with an unknown placeholder', 'Chào {ai}', 'collection.reminder.errors.placeholder'],
+    ['of 1,001 characters', 'a'.repeat(1_001), 'common.validation.tooLong'],
+  ])('%s is refused', (_name, template, key) => {
+    expect(findTemplateError(template, values)).toMatchObject({ key });
   });
 
   test('is derived from an edited message', () => {

@@ -117,7 +117,7 @@ describe('no sale counts twice', () => {
     amount: fc.integer({ min: 1, max: 1_000_000 }),
     kind: fc.constantFrom('cash', 'credit', 'order', 'orderOnCredit'),
   });
-  /** Each of these writes down the true figure of one sale, one day or one month. */
+  /** Each of these records the true amount of one sale, one day or one month. */
   const notation = fc.record({ saleIndex: fc.nat(), span: fc.constantFrom(...SALE_SPANS) });
 
   function recordOrdersAndDebts(sales, areCreditSalesInCounterTotals) {

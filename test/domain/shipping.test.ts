@@ -43,7 +43,7 @@ describe('shipOrders', () => {
     expect(shipWithCourier(' viettel post ').settings.lastCourier).toBe('Viettel Post');
   });
 
-  test('forgets the last courier when the shop delivers', () => {
+  test('clears the last courier when the shop delivers', () => {
     const ledger = shipWithCourier(null, createOrderLedger({}, { lastCourier: 'GHN' }));
 
     expect(ledger.settings).not.toHaveProperty('lastCourier');

@@ -87,7 +87,7 @@ describe.each(cases)(
       expect(result).toMatchObject(expected);
     });
 
-    test('a calculator reproduces each step, and the last step is the total', () => {
+    test('a calculator reproduces each step', () => {
       const arithmeticSteps = result.steps.filter(
         ({ formula }) => !/[a-z≤]/.test(formatMessage(formula)),
       );
@@ -95,6 +95,9 @@ describe.each(cases)(
       expect(arithmeticSteps.map(({ formula }) => evaluateFormula(formula))).toEqual(
         arithmeticSteps.map(({ value }) => value),
       );
+    });
+
+    test('the last step is the total', () => {
       expect(result.steps.at(-1).value).toBe(expected.total);
     });
   },

@@ -139,7 +139,7 @@ test('a household that was above the threshold last year gets S2a from January',
   expect(createBooks(ledger, 'year', 2027).map(({ name }) => name)).toEqual(['S2a-HKD']);
 });
 
-test('a book whose tax rests on a forecast says so', () => {
+test('a book whose tax depends on a forecast says so', () => {
   const [book] = createBooks(typeRevenue(EMPTY_LEDGER, { Q1: 400 }), 'Q1');
 
   expect(getBody(book).at(-1)[2]).toMatch(/theo dự báo doanh thu cả năm 1\.600\.000\.000/);

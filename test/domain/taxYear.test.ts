@@ -237,7 +237,7 @@ describe('with 200 million sold on Shopee', () => {
     expect(getFigures(typedLedger).withheld).toEqual({ vat: 5, pit: 0, isEstimate: false });
   });
 
-  test('a typed year keeps all of it in its quarter, and shares only the direct revenue', () => {
+  test('a typed year shares only its direct revenue among the quarters', () => {
     const { revenue } = getFigures(typeRevenue(ledger, { year: 400 }));
 
     expect(splitRevenueByChannel(revenue, 'Q1')).toEqual({ direct: 50e6, platform: 200e6 });

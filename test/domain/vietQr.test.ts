@@ -13,7 +13,7 @@ test.each(cases.createVietQrPayload)(
   },
 );
 
-test('createVietQrPayload drops separators from the account number and keeps leading zeros', () => {
+test('createVietQrPayload drops only the separators from the account number', () => {
   expect(createVietQrPayload({ ...INPUT, accountNumber: '0011 0123-45.678' })).toBe(PAYLOAD);
 });
 

@@ -34,12 +34,17 @@ describe('deleting a debt that has a write-off', () => {
     await pressControls('+105.000 ₫', 'Xoá');
   });
 
-  test('says first that the write-off goes too', () => expectText(NOTICE));
+  test('says first that the write-off is removed too', () => expectText(NOTICE));
 
-  test('leaves no credit, and says why', async () => {
+  test('leaves no credit', async () => {
     await pressControls('Xoá khoản');
 
     await expectLabelledAmount('Còn nợ: 0 ₫');
+  });
+
+  test('says afterwards that the write-off is removed too', async () => {
+    await pressControls('Xoá khoản');
+
     await expectText(NOTICE);
   });
 });

@@ -61,7 +61,7 @@ test('the search clears after saving', async () => {
   expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue('');
 });
 
-test('a search lists a paid-up namesake below the debtor', async () => {
+test('a search lists a paid-up match below the debtor', async () => {
   await openOverview();
 
   await fillFields({ [SEARCH]: 'hoa' });
@@ -126,10 +126,10 @@ test('the list can be sorted by name', async () => {
 test.each([
   ['Ghi nợ hôm nay: 90.000 ₫', 'Ghi nợ trong ngày: 90.000 ₫', 'Anh Tư'],
   ['Đã thu hôm nay: 40.000 ₫', 'Đã thu trong ngày: 40.000 ₫', 'Cô Hoa Lan'],
-])('"%s" opens the entries behind it', async (figure, total, name) => {
+])('"%s" opens the entries that it sums', async (controlName, total, name) => {
   await openOverview();
 
-  await pressControls(figure);
+  await pressControls(controlName);
 
   await expectLabelledAmount(total);
   expect(listNames()).toEqual([name]);

@@ -21,12 +21,21 @@ test('saving a customer with an opening balance leads to the detail', async () =
   await renderApp();
   await pressControls('Thêm khách');
   await fillFields({ 'Tên khách': 'Đỗ Lan', 'Nợ cũ': '645k' });
-  await pressControls(/^Ngày ghi nợ cũ/);
-  await pickDate('01/12/2026');
 
   await pressControls('Lưu khách');
 
   await expectLabelledAmount('Còn nợ: 645.000 ₫');
+});
+
+test('an opening balance is dated with the picked day', async () => {
+  await renderApp();
+  await pressControls('Thêm khách');
+  await fillFields({ 'Tên khách': 'Đỗ Lan', 'Nợ cũ': '645k' });
+
+  await pressControls(/^Ngày ghi nợ cũ/);
+  await pickDate('01/12/2026');
+  await pressControls('Lưu khách');
+
   await expectText('Thứ Ba, 01/12/2026');
 });
 
@@ -126,7 +135,7 @@ describe('adding a customer whose name exists', () => {
     await expectLabelledAmount('Còn nợ: 500.000 ₫');
   });
 
-  test('still allows a namesake', async () => {
+  test('still allows a second customer of that name', async () => {
     const { readStoredLedger } = await saveNamesake();
 
     await pressControls('Vẫn thêm khách mới');
@@ -173,7 +182,7 @@ test('deleting a customer returns to the overview', async () => {
   await expectLabelledAmount('Tổng tiền khách nợ: 0 ₫');
 });
 
-test('undo brings back the debt of a deleted customer', async () => {
+test('undo restores the debt of a deleted customer', async () => {
   await openDebtor();
 
   await pressControls('Tuỳ chọn khác', 'Xoá khách', 'Xoá khách', 'Hoàn tác');
@@ -271,7 +280,7 @@ test('the date picker refuses a day before 2000', async () => {
   expect(await findControl('Xong')).toBeDisabled();
 });
 
-test('picking a contact on the edit form keeps the name', async () => {
+test('picking a contact on the edit form changes only the phone', async () => {
   await openDebtor();
 
   await pressControls('Tuỳ chọn khác', 'Sửa thông tin khách', 'Chọn từ danh bạ');

@@ -127,7 +127,7 @@ describe('the tracking number screen', () => {
     await expectText('Hãy sửa mã vận đơn của DH0002');
   });
 
-  test('shows the pasted lines that fit no order', async () => {
+  test('fills the field of the order that a pasted line names', async () => {
     await openBatch();
     await pressControls('Nhập mã vận đơn', 'Dán danh sách mã');
 
@@ -135,6 +135,15 @@ describe('the tracking number screen', () => {
     await pressControls('Điền mã');
 
     expect(screen.getByLabelText('Mã vận đơn của DH0002')).toHaveDisplayValue('S100200302');
+  });
+
+  test('shows the pasted lines that fit no order', async () => {
+    await openBatch();
+    await pressControls('Nhập mã vận đơn', 'Dán danh sách mã');
+
+    await fillFields({ 'Danh sách mã vận đơn': 'DH0002 S100200302\nDH0009 S100200309' });
+    await pressControls('Điền mã');
+
     await expectText(/1 dòng chưa ghép được.*DH0009/s);
   });
 });

@@ -106,8 +106,11 @@ describe('an order recorded in the debt book', () => {
     await pressControls('Ghi vào sổ nợ', '0900 000 001 · Hết nợ', 'Ghi nợ 150.000 ₫');
   });
 
-  test('is locked, with the reason shown', async () => {
+  test('says why it is locked', async () => {
     await expectText(/số tiền và trạng thái bị khoá/);
+  });
+
+  test('offers no action that changes its amount or status', () => {
     expect(['Về Đang giao', 'Mã QR', 'Ghi vào sổ nợ'].filter(queryControl)).toEqual([]);
   });
 
@@ -116,7 +119,7 @@ describe('an order recorded in the debt book', () => {
     expect(screen.queryByLabelText(/^Thu hộ/)).toBeNull();
   });
 
-  test('leads to its debt, which leads back to it', async () => {
+  test('is reached again from its debt', async () => {
     await pressControls('Xem sổ nợ', '+150.000 ₫', 'Xem đơn hàng');
 
     expect(screen.getByRole('heading', { name: 'DH0001' })).toBeOnTheScreen();
@@ -153,13 +156,14 @@ describe('the lead of the order detail', () => {
 });
 
 describe('delivery', () => {
-  test('takes no courier and no further tap in a shop that uses none', async () => {
+  test('takes one tap in a shop that uses no courier', async () => {
     const app = await openOrder();
 
     await pressControls('Giao hàng');
 
-    const { status, courier } = await readOrder(app);
-    expect([status, courier]).toEqual(['shipping', undefined]);
+    const order = await readOrder(app);
+    expect(order.status).toBe('shipping');
+    expect(order.courier).toBeUndefined();
   });
 
   test('takes the last courier', async () => {

@@ -16,7 +16,7 @@ import { createCustomer, createOrder } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 describe('the order form', () => {
-  test('saves a pending order and leads to its detail', async () => {
+  test('leads to the detail of the saved, pending order', async () => {
     await renderApp();
     await fillNewOrder();
 
@@ -102,12 +102,21 @@ describe('the order form', () => {
     expect(screen.getByLabelText('Địa chỉ giao hàng')).toHaveDisplayValue('');
   });
 
-  test('adds a proposed product only when it is confirmed', async () => {
+  test('adds no proposed product before it is confirmed', async () => {
     await openOrderList([createOrder()]);
     await pressControls('Thêm đơn hàng');
 
     await pasteMessage('Đỗ Lan 0900000002\nlấy 2 gói cà phê');
+
+    expect(await findControl('Thêm 1 món vào đơn')).toBeOnTheScreen();
     await expectLabelledAmount('Tiền hàng: 0 ₫');
+  });
+
+  test('adds a proposed product once it is confirmed', async () => {
+    await openOrderList([createOrder()]);
+    await pressControls('Thêm đơn hàng');
+    await pasteMessage('Đỗ Lan 0900000002\nlấy 2 gói cà phê');
+
     await pressControls('Thêm 1 món vào đơn');
 
     await expectLabelledAmount('Tiền hàng: 300.000 ₫');
@@ -171,7 +180,7 @@ describe('the order form', () => {
     });
   });
 
-  test('brings back a new order after a restart', async () => {
+  test('restores a new order after a restart', async () => {
     const { backend, deviceStorage } = await renderApp();
     await fillNewOrder();
 
@@ -181,7 +190,7 @@ describe('the order form', () => {
     await expectLabelledAmount('Tiền hàng: 150.000 ₫');
   });
 
-  test('returns from an order that was brought back to the order list', async () => {
+  test('returns from a restored order to the order list', async () => {
     const { backend, deviceStorage } = await renderApp();
     await fillNewOrder();
     screen.unmount();
@@ -192,7 +201,7 @@ describe('the order form', () => {
     expect(await findControl('DH0001')).toBeVisible();
   });
 
-  test('asks before it discards an order that was brought back', async () => {
+  test('asks before it discards a restored order', async () => {
     const { backend, deviceStorage } = await renderApp();
     await fillNewOrder();
     screen.unmount();
@@ -203,7 +212,7 @@ describe('the order form', () => {
     await expectText('Bỏ phần đang nhập?');
   });
 
-  test.each(['Lưu đơn', 'Lưu và thêm đơn'])('brings nothing back after "%s"', async (label) => {
+  test.each(['Lưu đơn', 'Lưu và thêm đơn'])('restores nothing after "%s"', async (label) => {
     const { backend, deviceStorage } = await renderApp();
     await fillNewOrder();
     await pressControls(label);
@@ -235,7 +244,7 @@ describe('the order form', () => {
     await expectLabelledAmount('Tiền hàng: 150.000 ₫');
   });
 
-  test('copies an order under a new code, without its payment', async () => {
+  test('copies an order as a new, unpaid one', async () => {
     const { readStoredLedger } = await openOrder({ status: 'completed', prepaid: 150_000 });
 
     await pressControls('Tuỳ chọn khác', 'Tạo đơn tương tự', 'Lưu đơn');

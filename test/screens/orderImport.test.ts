@@ -22,11 +22,16 @@ describe('the order import', () => {
     return app;
   }
 
-  test('previews the counts, the revenue and each skipped row', async () => {
+  test("previews the file's totals", async () => {
     await pickFile();
 
     await expectLabelledAmount('Đơn mới: 8');
     await expectLabelledAmount('Doanh thu đơn hoàn thành: 1.980.000 ₫');
+  });
+
+  test('previews a skipped row', async () => {
+    await pickFile();
+
     await expectText('Dòng 11');
   });
 
@@ -85,7 +90,7 @@ test('one undo reverts an order file and an income file', async () => {
   expect(await readStoredLedger()).toMatchObject({ orders: new Map(), payouts: new Map() });
 });
 
-test('a bad file among several is named', async () => {
+test('an invalid file among several is named', async () => {
   await pickFiles([ORDER_FILE, 'Tên,Số tiền']);
 
   await expectText('Chưa nhập tệp nào. Tệp bị lỗi: file2');

@@ -80,11 +80,19 @@ test('a flagged line can be saved once its amount is typed', async () => {
   await expectLabelledAmount('Tổng tiền khách nợ: 300.000 ₫');
 });
 
+test('a list can be read as thousands', async () => {
+  await openImport();
+  await pasteLines('Mai 350\nLan 1250');
+
+  await pressControls('Đọc là nghìn đồng');
+
+  await expectLabelledAmount('2 khách: 1.600.000 ₫');
+});
+
 test('reading a list as thousands can be undone', async () => {
   await openImport();
   await pasteLines('Mai 350\nLan 1250');
   await pressControls('Đọc là nghìn đồng');
-  await expectLabelledAmount('2 khách: 1.600.000 ₫');
 
   await pressControls('Hoàn tác');
 
@@ -141,7 +149,7 @@ test('undo puts a removed row back in its position', async () => {
   expect(screen.getByLabelText('Tên khách, dòng 1')).toHaveDisplayValue('Mai');
 });
 
-test('the list in progress comes back after a restart', async () => {
+test('the list in progress is restored after a restart', async () => {
   const { backend, deviceStorage } = await openImport();
   await pasteLines('Mai 350\nLan 1250');
   await pressControls('Đọc là nghìn đồng');
@@ -152,7 +160,7 @@ test('the list in progress comes back after a restart', async () => {
   await expectLabelledAmount('2 khách: 1.600.000 ₫');
 });
 
-test('a saved list does not come back after a restart', async () => {
+test('a saved list is not restored after a restart', async () => {
   const { backend, deviceStorage } = await openImport();
   await pasteLines('Mai 250k');
   await pressControls('Lưu tất cả');

@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { BANK_ACCOUNT } from '../support/flows';
-import { expectText, fillFields, pressControls, queryControl } from '../support/interactions';
+import {
+  expectText,
+  fillFields,
+  findControl,
+  pressControls,
+  queryControl,
+} from '../support/interactions';
 import { createCustomer, createDebt, createLedger } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -39,9 +45,15 @@ test.each(['Quá hạn 3 ngày', 'Hẹn hôm nay', 'Vắng 60 ngày'])(
   },
 );
 
-test('a debtor who is not due is listed only under "Tất cả"', async () => {
+test('a debtor who is not due is not listed at first', async () => {
   await openReminders();
+
+  expect(await findControl('Chia sẻ cho Chị Mai')).toBeOnTheScreen();
   expect(queryControl('Chia sẻ cho Anh Huy')).toBeNull();
+});
+
+test('a debtor who is not due is listed under "Tất cả"', async () => {
+  await openReminders();
 
   await pressControls('Tất cả (4)');
 
@@ -142,10 +154,15 @@ describe('the reminder of one customer', () => {
     expect((await readStoredLedger()).settings.reminderTemplate).toBeUndefined();
   });
 
-  test('is printed on the picture, which says that it is a debt', async () => {
+  test('is printed on the picture', async () => {
     await editReminder('Gửi giúp em nha');
 
     await expectText('Gửi giúp em nha');
+  });
+
+  test('leaves the line on the picture that names the debt', async () => {
+    await editReminder('Gửi giúp em nha');
+
     await expectText('Chị Mai còn nợ, tính đến 10/01/2027');
   });
 });

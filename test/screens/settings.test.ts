@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { MemorySnapshotDirectory } from '../../dev/standIns/MemorySnapshotDirectory';
 import { BACKUP_V1_TEXT, mutateBackup, writeBackup } from '../support/backups';
@@ -169,11 +169,17 @@ test('the restore confirmation shows a shop name that would change', async () =>
   await expectText('Tạp hoá Cô Ba');
 });
 
-test('an invalid backup names its cause and changes nothing', async () => {
-  const { readStoredLedger } = await pickBackup(mutateBackup((file) => (file.orderItems = [])));
+test('an invalid backup names its cause', async () => {
+  await pickBackup(mutateBackup((file) => (file.orderItems = [])));
 
   await expectText('Tệp sao lưu không hợp lệ');
   await expectText('Đơn thứ 1 không hợp lệ. Đơn cần có ít nhất một món.');
+});
+
+test('an invalid backup changes nothing', async () => {
+  const { readStoredLedger } = await pickBackup(mutateBackup((file) => (file.orderItems = [])));
+
+  await expectText('Tệp sao lưu không hợp lệ');
   expect(await readStoredLedger()).toEqual(LEDGER);
 });
 
@@ -214,12 +220,21 @@ test('cancelling the validation stops reading the file', async () => {
 });
 
 test('a mistaken restore is undone from the snapshot list', async () => {
-  const { readStoredLedger } = await pickBackup(BACKUP_V1_TEXT);
+  await pickBackup(BACKUP_V1_TEXT);
   await pressControls('Khôi phục');
 
   await pressControls(/^Bản lưu tự động/, /Trước lần khôi phục/, 'Khôi phục', 'Sổ nợ');
 
   await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
+});
+
+test('undoing a restore does not lower the next order number', async () => {
+  const { readStoredLedger } = await pickBackup(BACKUP_V1_TEXT);
+  await pressControls('Khôi phục');
+
+  await pressControls(/^Bản lưu tự động/, /Trước lần khôi phục/, 'Khôi phục', 'Sổ nợ');
+
+  await waitFor(async () => expect((await readStoredLedger()).customers).toEqual(LEDGER.customers));
   expect((await readStoredLedger()).settings.nextOrderNumber).toBe(43);
 });
 

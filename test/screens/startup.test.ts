@@ -32,11 +32,17 @@ describe('at start', () => {
     return backend;
   }
 
-  test('an unreadable store shows an error screen and is not written to', async () => {
+  test('an unreadable store shows an error screen', async () => {
+    await renderApp({ backend: await createDamagedBackend() });
+
+    await expectText('Không mở được sổ');
+  });
+
+  test('an unreadable store is not written to by a retry', async () => {
     const backend = await createDamagedBackend();
     const rowsBefore = new Map(backend.rows);
-
     await renderApp({ backend });
+
     await pressControls('Thử lại');
 
     await expectText('Không mở được sổ');
@@ -103,23 +109,34 @@ describe('at start', () => {
     await expectText('Chưa có khách nợ');
   });
 
-  test('a read that hangs gets a message and a retry', async () => {
-    const backend = new AndroidBackend();
-    await createStore(backend, LEDGER);
-    jest.spyOn(backend, 'getItem').mockReturnValueOnce(new Promise(() => undefined));
-    const realSetTimeout = setTimeout;
-    const spy = jest
-      .spyOn(globalThis, 'setTimeout')
-      .mockImplementation((callback, delay) =>
-        realSetTimeout(callback, delay === 15_000 ? 0 : delay),
-      );
-    const { systemUi } = await renderApp({ backend }).finally(() => spy.mockRestore());
-    await expectText('Mở sổ lâu hơn mọi khi');
-    expect(systemUi.hideSplashScreen).toHaveBeenCalled();
+  describe('after a read has timed out', () => {
+    async function renderAfterTimeout() {
+      const backend = new AndroidBackend();
+      await createStore(backend, LEDGER);
+      jest.spyOn(backend, 'getItem').mockReturnValueOnce(new Promise(() => undefined));
+      const realSetTimeout = setTimeout;
+      const spy = jest
+        .spyOn(globalThis, 'setTimeout')
+        .mockImplementation((callback, delay) =>
+          realSetTimeout(callback, delay === 15_000 ? 0 : delay),
+        );
+      return renderApp({ backend }).finally(() => spy.mockRestore());
+    }
 
-    await pressControls('Thử lại');
+    test('a message replaces the splash screen', async () => {
+      const { systemUi } = await renderAfterTimeout();
 
-    await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
+      await expectText('Mở sổ lâu hơn mọi khi');
+      expect(systemUi.hideSplashScreen).toHaveBeenCalled();
+    });
+
+    test('a retry opens the ledger', async () => {
+      await renderAfterTimeout();
+
+      await pressControls('Thử lại');
+
+      await expectLabelledAmount('Tổng tiền khách nợ: 500.000 ₫');
+    });
   });
 
   test('a declined snapshot is kept out of the rotation', async () => {
@@ -164,7 +181,7 @@ describe('a paper list in progress', () => {
     expect(await screen.findByDisplayValue('Chị Mai')).toBeOnTheScreen();
   });
 
-  test('does not come back once the owner has discarded it', async () => {
+  test('is not restored once the owner has discarded it', async () => {
     const restartApp = await typePaperRow();
     await pressControls('Quay lại', 'Bỏ, không lưu');
 

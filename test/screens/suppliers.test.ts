@@ -65,10 +65,17 @@ test('an edit changes the balance', async () => {
   await expectLabelledAmount('Tiệm còn nợ: 4.000 ₫');
 });
 
-test('a deleted entry comes back with undo', async () => {
+test('deleting an entry changes the balance', async () => {
+  await openSupplier();
+
+  await pressControls('+500.000 ₫', 'Xoá', 'Xoá khoản');
+
+  await expectLabelledAmount('Tiệm còn nợ: 0 ₫');
+});
+
+test('undo restores a deleted entry', async () => {
   await openSupplier();
   await pressControls('+500.000 ₫', 'Xoá', 'Xoá khoản');
-  await expectLabelledAmount('Tiệm còn nợ: 0 ₫');
 
   await pressControls('Hoàn tác');
 
@@ -92,10 +99,17 @@ test('deleting a supplier says what is owed and what leaves the cash book', asyn
   await expectText(/Tiệm nợ 500.000 ₫.*500.000 ₫ tiền nhập hàng cũng bị bỏ khỏi sổ thu chi/);
 });
 
-test('a deleted supplier comes back with undo', async () => {
+test('deleting the only supplier empties the list', async () => {
+  await openSupplier();
+
+  await pressControls('Tuỳ chọn khác', 'Xoá mối hàng', 'Xoá mối hàng');
+
+  await expectText('Chưa có mối hàng');
+});
+
+test('undo restores a deleted supplier', async () => {
   await openSupplier();
   await pressControls('Tuỳ chọn khác', 'Xoá mối hàng', 'Xoá mối hàng');
-  await expectText('Chưa có mối hàng');
 
   await pressControls('Hoàn tác');
 

@@ -174,13 +174,21 @@ describe('typed revenue', () => {
     await expectLabelledAmount('Thuế ước tính: 12.700.000 ₫');
   });
 
-  test('that becomes unreadable shows a message, and the earlier figure stays', async () => {
+  test('that becomes unreadable shows a message', async () => {
     await openTax(typeRevenue(EMPTY_LEDGER, { year: 1_200 }));
 
     await fillFields({ 'Doanh thu': '12' });
     await fillFields({ 'Doanh thu': '12,5' });
 
     await expectText(/Không đọc được số tiền/);
+  });
+
+  test('that becomes unreadable leaves the earlier estimate', async () => {
+    await openTax(typeRevenue(EMPTY_LEDGER, { year: 1_200 }));
+
+    await fillFields({ 'Doanh thu': '12' });
+    await fillFields({ 'Doanh thu': '12,5' });
+
     await expectLabelledAmount('Thuế ước tính: 12.700.000 ₫');
   });
 
@@ -192,7 +200,7 @@ describe('typed revenue', () => {
     await expectLabelledAmount('Thuế ước tính: 14.050.000 ₫');
   });
 
-  test('goes with delete all', async () => {
+  test('is removed by delete-all', async () => {
     await renderApp();
     await enterManualRevenue('1.200.000.000');
     await pressControls('Cài đặt');
@@ -215,7 +223,7 @@ test('the result follows the sector', async () => {
 test.each([
   ['sector', [/^Ngành nghề/, /^Dịch vụ/], { taxSector: 'services' }],
   ['method', ['Theo thu nhập'], { taxMethod: 'income' }],
-])('the %s is remembered', async (_name, controls, expected) => {
+])('the %s is stored', async (_name, controls, expected) => {
   const { readStoredLedger } = await openTax();
 
   await pressControls(...controls);
@@ -358,7 +366,7 @@ describe('a saved estimate', () => {
   });
 });
 
-test('the revenue book totals the figure on screen', async () => {
+test('the revenue book totals the revenue on screen', async () => {
   const { getSharedFile } = await openTax();
 
   await pressControls('Chưa gồm', 'Xuất sổ doanh thu', 'Tạo tệp Excel');
@@ -380,7 +388,7 @@ test('the export sheet counts credit sales once they are answered there', async 
   await expectLabelledAmount('Cả năm 2026: 1.200.500.000 ₫');
 });
 
-test('the header of the revenue book is remembered', async () => {
+test('the header of the revenue book is stored', async () => {
   const { getSharedFile } = await openTax();
   await pressControls('Xuất sổ doanh thu');
   await fillFields({ 'Mã số thuế': '0123456789' });

@@ -90,10 +90,18 @@ test('a new installation never removes the backups of the old one', async () => 
   expect(listBackedUpIds(phone)[0]).toEqual(['a']);
 });
 
-test('delete-all leaves the files in the directory and writes no more', async () => {
+test('delete-all leaves the files in the directory', async () => {
   const phone = await startWithDirectory();
 
   await phone.deleteAll();
+
+  expect(listBackedUpIds(phone)).toEqual([['a']]);
+});
+
+test('no backup is written after delete-all', async () => {
+  const phone = await startWithDirectory();
+  await phone.deleteAll();
+
   await phone.useForDays(1);
 
   expect(listBackedUpIds(phone)).toEqual([['a']]);
@@ -141,7 +149,7 @@ describe('a full directory', () => {
     expect(listBackedUpIds(await fillDirectory())).toEqual([['a']]);
   });
 
-  test('is no longer reported once it has room', async () => {
+  test('is no longer reported once it has free space', async () => {
     const phone = await fillDirectory();
 
     phone.backupDirectory.isFull = false;

@@ -44,7 +44,7 @@ test('a failed write leaves the ledger in memory as it was', async () => {
   const ledger = session.getLedger();
   store.isWriteFailing = true;
 
-  await expect(session.execute(addEntry, DEBT_INPUT)).rejects.toThrow();
+  await expect(session.execute(addEntry, DEBT_INPUT)).rejects.toThrow('isWriteFailing');
 
   expect(session.getLedger()).toBe(ledger);
 });
@@ -63,7 +63,7 @@ test('overlapping commands each see the result of the one before', async () => {
   ]);
 });
 
-test('undo brings back a deleted customer with every entry', async () => {
+test('undo restores a deleted customer with every entry', async () => {
   const ledger = createLedger({
     customers: [createCustomer()],
     entries: [createDebt(), createDebt()],

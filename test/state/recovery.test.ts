@@ -80,22 +80,32 @@ describe('a store that lost its last page', () => {
     const phone = await deleteCopiedPage();
     await phone.startApp();
     const removeFault = failMethod(phone.backend, 'setItem');
-    await expect(phone.restoreLedger(createLedgerWithIds('x'))).rejects.toThrow();
+    await expect(phone.restoreLedger(createLedgerWithIds('x'))).rejects.toThrow('Injected failure');
     removeFault();
 
-    expect([await phone.startApp(), await listOfferedIds(phone)]).toEqual([
-      'behind',
-      ['a', 'b', 'c'],
-    ]);
+    expect(await phone.startApp()).toBe('behind');
   });
 
-  test('opens normally once the owner has chosen to go on with it', async () => {
+  test('is still offered as its snapshot after a restore that failed', async () => {
+    const phone = await deleteCopiedPage();
+    await phone.startApp();
+    const removeFault = failMethod(phone.backend, 'setItem');
+    await expect(phone.restoreLedger(createLedgerWithIds('x'))).rejects.toThrow('Injected failure');
+    removeFault();
+
+    await phone.startApp();
+
+    expect(await listOfferedIds(phone)).toEqual(['a', 'b', 'c']);
+  });
+
+  test('opens normally once the owner has chosen to continue with it', async () => {
     const phone = await deleteCopiedPage();
     await phone.startApp();
 
     await phone.restoreLedger(phone.data.session.getLedger());
 
-    expect([await phone.startApp(), phone.getCustomerIds()]).toEqual([null, ['a', 'b']]);
+    expect(await phone.startApp()).toBeNull();
+    expect(phone.getCustomerIds()).toEqual(['a', 'b']);
   });
 
   test('does not rotate the snapshot away when a failed listing hid the loss', async () => {

@@ -20,7 +20,7 @@ describe('a restore', () => {
     const phone = await startPhone('a');
     failMethod(phone.snapshotDirectory, 'appendToFile');
 
-    await expect(phone.restoreLedger(createLedgerWithIds('b'))).rejects.toThrow();
+    await expect(phone.restoreLedger(createLedgerWithIds('b'))).rejects.toThrow('Injected failure');
 
     expect(phone.getCustomerIds()).toEqual(['a']);
   });
@@ -51,7 +51,7 @@ describe('a restore', () => {
     expect(listCustomerIds((await phone.findRecoveryCandidate()).ledger)).toEqual(['restored']);
   });
 
-  test('into an empty ledger needs no room for a copy', async () => {
+  test('into an empty ledger needs no free space for a copy', async () => {
     const phone = await startPhone();
     failMethod(phone.snapshotDirectory, 'appendToFile');
 
@@ -64,7 +64,9 @@ describe('a restore', () => {
     const phone = await startPhone('a');
     failMethod(phone.backend, 'setItem');
 
-    await expect(phone.restoreLedger(createLedgerWithIds('rejected'))).rejects.toThrow();
+    await expect(phone.restoreLedger(createLedgerWithIds('rejected'))).rejects.toThrow(
+      'Injected failure',
+    );
 
     expect([...phone.snapshotDirectory.texts.values()].join()).not.toContain('rejected');
   });
@@ -73,8 +75,8 @@ describe('a restore', () => {
     const phone = await startPhone('a');
     failMethod(phone.backend, 'setItem');
 
-    await expect(phone.restoreLedger(createLedgerWithIds('b'))).rejects.toThrow();
-    await expect(phone.restoreLedger(createLedgerWithIds('b'))).rejects.toThrow();
+    await expect(phone.restoreLedger(createLedgerWithIds('b'))).rejects.toThrow('Injected failure');
+    await expect(phone.restoreLedger(createLedgerWithIds('b'))).rejects.toThrow('Injected failure');
 
     expect((await phone.loadLocalLedgers()).map(listCustomerIds)).toEqual([['a']]);
   });
@@ -188,7 +190,7 @@ describe('delete-all', () => {
     const diskBefore = readDisk(phone);
     failMethod(phone.backend, 'setItem');
 
-    await expect(phone.deleteAll()).rejects.toThrow();
+    await expect(phone.deleteAll()).rejects.toThrow('Injected failure');
 
     expect(readDisk(phone)).toBe(diskBefore);
   });

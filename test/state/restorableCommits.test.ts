@@ -26,7 +26,7 @@ test.each([
   ['a rule over several fields', putOrder, { prepaid: 9_000_000_000 }, 'trả trước'],
   ['a setting', updateSettings, { shopName: 'x'.repeat(81) }, 'Tên cửa hàng'],
 ])(
-  'a commit that would spoil the backup through %s names it',
+  'a commit that would invalidate the backup through %s names it',
   async (_name, command, input, text) => {
     const error = await createSession()
       .execute(command, input)
@@ -36,7 +36,7 @@ test.each([
   },
 );
 
-test('a commit that would spoil the backup stores nothing', async () => {
+test('a commit that would invalidate the backup stores nothing', async () => {
   const session = createSession();
 
   await expect(session.execute(saveSale, LONG_SALE)).rejects.toThrow('backup.notStorable');

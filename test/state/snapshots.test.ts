@@ -102,7 +102,7 @@ describe('the automatic copy', () => {
     expect(phone.snapshotDirectory.texts.size).toBe(0);
   });
 
-  test('does not delay a save while it hangs', async () => {
+  test('does not delay a save while it is pending', async () => {
     const phone = await startPhone('a');
     phone.snapshotDirectory.listFileNames = () => new Promise(() => undefined);
     await phone.waitMinutes(1);
@@ -146,16 +146,22 @@ describe('when the automatic copy fails', () => {
     expect(phone.data.snapshots.isFailing()).toBe(true);
   });
 
-  test('it is retried without another change, which ends the report', async () => {
+  test('it is retried without another change', async () => {
     const { phone, removeFault } = await failSecondCopy();
-
     removeFault();
+
     await phone.waitMinutes(1);
 
-    expect([(await listCopiedIds(phone))[0], phone.data.snapshots.isFailing()]).toEqual([
-      ['a', 'b'],
-      false,
-    ]);
+    expect((await listCopiedIds(phone))[0]).toEqual(['a', 'b']);
+  });
+
+  test('a successful retry ends the report', async () => {
+    const { phone, removeFault } = await failSecondCopy();
+    removeFault();
+
+    await phone.waitMinutes(1);
+
+    expect(phone.data.snapshots.isFailing()).toBe(false);
   });
 });
 

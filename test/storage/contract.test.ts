@@ -66,7 +66,7 @@ describe.each([
     expect((await reopenLedger()).ledger).toEqual(EMPTY_LEDGER);
   });
 
-  test('rejects a failed commit and keeps the old ledger', async () => {
+  test('keeps the old ledger after a rejected commit', async () => {
     const { store, reopenLedger, failNextWrite } = await openSubject();
     const ledger = await commitChanges(store, EMPTY_LEDGER, [putCustomer('a')]);
     failNextWrite();

@@ -142,7 +142,9 @@ describe.each([
     const valuesBefore = new Map(storage.values);
     const store = await createStore(storage);
 
-    await expect(commitChanges(store, EMPTY_LEDGER, [putCustomer('a')])).rejects.toThrow();
+    await expect(commitChanges(store, EMPTY_LEDGER, [putCustomer('a')])).rejects.toThrow(
+      'requires a successful open',
+    );
     await store.compactLog(EMPTY_LEDGER);
 
     expect(storage.values).toEqual(valuesBefore);
@@ -188,7 +190,7 @@ test('an interrupted recovery leaves exactly the damaged pages', async () => {
 
   await expect(
     store.replaceAll(createLedgerOfPages(2, 'recovered'), INITIAL_VERSION),
-  ).rejects.toThrow();
+  ).rejects.toThrow('Injected error');
 
   expect([...backend.rows.keys()]).toEqual(['page/2/0', 'page/2/1']);
 });
@@ -203,7 +205,7 @@ test('a newer store that failed to be read is not overwritten by a recovery', as
   expect([...backend.rows]).toEqual([['head', '{"formatVersion":3}']]);
 });
 
-test('open retries a read that failed', async () => {
+test('openLog retries a read that failed', async () => {
   const backend = new AndroidBackend();
   await createStore(backend, createLedgerOfPages(1));
   backend.faults.scheduleFault(2, 'error');
@@ -244,10 +246,8 @@ test('compaction keeps the version', async () => {
 
   await store.compactLog(await commitChanges(store, EMPTY_LEDGER, changes, version));
 
-  expect([storage.values.has('page/2/0'), (await store.openLog()).version]).toEqual([
-    true,
-    version,
-  ]);
+  expect(storage.values.has('page/2/0')).toBe(true);
+  expect((await store.openLog()).version).toEqual(version);
 });
 
 test('compaction removes the pages that an interrupted replace-all left', async () => {
@@ -286,7 +286,7 @@ describe('when each page takes 30 ms', () => {
 
   afterEach(() => jest.restoreAllMocks());
 
-  test('open pauses after each page', async () => {
+  test('openLog pauses after each page', async () => {
     const storage = new MemoryKeyValueStorage();
     await createStore(storage, createLedgerOfPages(4));
 

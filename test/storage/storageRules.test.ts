@@ -20,7 +20,7 @@ async function failCommit(backend, store, ledger, change, stepOffset) {
   backend.faults.clearFaults();
 }
 
-test('rule 1: the next commit overwrites a large rejected change, leaving no stray page', async () => {
+test('rule 1: the next commit overwrites a large rejected change, leaving no orphan page', async () => {
   const backend = new IosBackend();
   const store = await createStore(backend);
   const ledger = await commitChanges(store, EMPTY_LEDGER, [putCustomer('a', 20_000)]);
@@ -29,7 +29,9 @@ test('rule 1: the next commit overwrites a large rejected change, leaving no str
     await setItem(key, value);
     throw new Error(`Write of ${key} rejected after it reached the disk`);
   });
-  await expect(commitChanges(store, ledger, [putCustomer('rejected', 20_000)])).rejects.toThrow();
+  await expect(commitChanges(store, ledger, [putCustomer('rejected', 20_000)])).rejects.toThrow(
+    'after it reached the disk',
+  );
 
   const nextLedger = await commitChanges(store, ledger, [putCustomer('b')]);
 
@@ -70,7 +72,7 @@ test('rule 4: pages of a failed replace-all do not join the next one', async () 
   backend.faults.scheduleFault(7, 'error');
   await expect(
     store.replaceAll(createLedgerOfPages(3, 'rejected'), INITIAL_VERSION),
-  ).rejects.toThrow();
+  ).rejects.toThrow('Injected error');
 
   await store.replaceAll(createLedgerOfPages(1, 'accepted'), INITIAL_VERSION);
 

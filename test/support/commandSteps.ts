@@ -182,7 +182,7 @@ export const COD_PLANNERS = {
 
 const EXTERNAL_IDS = ['261203AAAA0001', '261203AAAA0002'];
 
-/** With `flag`, the file wins every conflict. */
+/** With `flag`, every conflict takes the file's version. */
 function planImport(ledger, { flag }, content) {
   const acceptedOrderIds = new Set(flag ? listRecords(ledger.orders).map(({ id }) => id) : []);
   return [commitImport, { plan: planExports(ledger, content), acceptedOrderIds }];

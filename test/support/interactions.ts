@@ -42,12 +42,12 @@ export async function expectText(text) {
   expect(await screen.findAllByText(text)).not.toHaveLength(0);
 }
 
-/** Asserts on a figure that has its label in its accessible name, such as a total. */
+/** Asserts on an amount that has its label in its accessible name, such as a total. */
 export async function expectLabelledAmount(name) {
   expect(await screen.findAllByLabelText(name)).not.toHaveLength(0);
 }
 
-/** Holds the next storage write until the returned function is called. */
+/** Defers the next storage write until the returned function is called. */
 export function deferNextWrite(backend) {
   const { promise, resolve } = createDeferred();
   const setItem = backend.setItem.bind(backend);

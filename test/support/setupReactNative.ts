@@ -11,7 +11,7 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// React reports a missing key or a bad prop only through console.error.
+// React reports a missing key or an invalid prop only through console.error.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
 afterEach(() => {
   const messages = console.error.mock.calls.map((parts) => parts.join(' ').slice(0, 400));
