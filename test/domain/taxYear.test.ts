@@ -2,7 +2,6 @@ import { applyChanges } from '../../src/domain/ledger/applyChanges';
 import { putRecord } from '../../src/domain/ledger/changes';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import { saveSupplierEntry } from '../../src/domain/suppliers/supplierCommands';
-import { listDuties, wasAboveThresholdLastYear } from '../../src/domain/tax/duties';
 import { hasConflictingYear } from '../../src/domain/tax/periodAmounts';
 import {
   findExceededMethodLimit,
@@ -256,45 +255,6 @@ test('settleWithheldTax does not net a VAT debt against a PIT refund', () => {
   expect(settleWithheldTax(due, { vat: 6_000_000, pit: 3_300_000 })).toEqual({
     payable: { vat: 7_000_000, pit: 0 },
     refundable: { vat: 0, pit: 2_250_000 },
-  });
-});
-
-describe('listDuties', () => {
-  function describeDuties(ledger, year = 2026) {
-    const duties = listDuties(
-      getYearFigures(ledger, year, TODAY),
-      wasAboveThresholdLastYear(ledger, year, TODAY),
-    );
-    return duties.map(({ kind, deadline }) => `${kind} ${deadline}`);
-  }
-
-  test('gives an exempt household its annual report', () => {
-    expect(describeDuties(recordQuarters(EMPTY_LEDGER, [100]))).toEqual([
-      'annualReport 2027-01-31',
-    ]);
-  });
-
-  test('starts from the quarter in which the threshold was passed', () => {
-    expect(describeDuties(recordQuarters(EMPTY_LEDGER, [400, 400, 400]))).toEqual([
-      'eInvoices 2026-10-30',
-      'quarterlyReturn 2026-10-31',
-      'quarterlyReturn 2027-01-31',
-    ]);
-  });
-
-  test('ends with the settlement under the income method', () => {
-    expect(describeDuties(recordQuarters(INCOME_LEDGER, [1_200])).at(-1)).toBe(
-      'settlement 2027-03-31',
-    );
-  });
-
-  test('has every quarter after a year above the threshold', () => {
-    expect(describeDuties(recordQuarters(EMPTY_LEDGER, [1_200]), 2027)).toEqual([
-      'quarterlyReturn 2027-04-30',
-      'quarterlyReturn 2027-07-31',
-      'quarterlyReturn 2027-10-31',
-      'quarterlyReturn 2028-01-31',
-    ]);
   });
 });
 

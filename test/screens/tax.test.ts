@@ -1,17 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
-import { listTaxEstimates } from '../../src/domain/tax/savedEstimates';
-import { readSpreadsheetRows } from '../../src/files/spreadsheet';
-import { BACKUP_V1_TEXT, readBackup } from '../support/backups';
-import { addExpense, addSale, recordQuarters, typeRevenue } from '../support/cashRecords';
-import {
-  createDebtorLedger,
-  deleteAllData,
-  enterManualRevenue,
-  recordSale,
-  restartApp,
-} from '../support/flows';
+import { addExpense, recordQuarters, typeRevenue } from '../support/cashRecords';
+import { deleteAllData, enterManualRevenue, recordSale, restartApp } from '../support/flows';
 import {
   expectLabelledAmount,
   expectText,
@@ -20,21 +11,11 @@ import {
   pressControls,
   queryControl,
 } from '../support/interactions';
-import { createDebt, createLedger, createSale } from '../support/records';
+import { createLedger, createSale } from '../support/records';
 import { renderApp } from '../support/renderApp';
+import { IN_2026, openTax, TAX_LEDGER } from '../support/taxFlows';
 
-const IN_2026 = '2026-05-05T03:00:00.000Z';
-const LEDGER = createDebtorLedger({
-  orders: [createSale(1_200_000_000, IN_2026)],
-  entries: [createDebt({ occurredAt: IN_2026 })],
-});
 const VAT_SWITCH = 'Giảm 20% thuế GTGT';
-
-async function openTax(ledger = LEDGER, options = {}) {
-  const app = await renderApp({ ledger, ...options });
-  await pressControls('Thuế');
-  return app;
-}
 
 describe('quarters of 400, 240, 240 and 420 million give 14.050.000 ₫ after a restart', () => {
   test('when typed', async () => {
@@ -249,7 +230,7 @@ test.each([
   ['names the cheaper method', /^Tính theo doanh thu ít hơn 9\.800\.000 ₫ so với theo thu nhập/],
   ['says that the income method binds', /phải giữ trong hai năm\.$/],
 ])('with costs, a line %s', async (_name, expected) => {
-  await openTax(addExpense(LEDGER, '2026-05-01', 1_100_000_000));
+  await openTax(addExpense(TAX_LEDGER, '2026-05-01', 1_100_000_000));
 
   await expectText(expected);
 });
@@ -297,105 +278,9 @@ test('2027 has no VAT switch', async () => {
 });
 
 test('a forecast below the known revenue shows a message', async () => {
-  await openTax(LEDGER, { now: '2026-06-01T03:00:00.000Z' });
+  await openTax(TAX_LEDGER, { now: '2026-06-01T03:00:00.000Z' });
 
   await fillFields({ 'Dự báo doanh thu cả năm': '5' });
 
   await expectText(/không được nhỏ hơn doanh thu đã có/);
-});
-
-describe('the filing screen', () => {
-  const ledger = recordQuarters(
-    createLedger({
-      orders: [createSale(40_000_000, '2026-11-01T03:00:00.000Z', { channel: 'shopee' })],
-    }),
-    [400, 240, 240, 380],
-  );
-
-  test('splits the quarter in which the threshold was passed', async () => {
-    await openTax(ledger);
-
-    await pressControls('Kê khai');
-
-    await expectLabelledAmount('Quý 4 (Vượt 1 tỷ): Tự bán 380.000.000 ₫, Qua sàn 40.000.000 ₫');
-  });
-
-  test('dates the registration for e-invoices', async () => {
-    await openTax(ledger);
-
-    await pressControls('Kê khai');
-
-    await expectText('Chậm nhất 30/01/2027');
-  });
-});
-
-describe('a saved estimate', () => {
-  test('keeps its revenue lines after the records change', async () => {
-    await openTax(addSale(LEDGER, '2026-05-01', 100_000_000));
-    await pressControls('Lưu ước tính', 'Chưa gồm');
-
-    await pressControls(/^Cả năm 2026/);
-
-    await expectLabelledAmount('Doanh thu khác: 100.000.000 ₫');
-    await expectLabelledAmount('Thuế ước tính: 14.050.000 ₫');
-  });
-
-  test('of format 1 keeps its one withheld amount', async () => {
-    const [estimate] = listTaxEstimates(readBackup(BACKUP_V1_TEXT));
-    const amounts = {
-      vat: 12_000_000,
-      pit: 1_000_000,
-      pitReduction: 300_000,
-      withheldTax: 2_700_000,
-    };
-    await openTax(
-      createLedger({ taxEstimates: [{ ...estimate, ...amounts, year: 2026, period: 'year' }] }),
-    );
-
-    await pressControls(/^Cả năm 2026/);
-
-    await expectLabelledAmount('Còn phải nộp: 10.000.000 ₫');
-  });
-
-  test('can be deleted', async () => {
-    const { readStoredLedger } = await openTax();
-
-    await pressControls('Lưu ước tính', /^Cả năm 2026/, 'Xoá ước tính', 'Xoá ước tính');
-
-    expect(listTaxEstimates(await readStoredLedger())).toEqual([]);
-  });
-});
-
-test('the revenue book totals the revenue on screen', async () => {
-  const { getSharedFile } = await openTax();
-
-  await pressControls('Chưa gồm', 'Xuất sổ doanh thu', 'Tạo tệp Excel');
-
-  const { bytes } = await waitFor(getSharedFile);
-  expect(await readSpreadsheetRows(new Uint8Array(bytes))).toContainEqual([
-    '',
-    '',
-    'Tổng cộng (1)',
-    '1200500000',
-  ]);
-});
-
-test('the export sheet counts credit sales once they are answered there', async () => {
-  await openTax();
-
-  await pressControls('Xuất sổ doanh thu', 'Chưa gồm');
-
-  await expectLabelledAmount('Cả năm 2026: 1.200.500.000 ₫');
-});
-
-test('the header of the revenue book is stored', async () => {
-  const { getSharedFile } = await openTax();
-  await pressControls('Xuất sổ doanh thu');
-  await fillFields({ 'Mã số thuế': '0123456789' });
-  await pressControls('Tạo tệp Excel');
-  await waitFor(getSharedFile);
-
-  await pressControls('Xuất sổ doanh thu');
-
-  expect(screen.getByLabelText('Mã số thuế')).toHaveDisplayValue('0123456789');
 });

@@ -70,3 +70,9 @@ export function restartApp({ backend }) {
   screen.unmount();
   return renderApp({ backend });
 }
+
+export async function openSettings(options = {}) {
+  const app = await renderApp({ ledger: createDebtorLedger(), ...options });
+  await pressControls('Cài đặt');
+  return app;
+}

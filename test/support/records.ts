@@ -132,3 +132,8 @@ export function createSale(unitPrice, completedAt, overrides = {}) {
     ...overrides,
   });
 }
+
+/** Returns 12:00 in Vietnam on `day`. */
+export function getNoon(day) {
+  return `${day}T05:00:00.000Z`;
+}
