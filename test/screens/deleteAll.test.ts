@@ -52,7 +52,7 @@ test('delete-all says so when a copy remains', async () => {
 });
 
 test('typing another word deletes nothing', async () => {
-  const { readStoredLedger } = await openSettings();
+  const { readStoredLedger } = await openSettings({ ledger: LEDGER });
 
   await deleteAllData('XO');
 

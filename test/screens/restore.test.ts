@@ -13,7 +13,7 @@ import { renderApp } from '../support/renderApp';
 const LEDGER = createDebtorLedger();
 
 async function pickBackup(text) {
-  const app = await openSettings();
+  const app = await openSettings({ ledger: LEDGER });
   app.setPickedFile(text);
   await pressControls('Khôi phục từ tệp');
   return app;
