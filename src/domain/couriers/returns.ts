@@ -1,5 +1,6 @@
 import { createAmountLimitError } from '../assertions';
 import type { Instant } from '../calendar';
+import { applyChanges } from '../ledger/applyChanges';
 import { putRecord } from '../ledger/changes';
 import type { CommandContext, Ledger, LedgerChange } from '../ledger/types';
 import { MAX_AMOUNT } from '../limits';
@@ -38,6 +39,22 @@ export function cancelOrders(
     const order = transitionOrder(ledger, orderId, 'cancelled', context);
     return putRecord('orders', applyCancellation(order, input));
   });
+}
+
+/**
+ * Cancels a completed order whose COD amount has arrived. The order leaves its receipt, which keeps
+ * its own totals because that payment still took place, so a later one can deduct the return fee.
+ */
+export function returnSettledOrder(
+  ledger: Ledger,
+  { orderId, ...cancellation }: Cancellation & { readonly orderId: string },
+  context: CommandContext,
+): LedgerChange[] {
+  const { codReceiptId, ...order } = requireOrder(ledger, orderId);
+  const unlockedLedger = applyChanges(ledger, [putRecord('orders', order)]);
+  const reopenedOrder = transitionOrder(unlockedLedger, orderId, 'shipping', context);
+  const reopenedLedger = applyChanges(ledger, [putRecord('orders', reopenedOrder)]);
+  return cancelOrders(reopenedLedger, { ...cancellation, orderIds: [orderId] }, context);
 }
 
 /** A courier often names its return fee days after the order was cancelled. */

@@ -19,6 +19,7 @@ const pasteStatement = [
   pressControls('Dò các đơn'),
 ];
 const openReceipts = [openCod, pressControls('Các lần nhận tiền')];
+const openSettledOrder = [...openReceipts, pressControls(/^GHTK/, /DH\d+/)];
 
 export const STATES = {
   'cod-empty': ['extreme', openCod],
@@ -40,4 +41,11 @@ export const STATES = {
   ],
   'cod-receipts': ['sample', ...openReceipts],
   'cod-receipt': ['sample', ...openReceipts, pressControls(/^GHTK/)],
+  'cod-settled-order': ['sample', ...openSettledOrder],
+  'cod-return': ['sample', ...openSettledOrder, pressControls('Khách trả hàng')],
+  'cod-receipt-returned': [
+    'sample',
+    ...openSettledOrder,
+    pressControls('Khách trả hàng', 'Xác nhận huỷ', 'Quay lại'),
+  ],
 };

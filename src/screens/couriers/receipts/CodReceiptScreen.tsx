@@ -11,7 +11,11 @@ import { ScreenList } from '../../../components/screen/ScreenList';
 import { SummaryCard } from '../../../components/SummaryCard';
 import { TotalsBox, TotalsLine } from '../../../components/TotalsBox';
 import { formatDate, getDay } from '../../../domain/calendar';
-import { countCodOrders, isDeduction } from '../../../domain/couriers/codFees';
+import {
+  calculateSettledTotals,
+  countCodOrders,
+  isDeduction,
+} from '../../../domain/couriers/codFees';
 import {
   correctCodReceipt,
   findCodReceipt,
@@ -39,6 +43,9 @@ export function CodReceiptScreen({ route, navigation }: ScreenProps<'CodReceipt'
   const { courier, amount } = receipt;
   const orders = listReceiptOrders(ledger, receiptId);
   const orderCount = countCodOrders(orders);
+  const { codTotal } = calculateSettledTotals(orders);
+  // A returned order has left the receipt, whose own total still includes it.
+  const returnedCod = receipt.codTotal - codTotal;
 
   function describeParcel(order: Order): string {
     if (order.completedAt === null) return t('orders.cancel.returnFee');
@@ -53,10 +60,10 @@ export function CodReceiptScreen({ route, navigation }: ScreenProps<'CodReceipt'
         pillText={t('orders.orderCount', { orderCount })}
       />
       <TotalsBox>
-        <TotalsLine
-          label={t('cod.codOfOrders', { orderCount })}
-          value={formatMoney(receipt.codTotal)}
-        />
+        <TotalsLine label={t('cod.codOfOrders', { orderCount })} value={formatMoney(codTotal)} />
+        {returnedCod > 0 ? (
+          <TotalsLine label={t('cod.receipt.returnedCod')} value={formatMoney(returnedCod)} />
+        ) : null}
         <FeeLines shares={getReceiptFeeShares(ledger, receipt)} />
       </TotalsBox>
       <DateField

@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
+import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { formatDate } from '../../../domain/calendar';
 import { findCodReceipt } from '../../../domain/couriers/codReceipts';
 import { countRefusedParcels } from '../../../domain/couriers/returns';
 import { findCustomer, findLinkedEntry } from '../../../domain/debts/lookup';
 import { useLedger } from '../../../hooks/useLedger';
+import { CancellationSheet } from '../status/CancellationSheet';
 import type { OrderPartProps } from './OrderSummary';
 
 /** Says who has the order's money, or warns before a parcel goes to a phone that refused one. */
@@ -15,6 +17,7 @@ export function OrderNotice({ order, codState }: OrderPartProps): ReactElement |
   const { t } = useTranslation();
   const ledger = useLedger();
   const navigation = useNavigation();
+  const openSheet = useOpenSheet();
   const { courier, codReceiptId } = order;
 
   const linkedEntry = codState === 'debt' ? findLinkedEntry(ledger, order.id) : undefined;
@@ -36,12 +39,17 @@ export function OrderNotice({ order, codState }: OrderPartProps): ReactElement |
   if (receipt) {
     const onPress = (): void =>
       navigation.navigate('CodReceipt', { receiptId: receipt.id }, { pop: true });
+    const returnAction = {
+      label: t('orders.detail.returnAfterReceipt'),
+      onPress: () => openSheet(<CancellationSheet orders={[order]} />),
+    };
+    const receiptAction = { label: t('orders.detail.openReceipt'), onPress };
     return (
       <Notice
         tone="success"
         icon="lock-outline"
         message={t('orders.detail.received', { date: formatDate(receipt.day) })}
-        actions={[{ label: t('orders.detail.openReceipt'), onPress }]}
+        actions={order.status === 'completed' ? [returnAction, receiptAction] : [receiptAction]}
       />
     );
   }

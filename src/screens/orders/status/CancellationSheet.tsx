@@ -5,9 +5,14 @@ import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { Field } from '../../../components/fields/Field';
 import { AmountField } from '../../../components/fields/TextField';
+import { Notice } from '../../../components/Notice';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import { useCloseSheet } from '../../../components/sheets/SheetProvider';
-import { cancelOrders, updateCancellation } from '../../../domain/couriers/returns';
+import {
+  cancelOrders,
+  returnSettledOrder,
+  updateCancellation,
+} from '../../../domain/couriers/returns';
 import { formatInteger, parseAmount } from '../../../domain/money';
 import { CANCEL_REASONS, type CancelReason, type Order } from '../../../domain/orders/types';
 import { listDoubtfulAmounts } from '../../../domain/smallAmounts';
@@ -16,7 +21,7 @@ import { useAskAboutThousands } from '../../shared/useAskAboutThousands';
 import { formatOrderName, formatStatusChange } from './formatStatusChange';
 
 interface CancellationSheetProps {
-  /** Orders to cancel, or one cancelled order whose reason and fee are edited. */
+  /** Orders to cancel, one settled order to return, or one cancelled order to edit. */
   readonly orders: readonly Order[];
   readonly onSaved?: () => void;
 }
@@ -27,8 +32,10 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
   const askAboutThousands = useAskAboutThousands();
   const { executeCommand, isSaving } = useCommand();
   const editedOrder = orders.find(({ status }) => status === 'cancelled');
+  const settledOrder = orders.find(({ status }) => status === 'completed');
+  const initialReason = settledOrder ? 'returned' : (editedOrder?.cancelReason ?? 'none');
   const initialFeeText = editedOrder?.returnFee ? formatInteger(editedOrder.returnFee) : '';
-  const [reason, setReason] = useState<CancelReason | 'none'>(editedOrder?.cancelReason ?? 'none');
+  const [reason, setReason] = useState<CancelReason | 'none'>(initialReason);
   const [feeText, setFeeText] = useState(initialFeeText);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const typedFee = feeText.trim() === '' ? 0 : parseAmount(feeText);
@@ -54,11 +61,20 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
           onSuccess,
         },
       );
+      return;
+    }
+    const options = { ...formatStatusChange(orders, 'cancelled'), onSuccess };
+    if (settledOrder) {
+      void executeCommand(
+        returnSettledOrder,
+        { ...cancellation, orderId: settledOrder.id },
+        options,
+      );
     } else {
       void executeCommand(
         cancelOrders,
         { ...cancellation, orderIds: orders.map(({ id }) => id) },
-        { ...formatStatusChange(orders, 'cancelled'), onSuccess },
+        options,
       );
     }
   }
@@ -83,6 +99,7 @@ export function CancellationSheet({ orders, onSaved }: CancellationSheetProps): 
         />
       }
     >
+      {settledOrder ? <Notice message={t('orders.cancel.afterReceipt')} /> : null}
       <Field label={t('orders.cancel.reason')}>
         <ChipGroup
           label={t('orders.cancel.reason')}
