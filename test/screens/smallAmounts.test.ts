@@ -1,3 +1,4 @@
+import { receiveCod } from '../../src/domain/couriers/codReceipts';
 import { listRecords } from '../../src/domain/ledger/records';
 import { fillNewOrder, recordSale } from '../support/flows';
 import {
@@ -7,7 +8,8 @@ import {
   pressControls,
 } from '../support/interactions';
 import { openOrder } from '../support/orderFlows';
-import { createOrderItem } from '../support/records';
+import { createParcelLedger } from '../support/parcels';
+import { createOrderItem, runCommand } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 async function readRecords({ readStoredLedger }, collection) {
@@ -66,6 +68,17 @@ test('a return fee below 1.000 ₫ can be saved in thousands', async () => {
   await pressControls('Xác nhận huỷ', 'Lưu là 15.000 ₫');
 
   expect(await readRecords(app, 'orders')).toMatchObject([{ returnFee: 15_000 }]);
+});
+
+test('a corrected COD receipt below 1.000 ₫ can be saved in thousands', async () => {
+  const receipt = { courier: 'GHTK', orderIds: ['order1'], amount: 440_000 };
+  await renderApp({ ledger: runCommand(createParcelLedger(), receiveCod, receipt) });
+  await pressControls('Đơn hàng', /DH0001/, 'Xem lần nhận', 'Tuỳ chọn khác', /^Sửa số tiền/);
+  await fillFields({ 'Thực nhận': '435' });
+
+  await pressControls('Lưu', 'Lưu là 435.000 ₫');
+
+  await expectLabelledAmount('Thực nhận từ GHTK: 435.000 ₫');
 });
 
 test('a counter sale below 1.000 ₫ can be saved in thousands', async () => {

@@ -13,17 +13,18 @@ import {
 } from '../../../domain/couriers/codReceipts';
 import type { CodReceipt } from '../../../domain/couriers/types';
 import { formatInteger, formatMoney } from '../../../domain/money';
+import { listDoubtfulAmounts } from '../../../domain/smallAmounts';
 import { useCommand } from '../../../hooks/useCommand';
 import { SingleFieldSheet } from '../../shared/SingleFieldSheet';
+import { useAskAboutThousands } from '../../shared/useAskAboutThousands';
 
 function ReceivedAmountSheet({ receipt }: { receipt: CodReceipt }): ReactElement {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
+  const askAboutThousands = useAskAboutThousands();
   const { executeCommand, isSaving } = useCommand();
 
-  function saveAmount(text: string): void {
-    const amount = parseReceivedAmount(text, receipt.codTotal);
-    if (typeof amount !== 'number') throw amount;
+  function saveAmount(amount: number): void {
     void executeCommand(
       correctCodReceipt,
       { receiptId: receipt.id, amount },
@@ -34,6 +35,13 @@ function ReceivedAmountSheet({ receipt }: { receipt: CodReceipt }): ReactElement
     );
   }
 
+  function submitAmount(text: string): void {
+    const amount = parseReceivedAmount(text, receipt.codTotal);
+    if (typeof amount !== 'number') throw amount;
+    const amounts = listDoubtfulAmounts([amount], [receipt.amount]);
+    askAboutThousands(amounts, (factor) => saveAmount(amount * factor));
+  }
+
   return (
     <SingleFieldSheet
       title={t('cod.receipt.editAmount')}
@@ -41,7 +49,7 @@ function ReceivedAmountSheet({ receipt }: { receipt: CodReceipt }): ReactElement
       field={{ label: t('cod.receivedAmount'), inputMode: 'numeric', selectTextOnFocus: true }}
       initialText={formatInteger(receipt.amount)}
       isSaving={isSaving}
-      onSubmit={saveAmount}
+      onSubmit={submitAmount}
     />
   );
 }
