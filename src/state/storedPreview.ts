@@ -6,7 +6,8 @@ import {
 } from '../domain/debts/overviewPreview';
 import { countAllRecords } from '../domain/ledger/statistics';
 import type { LedgerVersion } from '../storage/LedgerVersion';
-import { readDeviceValue } from './DeviceState';
+import { readDeviceValue, type DeviceValues } from './DeviceState';
+import type { LedgerSession } from './LedgerSession';
 import { getSnapshotRevision, type AppData, type StorageServices } from './openLedger';
 import { SnapshotManager } from './snapshots/SnapshotManager';
 
@@ -19,16 +20,21 @@ export function getValidityKey({ lineageId, revision }: LedgerVersion): string {
   return `${PREVIEW_FORMAT}/${lineageId}/${revision}`;
 }
 
-/** Never rejects. It writes outside the session's queue, so no save waits for it. */
-export function savePreview({ session, deviceState }: AppData): Promise<void> {
+function createStoredPreview(session: LedgerSession): DeviceValues['overviewPreview'] {
   const { ledger, version } = session.getVersionedLedger();
-  if (countAllRecords(ledger) < MIN_RECORD_COUNT) {
-    return deviceState.setValue('overviewPreview', undefined);
+  if (countAllRecords(ledger) < MIN_RECORD_COUNT) return undefined;
+  try {
+    const preview = createOverviewPreview(ledger, session.createContext().now);
+    return { validityKey: getValidityKey(version), preview };
+  } catch {
+    // The overview's error boundary reports a balance that cannot be summed, and offers a backup.
+    return undefined;
   }
-  return deviceState.setValue('overviewPreview', {
-    validityKey: getValidityKey(version),
-    preview: createOverviewPreview(ledger, session.createContext().now),
-  });
+}
+
+/** Never throws or rejects. It writes outside the session's queue, so no save waits for it. */
+export function savePreview({ session, deviceState }: AppData): Promise<void> {
+  return deviceState.setValue('overviewPreview', createStoredPreview(session));
 }
 
 async function readValidPreview(services: StorageServices): Promise<OverviewPreview | null> {

@@ -1,12 +1,14 @@
 import { MemoryKeyValueStorage } from '../../dev/standIns/MemoryKeyValueStorage';
 import { MemorySnapshotDirectory } from '../../dev/standIns/MemorySnapshotDirectory';
 import { addEntry } from '../../src/domain/debts/entryCommands';
+import { applyChanges } from '../../src/domain/ledger/applyChanges';
+import { putRecord } from '../../src/domain/ledger/changes';
 import { openLedger } from '../../src/state/openLedger';
 import { deleteAllData } from '../../src/state/replaceData';
 import { readPreview, savePreview } from '../../src/state/storedPreview';
 import { PagedLedgerStore } from '../../src/storage/PagedLedgerStore';
 import { createLargeLedger } from '../support/largeLedger';
-import { createId, createLedger } from '../support/records';
+import { createDebt, createId, createLedger } from '../support/records';
 
 const NOW = '2027-01-10T03:00:00.000Z';
 
@@ -108,5 +110,12 @@ test('a small ledger stores no preview', async () => {
 test('deleting all data removes the preview', async () => {
   const { data, values } = await createStoredPreview();
   await deleteAllData(data, { clearCache: () => undefined });
+  expect(values.has('device/overviewPreview')).toBe(false);
+});
+
+test('a ledger whose balance cannot be summed stores no preview', async () => {
+  const debts = [1, 2].map(() => createDebt({ customerId: 'mai', amount: 2 ** 52 }));
+  const changes = debts.map((debt) => putRecord('debtEntries', debt));
+  const { values } = await createStoredPreview(applyChanges(createLargeLedger(), changes));
   expect(values.has('device/overviewPreview')).toBe(false);
 });
