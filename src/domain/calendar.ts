@@ -56,7 +56,8 @@ export function getTimeOfDay(instant: Instant): string {
 
 /** Returns 05/01/2027 for a day and 01/2027 for a month. `Intl` differs between phones. */
 export function formatDate(dayOrMonth: Day | Month): string {
-  return dayOrMonth.split('-').reverse().join('/');
+  const monthText = `${dayOrMonth.slice(5, 7)}/${dayOrMonth.slice(0, 4)}`;
+  return dayOrMonth.length > 7 ? `${dayOrMonth.slice(8)}/${monthText}` : monthText;
 }
 
 /** Returns 0 for Sunday through 6 for Saturday. */

@@ -41,7 +41,11 @@ export function sumAmounts<Item>(
 
 /** Formats an integer with dots between thousands: 1.250.000. */
 export function formatInteger(value: number): string {
-  const groupedDigits = String(Math.abs(value)).replace(/\B(?=(\d{3})+$)/g, '.');
+  const digits = String(Math.abs(value));
+  let groupedDigits = digits.slice(-3);
+  for (let end = digits.length - 3; end > 0; end -= 3) {
+    groupedDigits = `${digits.slice(Math.max(end - 3, 0), end)}.${groupedDigits}`;
+  }
   return value < 0 ? `−${groupedDigits}` : groupedDigits;
 }
 

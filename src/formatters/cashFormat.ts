@@ -12,6 +12,11 @@ export interface CashDescription {
   readonly detail: string;
 }
 
+// A book has thousands of rows, so their labels are translated once.
+const SOURCE_LABELS = translate('cash.sources', { returnObjects: true });
+const SPAN_LABELS = translate('cash.spans', { returnObjects: true });
+const CHANNEL_LABELS = translate('orders.channels', { returnObjects: true });
+
 export function formatMonth(month: Month): string {
   return translate('cash.month', { month: Number(month.slice(5)), year: getYear(month) });
 }
@@ -30,9 +35,9 @@ export function formatEntryPeriod({ span, day }: { span?: SaleSpan; day: Day }):
 function describeCounterSale({ entry, includedAmount }: CounterSale): CashDescription {
   const amounts = { total: formatInteger(entry.amount), included: formatInteger(includedAmount) };
   return {
-    title: translate('cash.sources.counter'),
+    title: SOURCE_LABELS.counter,
     detail: joinDetails(
-      entry.span && translate(`cash.spans.${entry.span}`),
+      entry.span && SPAN_LABELS[entry.span],
       includedAmount > 0 && translate('cash.includedAmount', amounts),
       entry.note,
     ),
@@ -52,14 +57,14 @@ export function describeCashRecord(record: CashRecord): CashDescription {
       const { customerName, code, channel } = record.order;
       return {
         title: customerName,
-        detail: joinDetails(code, translate(`orders.channels.${channel}`)),
+        detail: joinDetails(code, CHANNEL_LABELS[channel]),
       };
     }
     case 'credit':
-      return { title: translate('cash.sources.credit'), detail: record.debt.note };
+      return { title: SOURCE_LABELS.credit, detail: record.debt.note };
     default:
       return {
-        title: translate(`cash.sources.${record.source}`),
+        title: SOURCE_LABELS[record.source],
         detail: formatMessage(record.description),
       };
   }
@@ -73,7 +78,7 @@ export function describeCashLine({ records }: CashLine): CashDescription {
   }
   const countKey = 'description' in record ? 'other' : record.source;
   return {
-    title: translate(`cash.sources.${record.source}`),
+    title: SOURCE_LABELS[record.source],
     detail: translate(`cash.recordCounts.${countKey}`, {
       recordCount: formatInteger(records.length),
     }),
