@@ -1,4 +1,5 @@
 import type { LedgerRecord } from '../ledger/CollectionDefinition';
+import { listGroupRecords } from '../ledger/records';
 import type { Collection, Ledger, RecordGroup } from '../ledger/types';
 import { memoizeByReference } from '../memoizeByReference';
 import { sumAmounts } from '../money';
@@ -10,9 +11,8 @@ const FIXED_BYTES = 20_000;
 const MEASURED_LISTS = BACKUP_LISTS.map((list) => ({
   collection: list.collection,
   measureGroup: memoizeByReference((group: RecordGroup<LedgerRecord>): number => {
-    const text = JSON.stringify(list.selectRecords([...group.values()]));
-    // A character outside ASCII takes at most three bytes.
-    return text.length + 2 * (text.match(/[^ -~]/g)?.length ?? 0);
+    const text = JSON.stringify(list.selectRecords(listGroupRecords(group)));
+    return new TextEncoder().encode(text).length;
   }),
 }));
 
