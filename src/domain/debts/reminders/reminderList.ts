@@ -20,9 +20,14 @@ function createReminderMatcher(today: Day): (summary: CustomerSummary) => boolea
  * does not change the order, so that no row moves while the owner goes down the list.
  */
 export function listCustomersToRemind(ledger: Ledger, today: Day): CustomerSummary[] {
-  const debtors = getDebtOverview(ledger).debtorSummaries.filter(createReminderMatcher(today));
-  const hasDueDay = ({ customer }: CustomerSummary): boolean => customer.dueDay !== undefined;
-  return debtors.filter(hasDueDay).concat(debtors.filter((summary) => !hasDueDay(summary)));
+  const needsReminder = createReminderMatcher(today);
+  const dueDebtors: CustomerSummary[] = [];
+  const silentDebtors: CustomerSummary[] = [];
+  for (const summary of getDebtOverview(ledger).debtorSummaries) {
+    if (!needsReminder(summary)) continue;
+    (summary.customer.dueDay === undefined ? silentDebtors : dueDebtors).push(summary);
+  }
+  return dueDebtors.concat(silentDebtors);
 }
 
 /** A reminder that was sent before a promised day does not count once that day has come. */
