@@ -4,6 +4,13 @@
  */
 export type SlicedTask<Result> = Generator<number, Result, undefined>;
 
+/** Runs `task` without pausing. */
+export function completeTask<Result>(task: SlicedTask<Result>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}
+
 export function* splitIntoChunks<Item>(items: readonly Item[], size: number): Generator<Item[]> {
   for (let index = 0; index < items.length; index += size) {
     yield items.slice(index, index + size);

@@ -3,17 +3,18 @@ export function concatenateLists<Item>(lists: readonly (readonly Item[])[]): Ite
   return ([] as Item[]).concat(...lists);
 }
 
+export function addToGroup<Item, Key>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 export function groupBy<Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
+  for (const item of items) addToGroup(groups, getKey(item), item);
   return groups;
 }
 

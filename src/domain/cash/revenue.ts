@@ -1,15 +1,16 @@
-import { getDay, getMonthRange, type InstantRange, type Month } from '../calendar';
-import { listEntriesByRange } from '../debts/reports/debtFlow';
+import { getDay, type Month } from '../calendar';
+import { entriesByMonth } from '../debts/lookup';
 import { isCreditSale, type DebtEntry } from '../debts/types';
 import type { Ledger } from '../ledger/types';
+import { memoizeByReference } from '../memoizeByReference';
 import { sumAmounts } from '../money';
 import {
   getOrderRevenue,
   isPlatformOrder,
-  listCompletedOrders,
+  ordersByCompletion,
   type CompletedOrder,
 } from '../orders/revenue';
-import { compareText } from '../text';
+import type { Order } from '../orders/types';
 import { countCounterSales, type CounterSale } from './counterSales';
 import { getCashEntries } from './lookup';
 import { listMonths, type MonthSpan } from './months';
@@ -21,7 +22,8 @@ export interface MonthRevenue {
   readonly month: Month;
   readonly orders: readonly CompletedOrder[];
   readonly counterSales: readonly CounterSale[];
-  readonly creditSales: readonly DebtEntry[];
+  /** All of the month's entries, of which some are credit sales. */
+  readonly debtEntries: readonly DebtEntry[];
   /** False until the owner has said that her counter totals leave credit sales out. */
   readonly isCreditCounted: boolean;
   readonly summary: RevenueSummary;
@@ -47,11 +49,19 @@ export type Sale =
   | (CashItem<'orders'> & { readonly order: CompletedOrder })
   | (CashItem<'credit'> & { readonly debt: DebtEntry });
 
+export const sumOrderRevenue = memoizeByReference((orders: readonly Order[]) => ({
+  orders: sumAmounts(orders, getOrderRevenue),
+  platform: sumAmounts(orders.filter(isPlatformOrder), getOrderRevenue),
+}));
+
+export const sumCreditSales = memoizeByReference((entries: readonly DebtEntry[]): number =>
+  sumAmounts(entries.filter(isCreditSale), ({ amount }) => amount),
+);
+
 function summarizeMonth(month: Omit<MonthRevenue, 'summary'>): RevenueSummary {
-  const platformOrders = month.orders.filter(isPlatformOrder);
-  const orders = sumAmounts(month.orders, getOrderRevenue);
+  const { orders, platform } = sumOrderRevenue(month.orders);
   const counter = sumAmounts(month.counterSales, ({ amount }) => amount);
-  const allCredit = sumAmounts(month.creditSales, ({ amount }) => amount);
+  const allCredit = sumCreditSales(month.debtEntries);
   const credit = month.isCreditCounted ? allCredit : 0;
   return {
     orderCount: month.orders.length,
@@ -59,21 +69,18 @@ function summarizeMonth(month: Omit<MonthRevenue, 'summary'>): RevenueSummary {
     counter,
     credit,
     total: orders + counter + credit,
-    platform: sumAmounts(platformOrders, getOrderRevenue),
+    platform,
     uncountedCredit: allCredit - credit,
   };
 }
 
 export function listMonthRevenues(ledger: Ledger, span: MonthSpan): MonthRevenue[] {
-  const months = listMonths(span);
-  const ranges = months.map((month) => getMonthRange(month));
-  const creditSales = listEntriesByRange(ledger, ranges, isCreditSale);
-  return months.map((month, index) => {
+  return listMonths(span).map((month) => {
     const records = {
       month,
-      orders: listCompletedOrders(ledger.orders, ranges[index] as InstantRange),
+      orders: ordersByCompletion.listMonth(ledger.orders, month) as readonly CompletedOrder[],
       counterSales: countCounterSales(getCashEntries(ledger, month)),
-      creditSales: creditSales[index] ?? [],
+      debtEntries: entriesByMonth.listMonth(ledger.debtEntries, month),
       isCreditCounted: ledger.settings.areCreditSalesInCounterTotals === false,
     };
     return { ...records, summary: summarizeMonth(records) };
@@ -94,28 +101,24 @@ export function summarizeRevenue(months: readonly MonthRevenue[]): RevenueSummar
   };
 }
 
-function listCountedCreditSales({ creditSales, isCreditCounted }: MonthRevenue): Sale[] {
-  return (isCreditCounted ? [...creditSales] : [])
-    .sort((left, right) => compareText(left.occurredAt, right.occurredAt))
-    .map((debt) => ({
-      source: 'credit',
-      id: debt.id,
-      day: getDay(debt.occurredAt),
-      amount: debt.amount,
-      debt,
-    }));
+function listCountedCreditSales({ debtEntries, isCreditCounted }: MonthRevenue): Sale[] {
+  return (isCreditCounted ? debtEntries.filter(isCreditSale) : []).map((debt) => ({
+    source: 'credit',
+    id: debt.id,
+    day: getDay(debt.occurredAt),
+    amount: debt.amount,
+    debt,
+  }));
 }
 
 function listOrderSales({ orders }: MonthRevenue): Sale[] {
-  return [...orders]
-    .sort((left, right) => compareText(left.completedAt, right.completedAt))
-    .map((order) => ({
-      source: 'orders',
-      id: order.id,
-      day: getDay(order.completedAt),
-      amount: getOrderRevenue(order),
-      order,
-    }));
+  return orders.map((order) => ({
+    source: 'orders',
+    id: order.id,
+    day: getDay(order.completedAt),
+    amount: getOrderRevenue(order),
+    order,
+  }));
 }
 
 /** Each returns the sales of a month that count, oldest first. */

@@ -4,7 +4,7 @@ import { calculateFeeShares, type FeeShares } from './codFees';
 import { listCodReceipts } from './codReceipts';
 import type { CodReceipt } from './types';
 
-const indexNextReceipts = memoizeByReference((receipts: Collection<CodReceipt>) => {
+export const indexNextReceipts = memoizeByReference((receipts: Collection<CodReceipt>) => {
   const nextReceipts = new Map<string, CodReceipt>();
   const latestByCourier = new Map<string, CodReceipt>();
   for (const receipt of listCodReceipts({ codReceipts: receipts })) {

@@ -1,8 +1,6 @@
 import { getDayRange, type Day } from '../calendar';
 import type { Ledger } from '../ledger/types';
-import { compareEntries } from './entryOrder';
-import { requireCustomer } from './lookup';
-import { listEntriesByRange } from './reports/debtFlow';
+import { entriesByMonth, requireCustomer } from './lookup';
 import type { Customer, DebtEntry } from './types';
 
 export interface CustomerEntry {
@@ -12,12 +10,9 @@ export interface CustomerEntry {
 
 /** Returns the day's entries of all customers, newest first. An opening balance is no trade. */
 export function listDayEntries(ledger: Ledger, day: Day): CustomerEntry[] {
-  const [entries = []] = listEntriesByRange(
-    ledger,
-    [getDayRange(day)],
-    ({ type }) => type !== 'opening',
-  );
-  return entries
-    .sort((left, right) => compareEntries(right, left))
+  return entriesByMonth
+    .listRange(ledger.debtEntries, getDayRange(day))
+    .filter(({ type }) => type !== 'opening')
+    .reverse()
     .map((entry) => ({ customer: requireCustomer(ledger, entry.customerId), entry }));
 }

@@ -1,3 +1,4 @@
+import { MonthIndex } from '../ledger/MonthIndex';
 import { createSortedSelector, findRecord, getGroup, listGroupRecords } from '../ledger/records';
 import type { Ledger, RecordGroup } from '../ledger/types';
 import { memoizeByReference } from '../memoizeByReference';
@@ -6,6 +7,11 @@ import { compareEntries } from './entryOrder';
 import type { Customer, DebtEntry } from './types';
 
 export const sortEntries = createSortedSelector<DebtEntry>(compareEntries);
+
+export const entriesByMonth = new MonthIndex<DebtEntry>(
+  (entry) => entry.occurredAt,
+  compareEntries,
+);
 
 /** Returns the customer's entries, oldest first. */
 export function getEntries(ledger: Ledger, customerId: string): readonly DebtEntry[] {

@@ -1,14 +1,21 @@
+import { sumCreditSales, sumOrderRevenue } from '../cash/revenue';
 import { getCodOverview } from '../couriers/codOverview';
+import { indexNextReceipts } from '../couriers/receiptFees';
+import { listOrdersWithReturnFee } from '../couriers/returns';
 import { summarizeEntries } from '../debts/balance';
-import { listLinkedEntries, sortEntries } from '../debts/lookup';
+import { entriesByMonth, listLinkedEntries, sortEntries } from '../debts/lookup';
 import { getCustomerSearchKey } from '../debts/overview';
-import { indexImportedOrders, indexPayouts } from '../marketplace/payouts/lookup';
+import { indexImportedOrders, indexPayouts, matchPayouts } from '../marketplace/payouts/lookup';
 import { listGroupOrders, listOrderGroups, listOrders } from '../orders/lookup';
 import { getOrderSearchKey, indexByChannel, listOrderSearchKeys } from '../orders/orderList';
-import { getOrderRevenue, indexCompletedOrders } from '../orders/revenue';
+import { getOrderRevenue, ordersByCompletion } from '../orders/revenue';
 import { getProductCatalog } from '../orders/suggestions';
 import { splitIntoChunks, type SlicedTask } from '../SlicedTask';
-import { getSupplierBalance, getSupplierEntries } from '../suppliers/lookup';
+import {
+  getSupplierBalance,
+  getSupplierEntries,
+  supplierEntriesByMonth,
+} from '../suppliers/lookup';
 import { listRecords } from './records';
 import type { Ledger } from './types';
 
@@ -30,6 +37,7 @@ export function* warmCaches(ledger: Ledger): SlicedTask<void> {
     customers.forEach(getCustomerSearchKey);
     yield 0;
   }
+  yield* entriesByMonth.warmUp(ledger.debtEntries, sumCreditSales);
   for (const entries of ledger.debtEntries.values()) {
     sortEntries(entries);
     listLinkedEntries(entries);
@@ -43,15 +51,22 @@ export function* warmCaches(ledger: Ledger): SlicedTask<void> {
     }
     listOrderSearchKeys(listGroupOrders(group));
     indexByChannel(listGroupOrders(group));
-    indexCompletedOrders(group);
     indexImportedOrders(group);
   }
-  yield 0;
+  yield* ordersByCompletion.warmUp(ledger.orders, sumOrderRevenue);
   indexPayouts(ledger.payouts);
-  yield 0;
+  for (const payouts of ledger.payouts.values()) {
+    yield 0;
+    matchPayouts(payouts, ledger.orders);
+  }
   getProductCatalog(listOrders(ledger.orders));
   yield 0;
   getCodOverview(ledger);
+  yield 0;
+  indexNextReceipts(ledger.codReceipts);
+  yield 0;
+  listOrdersWithReturnFee(ledger.orders);
+  yield* supplierEntriesByMonth.warmUp(ledger.supplierEntries);
   for (const supplierId of ledger.supplierEntries.keys()) {
     yield 0;
     getSupplierEntries(ledger, supplierId);

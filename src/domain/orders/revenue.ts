@@ -1,8 +1,10 @@
 import { isInRange, type Instant, type InstantRange } from '../calendar';
-import type { Collection, RecordGroup } from '../ledger/types';
-import { concatenateLists } from '../lists';
+import { MonthIndex } from '../ledger/MonthIndex';
+import type { Collection } from '../ledger/types';
 import { memoizeByReference } from '../memoizeByReference';
 import { sumAmounts } from '../money';
+import { compareText } from '../text';
+import { getOrderNumber } from './orderCode';
 import { calculateGoodsValue } from './totals';
 import type { Order } from './types';
 
@@ -25,51 +27,20 @@ export function calculateRevenue(orders: readonly Order[], range: InstantRange):
   return { completedOrders, revenue: sumAmounts(completedOrders, getOrderRevenue) };
 }
 
-interface CompletionIndex {
-  readonly completedOrders: readonly CompletedOrder[];
-  readonly earliest: Instant;
-  readonly latest: Instant;
-}
-
-export const indexCompletedOrders = memoizeByReference(
-  (group: RecordGroup<Order>): CompletionIndex => {
-    const completedOrders: CompletedOrder[] = [];
-    let earliest = '';
-    let latest = '';
-    group.forEach((order) => {
-      const { completedAt } = order;
-      if (completedAt === null) return;
-      completedOrders.push(order as CompletedOrder);
-      if (earliest === '' || completedAt < earliest) earliest = completedAt;
-      if (completedAt > latest) latest = completedAt;
-    });
-    return { completedOrders, earliest, latest };
-  },
+export const ordersByCompletion = new MonthIndex<Order>(
+  (order) => order.completedAt,
+  (left, right) =>
+    compareText(left.completedAt ?? '', right.completedAt ?? '') ||
+    getOrderNumber(left.code) - getOrderNumber(right.code) ||
+    compareText(left.id, right.id),
 );
 
-const listCompletionIndexes = memoizeByReference((orders: Collection<Order>) =>
-  [...orders.values()].map(indexCompletedOrders),
-);
-
-/**
- * In no defined order. Groups are months of creation, so an index of each group's completion
- * instants decides which groups to read.
- */
+/** Oldest completion first. */
 export function listCompletedOrders(
   orders: Collection<Order>,
   range: InstantRange,
 ): CompletedOrder[] {
-  const lists: (readonly CompletedOrder[])[] = [];
-  for (const { completedOrders, earliest, latest } of listCompletionIndexes(orders)) {
-    if (latest < range.start || earliest >= range.end) continue;
-    const isWhollyInRange = earliest >= range.start && latest < range.end;
-    lists.push(
-      isWhollyInRange
-        ? completedOrders
-        : completedOrders.filter(({ completedAt }) => isInRange(completedAt, range)),
-    );
-  }
-  return concatenateLists(lists);
+  return ordersByCompletion.listRange(orders, range) as CompletedOrder[];
 }
 
 /** A marketplace withholds tax from these orders. */

@@ -3,7 +3,6 @@ import type { Ledger } from '../ledger/types';
 import { getRecordedWithholding } from '../marketplace/payouts/withholding';
 import { Decimal, roundAmount, sumAmounts } from '../money';
 import { getOrderRevenue, isPlatformOrder, listCompletedOrders } from '../orders/revenue';
-import type { Order } from '../orders/types';
 import { calculateNetPit, type TaxAmounts } from './estimateTax';
 import { getSector, getTaxRuleSet } from './ruleSets';
 import { getTaxYear } from './taxYearCommands';
@@ -20,11 +19,10 @@ export function getWithholding(ledger: Ledger, year: number, sector: SectorKey):
   const { withheldVat, withheldPit } = getTaxYear(ledger, year);
   const { vatRate, pitRevenueRate } = getSector(getTaxRuleSet(year), sector);
   const range = getYearRange(year);
-  const orders = listCompletedOrders(ledger.orders, range);
+  const orders = listCompletedOrders(ledger.orders, range).filter(isPlatformOrder);
   const recorded = getRecordedWithholding(ledger, range, orders);
-  const sumPlatformRevenue = (someOrders: readonly Order[]): number =>
-    sumAmounts(someOrders.filter(isPlatformOrder), getOrderRevenue);
-  const uncoveredRevenue = sumPlatformRevenue(orders) - sumPlatformRevenue(recorded.coveredOrders);
+  const uncoveredRevenue =
+    sumAmounts(orders, getOrderRevenue) - sumAmounts(recorded.coveredOrders, getOrderRevenue);
   // Refunds in an income file can give back more than its year withheld.
   const addEstimate = (recordedAmount: number, rate: number): number =>
     Math.max(recordedAmount + roundAmount(new Decimal(uncoveredRevenue).times(rate)), 0);

@@ -1,14 +1,7 @@
-import {
-  addDays,
-  addMonths,
-  getDayRange,
-  getMonth,
-  getMonthRange,
-  type Day,
-  type Month,
-} from '../../calendar';
+import { addDays, addMonths, getDayRange, getMonth, type Day, type Month } from '../../calendar';
 import type { Ledger } from '../../ledger/types';
-import { calculateDebtFlows, type DebtFlow } from './debtFlow';
+import { entriesByMonth } from '../lookup';
+import { summarizeFlow, type DebtFlow } from './debtFlow';
 
 export const FLOW_GROUPINGS = ['day', 'month'] as const;
 export type FlowGrouping = (typeof FLOW_GROUPINGS)[number];
@@ -23,15 +16,13 @@ export function createFlowReport(
   today: Day,
 ): (DebtFlow & { period: Day | Month })[] {
   const periodCount = PERIOD_COUNTS[grouping];
-  const periods = Array.from({ length: periodCount }, (_, index) => {
+  return Array.from({ length: periodCount }, (_, index) => {
     const offset = (pageOffset - 1) * periodCount + index + 1;
-    return grouping === 'day' ? addDays(today, offset) : addMonths(getMonth(today), offset);
+    const period = grouping === 'day' ? addDays(today, offset) : addMonths(getMonth(today), offset);
+    const entries =
+      grouping === 'day'
+        ? entriesByMonth.listRange(ledger.debtEntries, getDayRange(period))
+        : entriesByMonth.listMonth(ledger.debtEntries, period);
+    return { ...summarizeFlow(entries), period };
   });
-  const ranges = periods.map((period) =>
-    grouping === 'day' ? getDayRange(period) : getMonthRange(period),
-  );
-  return calculateDebtFlows(ledger, ranges).map((flow, index) => ({
-    ...flow,
-    period: periods[index] as string,
-  }));
 }

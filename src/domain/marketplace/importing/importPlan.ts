@@ -2,7 +2,7 @@ import { applyChanges } from '../../ledger/applyChanges';
 import { putRecord } from '../../ledger/changes';
 import { updateSettings } from '../../ledger/settings';
 import type { CommandContext, Ledger, LedgerChange } from '../../ledger/types';
-import type { SlicedTask } from '../../SlicedTask';
+import { completeTask, type SlicedTask } from '../../SlicedTask';
 import type { PlatformExport } from '../types';
 import type { OrderConflict } from './findConflict';
 import { assertBackupFits } from './importLimits';
@@ -58,10 +58,7 @@ export function createImportPlan(
   exports: readonly PlatformExport[],
   context: CommandContext,
 ): ImportPlan {
-  const task = planImport(ledger, exports, context);
-  let step = task.next();
-  while (!step.done) step = task.next();
-  return step.value;
+  return completeTask(planImport(ledger, exports, context));
 }
 
 /** Counts an order that takes the platform's version as updated. */

@@ -1,8 +1,8 @@
 import { createDayFilter, getDay, getMonth, type InstantRange } from '../../calendar';
 import { getGroup, listGroupRecords, listRecords } from '../../ledger/records';
 import type { Collection, Ledger, RecordGroup } from '../../ledger/types';
-import { groupBy } from '../../lists';
-import { memoizeByReference } from '../../memoizeByReference';
+import { concatenateLists, groupBy } from '../../lists';
+import { memoizeByReference, memoizeByReferences } from '../../memoizeByReference';
 import type { Order } from '../../orders/types';
 import { compareText } from '../../text';
 import type { Payout } from '../types';
@@ -42,7 +42,7 @@ const listMonthsNewestFirst = memoizeByReference((orders: Collection<Order>) =>
 );
 
 /** Searches back from the payout's month, so that a paid order is found in a step or two. */
-export function findPaidOrder({ orders }: Ledger, payout: Payout): Order | undefined {
+function findPaidOrder(orders: Collection<Order>, payout: Payout): Order | undefined {
   const orderKey = getOrderKey(payout);
   const payoutMonth = getMonth(payout.day);
   const months = listMonthsNewestFirst(orders);
@@ -58,12 +58,25 @@ export function findPaidOrder({ orders }: Ledger, payout: Payout): Order | undef
   return undefined;
 }
 
+interface PayoutMatch {
+  readonly payout: Payout;
+  /** Undefined when the order is not in the ledger. */
+  readonly order: Order | undefined;
+}
+
+/** Joins a month's payouts to their orders, for both the fees and the withheld tax. */
+export const matchPayouts = memoizeByReferences(
+  (group: RecordGroup<Payout>, orders: Collection<Order>): PayoutMatch[] =>
+    listGroupRecords(group).map((payout) => ({ payout, order: findPaidOrder(orders, payout) })),
+);
+
 /** `range` starts and ends at midnight. */
-export function listPayoutsInRange({ payouts }: Ledger, range: InstantRange): Payout[] {
+export function listPayoutMatches({ payouts, orders }: Ledger, range: InstantRange): PayoutMatch[] {
   const firstMonth = getMonth(getDay(range.start));
   const lastMonth = getMonth(getDay(range.end));
-  return [...payouts.keys()]
+  const isInDays = createDayFilter(range);
+  const lists = [...payouts.keys()]
     .filter((month) => month >= firstMonth && month <= lastMonth)
-    .flatMap((month) => listGroupRecords(getGroup(payouts, month)))
-    .filter(createDayFilter(range));
+    .map((month) => matchPayouts(getGroup(payouts, month), orders));
+  return concatenateLists(lists).filter(({ payout }) => isInDays(payout));
 }

@@ -4,7 +4,7 @@ import type { Ledger } from '../../ledger/types';
 import { getOrderRevenue } from '../../orders/revenue';
 import type { Order } from '../../orders/types';
 import type { Payout } from '../types';
-import { findPaidOrder, listOrderPayouts, listPayoutsInRange } from './lookup';
+import { listOrderPayouts, listPayoutMatches } from './lookup';
 import { sumPayouts } from './payoutAmounts';
 
 export interface PlatformFee extends DerivedExpense {
@@ -26,11 +26,11 @@ export function calculatePlatformFee(order: Order, payouts: readonly Payout[]): 
 /** Returns each order's fee on the day of its last payout. `id` is the order's. */
 export function listPlatformFees(ledger: Ledger, range: InstantRange): PlatformFee[] {
   const fees: PlatformFee[] = [];
-  for (const payout of listPayoutsInRange(ledger, range)) {
+  for (const { payout, order } of listPayoutMatches(ledger, range)) {
     const payouts = listOrderPayouts(ledger, payout);
-    const order = payouts.at(-1) === payout ? findPaidOrder(ledger, payout) : undefined;
-    const amount = order ? calculatePlatformFee(order, payouts) : 0;
-    if (order === undefined || amount === 0) continue;
+    if (order === undefined || payouts.at(-1) !== payout) continue;
+    const amount = calculatePlatformFee(order, payouts);
+    if (amount === 0) continue;
     const { channel, day } = payout;
     const description = { key: `payouts.feeOf.${channel}`, values: { code: order.code } } as const;
     fees.push({ id: order.id, day, amount, channel, description });

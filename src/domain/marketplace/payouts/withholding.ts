@@ -2,7 +2,7 @@ import type { InstantRange } from '../../calendar';
 import type { Ledger } from '../../ledger/types';
 import type { Order } from '../../orders/types';
 import type { Payout } from '../types';
-import { findPaidOrder, listOrderPayouts, listPayoutsInRange } from './lookup';
+import { listOrderPayouts, listPayoutMatches } from './lookup';
 import { sumPayouts } from './payoutAmounts';
 
 export interface RecordedWithholding {
@@ -33,8 +33,7 @@ export function getRecordedWithholding(
     payouts.push(...orderPayouts);
   }
   const unmatchedPayouts: Payout[] = [];
-  for (const payout of listPayoutsInRange(ledger, range)) {
-    const order = findPaidOrder(ledger, payout);
+  for (const { payout, order } of listPayoutMatches(ledger, range)) {
     if (order === undefined) unmatchedPayouts.push(payout);
     if (order?.status !== 'completed') payouts.push(payout);
   }
