@@ -112,3 +112,14 @@ test('an entry that format 1 stored under a mistyped year restores', () => {
 
   expect(readBackup(writeBackup(ledger))).toEqual(ledger);
 });
+
+test.each(['a\ufeffb', 'a\n\ufeffb'])(
+  'the note %j keeps its U+FEFF at any chunk boundary',
+  (note) => {
+    const ledger = createLedger({ customers: [createCustomer({ note })] });
+    const bytes = Buffer.from(writeBackup(ledger));
+    const chunks = [...bytes].map((byte) => Uint8Array.of(byte));
+
+    expect(runToEnd(parseBackup({ byteCount: bytes.length, chunks })).ledger).toStrictEqual(ledger);
+  },
+);

@@ -6,6 +6,8 @@ import { UserFacingError } from '../UserFacingError';
 
 /** About 3 ms of parsing on Hermes. */
 const BYTES_PER_STEP = 8 * 1024;
+/** Holds the longest text of a record whole. */
+const STRING_BUFFER_BYTES = 4 * 1024;
 
 function* writeChunks(parser: JSONParser, { byteCount, chunks }: ByteSource): SlicedTask<void> {
   let parsedByteCount = 0;
@@ -29,7 +31,8 @@ export function* streamJson(
   onElement: (arrayName: string, element: unknown) => void,
 ): SlicedTask<unknown> {
   let root: unknown;
-  const parser = new JSONParser({ paths: ['$', '$.*.*'] });
+  // Without a buffer the parser decodes a text in pieces, and drops a U+FEFF that begins one.
+  const parser = new JSONParser({ paths: ['$', '$.*.*'], stringBufferSize: STRING_BUFFER_BYTES });
   parser.onValue = ({ value, parent, stack }) => {
     if (stack.length === 0) root = value;
     else if (Array.isArray(parent)) onElement(String(stack[1]?.key), parent.pop());
