@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
-import { useColors } from '../theme/theme';
+import { createStylesHook } from '../theme/theme';
 import {
   FONT_FAMILIES,
   MAX_COMPACT_FONT_SCALE,
@@ -30,15 +30,16 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const colors = useColors();
-  const textStyle = TEXT_STYLES[variant];
-  const fontFamily = weight ? FONT_FAMILIES[weight] : textStyle.fontFamily;
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       style={[
-        textStyle,
-        { color: colors[color], fontFamily, textAlign: align, flexShrink: 1 },
+        styles.text,
+        styles[variant],
+        colorStyles[color],
+        weight && styles[weight],
+        align && styles[align],
         style,
       ]}
       {...textProps}
@@ -54,3 +55,19 @@ export function Caption(props: AppTextProps): ReactElement {
 export function SectionTitle(props: AppTextProps): ReactElement {
   return <AppText role="heading" variant="emphasis" {...props} />;
 }
+
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  regular: { fontFamily: FONT_FAMILIES.regular },
+  medium: { fontFamily: FONT_FAMILIES.medium },
+  semiBold: { fontFamily: FONT_FAMILIES.semiBold },
+  bold: { fontFamily: FONT_FAMILIES.bold },
+  text: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useColorStyles = createStylesHook((colors) => {
+  const entries = Object.entries(colors).map(([name, color]) => [name, { color }]);
+  return Object.fromEntries(entries) as Record<ColorName, { color: string }>;
+});

@@ -1,5 +1,6 @@
-import { createContext, useSyncExternalStore } from 'react';
+import { createContext, use, useDeferredValue, useSyncExternalStore } from 'react';
 
+import { IsScreenCoveredContext } from '../components/screen/IsScreenCoveredContext';
 import { useRequiredContext } from '../components/useRequiredContext';
 import type { Settings } from '../domain/ledger/settings';
 import type { Ledger } from '../domain/ledger/types';
@@ -18,9 +19,16 @@ export function useLedgerValue<Value>(select: (ledger: Ledger) => Value): Value 
   return useSyncExternalStore(session.subscribe, () => select(session.getLedger()));
 }
 
-/** A screen that stays mounted under others wraps it in `useDeferredValue`, and so paints last. */
+/** A covered screen follows a change late and at low priority, so the focused screen paints first. */
 export function useLedger(): Ledger {
-  return useLedgerValue((ledger) => ledger);
+  const { session } = useAppData();
+  const isCovered = use(IsScreenCoveredContext);
+  const ledger = useSyncExternalStore(
+    isCovered ? session.subscribeDebounced : session.subscribe,
+    session.getLedger,
+  );
+  const deferredLedger = useDeferredValue(ledger);
+  return isCovered ? deferredLedger : ledger;
 }
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {

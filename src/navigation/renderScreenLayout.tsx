@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { IsScreenCoveredContext } from '../components/screen/IsScreenCoveredContext';
 import { ToastScope } from '../components/Toast';
 
 interface ScreenLayoutProps {
@@ -8,10 +9,15 @@ interface ScreenLayoutProps {
 }
 
 function ScreenLayout({ children }: ScreenLayoutProps): ReactElement {
-  return <ToastScope isInFront={useIsFocused()}>{children}</ToastScope>;
+  const isFocused = useIsFocused();
+  return (
+    <IsScreenCoveredContext value={!isFocused}>
+      <ToastScope isInFront={isFocused}>{children}</ToastScope>
+    </IsScreenCoveredContext>
+  );
 }
 
-/** A navigator's `screenLayout`: only the focused screen draws the toast. */
+/** A navigator's `screenLayout`: only the focused screen draws the toast, and it renders first. */
 export function renderScreenLayout({ children }: ScreenLayoutProps): ReactElement {
   return <ScreenLayout>{children}</ScreenLayout>;
 }

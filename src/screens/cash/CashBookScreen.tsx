@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Column, WrapRow } from '../../components/layout';
 import { Screen } from '../../components/screen/Screen';
 import { BackHeader } from '../../components/screen/ScreenHeader';
-import { ScreenList } from '../../components/screen/ScreenList';
+import { getIndexKey, ScreenList } from '../../components/screen/ScreenList';
 import { useOpenSheet } from '../../components/sheets/SheetProvider';
 import { addMonths, getMonth, type Day, type Month } from '../../domain/calendar';
 import {
@@ -114,7 +114,7 @@ export function CashBookScreen({ navigation }: ScreenProps<'CashBook'>): ReactEl
       />
       <ScreenList
         data={rows}
-        keyExtractor={({ line }) => line.id}
+        keyExtractor={getIndexKey}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         renderItem={({ item: { line, heading } }) => (

@@ -23,7 +23,8 @@ export function CashYearScreen({ route }: ScreenProps<'CashYear'>): ReactElement
   const today = useToday();
   const [year, setYear] = useState(route.params.year);
   const { exportBook, isExporting } = useExportCashBook(getYearSpan(year));
-  const months = listMonthTotals(useLedger(), year);
+  const ledger = useLedger();
+  const months = listMonthTotals(ledger, year);
   const totals = {
     revenue: sumAmounts(months, ({ revenue }) => revenue),
     spending: sumAmounts(months, ({ spending }) => spending),

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -24,6 +24,8 @@ import { SUPPLIER_WORDING } from '../debts/accountWording';
 import { AccountRow } from '../debts/overview/AccountRow';
 import { SupplierEntrySheet } from './SupplierEntrySheet';
 
+const SCREENFUL_SUPPLIER_COUNT = 10;
+
 function SupplierCard({ overview }: { overview: SupplierOverview }): ReactElement {
   const { t } = useTranslation();
   const { totalOwed, creditorCount, monthPurchases, monthPayments } = overview;
@@ -48,7 +50,7 @@ export function SupplierListScreen({ navigation }: ScreenProps<'Suppliers'>): Re
   const { t } = useTranslation();
   const today = useToday();
   const openSheet = useOpenSheet();
-  const ledger = useDeferredValue(useLedger());
+  const ledger = useLedger();
   const overview = getSupplierOverview(ledger, today);
   const [query, setQuery] = useState('');
   const hasSuppliers = overview.summaries.length > 0;
@@ -74,6 +76,7 @@ export function SupplierListScreen({ navigation }: ScreenProps<'Suppliers'>): Re
     <Screen>
       <BackHeader title={t('suppliers.title')} />
       <ScreenList
+        initialNumToRender={SCREENFUL_SUPPLIER_COUNT}
         data={searchSuppliers(overview.summaries, query)}
         keyExtractor={({ supplier }) => supplier.id}
         ListHeaderComponent={hasSuppliers ? header : null}

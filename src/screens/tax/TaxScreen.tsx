@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption, SectionTitle } from '../../components/AppText';
@@ -25,7 +25,7 @@ import { YearButton } from './YearButton';
 
 export function TaxScreen(): ReactElement {
   const { t } = useTranslation();
-  const ledger = useDeferredValue(useLedger());
+  const ledger = useLedger();
   const today = useToday();
   const [chosenYear, setChosenYear] = useState<number | null>(null);
   const [period, setPeriod] = useState<TaxPeriod>('year');

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption } from '../../../components/AppText';
@@ -18,8 +18,6 @@ interface HistoryListProps<Entry extends AccountEntry> {
   readonly renderLine: (line: HistoryLine<Entry>) => ReactElement;
 }
 
-const NO_ENTRIES: readonly never[] = [];
-
 /** An account's entries by day, newest first, with their running balances. */
 export function HistoryList<Entry extends AccountEntry>({
   entries,
@@ -29,8 +27,7 @@ export function HistoryList<Entry extends AccountEntry>({
 }: HistoryListProps<Entry>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  // The header paints first, and the history follows it.
-  const history = calculateHistory(useDeferredValue(entries, NO_ENTRIES)).reverse();
+  const history = calculateHistory(entries).reverse();
   return (
     <ScreenList
       data={history}

@@ -8,13 +8,19 @@ import { CUSTOMER_WORDING } from '../accountWording';
 import { AmountSheet } from '../entry/AmountSheet';
 import { AccountRow } from './AccountRow';
 
-export function CustomerRow(props: CustomerSummary & { today: Day }): ReactElement {
+interface CustomerRowProps {
+  readonly summary: CustomerSummary;
+  readonly today: Day;
+}
+
+export function CustomerRow({ summary, today }: CustomerRowProps): ReactElement {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const customerId = props.id;
+  const customerId = summary.id;
   return (
     <AccountRow
-      {...props}
+      {...summary}
+      today={today}
       wording={CUSTOMER_WORDING}
       onOpen={() => navigation.navigate('CustomerDetail', { customerId })}
       onAddEntry={(kind) => openSheet(<AmountSheet customerId={customerId} kind={kind} />)}

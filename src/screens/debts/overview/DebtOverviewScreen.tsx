@@ -34,7 +34,7 @@ const MIN_FULL_HEADER_HEIGHT = 500;
 export function DebtOverviewScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ledger = useDeferredValue(useLedger());
+  const ledger = useLedger();
   const today = useToday();
   const { height, fontScale } = useWindowDimensions();
   const actions = useOverviewActions(ledger, today);
@@ -42,12 +42,12 @@ export function DebtOverviewScreen(): ReactElement {
   const [sortKey, setSortKey] = useState<CustomerSortKey>('balance');
   const [query, setQuery] = useState('');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
-
-  const overview = getDebtOverview(ledger);
-  const figures = calculateOverviewFigures(ledger, today);
   // A new search, filter or order paints its first screenful ahead of the other rows.
   const listKey = `${filter} ${sortKey} ${query}`;
   const rowLimit = useDeferredValue(listKey) === listKey ? Infinity : SCREENFUL_ROW_COUNT;
+
+  const overview = getDebtOverview(ledger);
+  const figures = calculateOverviewFigures(ledger, today);
   const summaries = listCustomers(
     overview,
     { sortKey, isOwingOnly: filter === 'owing', query },
@@ -64,7 +64,7 @@ export function DebtOverviewScreen(): ReactElement {
     if (!isSearching) {
       return (
         <Column>
-          <CustomerRow {...summary} today={today} />
+          <CustomerRow summary={summary} today={today} />
           {isCramped && index === 0 ? backupBanner : null}
         </Column>
       );

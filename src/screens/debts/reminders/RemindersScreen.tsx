@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,7 +35,7 @@ function RowSeparator(): ReactElement {
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const ledger = useDeferredValue(useLedger());
+  const ledger = useLedger();
   const today = useToday();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('due');
   const lists = {

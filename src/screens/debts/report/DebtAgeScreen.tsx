@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../../components/Avatar';
@@ -17,7 +17,7 @@ import { CustomerRowContent } from '../overview/CustomerRowContent';
 export function DebtAgeScreen({ route, navigation }: ScreenProps<'DebtAge'>): ReactElement {
   const { band } = route.params;
   const { t } = useTranslation();
-  const ledger = useDeferredValue(useLedger());
+  const ledger = useLedger();
   const today = useToday();
   const bandTotal = calculateDebtAges(ledger, today)[band];
   const debtors = [...bandTotal.debtors].sort((left, right) => right.amount - left.amount);

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption, SectionTitle } from '../../../components/AppText';
@@ -23,8 +23,7 @@ const BAND_COLORS = { under30: 'primary', from30To90: 'coin', over90: 'danger' }
 
 export function DebtReportScreen({ navigation }: ScreenProps<'DebtReport'>): ReactElement {
   const { t } = useTranslation();
-  const ledger = useDeferredValue(useLedger());
-  const isPainted = useDeferredValue(true, false);
+  const ledger = useLedger();
   const today = useToday();
   const { shareSpreadsheet, isSharing } = useSharing();
   const ages = calculateDebtAges(ledger, today);
@@ -53,20 +52,14 @@ export function DebtReportScreen({ navigation }: ScreenProps<'DebtReport'>): Rea
         ))}
         <Caption>{t('collection.report.ageNote')}</Caption>
       </Card>
-      {isPainted ? (
-        <>
-          <DebtFlowCard ledger={ledger} today={today} />
-          <Button
-            variant="secondary"
-            icon="file-table-outline"
-            label={t('collection.report.export')}
-            isLoading={isSharing}
-            onPress={() =>
-              shareSpreadsheet(`so-no-${today}.xlsx`, () => createDebtBook(ledger, today))
-            }
-          />
-        </>
-      ) : null}
+      <DebtFlowCard ledger={ledger} today={today} />
+      <Button
+        variant="secondary"
+        icon="file-table-outline"
+        label={t('collection.report.export')}
+        isLoading={isSharing}
+        onPress={() => shareSpreadsheet(`so-no-${today}.xlsx`, () => createDebtBook(ledger, today))}
+      />
     </FormLayout>
   );
 }

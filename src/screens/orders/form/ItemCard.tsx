@@ -27,7 +27,8 @@ export function ItemCard({ index, onRemove }: ItemCardProps): ReactElement {
   const orders = useLedgerValue((ledger) => listOrders(ledger.orders));
   const { control, getValues, setValue, setFocus } = useFormContext<OrderFormValues>();
   const [query, setQuery] = useState('');
-  const products = suggestProducts(orders, useDeferredValue(query));
+  const deferredQuery = useDeferredValue(query);
+  const products = suggestProducts(orders, deferredQuery);
   const item = `items.${index}` as const;
   const itemNumber = index + 1;
 

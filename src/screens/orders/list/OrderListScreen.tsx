@@ -28,16 +28,17 @@ const SCREENFUL_CARD_COUNT = 5;
 export function OrderListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ledger = useDeferredValue(useLedger());
+  const ledger = useLedger();
   const today = useToday();
   const [listFilter, setListFilter] = useState(NO_ORDER_FILTER);
   const [dateFilter, setDateFilter] = useState<DateFilter>('all');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const { selectedIds, toggleOrder, selectOrders, endSelection } = useOrderSelection();
-  const filter = { ...listFilter, range: getDateFilterRange(dateFilter, today) };
   // A new filter paints its first screenful ahead of the other rows and of a search's counts.
   const deferredFilter = useDeferredValue(listFilter);
   const isFirstPaint = deferredFilter !== listFilter;
+
+  const filter = { ...listFilter, range: getDateFilterRange(dateFilter, today) };
   const list = filterOrders(ledger.orders, { ...filter, query: deferredFilter.query });
   const orders = isFirstPaint
     ? listFirstOrders(ledger.orders, filter, SCREENFUL_CARD_COUNT)
@@ -97,7 +98,7 @@ export function OrderListScreen(): ReactElement {
       )}
       <ScreenList
         initialNumToRender={SCREENFUL_CARD_COUNT}
-        data={isFirstPaint ? orders.slice(0, SCREENFUL_CARD_COUNT) : orders}
+        data={orders}
         keyExtractor={getIndexKey}
         ListHeaderComponent={hasOrders ? listHeader : null}
         ListEmptyComponent={

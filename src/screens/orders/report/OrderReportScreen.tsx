@@ -61,14 +61,16 @@ function PeriodReport({ unit, month }: { unit: PeriodUnit; month: Month }): Reac
         ) : null}
       </SummaryCard>
       {report.orderCount > 0 ? (
-        isPainted && (
-          <>
-            {'months' in report ? <MonthlyCard report={report} /> : <DailyCard report={report} />}
-            <ChannelsCard report={report} />
-            {lossCards}
-            <ProductsCard report={report} />
-          </>
-        )
+        <>
+          {'months' in report ? <MonthlyCard report={report} /> : <DailyCard report={report} />}
+          {isPainted ? (
+            <>
+              <ChannelsCard report={report} />
+              {lossCards}
+              <ProductsCard report={report} />
+            </>
+          ) : null}
+        </>
       ) : (
         <>
           <EmptyState
