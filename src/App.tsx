@@ -27,6 +27,7 @@ import { useOpenedLedger } from './screens/startup/useOpenedLedger';
 import type { Services } from './services/Services';
 import type { OpenProblem } from './state/openLedger';
 import { FONT_SOURCES } from './theme/fonts';
+import { TextFitProvider } from './theme/TextFit';
 import { lightTheme } from './theme/theme';
 
 function RunningApp({ initialRoute }: { initialRoute: InitialRoute | null }): ReactElement {
@@ -118,7 +119,9 @@ export function App({ services }: { services: Services }): ReactElement {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <Startup />
+              <TextFitProvider>
+                <Startup />
+              </TextFitProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

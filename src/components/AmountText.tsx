@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { CURRENCY_SYMBOL, formatInteger } from '../domain/money';
 import type { ColorName } from '../theme/colors';
-import { TEXT_STYLES } from '../theme/typography';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
 import { AppText, type AppTextProps } from './AppText';
 
 /**
@@ -14,13 +14,25 @@ export function AmountText(props: AppTextProps): ReactElement {
   return <AppText variant="emphasis" align="right" numberOfLines={1} isCompact {...props} />;
 }
 
+/** A row of a list holds this many characters at font scale 1 and 320 dp. */
+const ROW_CHARACTER_COUNT = 21;
+
+/** The main amount of a list row. At large text it has its own line, and grows as far as it fits. */
+export function RowAmountText(props: AppTextProps & { children: string }): ReactElement {
+  const fittingScale = Math.max(
+    ROW_CHARACTER_COUNT / props.children.length,
+    MAX_COMPACT_FONT_SCALE,
+  );
+  return <AmountText maxFontSizeMultiplier={Math.min(fittingScale, MAX_FONT_SCALE)} {...props} />;
+}
+
 interface DisplayAmountProps {
   readonly amount: number;
   readonly color?: ColorName;
 }
 
 /** The screen margins and the padding of a card, on both sides. */
-const HORIZONTAL_INSET = 80;
+export const CARD_HORIZONTAL_INSET = 80;
 /** An upper bound of the mean width of an amount's bold digits and dots, in ems. */
 const CHARACTER_WIDTH = 0.65;
 const SYMBOL_SCALE = 0.55;
@@ -29,7 +41,7 @@ const SYMBOL_SCALE = 0.55;
 export function DisplayAmount({ amount, color = 'text' }: DisplayAmountProps): ReactElement {
   const { width } = useWindowDimensions();
   const digits = formatInteger(amount);
-  const fittingSize = (width - HORIZONTAL_INSET) / (CHARACTER_WIDTH * (digits.length + 1));
+  const fittingSize = (width - CARD_HORIZONTAL_INSET) / (CHARACTER_WIDTH * (digits.length + 1));
   const fontSize = Math.min(TEXT_STYLES.display.fontSize, fittingSize);
   const textProps = { variant: 'display', color, allowFontScaling: false } as const;
   return (

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     gap: 5,
     maxWidth: '100%',
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     paddingVertical: 4,
     borderRadius: RADII.pill,
   },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatMoney } from '../domain/money';
+import { formatInteger, formatMoney } from '../domain/money';
 import type { ColorName } from '../theme/colors';
 import { createStylesHook, useColors } from '../theme/theme';
 import { AmountText } from './AmountText';
@@ -86,8 +86,13 @@ export function BarChart({ series, groups }: BarChartProps): ReactElement {
               {title}
             </Caption>
             {series.map(({ label, color }, index) => (
-              <AmountText key={label} variant="label" color={color} style={styles.tableCell}>
-                {formatMoney(amounts[index] ?? 0)}
+              <AmountText
+                key={label}
+                variant="label"
+                color={amounts[index] ? color : 'textSecondary'}
+                style={styles.tableCell}
+              >
+                {formatInteger(amounts[index] ?? 0)}
               </AmountText>
             ))}
           </WrapRow>

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { RADII, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { useTextFit } from '../theme/TextFit';
 import { useColors } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -44,6 +45,10 @@ export function Button({
     ? ({ foreground: 'textSecondary', background: 'inputBackground' } as const)
     : BUTTON_VARIANTS[variant];
   const isSmall = variant === 'tinted' || variant === 'link';
+  // Buttons that share a row give up their icons and some text size before they wrap.
+  const { isNarrow, isLargeText } = useTextFit();
+  const isTight = isExpanded && isNarrow;
+  const hasIconRoom = !isTight || !(isSmall || isLargeText);
   return (
     <Touchable
       aria-label={label}
@@ -59,9 +64,11 @@ export function Button({
       ]}
     >
       {isLoading ? <ActivityIndicator aria-hidden color={colors[foreground]} /> : null}
-      {icon && !isLoading ? <Icon name={icon} color={foreground} size={isSmall ? 18 : 20} /> : null}
+      {icon && hasIconRoom && !isLoading ? (
+        <Icon name={icon} color={foreground} size={isSmall ? 18 : 20} />
+      ) : null}
       <AppText
-        variant={isSmall ? 'label' : 'emphasis'}
+        variant={isSmall || isTight ? 'label' : 'emphasis'}
         weight="semiBold"
         color={foreground}
         align="center"

@@ -29,6 +29,8 @@ interface ChipGroupProps<Value> {
   readonly selectedValue: Value;
   readonly onSelect: (value: Value) => void;
   readonly getLabel: (value: Value) => string;
+  /** Shows every chip, on as many lines as they need, instead of scrolling sideways. */
+  readonly isWrapped?: boolean;
 }
 
 export function ChipGroup<Value extends string | number>({
@@ -37,37 +39,43 @@ export function ChipGroup<Value extends string | number>({
   selectedValue,
   onSelect,
   getLabel,
+  isWrapped = false,
 }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles();
-  return (
-    <HorizontalScroll>
-      <Row gap={8} role="radiogroup" aria-label={label} style={styles.group}>
-        {values.map((value) => {
-          const isSelected = value === selectedValue;
-          return (
-            <Touchable
-              key={value}
-              role="radio"
-              aria-checked={isSelected}
-              hitSlop={4}
-              onPress={() => onSelect(value)}
-              style={[styles.chip, isSelected && styles.selected]}
-            >
-              <AppText isCompact variant="label" color={isSelected ? 'onPrimary' : 'text'}>
-                {getLabel(value)}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </Row>
-    </HorizontalScroll>
+  const chips = (
+    <Row
+      gap={8}
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isWrapped && styles.wrapped]}
+    >
+      {values.map((value) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            aria-checked={isSelected}
+            hitSlop={4}
+            onPress={() => onSelect(value)}
+            style={[styles.chip, isSelected && styles.selected]}
+          >
+            <AppText isCompact variant="label" color={isSelected ? 'onPrimary' : 'text'}>
+              {getLabel(value)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Row>
   );
+  return isWrapped ? chips : <HorizontalScroll>{chips}</HorizontalScroll>;
 }
 
 const useStyles = createStylesHook((colors) => ({
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
   scrollContent: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
   group: { minHeight: TOUCH_TARGET_SIZE },
+  wrapped: { flexWrap: 'wrap', paddingVertical: 4 },
   chip: {
     paddingHorizontal: 14,
     paddingVertical: 8,

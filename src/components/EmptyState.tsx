@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TONES, type Tone } from '../theme/colors';
+import { useTextFit } from '../theme/TextFit';
 import { AppText } from './AppText';
 import { Circle } from './Avatar';
 import { Icon, type IconName } from './Icon';
@@ -26,16 +27,18 @@ export function EmptyState({
   tone = 'info',
   children,
 }: EmptyStateProps): ReactElement {
+  const { isLargeText } = useTextFit();
+  const picture = icon ? (
+    <Circle tone={tone} size={72}>
+      <Icon name={icon} color={TONES[tone].foreground} size={36} />
+    </Circle>
+  ) : (
+    <NotebookDrawing />
+  );
   return (
     <Column gap={20} style={styles.container}>
       <Column gap={6} style={styles.centered}>
-        {icon ? (
-          <Circle tone={tone} size={72}>
-            <Icon name={icon} color={TONES[tone].foreground} size={36} />
-          </Circle>
-        ) : (
-          <NotebookDrawing />
-        )}
+        {isLargeText ? null : picture}
         <AppText role="heading" variant="heading" align="center" style={styles.title}>
           {title}
         </AppText>
@@ -63,6 +66,6 @@ export function NoSearchResult({ query }: { query: string }): ReactElement {
 
 const styles = StyleSheet.create({
   container: { paddingTop: 28, paddingBottom: 12 },
-  centered: { alignItems: 'center', paddingHorizontal: 12 },
+  centered: { alignItems: 'center' },
   title: { marginTop: 3 },
 });

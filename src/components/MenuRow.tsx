@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
+import { useTextFit } from '../theme/TextFit';
 import { AppText, Caption } from './AppText';
 import { IconCircle } from './Avatar';
 import { Icon, type IconName } from './Icon';
@@ -33,9 +34,10 @@ export function MenuRow({
   trailing,
   isChecked,
 }: MenuRowProps): ReactElement {
+  const hasIconRoom = !useTextFit().isLargeText;
   const content = (
     <>
-      {leading ?? (icon ? <IconCircle icon={icon} tone={tone} /> : null)}
+      {leading ?? (icon && hasIconRoom ? <IconCircle icon={icon} tone={tone} /> : null)}
       <Fill>
         <AppText weight="medium" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { TONES, type Tone } from '../theme/colors';
 import { RADII, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { useTextFit } from '../theme/TextFit';
 import { useColors } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -28,9 +29,10 @@ export function Notice({
   actions = [],
 }: NoticeProps): ReactElement {
   const { foreground, background } = TONES[tone];
+  const { isLargeText } = useTextFit();
   const actionButtons = actions.map(({ label, onPress }) => (
     <Touchable key={label} onPress={onPress} hitSlop={12} style={styles.action}>
-      <AppText variant="label" weight="bold" color={foreground} align="right">
+      <AppText isCompact variant="label" weight="bold" color={foreground} align="right">
         {label}
       </AppText>
     </Touchable>
@@ -40,7 +42,7 @@ export function Notice({
       {message}
     </AppText>
   );
-  const isInline = actions.length === 1 && message.length < 40;
+  const isInline = actions.length === 1 && message.length < 40 && !isLargeText;
   return (
     <Column
       gap={8}
@@ -48,11 +50,11 @@ export function Notice({
       style={[styles.notice, { backgroundColor: useColors()[background] }]}
     >
       <Row gap={10} style={styles.content}>
-        <Icon name={icon} color={foreground} size={20} />
+        {isLargeText ? null : <Icon name={icon} color={foreground} size={20} />}
         <Fill>{isInline ? <SplitRow trailing={actionButtons}>{text}</SplitRow> : text}</Fill>
       </Row>
       {!isInline && actions.length > 0 ? (
-        <Row gap={24} style={styles.actions}>
+        <Row gap={20} style={styles.actions}>
           {actionButtons}
         </Row>
       ) : null}

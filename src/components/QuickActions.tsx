@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { useTextFit } from '../theme/TextFit';
 import { AppText } from './AppText';
 import { IconCircle } from './Avatar';
 import type { IconName } from './Icon';
@@ -17,6 +19,7 @@ export interface QuickAction {
 
 /** A tab's secondary actions: round icons with a word under each. */
 export function QuickActions({ actions }: { actions: readonly QuickAction[] }): ReactElement {
+  const { isNarrow } = useTextFit();
   return (
     <Row gap={4} style={styles.row}>
       {actions.map(({ icon, label, accessibleName, onPress }) => (
@@ -24,7 +27,7 @@ export function QuickActions({ actions }: { actions: readonly QuickAction[] }): 
           key={icon}
           aria-label={accessibleName ?? label}
           onPress={onPress}
-          style={styles.action}
+          style={[styles.action, !isNarrow && styles.equalWidth]}
         >
           <IconCircle icon={icon} tone="info" />
           <AppText variant="badge" weight="medium" align="center" isCompact>
@@ -38,5 +41,6 @@ export function QuickActions({ actions }: { actions: readonly QuickAction[] }): 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  action: { flex: 1, alignItems: 'center', gap: 4 },
+  action: { flexGrow: 1, flexShrink: 1, minWidth: TOUCH_TARGET_SIZE, alignItems: 'center', gap: 4 },
+  equalWidth: { flexBasis: 0 },
 });

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADII } from '../theme/metrics';
+import { useTextFit } from '../theme/TextFit';
 import { createStylesHook } from '../theme/theme';
 import { AppText } from './AppText';
+import { HorizontalScroll } from './ChipGroup';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
@@ -12,12 +14,12 @@ interface SegmentedControlProps<Value extends string> {
   readonly selectedValue: Value;
   readonly onSelect: (value: Value) => void;
   readonly getLabel: (value: Value) => string;
-  /** A figure shown above each label. Segments then take the width of their content. */
+  /** A figure shown above each label. */
   readonly getCount?: (value: Value) => string;
 }
 
-/** With more equal segments, the longest label wraps on a narrow screen. */
-const MAX_EQUAL_WIDTH_COUNT = 3;
+/** More segments than this keep their labels on one line, and scroll where they do not fit. */
+const MAX_FIXED_SEGMENT_COUNT = 3;
 
 export function SegmentedControl<Value extends string>({
   label,
@@ -28,8 +30,10 @@ export function SegmentedControl<Value extends string>({
   getCount,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const hasEqualWidths = !getCount && values.length <= MAX_EQUAL_WIDTH_COUNT;
-  return (
+  const { isNarrow } = useTextFit();
+  const isScrollable = values.length > MAX_FIXED_SEGMENT_COUNT;
+  const labelVariant = isNarrow ? 'caption' : 'label';
+  const track = (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {values.map((value) => {
         const isSelected = value === selectedValue;
@@ -48,8 +52,8 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onSelect(value)}
             style={[
               styles.segment,
-              hasEqualWidths && styles.equalWidth,
-              !getCount && styles.shrinkable,
+              !isScrollable && styles.shrinkable,
+              !isScrollable && !isNarrow && styles.equalWidth,
               isSelected && styles.selected,
             ]}
           >
@@ -60,7 +64,7 @@ export function SegmentedControl<Value extends string>({
             ) : null}
             <AppText
               {...textProps}
-              variant={getCount ? 'badge' : 'label'}
+              variant={getCount ? 'badge' : labelVariant}
               weight={isSelected ? 'semiBold' : 'medium'}
             >
               {getLabel(value)}
@@ -70,6 +74,7 @@ export function SegmentedControl<Value extends string>({
       })}
     </View>
   );
+  return isScrollable ? <HorizontalScroll>{track}</HorizontalScroll> : track;
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatMoney } from '../domain/money';
 import type { ColorName } from '../theme/colors';
-import { AmountText } from './AmountText';
+import { RowAmountText } from './AmountText';
 import { AppText, Caption } from './AppText';
 import { Column, SplitRow } from './layout';
 import { ProgressBar } from './ProgressBar';
@@ -20,7 +20,7 @@ interface ShareRowProps {
 export function ShareRow({ title, caption, amount, total, color }: ShareRowProps): ReactElement {
   return (
     <Column gap={6}>
-      <SplitRow trailing={<AmountText>{formatMoney(amount)}</AmountText>}>
+      <SplitRow trailing={<RowAmountText>{formatMoney(amount)}</RowAmountText>}>
         <AppText weight="medium" numberOfLines={2}>
           {title}
         </AppText>

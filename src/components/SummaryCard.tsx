@@ -7,7 +7,7 @@ import { formatMoney } from '../domain/money';
 import { RADII, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { createStylesHook, useColors } from '../theme/theme';
 import { DisplayAmount } from './AmountText';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { DashedLine } from './DashedLine';
 import { Icon, type IconName } from './Icon';
 import { Fill, Row } from './layout';
@@ -22,6 +22,8 @@ interface PillStepper {
 interface SummaryCardProps {
   readonly title: string;
   readonly amount: number;
+  /** A line under the amount that says what it counts. */
+  readonly caption?: string;
   readonly pillText: string;
   readonly pillAction?: { icon: IconName; label: string; onPress: () => void };
   /** Puts previous and next buttons around `pillText`. */
@@ -35,6 +37,7 @@ const GRADIENT_END = { x: 1, y: 1 };
 export function SummaryCard({
   title,
   amount,
+  caption,
   pillText,
   pillAction,
   stepper,
@@ -65,6 +68,11 @@ export function SummaryCard({
         </AppText>
         <DisplayAmount amount={amount} color="onSummary" />
       </View>
+      {caption ? (
+        <Caption isCompact color="onSummarySecondary" align="center" style={styles.caption}>
+          {caption}
+        </Caption>
+      ) : null}
       <Row gap={0}>
         {divider}
         {pillAction ? (
@@ -129,6 +137,7 @@ export function SummaryLine({ label, amount }: { label: string; amount: number }
 
 const useStyles = createStylesHook((colors) => ({
   card: { gap: 8, padding: 20, paddingTop: 16, borderRadius: RADII.summary },
+  caption: { marginTop: -12 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { MOTION_MILLISECONDS, RADII } from '../theme/metrics';
+import { useTextFit } from '../theme/TextFit';
 import { createStylesHook } from '../theme/theme';
 import { AppText, Caption } from './AppText';
 import { Button } from './Button';
@@ -16,14 +17,17 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const hideToast = useHideToast();
   const { message, detail, isError = false, action } = toast;
+  const hasIconRoom = !useTextFit().isNarrow || action === undefined;
   return (
     <Animated.View role="status" entering={TOAST_IN} style={styles.toast}>
       <Touchable onPress={hideToast} style={styles.message}>
-        <Icon
-          name={isError ? 'alert-circle' : 'check-circle'}
-          color={isError ? 'danger' : 'success'}
-          size={24}
-        />
+        {hasIconRoom ? (
+          <Icon
+            name={isError ? 'alert-circle' : 'check-circle'}
+            color={isError ? 'danger' : 'success'}
+            size={24}
+          />
+        ) : null}
         <Fill>
           <AppText isCompact variant="caption" weight="semiBold">
             {message}
@@ -57,9 +61,9 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: 56,
     paddingHorizontal: 12,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.strongBorder,
     borderRadius: RADII.totals,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.toastBackground,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
   message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 9 },

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useTextFit } from '../theme/TextFit';
 
 interface StackProps extends ViewProps {
   readonly gap?: number;
@@ -30,15 +31,16 @@ interface SplitRowProps {
   readonly isCompact?: boolean;
 }
 
-const LARGE_FONT_SCALE = 1.5;
-
-/** `trailing` is right-aligned, and moves to its own line when it would squeeze `children`. */
+/**
+ * `trailing` is right-aligned, and moves to its own line when it would squeeze `children`. At large
+ * text both are left-aligned, one above the other.
+ */
 export function SplitRow({ children, trailing, isCompact = false }: SplitRowProps): ReactElement {
-  const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE && !isCompact;
+  const isStacked = useTextFit().isLargeText && !isCompact;
   return (
-    <View style={[styles.row, styles.wrap, styles.split]}>
-      <View style={[styles.leading, isStacked && styles.fullWidth]}>{children}</View>
-      <View style={styles.trailing}>{trailing}</View>
+    <View style={!isStacked && styles.split}>
+      <View style={!isStacked && styles.leading}>{children}</View>
+      <View style={isStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
     </View>
   );
 }
@@ -47,8 +49,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1 },
-  split: { columnGap: 12 },
-  leading: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
-  fullWidth: { flexBasis: '100%' },
+  split: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  leading: { flexGrow: 1, flexShrink: 1, flexBasis: '33%' },
+  stackedTrailing: { alignItems: 'flex-start' },
   trailing: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end' },
 });

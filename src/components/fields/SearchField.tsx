@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTextFit } from '../../theme/TextFit';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { PillInput } from './PillInput';
@@ -20,6 +21,7 @@ export function SearchField({
   onFocusChange,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useTextFit();
   const clearButton = (
     <View style={{ marginRight: -12 }}>
       <IconButton
@@ -34,7 +36,7 @@ export function SearchField({
     <PillInput
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={isNarrow ? t('common.search.placeholder') : label}
       value={query}
       onChangeText={onChangeQuery}
       onFocus={() => onFocusChange?.(true)}

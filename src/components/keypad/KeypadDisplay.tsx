@@ -36,7 +36,7 @@ export function KeypadDisplay({ keypad, color, hint, error }: KeypadDisplayProps
     .join(' ');
   useIosAnnouncement(spokenText);
   return (
-    <View accessible role="group" aria-label={spokenText} aria-live="polite">
+    <View accessible role="group" aria-label={spokenText} aria-live="polite" style={styles.display}>
       {expressionText === null ? null : <ExpressionLine text={expressionText} />}
       <DisplayAmount amount={result} color={color} />
       {caption === '' ? null : (
@@ -72,4 +72,7 @@ function ExpressionLine({ text }: { readonly text: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ expression: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  display: { paddingBottom: 4 },
+  expression: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../../theme/metrics';
+import { useTextFit } from '../../theme/TextFit';
 import { AppText, Caption } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Fill, Row } from '../layout';
@@ -26,7 +27,8 @@ export function ScreenHeader({
         <Caption numberOfLines={1} isCompact>
           {overline}
         </Caption>
-        <AppText role="heading" variant="title" isCompact>
+        {/* It is already the size that the title of a pushed screen scales up to. */}
+        <AppText role="heading" variant="title" allowFontScaling={false}>
           {title}
         </AppText>
       </Fill>
@@ -35,19 +37,26 @@ export function ScreenHeader({
   );
 }
 
-/** The header of a pushed screen: a back button and a centred title. */
+/** The header of a pushed screen: a back button and a title, centred unless the text is large. */
 export function BackHeader({ title, actions }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCentered = !useTextFit().isLargeText;
   return (
     <Row gap={8} style={styles.header}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
       <Fill>
-        <AppText role="heading" variant="heading" align="center" numberOfLines={2} isCompact>
+        <AppText
+          role="heading"
+          variant="heading"
+          align={isCentered ? 'center' : undefined}
+          numberOfLines={2}
+          isCompact
+        >
           {title}
         </AppText>
       </Fill>
-      <View style={styles.actions}>{actions}</View>
+      <View style={isCentered && styles.actions}>{actions}</View>
     </Row>
   );
 }

@@ -34,4 +34,4 @@ export function SheetTitle({ title, subtitle }: SheetTitleProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({ title: { flex: 1, paddingVertical: 4 } });

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Caption } from '../../components/AppText';
-import { WrapRow } from '../../components/layout';
+import { ListHeading } from '../../components/ListHeading';
 import type { Day } from '../../domain/calendar';
 import type { CashTotals } from '../../domain/cash/cashBook';
 import { formatInteger } from '../../domain/money';
@@ -19,13 +18,6 @@ export function CashDayHeading({ day, today, totals }: CashDayHeadingProps): Rea
   const amounts = [
     totals?.revenue && t('cash.dayRevenue', { amount: formatInteger(totals.revenue) }),
     totals?.spending && t('cash.daySpending', { amount: formatInteger(totals.spending) }),
-  ].filter(Boolean);
-  return (
-    <WrapRow style={{ marginTop: 16, rowGap: 0, justifyContent: 'space-between' }}>
-      <Caption role="heading" weight="semiBold">
-        {formatDayHeading(day, today)}
-      </Caption>
-      {amounts.length > 0 ? <Caption isCompact>{amounts.join(' · ')}</Caption> : null}
-    </WrapRow>
-  );
+  ].filter((amount) => typeof amount === 'string');
+  return <ListHeading title={formatDayHeading(day, today)} figures={amounts} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AmountText } from '../../components/AmountText';
+import { RowAmountText } from '../../components/AmountText';
 import { AppText, Caption } from '../../components/AppText';
 import { IconCircle } from '../../components/Avatar';
 import { SplitRow } from '../../components/layout';
@@ -25,13 +25,13 @@ export function CashRow({ record, amount, title, detail, onOpen }: CashRowProps)
     <>
       <SplitRow
         trailing={
-          <AmountText
+          <RowAmountText
             variant="body"
             weight="semiBold"
             color={signedAmount < 0 ? 'danger' : 'success'}
           >
             {formatSignedMoney(signedAmount)}
-          </AmountText>
+          </RowAmountText>
         }
       >
         <AppText weight="medium">{title}</AppText>

@@ -12,6 +12,7 @@ import { SingleFieldSheet } from '../shared/SingleFieldSheet';
 interface CourierChipsProps {
   readonly courier: CourierChoice;
   readonly onSelect: (courier: CourierChoice) => void;
+  readonly isWrapped?: boolean;
 }
 
 // Numbers, so that no typed name equals them.
@@ -34,7 +35,7 @@ function OtherCourierSheet({ onSelect }: Pick<CourierChipsProps, 'onSelect'>): R
   );
 }
 
-export function CourierChips({ courier, onSelect }: CourierChipsProps): ReactElement {
+export function CourierChips({ courier, onSelect, isWrapped }: CourierChipsProps): ReactElement {
   const { t } = useTranslation();
   const ledger = useLedger();
   const openSheet = useOpenSheet();
@@ -59,6 +60,7 @@ export function CourierChips({ courier, onSelect }: CourierChipsProps): ReactEle
         selectedValue={courier ?? NO_COURIER}
         onSelect={selectValue}
         getLabel={getLabel}
+        isWrapped={isWrapped}
       />
     </Field>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { AmountText } from '../../components/AmountText';
+import { RowAmountText } from '../../components/AmountText';
 import { AppText, Caption } from '../../components/AppText';
 import { SplitRow } from '../../components/layout';
 import { getSettlementAmount, isDeduction } from '../../domain/couriers/codFees';
@@ -19,7 +19,7 @@ export function ParcelContent({ order, children }: ParcelContentProps): ReactEle
   return (
     <>
       <SplitRow
-        trailing={<AmountText>{formatMoney(sign * getSettlementAmount(order))}</AmountText>}
+        trailing={<RowAmountText>{formatMoney(sign * getSettlementAmount(order))}</RowAmountText>}
       >
         <AppText variant="emphasis" numberOfLines={2}>
           {order.customerName}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import type { Channel, OrderStatus } from '../../domain/orders/types';
 import type { ColorName, Tone } from '../../theme/colors';
+import { useTextFit } from '../../theme/TextFit';
 
 export const CHANNEL_COLORS: Record<Channel, ColorName> = {
   facebook: 'facebook',
@@ -22,7 +23,8 @@ const STATUS_TONES: Record<OrderStatus, Tone> = {
 
 export function ChannelBadge({ channel }: { channel: Channel }): ReactElement {
   const { t } = useTranslation();
-  return <Badge label={t(`orders.channels.${channel}`)} dotColor={CHANNEL_COLORS[channel]} />;
+  const dotColor = useTextFit().isNarrow ? undefined : CHANNEL_COLORS[channel];
+  return <Badge label={t(`orders.channels.${channel}`)} dotColor={dotColor} />;
 }
 
 export function StatusBadge({ status }: { status: OrderStatus }): ReactElement {

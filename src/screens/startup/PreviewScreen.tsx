@@ -10,6 +10,7 @@ import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScreenList } from '../../components/screen/ScreenList';
 import type { OverviewPreview } from '../../domain/debts/overviewPreview';
+import { useTextFit } from '../../theme/TextFit';
 import { useColors } from '../../theme/theme';
 import { CustomerRowContent } from '../debts/overview/CustomerRowContent';
 import { OverviewCard } from '../debts/overview/OverviewCard';
@@ -25,6 +26,7 @@ interface PreviewScreenProps {
 export function PreviewScreen({ preview, onRequestRoute }: PreviewScreenProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const { isShort } = useTextFit();
   const [status, setStatus] = useState<string>(t('preview.opening'));
 
   function requestRoute(route: InitialRoute, nextStatus: string): void {
@@ -36,14 +38,14 @@ export function PreviewScreen({ preview, onRequestRoute }: PreviewScreenProps): 
     <>
       <OverviewCard
         figures={preview.figures}
-        showsToday
+        showsToday={!isShort}
         onOpenDay={(filter) =>
           requestRoute({ name: 'DayEntries', params: { filter } }, t('preview.openingDay'))
         }
       />
-      <Column style={styles.status}>
+      <Column style={[styles.status, isShort && styles.shortStatus]}>
         <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-        <Caption aria-live="polite" align="center">
+        <Caption isCompact aria-live="polite" align="center">
           {status}
         </Caption>
       </Column>
@@ -81,4 +83,6 @@ export function PreviewScreen({ preview, onRequestRoute }: PreviewScreenProps): 
 const styles = StyleSheet.create({
   // The height of the overview's actions, search field and filters, so that the rows do not move.
   status: { minHeight: 189, alignItems: 'center', justifyContent: 'center' },
+  // A short overview has no actions.
+  shortStatus: { minHeight: 116 },
 });

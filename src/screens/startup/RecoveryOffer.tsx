@@ -60,7 +60,6 @@ export function RecoveryOffer({ onRestored }: { onRestored: () => void }): React
   return (
     <Card gap={12}>
       <CandidateRow candidate={candidate} />
-      <RecordCounts ledger={ledger} />
       <Button
         label={
           exportedAt
@@ -71,6 +70,7 @@ export function RecoveryOffer({ onRestored }: { onRestored: () => void }): React
           openSheet(<ConfirmRestoreSheet candidate={candidate} onRestored={onRestored} />)
         }
       />
+      <RecordCounts ledger={ledger} />
     </Card>
   );
 }

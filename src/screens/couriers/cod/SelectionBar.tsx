@@ -25,7 +25,9 @@ export function SelectionBar({ balance, settlement }: SelectionBarProps): ReactE
   return (
     <Row>
       <Fill>
-        <Caption>{t('cod.courierSummary', { orderCount: heldOrders.length, age })}</Caption>
+        <Caption isCompact>
+          {t('cod.courierSummary', { orderCount: heldOrders.length, age })}
+        </Caption>
       </Fill>
       <Button
         variant="link"

@@ -61,7 +61,7 @@ export function StatementButton({ courier, onRead }: StatementButtonProps): Reac
         subtitle={t('cod.statement.subtitle')}
         options={[
           {
-            icon: 'file-table-outline',
+            icon: 'file-excel-outline',
             title: t('cod.statement.pickFile'),
             subtitle: t('cod.statement.pickFileHint', { courier }),
             onPress: () => runAction(readFile),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountText } from '../../../components/AmountText';
+import { AmountText, RowAmountText } from '../../../components/AmountText';
 import { AppText, Caption } from '../../../components/AppText';
 import { IconCircle } from '../../../components/Avatar';
 import { EmptyState } from '../../../components/EmptyState';
@@ -42,7 +42,7 @@ export function CodReceiptListScreen({ navigation }: ScreenProps<'CodReceipts'>)
             <SplitRow
               trailing={
                 <>
-                  <AmountText color="success">{formatMoney(amount)}</AmountText>
+                  <RowAmountText color="success">{formatMoney(amount)}</RowAmountText>
                   <AmountText variant="caption" color="textSecondary">
                     {t('cod.receipt.codTotal', { amount: formatMoney(codTotal) })}
                   </AmountText>

@@ -18,9 +18,11 @@ import { StatementSheet } from './StatementSheet';
 export function CustomerActions({
   customer,
   balance,
+  hasEntries,
 }: {
   customer: Customer;
   balance: number;
+  hasEntries: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
@@ -41,35 +43,37 @@ export function CustomerActions({
   return (
     <Column>
       <EntryButtons wording={CUSTOMER_WORDING} onPress={openAmountSheet} />
-      <WrapRow>
-        {balance > 0 ? (
-          <>
-            <Button
-              isExpanded
-              variant="tinted"
-              icon="message-text-outline"
-              label={t('collection.reminder.title')}
-              onPress={() => openSheet(<ReminderSheet customer={customer} balance={balance} />)}
-            />
-            <Button
-              isExpanded
-              variant="tinted"
-              icon="qrcode"
-              label={t('collection.qr.title')}
-              onPress={openQr}
-            />
-          </>
-        ) : null}
-        <Button
-          isExpanded
-          variant="tinted"
-          icon="receipt-text-outline"
-          label={t('collection.statement.title')}
-          onPress={() =>
-            openSheet(<StatementSheet customerId={customer.id} customerName={customer.name} />)
-          }
-        />
-      </WrapRow>
+      {hasEntries ? (
+        <WrapRow>
+          {balance > 0 ? (
+            <>
+              <Button
+                isExpanded
+                variant="tinted"
+                icon="message-text-outline"
+                label={t('collection.reminder.title')}
+                onPress={() => openSheet(<ReminderSheet customer={customer} balance={balance} />)}
+              />
+              <Button
+                isExpanded
+                variant="tinted"
+                icon="qrcode"
+                label={t('collection.qr.title')}
+                onPress={openQr}
+              />
+            </>
+          ) : null}
+          <Button
+            isExpanded
+            variant="tinted"
+            icon="receipt-text-outline"
+            label={t('collection.statement.title')}
+            onPress={() =>
+              openSheet(<StatementSheet customerId={customer.id} customerName={customer.name} />)
+            }
+          />
+        </WrapRow>
+      ) : null}
     </Column>
   );
 }

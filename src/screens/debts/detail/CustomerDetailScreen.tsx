@@ -35,7 +35,11 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactElement {
             balance={balance}
             account={customer}
           >
-            <CustomerActions customer={customer} balance={balance} />
+            <CustomerActions
+              customer={customer}
+              balance={balance}
+              hasEntries={entries.length > 0}
+            />
           </BalanceHeader>
         }
         emptyMessage={t('debts.detail.emptyMessage')}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AmountText } from '../../../components/AmountText';
+import { AmountText, RowAmountText } from '../../../components/AmountText';
 import { AppText, Caption } from '../../../components/AppText';
 import { SplitRow } from '../../../components/layout';
 import type { HistoryLine } from '../../../domain/debts/history';
@@ -24,7 +24,9 @@ export function HistoryLineContent({
   const kind = getEntryKind(entry);
   const amounts = (
     <>
-      <AmountText color={ENTRY_APPEARANCES[kind].color}>{formatSignedAmount(entry)}</AmountText>
+      <RowAmountText color={ENTRY_APPEARANCES[kind].color}>
+        {formatSignedAmount(entry)}
+      </RowAmountText>
       <AmountText variant="caption" color="textSecondary">
         {wording.formatBalance(balanceAfter)}
       </AmountText>

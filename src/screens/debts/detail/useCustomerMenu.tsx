@@ -55,7 +55,7 @@ export function useCustomerMenu(customer: Customer, entries: readonly DebtEntry[
         salesTotal > 0 &&
         t('debts.detail.deleteSales', { amount: formatMoney(salesTotal) }),
     ];
-    askToDelete(sentences.filter(Boolean).join(' '));
+    askToDelete(sentences.filter(Boolean).join('\n\n'));
   }
 
   return () =>

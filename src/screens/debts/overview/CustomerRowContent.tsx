@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountText } from '../../../components/AmountText';
+import { RowAmountText } from '../../../components/AmountText';
 import { AppText, Caption } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { SplitRow } from '../../../components/layout';
@@ -29,8 +29,8 @@ export function CustomerRowContent({
   const { t } = useTranslation();
   const amounts = (
     <>
-      <AmountText color={balance < 0 ? 'success' : 'text'}>{formatMoney(balance)}</AmountText>
-      <Caption align="right">
+      <RowAmountText color={balance < 0 ? 'success' : 'text'}>{formatMoney(balance)}</RowAmountText>
+      <Caption isCompact align="right">
         {lastEntryAt === null
           ? t('debts.overview.noEntries')
           : formatRelativeDay(getDay(lastEntryAt), today)}
@@ -38,20 +38,31 @@ export function CustomerRowContent({
     </>
   );
   const hasBadge = dueDay !== undefined || balance < 0;
-  return (
-    <SplitRow trailing={amounts}>
-      <AppText variant="emphasis" numberOfLines={2}>
-        {name}
-      </AppText>
-      {phone === null && hasBadge ? null : (
-        <Caption>{phone === null ? t('debts.noPhone') : formatPhone(phone)}</Caption>
-      )}
+  const badges = (
+    <>
       {dueDay ? (
         <Badge label={formatDueDay(dueDay, today)} tone={dueDay <= today ? 'warning' : 'neutral'} />
       ) : null}
       {balance < 0 ? (
         <Badge label={t(`${wording.section}.balance.overpaidLabel`)} tone="success" />
       ) : null}
-    </SplitRow>
+    </>
+  );
+  // A badge takes the line of a missing phone number. Otherwise it has the row's full width.
+  const isBadgeInline = phone === null && hasBadge;
+  return (
+    <>
+      <SplitRow trailing={amounts}>
+        <AppText variant="emphasis" numberOfLines={2}>
+          {name}
+        </AppText>
+        {isBadgeInline ? (
+          badges
+        ) : (
+          <Caption>{phone === null ? t('debts.noPhone') : formatPhone(phone)}</Caption>
+        )}
+      </SplitRow>
+      {isBadgeInline ? null : badges}
+    </>
   );
 }

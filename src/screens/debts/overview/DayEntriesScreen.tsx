@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountText } from '../../../components/AmountText';
+import { RowAmountText } from '../../../components/AmountText';
 import { AppText, Caption } from '../../../components/AppText';
 import { IconCircle } from '../../../components/Avatar';
 import { EmptyState } from '../../../components/EmptyState';
 import { Column, SplitRow } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
-import { PeriodStepper } from '../../../components/PeriodStepper';
 import { Screen } from '../../../components/screen/Screen';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { ScreenList } from '../../../components/screen/ScreenList';
@@ -18,7 +17,7 @@ import { addDays } from '../../../domain/calendar';
 import { listDayEntries, type CustomerEntry } from '../../../domain/debts/dayEntries';
 import { getEntryKind } from '../../../domain/debts/types';
 import { formatInteger, formatMoney, sumAmounts } from '../../../domain/money';
-import { formatDayHeading } from '../../../formatters/dateFormat';
+import { formatRelativeDay } from '../../../formatters/dateFormat';
 import { formatEntryTime } from '../../../formatters/debtFormat';
 import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
@@ -36,7 +35,7 @@ function DayEntryRow({ customer, entry }: CustomerEntry): ReactElement {
       leading={<IconCircle icon={icon} tone={iconTone} />}
       onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
     >
-      <SplitRow trailing={<AmountText color={color}>{formatMoney(entry.amount)}</AmountText>}>
+      <SplitRow trailing={<RowAmountText color={color}>{formatMoney(entry.amount)}</RowAmountText>}>
         <AppText weight="medium" numberOfLines={2}>
           {customer.name}
         </AppText>
@@ -62,15 +61,15 @@ export function DayEntriesScreen({ route }: ScreenProps<'DayEntries'>): ReactEle
 
   const header = (
     <Column>
-      <PeriodStepper
-        title={formatDayHeading(day, today)}
-        canStepForward={day < today}
-        onStep={(direction) => setDay(addDays(day, direction))}
-      />
       <SummaryCard
         title={t(`debts.day.totals.${filter}`)}
         amount={sumAmounts(entries, ({ entry }) => entry.amount)}
-        pillText={t('debts.day.entryCount', { entryCount: formatInteger(entries.length) })}
+        caption={t('debts.day.entryCount', { entryCount: formatInteger(entries.length) })}
+        pillText={formatRelativeDay(day, today)}
+        stepper={{
+          canStepForward: day < today,
+          onStep: (direction) => setDay(addDays(day, direction)),
+        }}
       />
       <SegmentedControl
         label={t('debts.day.filter')}

@@ -52,7 +52,7 @@ export function PaperListHeader({
         <>
           <Button
             variant="tinted"
-            icon="clipboard-text-outline"
+            icon="content-paste"
             label={t('debts.paper.paste')}
             onPress={openPasteSheet}
           />

@@ -8,6 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { canReceiveMessages } from '../../../domain/debts/reminders/messageLinks';
 import type { Customer } from '../../../domain/debts/types';
 import { RADII, TOUCH_TARGET_SIZE } from '../../../theme/metrics';
+import { useTextFit } from '../../../theme/TextFit';
 import { createStylesHook } from '../../../theme/theme';
 import type { ReminderChannel } from './useSendReminder';
 
@@ -26,6 +27,7 @@ const CHANNEL_ICONS = {
 export function ChannelButtons({ customer, onSend }: ChannelButtonsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useTextFit();
   const channels: ReminderChannel[] = canReceiveMessages(customer.phone)
     ? ['zalo', 'sms', 'share']
     : ['share'];
@@ -40,7 +42,7 @@ export function ChannelButtons({ customer, onSend }: ChannelButtonsProps): React
             onPress={() => onSend(channel)}
             style={styles.button}
           >
-            <Icon name={CHANNEL_ICONS[channel]} color="info" size={18} />
+            {isNarrow ? null : <Icon name={CHANNEL_ICONS[channel]} color="info" size={18} />}
             <AppText isCompact variant="label" weight="semiBold" color="info">
               {label}
             </AppText>

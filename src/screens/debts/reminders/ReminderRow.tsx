@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountText } from '../../../components/AmountText';
+import { RowAmountText } from '../../../components/AmountText';
 import { AppText, Caption } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
@@ -84,7 +84,7 @@ export function ReminderRow({ summary, settings, today }: ReminderRowProps): Rea
           <Avatar name={customer.name} />
           <Fill>
             <Column gap={2}>
-              <SplitRow trailing={<AmountText>{formatMoney(balance)}</AmountText>}>
+              <SplitRow trailing={<RowAmountText>{formatMoney(balance)}</RowAmountText>}>
                 <AppText variant="emphasis" numberOfLines={2}>
                   {customer.name}
                 </AppText>

@@ -42,9 +42,9 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactE
       <RecipientCard order={order} />
       {isPainted ? (
         <>
-          <DeliveryCard order={order} />
           <OrderReceipt order={order} codState={codState} />
           <PayoutCard order={order} />
+          <DeliveryCard order={order} />
           <StatusHistory order={order} />
         </>
       ) : null}

@@ -35,10 +35,12 @@ export function OrderReceipt({ order, codState }: OrderPartProps): ReactElement 
       ) : null}
       <DashedLine />
       <TotalsLine label={t('orders.totals.goods')} value={formatMoney(goodsValue)} />
-      <TotalsLine
-        label={t(`orders.totals.shipping.${order.shippingPaidBy}`)}
-        value={formatMoney(order.shippingFee)}
-      />
+      {leadKind === 'marketplace' && order.shippingFee === 0 ? null : (
+        <TotalsLine
+          label={t(`orders.totals.shipping.${order.shippingPaidBy}`)}
+          value={formatMoney(order.shippingFee)}
+        />
+      )}
       <TotalsLine label={t('orders.totals.total')} value={formatMoney(total)} />
       {order.prepaid > 0 && order.externalId === undefined ? (
         <TotalsLine label={t('orders.totals.prepaid')} value={formatMoney(-order.prepaid)} />

@@ -64,7 +64,7 @@ export function CourierSheet({ order }: { order: Order }): ReactElement {
 
   return (
     <Sheet title={order.code} subtitle={order.customerName}>
-      <CourierChips courier={order.courier ?? null} onSelect={saveCourier} />
+      <CourierChips isWrapped courier={order.courier ?? null} onSelect={saveCourier} />
     </Sheet>
   );
 }

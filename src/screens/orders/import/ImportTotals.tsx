@@ -11,10 +11,11 @@ const COUNT_NAMES = ['newCount', 'updatedCount', 'unchangedCount'] as const;
 
 export function OrderTotals({ orders }: Pick<ImportSummary, 'orders'>): ReactElement | null {
   const { t } = useTranslation();
-  if (COUNT_NAMES.every((countName) => orders[countName] === 0)) return null;
+  const countNames = COUNT_NAMES.filter((countName) => orders[countName] > 0);
+  if (countNames.length === 0) return null;
   return (
     <TotalsBox>
-      {COUNT_NAMES.map((countName) => (
+      {countNames.map((countName) => (
         <TotalsLine
           key={countName}
           label={t(`orderImport.${countName}`)}

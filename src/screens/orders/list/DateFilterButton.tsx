@@ -10,6 +10,7 @@ import { formatDate } from '../../../domain/calendar';
 import { DATE_PRESETS, type DateFilter, type DaySpan } from '../../../domain/orders/dateFilter';
 import { useToday } from '../../../hooks/useToday';
 import { RADII, TOUCH_TARGET_SIZE } from '../../../theme/metrics';
+import { useTextFit } from '../../../theme/TextFit';
 import { createStylesHook } from '../../../theme/theme';
 import { DaySpanSheet } from './DaySpanSheet';
 
@@ -28,6 +29,7 @@ export function DateFilterButton({ filter, onChange }: DateFilterButtonProps): R
   const styles = useStyles();
   const today = useToday();
   const openSheet = useOpenSheet();
+  const { isLargeText } = useTextFit();
   const isPreset = typeof filter === 'string';
   const period = isPreset ? t(`orders.dates.presets.${filter}`) : formatSpan(filter);
   const color = filter === 'all' ? 'text' : 'onPrimary';
@@ -56,7 +58,7 @@ export function DateFilterButton({ filter, onChange }: DateFilterButtonProps): R
       onPress={openOptions}
       style={[styles.button, filter !== 'all' && styles.active]}
     >
-      <Icon name="calendar" color={color} size={18} />
+      {isLargeText ? null : <Icon name="calendar-outline" color={color} size={18} />}
       <AppText variant={isPreset ? 'label' : 'badge'} color={color} isCompact>
         {period.replace('– ', '–\n')}
       </AppText>

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Caption } from '../../../components/AppText';
-import { WrapRow } from '../../../components/layout';
+import { ListHeading } from '../../../components/ListHeading';
 import type { Day } from '../../../domain/calendar';
 import { formatInteger, formatMoney } from '../../../domain/money';
 import { summarizeDayAt } from '../../../domain/orders/orderList';
@@ -30,17 +28,6 @@ export function DayHeading({ orders, index, today }: DayHeadingProps): ReactElem
       }),
     cancelledCount > 0 &&
       t('orders.list.dayCancelled', { orderCount: formatInteger(cancelledCount) }),
-  ];
-  return (
-    <WrapRow style={styles.heading}>
-      <Caption role="heading" weight="semiBold">
-        {formatDayHeading(day, today)}
-      </Caption>
-      <Caption isCompact>{figures.filter(Boolean).join(' · ')}</Caption>
-    </WrapRow>
-  );
+  ].filter((figure) => figure !== false);
+  return <ListHeading title={formatDayHeading(day, today)} figures={figures} />;
 }
-
-const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between', rowGap: 0, marginTop: 14 },
-});

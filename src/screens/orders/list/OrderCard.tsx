@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AmountText } from '../../../components/AmountText';
+import { RowAmountText } from '../../../components/AmountText';
 import { AppText, Caption } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -52,15 +52,17 @@ export function OrderCard({
       style={{ marginTop: 10 }}
     >
       <Card gap={6} highlight={isSelected ? 'primary' : undefined}>
-        <WrapRow style={{ justifyContent: 'space-between' }}>
-          <WrapRow style={{ flexShrink: 1 }}>
+        <WrapRow gap={6} style={{ justifyContent: 'space-between' }}>
+          <WrapRow gap={6} style={{ flexShrink: 1 }}>
             {isSelecting ? (
               <Icon
                 name={isSelected ? 'check-circle' : 'circle-outline'}
                 color={isSelected ? 'primary' : 'textSecondary'}
               />
             ) : null}
-            <AppText variant="label">{order.code}</AppText>
+            <AppText isCompact variant="label">
+              {order.code}
+            </AppText>
             <ChannelBadge channel={order.channel} />
           </WrapRow>
           <StatusBadge status={order.status} />
@@ -68,9 +70,9 @@ export function OrderCard({
         <View>
           <SplitRow
             trailing={
-              <AmountText color={order.status === 'cancelled' ? 'textSecondary' : 'text'}>
+              <RowAmountText color={order.status === 'cancelled' ? 'textSecondary' : 'text'}>
                 {formatMoney(calculateOrderTotals(order).total)}
-              </AmountText>
+              </RowAmountText>
             }
           >
             <AppText variant="emphasis" numberOfLines={2}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, HorizontalScroll } from '../../../components/ChipGroup';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { SearchField } from '../../../components/fields/SearchField';
 import { Column } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
@@ -36,16 +36,14 @@ export function OrderFilters({
         onChangeQuery={(query) => onChange({ ...filter, query })}
         onFocusChange={onSearchFocusChange}
       />
-      <HorizontalScroll>
-        <SegmentedControl
-          label={t('orders.list.statusFilter')}
-          values={STATUS_FILTERS}
-          selectedValue={filter.status}
-          onSelect={(status) => onChange({ ...filter, status })}
-          getLabel={(status) => t(`orders.statuses.${status}`)}
-          getCount={(status) => formatInteger(list.countsByStatus[status])}
-        />
-      </HorizontalScroll>
+      <SegmentedControl
+        label={t('orders.list.statusFilter')}
+        values={STATUS_FILTERS}
+        selectedValue={filter.status}
+        onSelect={(status) => onChange({ ...filter, status })}
+        getLabel={(status) => t(`orders.statuses.${status}`)}
+        getCount={(status) => formatInteger(list.countsByStatus[status])}
+      />
       <ChipGroup
         label={t('orders.list.channelFilter')}
         values={CHANNEL_FILTERS}

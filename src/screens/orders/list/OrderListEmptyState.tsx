@@ -29,7 +29,7 @@ export function OrderListEmptyState({
         />
         <Button
           variant="secondary"
-          icon="file-import-outline"
+          icon="tray-arrow-down"
           label={t('orderImport.title')}
           onPress={() => navigation.navigate('OrderImport')}
         />

@@ -53,13 +53,13 @@ export function ConfirmRestoreSheet({
       }
     >
       <CandidateRow candidate={candidate} />
+      {isCurrentBlank ? null : <Notice tone="warning" message={t('settings.restore.warning')} />}
       <SettingsChanges
         current={currentLedger.settings}
         restored={candidate.ledger.settings}
         isCurrentBlank={isCurrentBlank}
       />
       <CountComparison current={currentLedger} backup={candidate.ledger} />
-      {isCurrentBlank ? null : <Notice tone="warning" message={t('settings.restore.warning')} />}
     </Sheet>
   );
 }

@@ -23,10 +23,10 @@ export function CountComparison({
   return (
     <TotalsBox>
       <Row aria-hidden gap={4} style={styles.heading}>
-        <Caption isCompact align="right" style={styles.count}>
+        <Caption isCompact align="right">
           {t('settings.restore.current')}
         </Caption>
-        <Caption isCompact align="right" style={styles.count}>
+        <Caption isCompact align="right" style={styles.backupCount}>
           {t('settings.restore.backup')}
         </Caption>
       </Row>
@@ -45,10 +45,8 @@ export function CountComparison({
             <Caption isCompact style={styles.label}>
               {label}
             </Caption>
-            <AmountText variant="label" style={styles.count}>
-              {currentCount}
-            </AmountText>
-            <AmountText variant="label" weight="bold" style={styles.count}>
+            <AmountText variant="label">{currentCount}</AmountText>
+            <AmountText variant="label" weight="bold" style={styles.backupCount}>
               {backupCount}
             </AmountText>
           </Row>
@@ -61,5 +59,5 @@ export function CountComparison({
 const styles = StyleSheet.create({
   heading: { justifyContent: 'flex-end' },
   label: { flex: 1 },
-  count: { width: '31%' },
+  backupCount: { width: '34%' },
 });

@@ -25,8 +25,13 @@ function StepRow({ step, stepNumber }: { step: TaxStep; stepNumber: number }): R
         </AppText>
       </Circle>
       <Fill>
-        <SplitRow trailing={<AmountText variant="label">{formatMoney(step.value)}</AmountText>}>
-          <AppText variant="label">{step.label}</AppText>
+        <SplitRow
+          isCompact
+          trailing={<AmountText variant="label">{formatMoney(step.value)}</AmountText>}
+        >
+          <AppText isCompact variant="label">
+            {step.label}
+          </AppText>
         </SplitRow>
         <Caption isCompact>{bindOperators(step.formula)}</Caption>
       </Fill>

@@ -14,10 +14,15 @@ export function QuarterRevenueCard({ figures }: { figures: YearFigures }): React
   const { t } = useTranslation();
   const { revenue, ruleSet } = figures;
   const thresholdQuarter = findThresholdQuarter(figures);
+  const hasPlatformRevenue = revenue.recorded.year.platform > 0;
+  const columns = t('tax.filing.columns', { returnObjects: true });
 
   function createRow(period: TaxPeriod): AmountRow {
     const { direct, platform } = splitRevenueByChannel(revenue, period);
-    return { label: t(`tax.periods.${period}`), amounts: [direct, platform] };
+    return {
+      label: t(`tax.periods.${period}`),
+      amounts: hasPlatformRevenue ? [direct, platform] : [direct],
+    };
   }
 
   function getBadge(quarter: Quarter): AmountRow['badge'] {
@@ -33,13 +38,11 @@ export function QuarterRevenueCard({ figures }: { figures: YearFigures }): React
     <Card>
       <SectionTitle>{t('tax.filing.quarters')}</SectionTitle>
       <AmountTable
-        columns={t('tax.filing.columns', { returnObjects: true })}
+        columns={hasPlatformRevenue ? columns : columns.slice(0, 1)}
         rows={QUARTERS.map((quarter) => ({ ...createRow(quarter), badge: getBadge(quarter) }))}
         totals={[createRow('year')]}
       />
-      {revenue.recorded.year.platform > 0 ? (
-        <Caption>{t('tax.filing.platformNote')}</Caption>
-      ) : null}
+      {hasPlatformRevenue ? <Caption>{t('tax.filing.platformNote')}</Caption> : null}
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountText } from '../../../components/AmountText';
+import { RowAmountText } from '../../../components/AmountText';
 import { AppText, Caption } from '../../../components/AppText';
 import { IconCircle } from '../../../components/Avatar';
 import { SplitRow } from '../../../components/layout';
@@ -21,7 +21,9 @@ export function SavedEstimateRow({ estimate }: { estimate: TaxEstimate }): React
       leading={<IconCircle icon="calculator-variant-outline" tone="info" />}
       onPress={() => navigation.navigate('SavedEstimate', { estimateId: estimate.id })}
     >
-      <SplitRow trailing={<AmountText>{formatMoney(calculateTaxTotal(estimate))}</AmountText>}>
+      <SplitRow
+        trailing={<RowAmountText>{formatMoney(calculateTaxTotal(estimate))}</RowAmountText>}
+      >
         <AppText weight="medium">{formatPeriod(estimate)}</AppText>
         <Caption>{`${t(`tax.methods.${estimate.method}`)} · ${formatDate(getDay(estimate.createdAt))}`}</Caption>
       </SplitRow>
