@@ -1,5 +1,6 @@
 import { addDays, getDay, type Instant } from '../../src/domain/calendar';
 import { setDueDay } from '../../src/domain/debts/customerCommands';
+import { recordReminder } from '../../src/domain/debts/reminders/recordReminder';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import { updateSettings } from '../../src/domain/ledger/settings';
 import type { Ledger } from '../../src/domain/ledger/types';
@@ -8,6 +9,7 @@ import { addOrder, type OrderInput } from '../../src/domain/orders/orderCommands
 import { generateLedger } from './generateLedger';
 import { SampleBuilder } from './SampleBuilder';
 import { addCashSamples } from './samples/cashSamples';
+import { completeChatSamples, completeMarketplaceSamples } from './samples/completionSamples';
 import { addCourierSamples } from './samples/courierSamples';
 import { addPayoutSamples } from './samples/payoutSamples';
 import { addExtremeSuppliers, addSupplierSamples } from './samples/supplierSamples';
@@ -40,14 +42,18 @@ export function createSampleLedger(now: Instant): Ledger {
   builder.addEntry(25, maiId, 'payment', 200_000, 'Chuyển khoản');
 
   const binhId = builder.addCustomer(2_600, 'Trần Văn Bình', '0900000002', 3_930_000);
+  builder.run(30, recordReminder, { customerId: binhId });
   builder.addEntry(2, binhId, 'payment', 1_150_000);
   builder.addEntry(1, binhId, 'debt', 420_000, 'Bia, nước ngọt');
 
-  const tuId = builder.addCustomer(400, 'Chú Tư xe ôm', '', 1_860_000);
+  const tuId = builder.addCustomer(400, 'Chú Tư xe ôm', '', 1_863_000);
+  builder.addEntry(399, tuId, 'writeOff', 3_000);
   builder.run(200, setDueDay, { customerId: tuId, dueDay: addDays(getDay(now), -3) });
 
+  completeMarketplaceSamples(builder);
   addPayoutSamples(builder);
   addCourierSamples(builder);
+  completeChatSamples(builder);
   addCashSamples(builder);
   builder.run(1, addOrder, SAMPLE_ORDER);
   addSupplierSamples(builder);

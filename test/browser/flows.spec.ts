@@ -63,7 +63,7 @@ test('acceptance 12: a downloaded backup file restores after delete all', async 
   await app.pressControls('Xoá hết');
 
   await app.pickFile('Khôi phục từ tệp', backupPath);
-  await app.expectLabelledAmount('Khách: hiện tại 0, bản sao lưu 15');
+  await app.expectLabelledAmount('Khách: hiện tại 0, bản sao lưu 16');
   await app.pressControls('Khôi phục');
   await app.waitForText('Đã khôi phục dữ liệu');
 
@@ -73,7 +73,7 @@ test('acceptance 12: a downloaded backup file restores after delete all', async 
   });
   expect(after).toEqual(before);
   expect(after).toMatchObject({
-    debtEntries: { length: 98 },
+    debtEntries: { length: 100 },
     orders: { length: 128 },
     taxEstimates: { length: 2 },
   });

@@ -12,6 +12,11 @@ const SEARCH = 'Tìm tên hoặc số điện thoại';
 const TRANSFER = /^Thu tiền .*Chuyển khoản/;
 const pickBinh = pressControls(/^Trần Văn Bình/);
 
+/** The overview moves its actions to a menu in a window this short. */
+function setShortViewport({ page }) {
+  return page.setViewportSize({ width: page.viewportSize().width, height: 480 });
+}
+
 export const STATES = {
   'debts-empty': ['empty', waitForText('Chưa có khách nợ')],
   debts: ['sample', waitForText('Sổ nợ')],
@@ -144,4 +149,10 @@ export const STATES = {
     ),
   ],
   'entry-write-off': ['sample', ...openMai, pressControls('Tuỳ chọn khác', 'Bớt nợ', '3', '000')],
+  'entry-edit': ['sample', ...openMai, pressControls(TRANSFER, 'Sửa', '5', '000', /^Lưu 5/)],
+  'entry-delete': ['sample', ...openMai, pressControls(TRANSFER, 'Xoá')],
+  'customer-edit': ['sample', ...openMai, pressControls('Tuỳ chọn khác', 'Sửa thông tin khách')],
+  'customer-due-day': ['sample', ...openMai, pressControls('Tuỳ chọn khác', 'Hẹn trả')],
+  'customer-overdue': ['sample', pressControls(/^Chú Tư/)],
+  'debts-menu': ['sample', setShortViewport, pressControls('Tuỳ chọn khác')],
 };

@@ -39,4 +39,12 @@ export const STATES = {
     pressControls('Ghi vào sổ nợ', /^Thêm khách mới/, /^Ghi nợ \d/),
     waitForText('bị khoá'),
   ],
+  'order-menu': ['sample', ...openOrder, pressControls('Tuỳ chọn khác')],
+  'order-qr': ['sample', ...openOrder, pressControls('Mã QR')],
+  'order-restore': ['sample', ...openSampleOrder('DH0110'), pressControls('Khôi phục đơn')],
+  'order-delete': [
+    'sample',
+    ...openSampleOrder('DH0110'),
+    pressControls('Tuỳ chọn khác', 'Xoá đơn'),
+  ],
 };

@@ -36,4 +36,9 @@ export const STATES = {
   ],
   'orders-tracking-extreme': ['extreme', openExtremeBatch, pressControls(/^Nhập mã vận đơn/)],
   'orders-extreme': ['extreme', pressControls('Đơn hàng')],
+  'orders-tracking-paste': [
+    'sample',
+    ...openBatch,
+    pressControls(/^Nhập mã vận đơn/, 'Dán danh sách mã'),
+  ],
 };

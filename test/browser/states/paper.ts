@@ -35,4 +35,5 @@ export const STATES = {
     ...pasteList('Nguyễn Thị Mai 250k\nCô Chín 100k\nco chin 50k'),
     waitForText('Khách khác'),
   ],
+  'paper-import-small': ['empty', ...pasteList('Cô Ba 350'), pressControls('Lưu tất cả')],
 };

@@ -73,4 +73,5 @@ export const STATES = {
     waitForText('Chưa có bản lưu nào'),
   ],
   'delete-all': ['sample', pressControls('Cài đặt', 'Xoá toàn bộ dữ liệu')],
+  'start-new-ledger': ['emptied', pressControls('Bắt đầu sổ mới')],
 };

@@ -61,4 +61,11 @@ export const STATES = {
     pressControls('Tuỳ chọn khác', 'Xoá mối hàng'),
     waitForText('Xoá mối hàng này?'),
   ],
+  'supplier-form-similar': [
+    'sample',
+    openSuppliers,
+    pressControls('Thêm mối hàng'),
+    fillFields({ 'Tên mối hàng': 'Vựa gạo Cô Sáu' }),
+    pressControls('Lưu mối hàng'),
+  ],
 };

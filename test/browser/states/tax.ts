@@ -76,4 +76,15 @@ export const STATES = {
     pressControls('Ghi doanh thu', '4', '0', '000', '000', 'Cả tháng', /^Lưu 40/),
   ],
   'cash-expense': ['sample', openCashBook, pressControls('Ghi chi', '8', '6', '0', '000')],
+  'cash-entry-delete': ['sample', openCashBook, pressControls(/^Bán tại quầy/, 'Xoá')],
+  'cash-credit-answer': [
+    'sample',
+    openCashBook,
+    pressControls('Tuỳ chọn khác', /^Cách tính bán thiếu/),
+  ],
+  'tax-year': ['sample', pressControls('Thuế', /^Năm:/)],
+  'tax-saved-delete': [
+    'sample',
+    pressControls('Thuế', 'Lưu ước tính', /^Cả năm 2026/, 'Xoá ước tính'),
+  ],
 };
