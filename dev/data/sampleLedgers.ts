@@ -47,7 +47,7 @@ export function createSampleLedger(now: Instant): Ledger {
   builder.addEntry(1, binhId, 'debt', 420_000, 'Bia, nước ngọt');
 
   const tuId = builder.addCustomer(400, 'Chú Tư xe ôm', '', 1_863_000);
-  builder.addEntry(399, tuId, 'writeOff', 3_000);
+  builder.addEntry(392, tuId, 'writeOff', 3_000);
   builder.run(200, setDueDay, { customerId: tuId, dueDay: addDays(getDay(now), -3) });
 
   completeMarketplaceSamples(builder);

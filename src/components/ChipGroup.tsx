@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { ScrollView, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import { RADII, SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
@@ -7,11 +7,17 @@ import { AppText } from './AppText';
 import { Row } from './layout';
 import { Touchable } from './Touchable';
 
+interface HorizontalScrollProps {
+  readonly ref?: Ref<ScrollView>;
+  readonly children: ReactNode;
+}
+
 /** Scrolls sideways through the screen margins when its content is wider than the screen. */
-export function HorizontalScroll({ children }: { children: ReactNode }): ReactElement {
+export function HorizontalScroll({ ref, children }: HorizontalScrollProps): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -42,6 +48,17 @@ export function ChipGroup<Value extends string | number>({
   isWrapped = false,
 }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles();
+  const { width: windowWidth } = useWindowDimensions();
+  const scrollView = useRef<ScrollView>(null);
+  // A chip that is selected later was pressed, so it is already in view.
+  const [initialValue] = useState(selectedValue);
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const overflow = layout.x + layout.width + 2 * SCREEN_MARGIN - windowWidth;
+    if (overflow > 0)
+      scrollView.current?.scrollTo({ x: overflow + SCREEN_MARGIN, animated: false });
+  }
+
   const chips = (
     <Row
       gap={8}
@@ -57,6 +74,7 @@ export function ChipGroup<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             hitSlop={4}
+            onLayout={value === initialValue ? revealChip : undefined}
             onPress={() => onSelect(value)}
             style={[styles.chip, isSelected && styles.selected]}
           >
@@ -68,7 +86,7 @@ export function ChipGroup<Value extends string | number>({
       })}
     </Row>
   );
-  return isWrapped ? chips : <HorizontalScroll>{chips}</HorizontalScroll>;
+  return isWrapped ? chips : <HorizontalScroll ref={scrollView}>{chips}</HorizontalScroll>;
 }
 
 const useStyles = createStylesHook((colors) => ({

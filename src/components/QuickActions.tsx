@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { useTextFit } from '../theme/TextFit';
 import { AppText } from './AppText';
 import { IconCircle } from './Avatar';
@@ -21,13 +20,13 @@ export interface QuickAction {
 export function QuickActions({ actions }: { actions: readonly QuickAction[] }): ReactElement {
   const { isNarrow } = useTextFit();
   return (
-    <Row gap={4} style={styles.row}>
+    <Row gap={0} style={[styles.row, isNarrow && styles.widenedRow]}>
       {actions.map(({ icon, label, accessibleName, onPress }) => (
         <Touchable
           key={icon}
           aria-label={accessibleName ?? label}
           onPress={onPress}
-          style={[styles.action, !isNarrow && styles.equalWidth]}
+          style={styles.action}
         >
           <IconCircle icon={icon} tone="info" />
           <AppText variant="badge" weight="medium" align="center" isCompact>
@@ -41,6 +40,7 @@ export function QuickActions({ actions }: { actions: readonly QuickAction[] }): 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  action: { flexGrow: 1, flexShrink: 1, minWidth: TOUCH_TARGET_SIZE, alignItems: 'center', gap: 4 },
-  equalWidth: { flexBasis: 0 },
+  // The labels may use most of the screen margins.
+  widenedRow: { marginHorizontal: -16 },
+  action: { flex: 1, alignItems: 'center', gap: 4 },
 });

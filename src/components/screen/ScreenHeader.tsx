@@ -43,7 +43,7 @@ export function BackHeader({ title, actions }: HeaderProps): ReactElement {
   const navigation = useNavigation();
   const isCentered = !useTextFit().isLargeText;
   return (
-    <Row gap={8} style={styles.header}>
+    <Row gap={isCentered ? 4 : 8} style={styles.header}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
       <Fill>
         <AppText

@@ -15,4 +15,5 @@ export const STATES = {
   'cod-receipt-menu': ['sample', ...openMenu],
   'cod-receipt-amount': ['sample', ...openMenu, pressControls('Sửa số tiền thực nhận')],
   'cod-receipt-delete': ['sample', ...openMenu, pressControls('Xoá lần nhận này')],
+  'cod-receipts-empty': ['sample', ...openMenu, pressControls('Xoá lần nhận này', 'Xoá lần nhận')],
 };

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Caption, SectionTitle } from '../../../components/AppText';
+import { AppText, Caption, SectionTitle } from '../../../components/AppText';
 import { BarChart } from '../../../components/BarChart';
 import { Card } from '../../../components/Card';
 import { DashedLine } from '../../../components/DashedLine';
@@ -32,6 +32,8 @@ export function DebtFlowCard({ ledger, today }: { ledger: Ledger; today: Day }):
         : t('collection.report.monthLabel', { month: Number(title.slice(0, 2)) });
     return { title, axisLabel, amounts: [newDebt, collected] };
   });
+  const newDebtTotal = sumAmounts(flows, (flow) => flow.newDebt);
+  const collectedTotal = sumAmounts(flows, (flow) => flow.collected);
   const newDebtLabel = t('collection.report.newDebt');
   const collectedLabel = t('collection.report.collected');
 
@@ -50,22 +52,22 @@ export function DebtFlowCard({ ledger, today }: { ledger: Ledger; today: Day }):
         canStepForward={pageOffset < 0}
         onStep={(direction) => setPage({ grouping, pageOffset: pageOffset + direction })}
       />
-      <BarChart
-        series={[
-          { label: newDebtLabel, color: 'danger' },
-          { label: collectedLabel, color: 'success' },
-        ]}
-        groups={groups}
-      />
-      <DashedLine />
-      <TotalsLine
-        label={newDebtLabel}
-        value={formatMoney(sumAmounts(flows, (flow) => flow.newDebt))}
-      />
-      <TotalsLine
-        label={collectedLabel}
-        value={formatMoney(sumAmounts(flows, (flow) => flow.collected))}
-      />
+      {newDebtTotal + collectedTotal === 0 ? (
+        <AppText align="center">{t('collection.report.flowEmpty')}</AppText>
+      ) : (
+        <>
+          <BarChart
+            series={[
+              { label: newDebtLabel, color: 'danger' },
+              { label: collectedLabel, color: 'success' },
+            ]}
+            groups={groups}
+          />
+          <DashedLine />
+          <TotalsLine label={newDebtLabel} value={formatMoney(newDebtTotal)} />
+          <TotalsLine label={collectedLabel} value={formatMoney(collectedTotal)} />
+        </>
+      )}
       <Caption>{t('collection.report.flowNote')}</Caption>
     </Card>
   );

@@ -28,6 +28,7 @@ export function OrderFilters({
   onSearchFocusChange,
 }: OrderFiltersProps): ReactElement {
   const { t } = useTranslation();
+  const codToCollect = filter.status === 'shipping' ? sumCod(list.orders) : 0;
   return (
     <Column gap={8}>
       <SearchField
@@ -51,11 +52,11 @@ export function OrderFilters({
         onSelect={(channel) => onChange({ ...filter, channel })}
         getLabel={(channel) => t(`orders.channels.${channel}`)}
       />
-      {filter.status === 'shipping' ? (
+      {codToCollect > 0 ? (
         <Notice
           icon="cash-clock"
           message={t('orders.list.codToCollect', {
-            amount: formatMoney(sumCod(list.orders)),
+            amount: formatMoney(codToCollect),
           })}
         />
       ) : null}

@@ -40,6 +40,7 @@ export function OrderListEmptyState({
   if (isSearchOnly) return <NoSearchResult query={filter.query} />;
   return (
     <EmptyState
+      icon="filter-outline"
       title={t('orders.list.filterEmptyTitle')}
       message={t('orders.list.filterEmptyMessage')}
     >

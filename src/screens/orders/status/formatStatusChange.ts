@@ -11,13 +11,15 @@ export function formatStatusChange(
   nextStatus: OrderStatus,
 ): { undoMessage: string; undoDetail?: string } {
   const status = translate(`orders.statuses.${nextStatus}`);
+  // The general wording would repeat the first word of the cancelled status's name.
+  const key = nextStatus === 'cancelled' ? 'cancelled' : 'changed';
   const [order] = orders;
   return order !== undefined && orders.length === 1
     ? {
-        undoMessage: translate('orders.status.changed', { status }),
+        undoMessage: translate(`orders.status.${key}`, { status }),
         undoDetail: formatOrderName(order),
       }
     : {
-        undoMessage: translate('orders.status.changedMany', { status, orderCount: orders.length }),
+        undoMessage: translate(`orders.status.${key}Many`, { status, orderCount: orders.length }),
       };
 }

@@ -43,7 +43,7 @@ export function FilingScreen({ route }: ScreenProps<'Filing'>): ReactElement {
         estimate={estimate}
         wasAboveLastYear={wasAboveThresholdLastYear(ledger, year, today)}
       />
-      <QuarterRevenueCard figures={figures} />
+      {figures.revenue.amounts.year > 0 ? <QuarterRevenueCard figures={figures} /> : null}
       {withheld.vat + withheld.pit > 0 ? (
         <WithheldTaxCard
           due={estimate.result}
