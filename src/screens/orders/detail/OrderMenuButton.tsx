@@ -11,6 +11,7 @@ import { deleteOrder } from '../../../domain/orders/orderCommands';
 import { useCommand } from '../../../hooks/useCommand';
 import type { OrderPartProps } from './OrderSummary';
 import { RecordDebtSheet } from './RecordDebtSheet';
+import { useCopyCourierText } from './useCopyCourierText';
 
 export function OrderMenuButton({ order, codState }: OrderPartProps): ReactElement {
   const { id: orderId, code, returnFee } = order;
@@ -19,6 +20,7 @@ export function OrderMenuButton({ order, codState }: OrderPartProps): ReactEleme
   const openSheet = useOpenSheet();
   const openConfirmation = useConfirm();
   const { executeCommand } = useCommand();
+  const copyCourierText = useCopyCourierText(order);
 
   function confirmDeletion(): void {
     openConfirmation({
@@ -50,6 +52,11 @@ export function OrderMenuButton({ order, codState }: OrderPartProps): ReactEleme
             icon: 'content-duplicate',
             title: t('orders.detail.duplicate'),
             onPress: () => navigation.navigate('OrderForm', { copiedOrderId: orderId }),
+          },
+          order.status !== 'cancelled' && {
+            icon: 'content-copy',
+            title: t('orders.detail.copy'),
+            onPress: copyCourierText,
           },
           codState === 'held' && {
             icon: 'notebook-plus-outline',

@@ -8,20 +8,18 @@ import { WrapRow } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import type { Order } from '../../../domain/orders/types';
 import { formatPhone } from '../../../domain/phone';
-import {
-  formatBuyerConfirmation,
-  formatBuyerName,
-  formatCourierText,
-} from '../../../formatters/orderText';
+import { formatBuyerConfirmation, formatBuyerName } from '../../../formatters/orderText';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useDialPhone } from '../../../hooks/useDialPhone';
 import { useLedger } from '../../../hooks/useLedger';
 import { ChannelBadge } from '../badges';
+import { useCopyCourierText } from './useCopyCourierText';
 
 export function RecipientCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const ledger = useLedger();
   const copyText = useCopyText();
+  const copyCourierText = useCopyCourierText(order);
   const dialPhone = useDialPhone();
   const { phone, status, customerName, externalId, buyerUsername } = order;
   const name = formatBuyerName(order);
@@ -32,7 +30,7 @@ export function RecipientCard({ order }: { order: Order }): ReactElement {
     order.address,
     order.note && `${t('common.note')}: ${order.note}`,
   ].filter(Boolean);
-  // Both texts name an amount to collect. A platform tells its own courier and buyer.
+  // Both texts name an amount to collect. For other orders, the menu has the courier's text.
   const hasCopyActions =
     (status === 'pending' || status === 'shipping') && externalId === undefined;
   return (
@@ -61,7 +59,7 @@ export function RecipientCard({ order }: { order: Order }): ReactElement {
             variant="tinted"
             icon="content-copy"
             label={t('orders.detail.copy')}
-            onPress={() => copyText(formatCourierText(ledger, [order]), t('orders.detail.copied'))}
+            onPress={copyCourierText}
           />
           <Button
             isExpanded
