@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -53,9 +53,9 @@ export function SwipeRow({
   }
 
   // The buttons exist only during a swipe, which keeps a long list cheap to mount.
-  function renderActions(sideActions: readonly SwipeAction[]): ReactElement {
+  function renderActions(sideActions: readonly SwipeAction[], gapStyle: ViewStyle): ReactElement {
     return (
-      <View style={[styles.actions, { width: sideActions.length * ACTION_WIDTH }]}>
+      <View style={[styles.actions, gapStyle, { width: sideActions.length * ACTION_WIDTH }]}>
         {isRevealed
           ? sideActions.map((action) => (
               <Touchable
@@ -79,8 +79,10 @@ export function SwipeRow({
       ref={swipeable}
       overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={leftActions.length > 0 ? () => renderActions(leftActions) : undefined}
-      renderRightActions={() => renderActions(rightActions)}
+      renderLeftActions={
+        leftActions.length > 0 ? () => renderActions(leftActions, styles.leftGap) : undefined
+      }
+      renderRightActions={() => renderActions(rightActions, styles.rightGap)}
       onSwipeableOpenStartDrag={() => setIsRevealed(true)}
       onSwipeableClose={() => setIsRevealed(false)}
       onSwipeableWillOpen={(direction) => {
@@ -103,5 +105,7 @@ export function SwipeRow({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
+  leftGap: { marginRight: 12 },
+  rightGap: { marginLeft: 12 },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

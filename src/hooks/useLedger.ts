@@ -1,6 +1,6 @@
 import { createContext, use, useDeferredValue, useSyncExternalStore } from 'react';
 
-import { IsScreenCoveredContext } from '../components/screen/IsScreenCoveredContext';
+import { ScreenVisibilityContext } from '../components/screen/ScreenVisibilityContext';
 import { useRequiredContext } from '../components/useRequiredContext';
 import type { Settings } from '../domain/ledger/settings';
 import type { Ledger } from '../domain/ledger/types';
@@ -19,16 +19,25 @@ export function useLedgerValue<Value>(select: (ledger: Ledger) => Value): Value 
   return useSyncExternalStore(session.subscribe, () => select(session.getLedger()));
 }
 
-/** A covered screen follows a change late and at low priority, so the focused screen paints first. */
+function ignoreChanges(): () => void {
+  return () => undefined;
+}
+
+/**
+ * The focused screen paints a change first. A covered screen follows later and at low priority,
+ * and a hidden one when it is shown.
+ */
 export function useLedger(): Ledger {
   const { session } = useAppData();
-  const isCovered = use(IsScreenCoveredContext);
-  const ledger = useSyncExternalStore(
-    isCovered ? session.subscribeDebounced : session.subscribe,
-    session.getLedger,
-  );
+  const visibility = use(ScreenVisibilityContext);
+  const subscribeByVisibility = {
+    focused: session.subscribe,
+    covered: session.subscribeDebounced,
+    hidden: ignoreChanges,
+  };
+  const ledger = useSyncExternalStore(subscribeByVisibility[visibility], session.getLedger);
   const deferredLedger = useDeferredValue(ledger);
-  return isCovered ? deferredLedger : ledger;
+  return visibility === 'focused' ? ledger : deferredLedger;
 }
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {

@@ -40,8 +40,12 @@ function SupplierCard({ overview }: { overview: SupplierOverview }): ReactElemen
         },
       )}
     >
-      <SummaryLine label={t('suppliers.overview.monthPurchases')} amount={monthPurchases} />
-      <SummaryLine label={t('suppliers.overview.monthPayments')} amount={monthPayments} />
+      {monthPurchases > 0 ? (
+        <SummaryLine label={t('suppliers.overview.monthPurchases')} amount={monthPurchases} />
+      ) : null}
+      {monthPayments > 0 ? (
+        <SummaryLine label={t('suppliers.overview.monthPayments')} amount={monthPayments} />
+      ) : null}
     </SummaryCard>
   );
 }

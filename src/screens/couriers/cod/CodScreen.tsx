@@ -48,6 +48,11 @@ function CourierView({
   useLeaveGuard(hasSelection && settlement.amountText !== '');
   const heldTotals = new Map(overview.couriers.map((item) => [item.courier, item.heldTotal]));
 
+  function getCourierLabel(name: string): string {
+    const heldTotal = heldTotals.get(name) ?? 0;
+    return heldTotal === 0 ? name : `${name} ${formatInteger(heldTotal)}`;
+  }
+
   const listHeader = (
     <Column gap={8}>
       <CodSummary balance={overview} />
@@ -56,7 +61,7 @@ function CourierView({
         values={[...heldTotals.keys()]}
         selectedValue={courier}
         onSelect={onSelectCourier}
-        getLabel={(name) => `${name} ${formatInteger(heldTotals.get(name) ?? 0)}`}
+        getLabel={getCourierLabel}
       />
       <StatementButton courier={courier} onRead={settlement.applyStatement} />
       {match ? <StatementNotice match={match} /> : null}
@@ -64,7 +69,9 @@ function CourierView({
     </Column>
   );
   const selectionHint = parcels.length > 0 && (
-    <Caption align="center">{t('cod.selectHint')}</Caption>
+    <Caption isCompact align="center">
+      {t('cod.selectHint')}
+    </Caption>
   );
 
   return (

@@ -46,7 +46,7 @@ export function HistoryList<Entry extends AccountEntry>({
         return (
           <>
             {isFirstOfDay ? (
-              <Caption role="heading" weight="semiBold" style={{ marginTop: 16 }}>
+              <Caption isCompact role="heading" weight="semiBold" style={{ marginTop: 16 }}>
                 {formatDayHeading(day, today)}
               </Caption>
             ) : null}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Caption } from '../../../components/AppText';
 import { SearchField } from '../../../components/fields/SearchField';
@@ -17,6 +16,7 @@ import type { CustomerSummary } from '../../../domain/debts/types';
 import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
 import { SCREENFUL_ROW_COUNT } from '../../../theme/metrics';
+import { useTextFit } from '../../../theme/TextFit';
 import { TabHeader } from '../../shared/TabHeader';
 import { ActionMenuButton } from './ActionMenuButton';
 import { BackupBanner } from './BackupBanner';
@@ -28,15 +28,12 @@ import { OverviewFilters, type CustomerFilter } from './OverviewFilters';
 import { SearchResultRow } from './SearchResultRow';
 import { useOverviewActions } from './useOverviewActions';
 
-/** A window lower than this, divided by the font scale, has no room for a customer under the full header. */
-const MIN_FULL_HEADER_HEIGHT = 500;
-
 export function DebtOverviewScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ledger = useLedger();
   const today = useToday();
-  const { height, fontScale } = useWindowDimensions();
+  const { isShort } = useTextFit();
   const actions = useOverviewActions(ledger, today);
   const [filter, setFilter] = useState<CustomerFilter>('owing');
   const [sortKey, setSortKey] = useState<CustomerSortKey>('balance');
@@ -55,7 +52,7 @@ export function DebtOverviewScreen(): ReactElement {
   );
   const hasCustomers = overview.summaries.length > 0;
   const isSearching = query.trim() !== '';
-  const isCramped = height / fontScale < MIN_FULL_HEADER_HEIGHT && summaries.length > 0;
+  const isCramped = isShort && summaries.length > 0;
   const hasFullHeader = hasCustomers && !isCramped;
   const clearSearch = (): void => setQuery('');
   const backupBanner = <BackupBanner ledger={ledger} today={today} />;

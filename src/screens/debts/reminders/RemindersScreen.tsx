@@ -87,7 +87,7 @@ export function RemindersScreen(): ReactElement {
         />
       ) : null}
       {summaries.some(({ customer }) => canReceiveMessages(customer.phone)) ? (
-        <Caption>{t('collection.reminders.zaloHint')}</Caption>
+        <Caption isCompact>{t('collection.reminders.zaloHint')}</Caption>
       ) : null}
     </Column>
   );

@@ -26,36 +26,39 @@ export function DebtReportScreen({ navigation }: ScreenProps<'DebtReport'>): Rea
   const ledger = useLedger();
   const today = useToday();
   const { shareSpreadsheet, isSharing } = useSharing();
+  const { totalOutstanding } = getDebtOverview(ledger);
   const ages = calculateDebtAges(ledger, today);
 
   return (
     <FormLayout header={<BackHeader title={t('collection.report.title')} />}>
-      <Card gap={14}>
-        <SectionTitle>{t('collection.report.ageTitle')}</SectionTitle>
-        {AGE_BANDS.map((band) => (
-          <Touchable key={band} onPress={() => navigation.navigate('DebtAge', { band })}>
-            <Row gap={4}>
-              <Fill>
-                <ShareRow
-                  title={t(`collection.report.bands.${band}`)}
-                  caption={t('common.customerCount', {
-                    customerCount: ages[band].debtors.length,
-                  })}
-                  amount={ages[band].amount}
-                  total={getDebtOverview(ledger).totalOutstanding}
-                  color={BAND_COLORS[band]}
-                />
-              </Fill>
-              <Icon name="chevron-right" color="textSecondary" />
-            </Row>
-          </Touchable>
-        ))}
-        <Caption>{t('collection.report.ageNote')}</Caption>
-      </Card>
+      {totalOutstanding > 0 ? (
+        <Card gap={14}>
+          <SectionTitle>{t('collection.report.ageTitle')}</SectionTitle>
+          {AGE_BANDS.map((band) => (
+            <Touchable key={band} onPress={() => navigation.navigate('DebtAge', { band })}>
+              <Row gap={4}>
+                <Fill>
+                  <ShareRow
+                    title={t(`collection.report.bands.${band}`)}
+                    caption={t('common.customerCount', {
+                      customerCount: ages[band].debtors.length,
+                    })}
+                    amount={ages[band].amount}
+                    total={totalOutstanding}
+                    color={BAND_COLORS[band]}
+                  />
+                </Fill>
+                <Icon name="chevron-right" color="textSecondary" />
+              </Row>
+            </Touchable>
+          ))}
+          <Caption>{t('collection.report.ageNote')}</Caption>
+        </Card>
+      ) : null}
       <DebtFlowCard ledger={ledger} today={today} />
       <Button
         variant="secondary"
-        icon="file-table-outline"
+        icon="file-excel-outline"
         label={t('collection.report.export')}
         isLoading={isSharing}
         onPress={() => shareSpreadsheet(`so-no-${today}.xlsx`, () => createDebtBook(ledger, today))}

@@ -27,6 +27,7 @@ import {
 import { CHANNELS, type Order } from '../../../domain/orders/types';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { AmountsSection } from './AmountsSection';
+import { ItemsSection } from './ItemsSection';
 import { LiveTotals } from './LiveTotals';
 import { RecipientSection } from './RecipientSection';
 import { useSaveOrder } from './useSaveOrder';
@@ -136,17 +137,18 @@ export function OrderForm({
           />
         </Field>
         <RecipientSection initialValues={defaultValues} canAddItems={!isLocked} />
+        {isLocked ? (
+          <Notice
+            tone="warning"
+            icon="lock-outline"
+            message={t(lockKey, { code: editedOrder?.code })}
+          />
+        ) : (
+          <ItemsSection />
+        )}
         {isPainted ? (
           <>
-            {isLocked ? (
-              <Notice
-                tone="warning"
-                icon="lock-outline"
-                message={t(lockKey, { code: editedOrder?.code })}
-              />
-            ) : (
-              <AmountsSection />
-            )}
+            {isLocked ? null : <AmountsSection />}
             {editedOrder ? (
               <FormField
                 control={control}

@@ -1,15 +1,13 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
-import { PeriodStepper } from '../../../components/PeriodStepper';
 import { FormLayout } from '../../../components/screen/FormLayout';
 import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SummaryCard, SummaryLine } from '../../../components/SummaryCard';
 import {
   addMonths,
-  formatDate,
   getMonth,
   getMonthRange,
   getYear,
@@ -20,6 +18,7 @@ import { formatInteger } from '../../../domain/money';
 import { summarizeFees, summarizeRefusals } from '../../../domain/orders/orderLosses';
 import { createMonthReport, createOrderReport } from '../../../domain/orders/orderReport';
 import { listCompletedOrders } from '../../../domain/orders/revenue';
+import { formatMonth } from '../../../formatters/cashFormat';
 import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
 import { DailyCard } from './DailyCard';
@@ -29,8 +28,14 @@ import { ChannelsCard, MonthlyCard, ProductsCard } from './SalesCards';
 const PERIOD_UNITS = ['month', 'year'] as const;
 type PeriodUnit = (typeof PERIOD_UNITS)[number];
 
+interface PeriodReportProps {
+  readonly unit: PeriodUnit;
+  readonly month: Month;
+  readonly stepper: ComponentProps<typeof SummaryCard>['stepper'];
+}
+
 /** Reports on `month`, or on the year that contains it. */
-function PeriodReport({ unit, month }: { unit: PeriodUnit; month: Month }): ReactElement {
+function PeriodReport({ unit, month, stepper }: PeriodReportProps): ReactElement {
   const { t } = useTranslation();
   const isPainted = useDeferredValue(true, false);
   const ledger = useLedger();
@@ -52,7 +57,9 @@ function PeriodReport({ unit, month }: { unit: PeriodUnit; month: Month }): Reac
       <SummaryCard
         title={t('orders.report.revenue')}
         amount={report.revenue}
-        pillText={t('orders.report.completedCount', {
+        pillText={isYear ? t('orders.report.year', { year: getYear(month) }) : formatMonth(month)}
+        stepper={stepper}
+        caption={t('orders.report.completedCount', {
           orderCount: formatInteger(report.orderCount),
         })}
       >
@@ -86,10 +93,12 @@ function PeriodReport({ unit, month }: { unit: PeriodUnit; month: Month }): Reac
 
 export function OrderReportScreen(): ReactElement {
   const { t } = useTranslation();
-  const currentMonth = getMonth(useToday());
+  const today = useToday();
+  const currentMonth = getMonth(today);
   const [unit, setUnit] = useState<PeriodUnit>('month');
   const [month, setMonth] = useState(currentMonth);
   const isYear = unit === 'year';
+  const canStepForward = isYear ? getYear(month) < getYear(currentMonth) : month < currentMonth;
 
   /** A step between years lands on the year's latest month, which the month view then shows. */
   function stepPeriod(direction: -1 | 1): void {
@@ -106,16 +115,7 @@ export function OrderReportScreen(): ReactElement {
         onSelect={setUnit}
         getLabel={(value) => t(`orders.report.periods.${value}`)}
       />
-      <PeriodStepper
-        title={
-          isYear
-            ? t('orders.report.year', { year: getYear(month) })
-            : t('orders.report.month', { month: formatDate(month) })
-        }
-        canStepForward={isYear ? getYear(month) < getYear(currentMonth) : month < currentMonth}
-        onStep={stepPeriod}
-      />
-      <PeriodReport unit={unit} month={month} />
+      <PeriodReport unit={unit} month={month} stepper={{ canStepForward, onStep: stepPeriod }} />
     </FormLayout>
   );
 }
