@@ -150,11 +150,11 @@ export function generateLedger(size: LedgerSize, seed: number, now: Instant): Le
 
   function generateRecords<Item>(
     count: number,
-    create: (at: Instant, index: number) => Item,
+    createRecord: (at: Instant, index: number) => Item,
   ): Item[] {
     return Array.from({ length: count }, (_, index) => {
       const age = Math.round((spanMilliseconds * (count - index)) / count);
-      return create(new Date(Date.parse(now) - age).toISOString(), index);
+      return createRecord(new Date(Date.parse(now) - age).toISOString(), index);
     });
   }
 

@@ -20,7 +20,7 @@ interface TotalsLineProps {
   readonly valueColor?: ColorName;
 }
 
-/** A label and its figure, which a screen reader announces together. */
+/** A label and its amount, which a screen reader announces together. */
 export function TotalsLine({
   label,
   value,

@@ -8,13 +8,13 @@ const MAX_MOVED_ITEM_COUNT = 20;
 function findInsertionIndex<Item>(
   items: readonly Item[],
   item: Item,
-  compare: Comparator<Item>,
+  compareItems: Comparator<Item>,
 ): number {
   let low = 0;
   let high = items.length;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (compare(items[middle] as Item, item) < 0) low = middle + 1;
+    if (compareItems(items[middle] as Item, item) < 0) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -38,11 +38,11 @@ function compareByIndex<Item extends {}>(
 }
 
 /**
- * Returns a function that sorts by `compare`, a total order. It starts from its previous result,
+ * Returns a function that sorts by `compareItems`, a total order. It starts from its previous result,
  * and moves only the items that differ from the previous input at their index.
  */
 export function createIncrementalSort<Item extends {}>(
-  compare: Comparator<Item>,
+  compareItems: Comparator<Item>,
 ): (items: readonly Item[]) => readonly Item[] {
   let previousItems: readonly Item[] = [];
   let sortedItems: Item[] = [];
@@ -50,14 +50,14 @@ export function createIncrementalSort<Item extends {}>(
     const { removedItems, addedItems } = compareByIndex(previousItems, items);
     previousItems = items;
     if (removedItems.length + addedItems.length > MAX_MOVED_ITEM_COUNT) {
-      sortedItems = [...items].sort(compare);
+      sortedItems = [...items].sort(compareItems);
       return sortedItems;
     }
     sortedItems = [...sortedItems];
     for (const item of removedItems)
-      sortedItems.splice(findInsertionIndex(sortedItems, item, compare), 1);
+      sortedItems.splice(findInsertionIndex(sortedItems, item, compareItems), 1);
     for (const item of addedItems)
-      sortedItems.splice(findInsertionIndex(sortedItems, item, compare), 0, item);
+      sortedItems.splice(findInsertionIndex(sortedItems, item, compareItems), 0, item);
     return sortedItems;
   };
 }

@@ -1,15 +1,15 @@
 /**
- * Caches `compute` for as long as its argument is alive. Ledger values are immutable and keep
+ * Caches `computeValue` for as long as its argument is alive. Ledger values are immutable and keep
  * their identity until they change, so the cache never needs invalidation.
  */
 export function memoizeByReference<Key extends object, Value extends {}>(
-  compute: (key: Key) => Value,
+  computeValue: (key: Key) => Value,
 ): (key: Key) => Value {
   const cache = new WeakMap<Key, Value>();
   return (key) => {
     const cachedValue = cache.get(key);
     if (cachedValue !== undefined) return cachedValue;
-    const value = compute(key);
+    const value = computeValue(key);
     cache.set(key, value);
     return value;
   };
@@ -17,13 +17,13 @@ export function memoizeByReference<Key extends object, Value extends {}>(
 
 /** Like `memoizeByReference`, but keeps only the result for the latest `second` of each `first`. */
 export function memoizeByReferences<First extends object, Second, Value>(
-  compute: (first: First, second: Second) => Value,
+  computeValue: (first: First, second: Second) => Value,
 ): (first: First, second: Second) => Value {
   const cache = new WeakMap<First, { second: Second; value: Value }>();
   return (first, second) => {
     const cached = cache.get(first);
     if (cached !== undefined && cached.second === second) return cached.value;
-    const value = compute(first, second);
+    const value = computeValue(first, second);
     cache.set(first, { second, value });
     return value;
   };

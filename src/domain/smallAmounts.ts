@@ -1,7 +1,7 @@
 export const THOUSAND = 1_000;
 
-/** Owners write 250 for 250.000 ₫, so a typed amount this small is doubted. */
-export function isSuspiciouslySmall(amount: number): boolean {
+/** Owners write 250 for 250.000 ₫, so a typed amount this small needs a confirmation. */
+export function isSmallAmount(amount: number): boolean {
   return amount > 0 && amount < THOUSAND;
 }
 
@@ -11,6 +11,6 @@ export function listDoubtfulAmounts(
   storedAmounts: readonly (number | undefined)[],
 ): number[] {
   return [...new Set(typedAmounts)].filter(
-    (amount) => isSuspiciouslySmall(amount) && !storedAmounts.includes(amount),
+    (amount) => isSmallAmount(amount) && !storedAmounts.includes(amount),
   );
 }

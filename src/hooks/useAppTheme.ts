@@ -5,7 +5,7 @@ import type { ThemePreference } from '../domain/ledger/settings';
 import { darkTheme, lightTheme, type Theme } from '../theme/theme';
 import { useServices } from './useServices';
 
-/** Resolves the owner's preference, applies it to the system UI, and then lifts the splash screen. */
+/** Resolves the owner's preference, applies it to the system UI, and then hides the splash screen. */
 export function useAppTheme(preference: ThemePreference): Theme {
   const { systemUi } = useServices();
   const systemScheme = useColorScheme();

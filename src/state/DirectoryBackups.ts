@@ -31,7 +31,7 @@ function isSuperseded(earlier: DirectoryBackup, newest: DirectoryBackup): boolea
 
 /**
  * Keeps a backup of each recent day in the directory that the owner picked. It removes only files
- * that it remembers writing, so a new installation never removes those of the old one.
+ * that it has recorded as its own, so a new installation never removes those of the old one.
  */
 export class DirectoryBackups {
   private readonly queue = new TaskQueue();
@@ -93,7 +93,7 @@ export class DirectoryBackups {
       .forEach(({ uri }) => this.service.removeFile(uri));
   }
 
-  /** A file there cannot be renamed, so it is remembered as partial until it is whole. */
+  /** A file there cannot be renamed, so it is recorded as partial until it is whole. */
   private async writeBackup(
     directory: BackupDirectory,
     { ledger, version }: VersionedLedger,

@@ -99,7 +99,7 @@ function decodeOrder(tuple: OrderTuple): Order {
   return tuple[18] === null ? order : { ...order, ...tuple[18] };
 }
 
-/** Format 1 deletes an order by its id alone, so the decoder remembers the orders that it has read. */
+/** Format 1 deletes an order by its id alone, so the decoder keeps the orders that it has read. */
 export class Version1Decoder {
   private readonly ordersById = new Map<string, Order>();
 

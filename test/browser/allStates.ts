@@ -21,7 +21,7 @@ export async function enterState(app, name) {
   const [scenario, ...steps] = STATES[name];
   await emulateFontScale(app.page);
   await app.open(scenario);
-  for (const step of steps) await step(app);
+  for (const runStep of steps) await runStep(app);
   await waitForPaint(app.page);
 }
 

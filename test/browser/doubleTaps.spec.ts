@@ -5,7 +5,7 @@ import { openCompletedOrder, openMai } from './steps';
 
 async function openSample(app, steps) {
   await app.open('sample');
-  for (const step of steps) await step(app);
+  for (const runStep of steps) await runStep(app);
 }
 
 async function fillNewOrder(app) {

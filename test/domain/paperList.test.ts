@@ -2,7 +2,7 @@ import { addPaperDebts } from '../../src/domain/debts/paper/addPaperDebts';
 import { matchDebtors } from '../../src/domain/debts/paper/matchDebtors';
 import { appendPastedRows, BLANK_PAPER_LIST } from '../../src/domain/debts/paper/paperList';
 import { editRow, isBlankRow } from '../../src/domain/debts/paper/paperRows';
-import { hasDoubtfulAmount, readAsThousands } from '../../src/domain/debts/paper/thousands';
+import { hasAmbiguousAmount, readAsThousands } from '../../src/domain/debts/paper/thousands';
 import { parsePaperDebts } from '../../src/domain/debts/parsePaperDebts';
 import { createCustomer, createId, createLedger, NOW } from '../support/records';
 
@@ -42,8 +42,8 @@ test.each([
   ['1250', true],
   ['5k', false],
   ['10.000', false],
-])('hasDoubtfulAmount of %s is %s', (text, expected) => {
-  expect(pasteRows(`Mai ${text}`).map(hasDoubtfulAmount)).toEqual([expected]);
+])('hasAmbiguousAmount of %s is %s', (text, expected) => {
+  expect(pasteRows(`Mai ${text}`).map(hasAmbiguousAmount)).toEqual([expected]);
 });
 
 test('a flagged line without a name is not a blank row', () => {

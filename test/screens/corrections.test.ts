@@ -13,7 +13,7 @@ import {
 } from '../support/interactions';
 import { createCustomer, createDebt, createOrder, createPayment, NOW } from '../support/records';
 
-function openMaiBesideLan() {
+function openOneOfTwoCustomers() {
   return openDebtor({
     ledger: createDebtorLedger({
       customers: [createCustomer(), createCustomer({ id: 'lan', name: 'Đỗ Lan', phone: null })],
@@ -90,7 +90,7 @@ test('a debt can become a payment', async () => {
 });
 
 test('an entry moves to another customer', async () => {
-  await openMaiBesideLan();
+  await openOneOfTwoCustomers();
 
   await pressControls('+500.000 ₫', 'Chuyển sang khách khác', 'Đỗ Lan', 'Chuyển sang khách này');
   await pressControls('Quay lại');
@@ -102,7 +102,7 @@ test('an entry moves to another customer', async () => {
 
 describe('merging two customers', () => {
   beforeEach(async () => {
-    await openMaiBesideLan();
+    await openOneOfTwoCustomers();
     await pressControls('Tuỳ chọn khác', 'Gộp với khách khác', 'Đỗ Lan');
   });
 
@@ -128,7 +128,7 @@ describe('merging two customers', () => {
 });
 
 test('renaming onto an existing customer offers to merge', async () => {
-  await openMaiBesideLan();
+  await openOneOfTwoCustomers();
   await pressControls('Tuỳ chọn khác', 'Sửa thông tin khách');
   await fillFields({ 'Tên khách': 'do lan' });
 

@@ -98,7 +98,7 @@ test('cancelling the contact picker says that the fields can be typed', async ()
 });
 
 describe('adding a customer whose name exists', () => {
-  async function saveNamesake(texts = {}) {
+  async function saveDuplicateName(texts = {}) {
     const app = await renderApp({ ledger: createDebtorLedger() });
     await pressControls('Thêm khách');
     await fillFields({ 'Tên khách': 'nguyen thi mai', ...texts });
@@ -107,7 +107,7 @@ describe('adding a customer whose name exists', () => {
   }
 
   test('offers the existing customer', async () => {
-    await saveNamesake();
+    await saveDuplicateName();
 
     await pressControls('0900 000 001 · Còn nợ 500.000 ₫');
 
@@ -115,7 +115,7 @@ describe('adding a customer whose name exists', () => {
   });
 
   test('offers to add the typed debt and note to the existing customer', async () => {
-    await saveNamesake({ 'Nợ cũ': '120k', 'Ghi chú': 'Đầu hẻm' });
+    await saveDuplicateName({ 'Nợ cũ': '120k', 'Ghi chú': 'Đầu hẻm' });
 
     await pressControls('0900 000 001 · Còn nợ 500.000 ₫', 'Thêm vào khách này');
 
@@ -124,7 +124,7 @@ describe('adding a customer whose name exists', () => {
   });
 
   test('can open the existing customer without the typed debt', async () => {
-    await saveNamesake({ 'Nợ cũ': '120k' });
+    await saveDuplicateName({ 'Nợ cũ': '120k' });
 
     await pressControls('0900 000 001 · Còn nợ 500.000 ₫', 'Không thêm, chỉ mở khách');
 
@@ -132,7 +132,7 @@ describe('adding a customer whose name exists', () => {
   });
 
   test('still allows a second customer of that name', async () => {
-    const { readStoredLedger } = await saveNamesake();
+    const { readStoredLedger } = await saveDuplicateName();
 
     await pressControls('Vẫn thêm khách mới');
 

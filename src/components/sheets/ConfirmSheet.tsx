@@ -50,7 +50,7 @@ export function useConfirm(): (confirmation: Confirmation) => void {
   return (confirmation) => openSheet(<ConfirmSheet {...confirmation} />);
 }
 
-/** Asks before typed input is thrown away. */
+/** Asks before typed input is discarded. */
 export function useConfirmDiscard(): (onDiscard: () => void) => void {
   const { t } = useTranslation();
   const openConfirmation = useConfirm();

@@ -40,7 +40,7 @@ function findFault(
 
 /**
  * Refuses `changes` when they give a record a value that restore would refuse, because one such
- * record spoils every later backup and snapshot. A record that was already invalid stays editable.
+ * record invalidates every later backup and snapshot. A record that was already invalid stays editable.
  */
 export function assertRestorable(
   previousLedger: Ledger,

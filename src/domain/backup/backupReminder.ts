@@ -40,7 +40,7 @@ export function isBackupReminderDue(ledger: Ledger, usage: Usage): boolean {
   return usage.revision !== lastBackupRevision;
 }
 
-/** Records the owner's word that the file was sent. */
+/** Records the owner's confirmation that the file was sent. */
 export function confirmBackup(ledger: Ledger, backup: SharedBackup): LedgerChange[] {
   // This commit takes the next revision itself, and is no change to back up.
   const lastBackupRevision = backup.revision + 1;

@@ -6,7 +6,7 @@ import { createParentFault } from './InvalidRecordError';
 
 /**
  * Returns a check of the references, the unique keys and the rules of the collection's definition.
- * The check remembers the unique keys of each record that passes, so call it once for each.
+ * The check stores the unique keys of each record that passes, so call it once for each.
  */
 export function createFaultFinder(
   name: CollectionName,

@@ -26,7 +26,7 @@ function saveLastCourier(ledger: Ledger, courier: string | undefined): LedgerCha
   return [putSettings(courier === undefined ? settings : { ...settings, lastCourier: courier })];
 }
 
-/** Ships all of the orders or none, and remembers the choice for the next time. */
+/** Ships all of the orders or none, and stores the courier as the default. */
 export function shipOrders(
   ledger: Ledger,
   input: { readonly orderIds: readonly string[]; readonly courier: CourierChoice },

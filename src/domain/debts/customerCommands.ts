@@ -8,7 +8,7 @@ import { setPromise } from './duePromise';
 import { buildEntry } from './entryCommands';
 import { reviseOpening, type EntryFields, type OpeningFields } from './entryFields';
 import { getEntries, requireCustomer } from './lookup';
-import { reviseAccount, touchCustomer } from './reviseAccount';
+import { reviseAccount, putUpdatedCustomer } from './reviseAccount';
 import type { Customer, DebtEntry } from './types';
 
 export type CustomerInput = CustomerDetails & OpeningFields;
@@ -104,5 +104,5 @@ export function setDueDay(
   if (dueDay !== null && getCustomerBalance(ledger, customerId) <= 0) {
     throw new UserFacingError('debts.errors.nothingOwed');
   }
-  return [touchCustomer(customer, now)];
+  return [putUpdatedCustomer(customer, now)];
 }

@@ -55,7 +55,7 @@ interface CustomerListOptions {
   readonly query: string;
 }
 
-/** A search ignores `isOwingOnly`: hiding a namesake would invite an entry on the wrong person. */
+/** A search ignores `isOwingOnly`: hiding a customer of the same name could misdirect an entry. */
 export function listCustomers(
   overview: DebtOverview,
   { sortKey, isOwingOnly, query }: CustomerListOptions,

@@ -8,7 +8,7 @@ import { settlePromise } from './duePromise';
 import { buildAccountEntry, editEntry, moveOpeningBack, type EntryFields } from './entryFields';
 import { compareEntries } from './entryOrder';
 import { getEntries, listOtherEntries, requireCustomer, requireEntry } from './lookup';
-import { reviseAccount, touchCustomer } from './reviseAccount';
+import { reviseAccount, putUpdatedCustomer } from './reviseAccount';
 import { getEntryKind, type Customer, type DebtEntry, type EntryKind } from './types';
 import { assertWriteOffsFit } from './writeOffs';
 
@@ -64,7 +64,7 @@ function appendEntry(
   if (customer.dueDay === undefined) return changes;
   const entries = getEntries(ledger, customer.id);
   const nextCustomer = settlePromise(customer, entries, [...entries, entry]);
-  return nextCustomer === customer ? changes : [...changes, touchCustomer(nextCustomer, now)];
+  return nextCustomer === customer ? changes : [...changes, putUpdatedCustomer(nextCustomer, now)];
 }
 
 export function addEntry(

@@ -7,7 +7,7 @@ import { deleteCustomer, updateCustomer, type CustomerEdit } from './customerCom
 import { combineDetails } from './customerDetails';
 import { removePromise } from './duePromise';
 import { getEntries, requireCustomer } from './lookup';
-import { touchCustomer } from './reviseAccount';
+import { putUpdatedCustomer } from './reviseAccount';
 import type { Customer } from './types';
 
 interface MergeInput {
@@ -53,7 +53,7 @@ export function mergeCustomers(
   return [
     ...editChanges,
     ...deleteCustomer(ledger, removedId),
-    touchCustomer(combineCustomers(ledger, kept, removed, context), context.now),
+    putUpdatedCustomer(combineCustomers(ledger, kept, removed, context), context.now),
     ...getEntries(ledger, removedId).map((entry) =>
       putRecord('debtEntries', { ...entry, customerId: keptId }),
     ),

@@ -9,7 +9,7 @@ import type { Customer, DebtEntry } from './types';
 import { fitWriteOffs } from './writeOffs';
 
 /** Stores `customer` as changed at `now`. */
-export function touchCustomer(customer: Customer, now: Instant): LedgerChange {
+export function putUpdatedCustomer(customer: Customer, now: Instant): LedgerChange {
   return putRecord('customers', { ...customer, updatedAt: now });
 }
 
@@ -44,7 +44,7 @@ export function reviseAccount(
   const previousEntries = getEntries(ledger, customer.id);
   const entries = fitWriteOffs(previousEntries, [...revisedEntries].sort(compareEntries));
   return [
-    touchCustomer(updatePromise(customer, previousEntries, entries), now),
+    putUpdatedCustomer(updatePromise(customer, previousEntries, entries), now),
     ...listEntryChanges('debtEntries', previousEntries, entries),
   ];
 }

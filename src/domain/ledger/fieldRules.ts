@@ -73,19 +73,19 @@ export function requireRecord<Item>(rules: FieldRules<Item>): FieldRule {
   };
 }
 
-export function requireList(maxLength: number, itemRule: FieldRule): FieldRule {
+export function requireList(maxLength: number, checkItem: FieldRule): FieldRule {
   return (value, onUnknownField) =>
     Array.isArray(value) &&
     value.length <= maxLength &&
-    value.every((item) => itemRule(item, onUnknownField));
+    value.every((item) => checkItem(item, onUnknownField));
 }
 
-export function allowNull(rule: FieldRule): FieldRule {
-  return (value, onUnknownField) => value === null || rule(value, onUnknownField);
+export function allowNull(checkValue: FieldRule): FieldRule {
+  return (value, onUnknownField) => value === null || checkValue(value, onUnknownField);
 }
 
-export function allowAbsent(rule: FieldRule): FieldRule {
-  return (value, onUnknownField) => value === undefined || rule(value, onUnknownField);
+export function allowAbsent(checkValue: FieldRule): FieldRule {
+  return (value, onUnknownField) => value === undefined || checkValue(value, onUnknownField);
 }
 
 export const isReference = requireNonBlank(MAX_REFERENCE_LENGTH);

@@ -38,16 +38,16 @@ export function countRecords(collection: Collection<unknown>): number {
   return count;
 }
 
-/** Returns a memoized selector of a group's records in the order of `compare`, a total order. */
+/** Returns a memoized selector of a group's records in the order of `compareItems`, a total order. */
 export function createSortedSelector<Item>(
-  compare: (left: Item, right: Item) => number,
+  compareItems: (left: Item, right: Item) => number,
 ): (group: RecordGroup<Item>) => readonly Item[] {
   return memoizeByReference((group: RecordGroup<Item>) => {
     const records = listGroupRecords(group);
     // Records mostly arrive in order, which Hermes's sort does not exploit.
     const isSorted = records.every(
-      (record, index) => index === 0 || compare(records[index - 1] as Item, record) < 0,
+      (record, index) => index === 0 || compareItems(records[index - 1] as Item, record) < 0,
     );
-    return isSorted ? records : records.sort(compare);
+    return isSorted ? records : records.sort(compareItems);
   });
 }

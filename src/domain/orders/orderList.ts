@@ -123,9 +123,9 @@ export function listFirstOrders(
   const filterGroup = createGroupFilter(filter);
   let matches: Order[] = [];
   for (const group of listOrderGroups(orders)) {
-    const hadEnough = matches.length >= minimumCount;
+    const hasReachedMinimum = matches.length >= minimumCount;
     matches = matches.concat(filterGroup(group)[filter.status]);
-    if (hadEnough) break;
+    if (hasReachedMinimum) break;
   }
   return matches;
 }

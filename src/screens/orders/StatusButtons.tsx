@@ -17,7 +17,7 @@ interface StatusButtonsProps {
   readonly onChanged?: () => void;
 }
 
-/** The last allowed one is the main action, and sits under the right thumb. */
+/** The last allowed one is the main action, and is the rightmost button. */
 const BUTTON_ORDER: readonly OrderStatus[] = ['cancelled', 'completed', 'shipping', 'pending'];
 const STATUS_ICONS: Record<OrderStatus, IconName | undefined> = {
   pending: 'restore',

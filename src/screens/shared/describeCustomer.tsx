@@ -6,7 +6,7 @@ import type { Ledger } from '../../domain/ledger/types';
 import { formatPhone } from '../../domain/phone';
 import { formatBalance } from '../../formatters/debtFormat';
 
-/** Returns the content of a picker row, with enough to tell namesakes apart. */
+/** Returns the content of a picker row, with enough to distinguish customers of one name. */
 export function describeCustomer(ledger: Ledger, { id, name, phone }: Customer): MenuRowProps {
   const details = [formatPhone(phone ?? ''), formatBalance(getCustomerBalance(ledger, id))];
   return {

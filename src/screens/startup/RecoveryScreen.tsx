@@ -64,7 +64,7 @@ function OtherChoices({ problem, onReopen }: RecoveryScreenProps): ReactElement 
   );
 }
 
-/** Shown in place of the app when the store cannot be used. It writes only at the owner's word. */
+/** Shown in place of the app when the store cannot be used. It writes only on the owner's confirmation. */
 export function RecoveryScreen({ problem, onReopen }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
   const title = t(`startup.problems.${problem}.title`);

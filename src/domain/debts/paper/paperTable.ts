@@ -87,8 +87,8 @@ export function parseTableRow(line: string, table: PaperTable, unit: ListUnit | 
   if (name === '' || cells.length === 1 || hasSurplusCell) {
     // Outside its columns, an amount could be the one that was paid.
     const debt = parsePaperLine(line, unit);
-    const isDoubtful = debt.fault === null && table.roles.includes('paid');
-    return isDoubtful ? flagDebt(debt, 'payment') : debt;
+    const isAmbiguous = debt.fault === null && table.roles.includes('paid');
+    return isAmbiguous ? flagDebt(debt, 'payment') : debt;
   }
 
   const hasBalance = table.roles.includes('balance');

@@ -1,9 +1,9 @@
 import { formatInteger } from '../../money';
-import { isSuspiciouslySmall, THOUSAND } from '../../smallAmounts';
+import { isSmallAmount, THOUSAND } from '../../smallAmounts';
 import { getPaperAmount, type PaperRow } from './paperRows';
 
 /** A debt is seldom smaller, so a bare number below this suggests a list written in thousands. */
-const MIN_USUAL_AMOUNT = 10_000;
+const MIN_EXPECTED_AMOUNT = 10_000;
 const MAX_COUNT_OF_THOUSANDS = 99_999;
 
 export function isBareAmount(row: PaperRow): boolean {
@@ -11,18 +11,18 @@ export function isBareAmount(row: PaperRow): boolean {
 }
 
 export function isBelowThousand(row: PaperRow): boolean {
-  return isSuspiciouslySmall(getPaperAmount(row));
+  return isSmallAmount(getPaperAmount(row));
 }
 
 /** Such an amount is saved only after a question. */
-export function hasDoubtfulAmount(row: PaperRow): boolean {
-  return isBelowThousand(row) || (isBareAmount(row) && getPaperAmount(row) < MIN_USUAL_AMOUNT);
+export function hasAmbiguousAmount(row: PaperRow): boolean {
+  return isBelowThousand(row) || (isBareAmount(row) && getPaperAmount(row) < MIN_EXPECTED_AMOUNT);
 }
 
 /** True of 350, 1.200 and 12.500. False of 250k, and of 50.000, which is written in full. */
 export function couldBeInThousands(row: PaperRow): boolean {
   const amount = getPaperAmount(row);
-  const isWrittenInFull = amount >= MIN_USUAL_AMOUNT && amount % THOUSAND === 0;
+  const isWrittenInFull = amount >= MIN_EXPECTED_AMOUNT && amount % THOUSAND === 0;
   return isBareAmount(row) && amount <= MAX_COUNT_OF_THOUSANDS && !isWrittenInFull;
 }
 

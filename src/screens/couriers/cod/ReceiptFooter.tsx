@@ -26,7 +26,7 @@ interface ReceiptFooterProps {
 }
 
 /** A larger share of the COD total usually means a missing digit, or an order ticked by mistake. */
-const MAX_USUAL_FEE_RATIO = 0.25;
+const MAX_EXPECTED_FEE_RATIO = 0.25;
 /** A longer amount would not fit its field at a large font scale. */
 const MAX_SCALED_LENGTH = 10;
 
@@ -66,7 +66,7 @@ export function ReceiptFooter({ courier, settlement }: ReceiptFooterProps): Reac
           onSuccess: settlement.clearDraft,
         },
       );
-    if (shopShare <= totals.codTotal * MAX_USUAL_FEE_RATIO) return void saveReceipt();
+    if (shopShare <= totals.codTotal * MAX_EXPECTED_FEE_RATIO) return void saveReceipt();
     openConfirmation({
       title: t('cod.largeFeeTitle'),
       message: t('cod.largeFeeMessage', values),

@@ -22,7 +22,7 @@ interface EntryDetailsRowProps {
   readonly picker?: { label: string; text: string; onPress: () => void };
 }
 
-/** The note and the date on one line, which leaves room for the keypad on a small phone. */
+/** The note and the date on one line, which leaves space for the keypad on a small phone. */
 export function EntryDetailsRow({
   note,
   onChangeNote,

@@ -7,7 +7,7 @@ import type { PaperRow } from '../../../domain/debts/paper/paperRows';
 import {
   couldBeInThousands,
   isReadAsThousands,
-  hasDoubtfulAmount,
+  hasAmbiguousAmount,
   readAsThousands,
   restoreWrittenAmount,
 } from '../../../domain/debts/paper/thousands';
@@ -24,10 +24,10 @@ export function PaperNotices({ matches, onMapRows }: PaperNoticesProps): ReactEl
   const convertedCount = rows.filter(isReadAsThousands).length;
   const convertibleRows = rows.filter(couldBeInThousands);
   const shouldOfferThousands =
-    convertedCount > 0 ? convertibleRows.length > 0 : convertibleRows.some(hasDoubtfulAmount);
+    convertedCount > 0 ? convertibleRows.length > 0 : convertibleRows.some(hasAmbiguousAmount);
   const openMatches = matches.filter(({ debtorId }) => debtorId === null);
 
-  function answerAll(getDebtorId: (match: MatchedRow) => string | undefined): void {
+  function setAllDebtors(getDebtorId: (match: MatchedRow) => string | undefined): void {
     const answers = new Map(openMatches.map((match) => [match.row.key, getDebtorId(match)]));
     onMapRows((row) => (answers.has(row.key) ? { ...row, debtorId: answers.get(row.key) } : row));
   }
@@ -58,13 +58,13 @@ export function PaperNotices({ matches, onMapRows }: PaperNoticesProps): ReactEl
           actions={[
             {
               label: t('debts.paper.allOther'),
-              onPress: () => answerAll(({ row }) => getRowDebtorId(row)),
+              onPress: () => setAllDebtors(({ row }) => getRowDebtorId(row)),
             },
             {
               label: t('debts.paper.allSame'),
               // A row with several candidates stays open.
               onPress: () =>
-                answerAll(({ candidates }) =>
+                setAllDebtors(({ candidates }) =>
                   candidates.length === 1 ? candidates[0]?.id : undefined,
                 ),
             },

@@ -13,7 +13,7 @@ import {
   type PaperField,
   type PaperRow,
 } from '../../../domain/debts/paper/paperRows';
-import { hasDoubtfulAmount } from '../../../domain/debts/paper/thousands';
+import { hasAmbiguousAmount } from '../../../domain/debts/paper/thousands';
 import { DebtorQuestion } from './DebtorQuestion';
 import { PaperRowRemarks } from './PaperRowRemarks';
 
@@ -82,7 +82,7 @@ export function PaperRowCard({
     };
   }
 
-  const warningHighlight = hasDoubtfulAmount(row) || isUnanswered ? 'warning' : undefined;
+  const warningHighlight = hasAmbiguousAmount(row) || isUnanswered ? 'warning' : undefined;
   return (
     <Card highlight={isInvalid ? 'danger' : warningHighlight} style={{ paddingHorizontal: 12 }}>
       <Row gap={0} style={{ alignItems: 'flex-end' }}>

@@ -8,7 +8,7 @@ import {
   type PaperRow,
   type PaperRowErrors,
 } from '../../../domain/debts/paper/paperRows';
-import { isBareAmount, hasDoubtfulAmount } from '../../../domain/debts/paper/thousands';
+import { isBareAmount, hasAmbiguousAmount } from '../../../domain/debts/paper/thousands';
 import { formatMoney } from '../../../domain/money';
 import { formatMessage } from '../../../formatters/formatMessage';
 
@@ -19,7 +19,7 @@ interface PaperRowRemarksProps {
   readonly isListInThousands: boolean;
 }
 
-/** What the owner must know about how a row was read. */
+/** The warnings about how a row was read. */
 export function PaperRowRemarks({
   row,
   rowNumber,
@@ -34,7 +34,7 @@ export function PaperRowRemarks({
       ? [t(`debts.paper.faults.${source.fault}`)]
       : Object.values(errors).map(formatMessage);
   const amount = formatMoney(getPaperAmount(row));
-  const isSmall = hasDoubtfulAmount(row);
+  const isSmall = hasAmbiguousAmount(row);
   return (
     <>
       {source && (source.fault || messages.length > 0) ? (

@@ -7,7 +7,7 @@ import type { Day } from '../../../domain/calendar';
 import { addPaperDebts } from '../../../domain/debts/paper/addPaperDebts';
 import { countDebtors, type MatchedRow } from '../../../domain/debts/paper/matchDebtors';
 import { findPaperRowErrors } from '../../../domain/debts/paper/paperRows';
-import { isBelowThousand, hasDoubtfulAmount } from '../../../domain/debts/paper/thousands';
+import { isBelowThousand, hasAmbiguousAmount } from '../../../domain/debts/paper/thousands';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 
@@ -57,7 +57,7 @@ export function useSavePaperRows({
 
   function saveRows(): void {
     const invalidMatches = filledMatches.filter(isInvalid);
-    const smallRows = filledMatches.map(({ row }) => row).filter(hasDoubtfulAmount);
+    const smallRows = filledMatches.map(({ row }) => row).filter(hasAmbiguousAmount);
     if (filledMatches.length === 0) {
       showToast({ message: t('debts.paper.nothingToSave'), isError: true });
     } else if (invalidMatches.length > 0) {

@@ -46,7 +46,7 @@ export function ReminderSheet({ customer, balance }: ReminderSheetProps): ReactE
   const card = useRef<View>(null);
   const recipient = { name: customer.name, balance };
   const [message, setMessage] = useState(formatReminderMessage(settings, recipient));
-  // Starts as the template's text, so that only an edit which went nowhere counts as unsaved.
+  // Starts as the template's text, so that only an edit which was not sent counts as unsaved.
   const [sentMessage, setSentMessage] = useState(message);
   const [shouldKeepWording, setShouldKeepWording] = useState(true);
 

@@ -25,14 +25,14 @@ export function DutiesCard({
 }: EstimateProps & { wasAboveLastYear: boolean }): ReactElement {
   const { t } = useTranslation();
   const status = getThresholdStatus(figures);
-  const canStillPass = status !== 'passed' && status !== 'exempt' && !wasAboveLastYear;
+  const canPassThreshold = status !== 'passed' && status !== 'exempt' && !wasAboveLastYear;
   const isQuarterUnknown =
     status === 'passed' && findThresholdQuarter(figures) === null && !wasAboveLastYear;
   const rate = formatPercent(figures.ruleSet.pitReductionRate);
   const notes = [
     wasAboveLastYear && t('tax.duties.aboveLastYear'),
     isQuarterUnknown && t('tax.duties.unknownQuarter'),
-    canStillPass && t('tax.duties.ifNotPassed'),
+    canPassThreshold && t('tax.duties.ifNotPassed'),
     estimate.result.pitReduction > 0 && t('tax.duties.reduction', { rate }),
     t('tax.deadline.dayOff'),
   ];
