@@ -40,9 +40,9 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactE
         <CollectionActions order={order} />
       ) : null}
       <RecipientCard order={order} />
+      <OrderReceipt order={order} codState={codState} />
       {isPainted ? (
         <>
-          <OrderReceipt order={order} codState={codState} />
           <PayoutCard order={order} />
           <DeliveryCard order={order} />
           <StatusHistory order={order} />
