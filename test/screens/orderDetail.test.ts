@@ -67,6 +67,16 @@ describe('the order detail', () => {
     );
   });
 
+  test("copies a completed order's courier summary from its menu", async () => {
+    const { clipboard } = await openOrder({ status: 'completed' });
+
+    await pressControls('Tuỳ chọn khác', 'Sao chép cho shipper');
+
+    expect(clipboard.copyText).toHaveBeenCalledWith(
+      expect.stringMatching(/Thu hộ \(COD\): 150.000\s₫$/),
+    );
+  });
+
   test("copies the buyer's confirmation", async () => {
     const { clipboard } = await openOrder();
 
