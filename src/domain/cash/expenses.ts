@@ -15,15 +15,15 @@ interface Deductibility {
 }
 
 interface ExpenseSource extends Deductibility {
-  readonly list: (ledger: Ledger, range: InstantRange) => readonly DerivedExpense[];
+  readonly listRecords: (ledger: Ledger, range: InstantRange) => readonly DerivedExpense[];
 }
 
 /** Spending that other records hold. A new source also needs its label, icon and route. */
 const EXPENSE_SOURCES = {
-  purchases: { list: listSupplierPurchases, category: 'goods', hasVoucher: false },
-  courierFees: { list: listCourierFees, category: 'services', hasVoucher: true },
-  returnFees: { list: listReturnFees, category: 'services', hasVoucher: true },
-  platformFees: { list: listPlatformFees, category: 'services', hasVoucher: true },
+  purchases: { listRecords: listSupplierPurchases, category: 'goods', hasVoucher: false },
+  courierFees: { listRecords: listCourierFees, category: 'services', hasVoucher: true },
+  returnFees: { listRecords: listReturnFees, category: 'services', hasVoucher: true },
+  platformFees: { listRecords: listPlatformFees, category: 'services', hasVoucher: true },
 } satisfies Record<string, ExpenseSource>;
 
 type DerivedSource = keyof typeof EXPENSE_SOURCES;
@@ -43,8 +43,12 @@ export function listExpenses(ledger: Ledger, span: MonthSpan): Expense[] {
     });
   const range = getSpanRange(span);
   const derivedExpenses = (Object.keys(EXPENSE_SOURCES) as DerivedSource[]).flatMap((source) => {
-    const { list, category, hasVoucher: sourceHasVoucher }: ExpenseSource = EXPENSE_SOURCES[source];
-    return list(ledger, range).map((expense): Expense => {
+    const {
+      listRecords,
+      category,
+      hasVoucher: sourceHasVoucher,
+    }: ExpenseSource = EXPENSE_SOURCES[source];
+    return listRecords(ledger, range).map((expense): Expense => {
       const { id, day, amount, description, hasVoucher = sourceHasVoucher } = expense;
       return { source, id, day, amount, category, hasVoucher, description };
     });

@@ -132,7 +132,7 @@ export function listSales(
   month: MonthRevenue,
   isSourceListed: (source: string) => boolean,
 ): Sale[] {
-  return Object.entries(SALE_SOURCES).flatMap(([source, list]) =>
-    isSourceListed(source) ? list(month) : [],
+  return Object.entries(SALE_SOURCES).flatMap(([source, listRecords]) =>
+    isSourceListed(source) ? listRecords(month) : [],
   );
 }

@@ -3,7 +3,7 @@ import { MAX_AMOUNT } from '../limits';
 import { groupBy } from '../lists';
 import { foldText } from '../search';
 import { UserFacingError } from '../UserFacingError';
-import { chooseFullerPayout, getPayoutKey, sumPayouts } from './payouts/payoutAmounts';
+import { selectMoreCompletePayout, getPayoutKey, sumPayouts } from './payouts/payoutAmounts';
 import { detectDateOrder } from './reading/cellDates';
 import { assertUnroundedIds, requireChannel } from './reading/fileChecks';
 import { findTables } from './reading/findTables';
@@ -91,7 +91,7 @@ export function parseIncomeExport(rows: Rows): IncomeExport {
   );
   return {
     channel,
-    payouts: [...repeats.values()].map((payouts) => payouts.reduce(chooseFullerPayout)),
+    payouts: [...repeats.values()].map((payouts) => payouts.reduce(selectMoreCompletePayout)),
     skippedRows: sortSkippedRows(contents.flatMap(({ skippedRows }) => skippedRows)),
   };
 }

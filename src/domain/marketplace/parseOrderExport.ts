@@ -4,7 +4,7 @@ import { assembleOrder } from './reading/assembleOrder';
 import { detectDateOrder } from './reading/cellDates';
 import { assertUnroundedIds, requireChannel } from './reading/fileChecks';
 import { findOrphanRows } from './reading/findOrphanRows';
-import { assertNoStrayRow, findTables } from './reading/findTables';
+import { assertNoUnattributedRow, findTables } from './reading/findTables';
 import { ORDER_FORMATS, type OrderFormat } from './reading/orderFormats';
 import { readOrderLine, type OrderLine } from './reading/readOrderLine';
 import {
@@ -18,16 +18,16 @@ import type { Rows, Table } from './reading/TableFormat';
 import type { ExportedOrder, OrderExport, SkippedRow } from './types';
 
 /** In đồng only a gift costs less. */
-const MIN_USUAL_PRICE = 1_000;
+const MIN_EXPECTED_PRICE = 1_000;
 /** One price from this amount up shows that the smaller ones are gifts. */
 const MIN_CERTAIN_PRICE = 10_000;
 
 function assertPricesInDong(results: readonly RowResult<OrderLine>[]): void {
   const pricedLines = results.flatMap(({ value }) => (value?.line.unitPrice ? [value] : []));
   if (pricedLines.some(({ line }) => line.unitPrice >= MIN_CERTAIN_PRICE)) return;
-  const cheapLines = pricedLines.filter(({ line }) => line.unitPrice < MIN_USUAL_PRICE);
-  const [first] = cheapLines;
-  if (first && cheapLines.length > pricedLines.length / 2) {
+  const lowPriceLines = pricedLines.filter(({ line }) => line.unitPrice < MIN_EXPECTED_PRICE);
+  const [first] = lowPriceLines;
+  if (first && lowPriceLines.length > pricedLines.length / 2) {
     throw new UserFacingError('orderImport.errors.otherCurrency', {
       value: first.line.unitPrice,
       rowNumber: first.row.rowNumber,
@@ -49,7 +49,7 @@ function readTable({ format, rows }: Table<OrderFormat>): RowResult<OrderLine>[]
 export function parseOrderExport(rows: Rows): OrderExport {
   const tables = findTables(rows, ORDER_FORMATS);
   const channel = requireChannel(tables);
-  assertNoStrayRow(rows);
+  assertNoUnattributedRow(rows);
   const orphansById = new Map(tables.flatMap((table) => [...findOrphanRows(table.rows)]));
   const orders: ExportedOrder[] = [];
   const skippedRows: SkippedRow[][] = [];

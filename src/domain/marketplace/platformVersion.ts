@@ -24,10 +24,10 @@ export function compareItems(left: Item, right: Item): number {
   return compareText(left.productName, right.productName) || left.unitPrice - right.unitPrice;
 }
 
-/** Returns one line for each product and price, sorted, with `combine` applied to each figure. */
+/** Returns one line for each product and price, sorted, with `combineValues` applied to each amount. */
 export function combineLines(
   lines: readonly PlatformLine[],
-  combine: (left: number, right: number) => number,
+  combineValues: (left: number, right: number) => number,
 ): PlatformLine[] {
   const combined: PlatformLine[] = [];
   for (const line of [...lines].sort(compareItems)) {
@@ -38,10 +38,10 @@ export function combineLines(
     }
     combined[combined.length - 1] = {
       ...line,
-      quantity: combine(previous.quantity, line.quantity),
-      discount: combine(previous.discount, line.discount),
-      returnedQuantity: combine(previous.returnedQuantity, line.returnedQuantity),
-      returnedDiscount: combine(previous.returnedDiscount, line.returnedDiscount),
+      quantity: combineValues(previous.quantity, line.quantity),
+      discount: combineValues(previous.discount, line.discount),
+      returnedQuantity: combineValues(previous.returnedQuantity, line.returnedQuantity),
+      returnedDiscount: combineValues(previous.returnedDiscount, line.returnedDiscount),
     };
   }
   return combined;
@@ -66,7 +66,7 @@ function getGreater<Text extends string | null>(left: Text, right: Text): Text {
   return (left ?? '') > (right ?? '') ? left : right;
 }
 
-/** Every figure only grows, so the order of the files and their repeats have no effect. */
+/** Every amount only grows, so the order of the files and their repeats have no effect. */
 export function mergeVersions(left: PlatformVersion, right: PlatformVersion): PlatformVersion {
   const lead = compareStatuses(left.status, right.status);
   const later = lead > 0 ? left : right;
@@ -118,8 +118,10 @@ export function subtractReturns(version: PlatformVersion): NetOrder {
   if (keptLines.length === 0) return { ...ignoreReturns(version), status: 'cancelled' };
 
   const kept = sumLines(keptLines);
-  const placedValue = calculateGoodsValue(sumLines(lines));
-  const keptShare = Decimal.min(calculateGoodsValue(kept), placedValue).dividedBy(placedValue || 1);
+  const orderedValue = calculateGoodsValue(sumLines(lines));
+  const keptShare = Decimal.min(calculateGoodsValue(kept), orderedValue).dividedBy(
+    orderedValue || 1,
+  );
   return {
     status,
     items: kept.items,

@@ -45,7 +45,7 @@ export function assertNoFutureDay(content: PlatformExport, now: Instant): void {
 }
 
 export function* assertBackupFits(ledger: Ledger): SlicedTask<void> {
-  // The estimate remembers each group's size, so measuring them one by one spreads its work.
+  // The estimate caches each group's size, so measuring them one by one spreads its work.
   for (const name of COLLECTION_NAMES) {
     for (const [groupKey, group] of ledger[name]) {
       estimateBackupBytes({ ...EMPTY_LEDGER, [name]: new Map([[groupKey, group]]) });

@@ -41,9 +41,9 @@ function canFollowAmounts(order: Order, version: PlatformVersion): boolean {
 function mergeCompletedAt(order: Order, { completedAt }: PlatformVersion): Order {
   if (order.completedAt === null || completedAt === null || order.isCompletedAtCorrected)
     return order;
-  // The moment at which the owner tapped "completed" is only a guess at the platform's time.
-  const isBetter = completedAt > order.completedAt || isCompletedByOwner(order);
-  return isBetter && completedAt !== order.completedAt ? { ...order, completedAt } : order;
+  // The moment at which the owner tapped "completed" only approximates the platform's time.
+  const isMoreAccurate = completedAt > order.completedAt || isCompletedByOwner(order);
+  return isMoreAccurate && completedAt !== order.completedAt ? { ...order, completedAt } : order;
 }
 
 /** Applies the platform's amounts and status wherever the owner has not changed them. */

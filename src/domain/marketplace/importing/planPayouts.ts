@@ -1,7 +1,7 @@
 import type { CommandContext, Ledger } from '../../ledger/types';
 import { forEachInSteps, type SlicedTask } from '../../SlicedTask';
 import { listOrderPayouts } from '../payouts/lookup';
-import { chooseFullerPayout, getPayoutKey } from '../payouts/payoutAmounts';
+import { selectMoreCompletePayout, getPayoutKey } from '../payouts/payoutAmounts';
 import type { ExportedPayout, IncomeExport, MarketplaceChannel, Payout } from '../types';
 
 type FilePayout = ExportedPayout & { readonly channel: MarketplaceChannel };
@@ -22,7 +22,7 @@ export function* planPayouts(
     yield* forEachInSteps(payouts, (payout) => {
       const key = `${channel}/${getPayoutKey(payout)}`;
       payoutsByKey.set(key, {
-        ...chooseFullerPayout(payoutsByKey.get(key) ?? payout, payout),
+        ...selectMoreCompletePayout(payoutsByKey.get(key) ?? payout, payout),
         channel,
       });
     });
@@ -31,7 +31,7 @@ export function* planPayouts(
   const payoutsToStore: Payout[] = [];
   yield* forEachInSteps(filePayouts, (payout) => {
     const stored = listOrderPayouts(ledger, payout).find(({ day }) => day === payout.day);
-    if (stored && chooseFullerPayout(stored, payout) === stored) return;
+    if (stored && selectMoreCompletePayout(stored, payout) === stored) return;
     payoutsToStore.push({
       id: stored?.id ?? createId(),
       ...payout,

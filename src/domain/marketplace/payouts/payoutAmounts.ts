@@ -17,10 +17,13 @@ export function getPayoutKey({ externalId, day }: ExportedPayout): string {
 }
 
 /**
- * Of two files' figures for one payout, returns those that sum more rows. The amounts break a tie,
+ * Of two files' amounts for one payout, returns those that sum more rows. The amounts break a tie,
  * so that the order of the files has no effect. Returns `left` when both are equal.
  */
-export function chooseFullerPayout(left: ExportedPayout, right: ExportedPayout): ExportedPayout {
+export function selectMoreCompletePayout(
+  left: ExportedPayout,
+  right: ExportedPayout,
+): ExportedPayout {
   const lead =
     (right.rowCount ?? 1) - (left.rowCount ?? 1) ||
     right.amount - left.amount ||

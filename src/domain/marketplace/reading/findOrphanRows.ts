@@ -4,11 +4,11 @@ import type { OrderRow } from './orderFormats';
 import { hasId } from './rowErrors';
 import { getCell } from './TableFormat';
 
-/** An unlabelled total has figures and no product, and is the last row. */
+/** An unlabelled total has amounts and no product, and is the last row. */
 function isProductRow(row: OrderRow, isLastRow: boolean): boolean {
   const hasName = getCell(row, 'productName') !== '' || getCell(row, 'variation') !== '';
-  const hasFigures = getCell(row, 'quantity') !== '' || getCell(row, 'unitPrice') !== '';
-  return hasFigures && (hasName || !isLastRow);
+  const hasQuantityOrPrice = getCell(row, 'quantity') !== '' || getCell(row, 'unitPrice') !== '';
+  return hasQuantityOrPrice && (hasName || !isLastRow);
 }
 
 /**

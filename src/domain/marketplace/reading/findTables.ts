@@ -53,12 +53,13 @@ function isOrderRow(cells: readonly string[]): boolean {
 interface Workbook {
   readonly tables: Table<TableFormat>[];
   /** The first row that is under no header and looks like an order's. */
-  readonly strayRow: { readonly sheetNumber: number; readonly rowNumber: number } | undefined;
+  readonly unattributedRow:
+    { readonly sheetNumber: number; readonly rowNumber: number } | undefined;
 }
 
 const splitWorkbook = memoizeByReference((rows: Rows): Workbook => {
   const tables: Table<TableFormat>[] = [];
-  let strayRow: Workbook['strayRow'];
+  let unattributedRow: Workbook['unattributedRow'];
   let header: Header | undefined;
   let sheetNumber = 1;
   let rowNumber = 0;
@@ -78,11 +79,11 @@ const splitWorkbook = memoizeByReference((rows: Rows): Workbook => {
       const row = { sheetNumber, rowNumber, externalId, cells, columnIndexes };
       if (!externalId.startsWith(DESCRIPTION_PREFIX) && !isTotalRow(row))
         tables.at(-1)?.rows.push(row);
-    } else if (strayRow === undefined && isOrderRow(cells)) {
-      strayRow = { sheetNumber, rowNumber };
+    } else if (unattributedRow === undefined && isOrderRow(cells)) {
+      unattributedRow = { sheetNumber, rowNumber };
     }
   }
-  return { tables, strayRow };
+  return { tables, unattributedRow };
 });
 
 /** Returns the tables in one of `formats`, without blank, description and total rows. */
@@ -96,7 +97,7 @@ export function findTables<Format extends TableFormat>(
 }
 
 /** Order rows on a sheet with no known header cannot be read, and must not be dropped. */
-export function assertNoStrayRow(rows: Rows): void {
-  const { strayRow } = splitWorkbook(rows);
-  if (strayRow) throw new UserFacingError('orderImport.errors.strayRow', strayRow);
+export function assertNoUnattributedRow(rows: Rows): void {
+  const { unattributedRow } = splitWorkbook(rows);
+  if (unattributedRow) throw new UserFacingError('orderImport.errors.strayRow', unattributedRow);
 }

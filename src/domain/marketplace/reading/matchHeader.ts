@@ -15,7 +15,7 @@ export interface Header {
 const FORMATS: readonly TableFormat[] = [...ORDER_FORMATS, ...INCOME_FORMATS];
 /** With fewer required columns than this, a row above a table belongs to a title or a summary. */
 const MIN_FOUND_COUNT = 4;
-/** Inside a table the bar is lower: the rows below would be read under the wrong columns. */
+/** Inside a table the threshold is lower: the rows below would be read under the wrong columns. */
 const MIN_FOUND_COUNT_IN_TABLE = 2;
 
 function foldHeader(text: string): string {

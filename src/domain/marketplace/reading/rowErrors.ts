@@ -46,9 +46,9 @@ export type RowResult<Value> = { readonly row: ExportRow } & (
   | { readonly value?: undefined; readonly reason: Message }
 );
 
-export function catchRowError<Value>(row: ExportRow, read: () => Value): RowResult<Value> {
+export function catchRowError<Value>(row: ExportRow, readValue: () => Value): RowResult<Value> {
   try {
-    return { row, value: read() };
+    return { row, value: readValue() };
   } catch (error) {
     if (error instanceof RowError) return { row, reason: error };
     throw error;
