@@ -114,10 +114,10 @@ test('an entry that format 1 stored under a mistyped year restores', () => {
 });
 
 test.each(['a\ufeffb', 'a\n\ufeffb'])(
-  'in an indented file, the note %j keeps its U+FEFF at any chunk boundary',
+  'the note %j keeps its U+FEFF at any chunk boundary',
   (note) => {
     const ledger = createLedger({ customers: [createCustomer({ note })] });
-    const bytes = Buffer.from(JSON.stringify(JSON.parse(writeBackup(ledger)), null, 2));
+    const bytes = Buffer.from(writeBackup(ledger));
     const chunks = [...bytes].map((byte) => Uint8Array.of(byte));
 
     expect(runToEnd(parseBackup({ byteCount: bytes.length, chunks })).ledger).toStrictEqual(ledger);

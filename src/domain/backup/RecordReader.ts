@@ -12,12 +12,15 @@ export function toCanonicalInstant(instant: string): Instant {
   return isCanonical ? instant : new Date(instant).toISOString();
 }
 
-/** Validates the records of one kind, and keeps their known fields. */
+const MAX_SHARED_TEXT_COUNT = 4_096;
+
+/** Validates the records of one kind, and copies their known fields. */
 export class RecordReader<Item> {
   hasSeenUnknownField = false;
   private readonly schema: AnyObjectSchema;
-  private readonly fieldNames: ReadonlySet<string>;
+  private readonly fieldNames: string[];
   private readonly instantFieldNames: string[];
+  private readonly sharedTexts = new Map<string, string>();
 
   constructor(fields: FieldRules<Item>) {
     const onUnknownField = (): void => {
@@ -30,10 +33,8 @@ export class RecordReader<Item> {
         const path = findInvalidField(fields, record, onUnknownField);
         return path === undefined || context.createError({ path });
       });
-    this.fieldNames = new Set(Object.keys(fields));
-    this.instantFieldNames = Object.keys(fields).filter(
-      (name) => name === 'at' || name.endsWith('At'),
-    );
+    this.fieldNames = Object.keys(fields);
+    this.instantFieldNames = this.fieldNames.filter((name) => name === 'at' || name.endsWith('At'));
   }
 
   /** Returns the first invalid field, an empty string for a value that is no object, or null. */
@@ -47,20 +48,28 @@ export class RecordReader<Item> {
     }
   }
 
-  /**
-   * Turns the valid `record` into an `Item` in place, with instants in the form that sorts as text.
-   * Discarded copies would fragment the heap, and on Hermes V1 one collection then takes seconds.
-   */
-  readRecord(record: UnknownRecord): Item {
-    for (const name of Object.keys(record)) {
-      if (this.fieldNames.has(name)) continue;
-      this.hasSeenUnknownField = true;
-      delete record[name];
+  /** `value` must be valid. Instants take the form that sorts as text. */
+  readRecord(value: UnknownRecord): Item {
+    const record: UnknownRecord = {};
+    for (const name of this.fieldNames) {
+      const field = value[name];
+      if (field === undefined) continue;
+      record[name] = typeof field === 'string' && name !== 'id' ? this.shareText(field) : field;
     }
     for (const name of this.instantFieldNames) {
       const instant = record[name];
       if (typeof instant === 'string') record[name] = toCanonicalInstant(instant);
     }
+    this.hasSeenUnknownField ||= Object.keys(value).length > Object.keys(record).length;
     return record as Item;
+  }
+
+  /** The parser allocates each repeat of a type, a parent's id or a note. One copy is enough. */
+  private shareText(text: string): string {
+    const sharedText = this.sharedTexts.get(text);
+    if (sharedText !== undefined) return sharedText;
+    if (this.sharedTexts.size === MAX_SHARED_TEXT_COUNT) this.sharedTexts.clear();
+    this.sharedTexts.set(text, text);
+    return text;
   }
 }

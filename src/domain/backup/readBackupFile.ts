@@ -10,7 +10,6 @@ import { BACKUP_APP_ID, BACKUP_FORMAT_VERSION, type ListTotals } from './format'
 import { VERSION_1_LIST_NAMES } from './formatVersion1';
 import { createSettingFault } from './InvalidRecordError';
 import { ListReader } from './ListReader';
-import { LayoutError, parseJsonLines } from './parseJsonLines';
 import { RecordReader, toCanonicalInstant, type UnknownRecord } from './RecordReader';
 import { streamJson } from './streamJson';
 
@@ -53,32 +52,14 @@ function assertTotalsMatch(root: UnknownRecord, { list: { name }, totals }: List
   throw new UserFacingError('backup.faults.totals', { list: { key: `collections.${name}.label` } });
 }
 
-interface ParsedFile {
-  readonly value: unknown;
-  readonly readers: ReadonlyMap<string, ListReader>;
-}
-
-function* readLists(source: ByteSource, parseJson: typeof streamJson): SlicedTask<ParsedFile> {
+/** Checks the header, each record's fields and the totals. Throws `UserFacingError` at a fault. */
+export function* readBackupFile(source: ByteSource): SlicedTask<BackupFile> {
   const readers = new Map<string, ListReader>(
     BACKUP_LISTS.map((list) => [list.name, new ListReader(list)]),
   );
-  const value = yield* parseJson(source, (name, element) => readers.get(name)?.addElement(element));
-  return { value, readers };
-}
-
-/** A file that another program has reformatted, or a damaged one, is read again from its start. */
-function* parseFile(source: ByteSource): SlicedTask<ParsedFile> {
-  try {
-    return yield* readLists(source, parseJsonLines);
-  } catch (error) {
-    if (!(error instanceof LayoutError)) throw error;
-  }
-  return yield* readLists(source, streamJson);
-}
-
-/** Checks the header, each record's fields and the totals. Throws `UserFacingError` at a fault. */
-export function* readBackupFile(source: ByteSource): SlicedTask<BackupFile> {
-  const { value, readers } = yield* parseFile(source);
+  const value = yield* streamJson(source, (name, element) =>
+    readers.get(name)?.addElement(element),
+  );
   if (value === undefined) throw new UserFacingError('backup.faults.empty');
   const root = (value ?? {}) as UnknownRecord;
   const exportedAt = readExportedAt(root);

@@ -33,10 +33,7 @@ function* serializeList(ledger: Ledger, list: BackupList): Generator<string, Lis
   return totals;
 }
 
-/**
- * Yields the backup file in small parts, so that the whole text is never in memory. Its line breaks
- * are where `parseJsonLines` needs them.
- */
+/** Yields the backup file in small parts, so that the whole text is never in memory. */
 export function* serializeBackup(ledger: Ledger, exportedAt: Instant): Generator<string> {
   const { settings } = ledger;
   const header = { app: BACKUP_APP_ID, formatVersion: BACKUP_FORMAT_VERSION, exportedAt, settings };

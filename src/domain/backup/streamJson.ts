@@ -1,6 +1,6 @@
 import { JSONParser } from '@streamparser/json';
 
-import { splitSource, type ByteSource } from '../ByteSource';
+import type { ByteSource } from '../ByteSource';
 import type { SlicedTask } from '../SlicedTask';
 import { UserFacingError } from '../UserFacingError';
 
@@ -9,10 +9,14 @@ const BYTES_PER_STEP = 8 * 1024;
 /** Holds the longest text of a record whole. */
 const STRING_BUFFER_BYTES = 4 * 1024;
 
-function* writeChunks(parser: JSONParser, source: ByteSource): SlicedTask<void> {
-  for (const { bytes, progress } of splitSource(source, BYTES_PER_STEP)) {
-    parser.write(bytes);
-    yield progress;
+function* writeChunks(parser: JSONParser, { byteCount, chunks }: ByteSource): SlicedTask<void> {
+  let parsedByteCount = 0;
+  for (const chunk of chunks) {
+    for (let start = 0; start < chunk.length; start += BYTES_PER_STEP) {
+      parser.write(chunk.subarray(start, start + BYTES_PER_STEP));
+      yield (parsedByteCount + start) / byteCount;
+    }
+    parsedByteCount += chunk.length;
   }
   if (!parser.isEnded) parser.end();
 }
