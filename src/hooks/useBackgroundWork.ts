@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { hasRecords } from '../domain/ledger/statistics';
@@ -10,8 +10,6 @@ import { useAppData, useDeviceValue, useLedgerValue } from './useLedger';
 import { useServices } from './useServices';
 
 const WARM_UP_DELAY_MILLISECONDS = 500;
-/** Lets the change paint first. */
-const PREVIEW_DELAY_MILLISECONDS = 300;
 
 function useAutomaticCopies(): void {
   const data = useAppData();
@@ -38,30 +36,27 @@ function useFirstUseRecord(): void {
   }, [isInUse, isRecorded, deviceState, clock]);
 }
 
+/** Runs again after a restore, which begins a lineage and shares nothing with the earlier ledger. */
 function useCacheWarmUp(): void {
   const { session } = useAppData();
+  const lineageId = useSyncExternalStore(
+    session.subscribe,
+    () => session.getVersionedLedger().version.lineageId,
+  );
   useEffect(() => {
     const timer = setTimeout(
       () => runInSlices(warmCaches(session.getLedger())),
       WARM_UP_DELAY_MILLISECONDS,
     );
     return () => clearTimeout(timer);
-  }, [session]);
+  }, [session, lineageId]);
 }
 
 function useStoredPreview(): void {
   const data = useAppData();
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
     void savePreview(data);
-    const unsubscribe = data.session.subscribe(() => {
-      clearTimeout(timer);
-      timer = setTimeout(() => void savePreview(data), PREVIEW_DELAY_MILLISECONDS);
-    });
-    return () => {
-      clearTimeout(timer);
-      unsubscribe();
-    };
+    return data.session.subscribeDebounced(() => void savePreview(data));
   }, [data]);
 }
 
