@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { formatInteger, formatMoney } from '../domain/money';
 import type { ColorName } from '../theme/colors';
+import { useTextFit } from '../theme/TextFit';
 import { createStylesHook, useColors } from '../theme/theme';
 import { AmountText } from './AmountText';
 import { Caption } from './AppText';
@@ -23,6 +24,8 @@ const MINIMUM_BAR_HEIGHT = 3;
 export function BarChart({ series, groups }: BarChartProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const { isLargeText } = useTextFit();
+  const cellStyle = isLargeText ? styles.wideCell : styles.tableCell;
   const maxAmount = Math.max(...groups.flatMap((group) => group.amounts));
 
   function getBarHeight(amount: number): number {
@@ -61,7 +64,7 @@ export function BarChart({ series, groups }: BarChartProps): ReactElement {
       </View>
       <WrapRow aria-hidden style={styles.tableRow}>
         {series.map(({ label, color }) => (
-          <Row key={label} gap={6} style={[styles.tableCell, styles.legend]}>
+          <Row key={label} gap={6} style={[cellStyle, styles.legend]}>
             <Dot color={color} size={10} />
             <Caption isCompact weight="semiBold">
               {label}
@@ -82,7 +85,7 @@ export function BarChart({ series, groups }: BarChartProps): ReactElement {
             ].join(', ')}
             style={styles.tableRow}
           >
-            <Caption isCompact style={styles.tableTitle}>
+            <Caption isCompact style={isLargeText ? styles.wideTitle : styles.tableTitle}>
               {title}
             </Caption>
             {series.map(({ label, color }, index) => (
@@ -90,7 +93,7 @@ export function BarChart({ series, groups }: BarChartProps): ReactElement {
                 key={label}
                 variant="label"
                 color={amounts[index] ? color : 'textSecondary'}
-                style={styles.tableCell}
+                style={cellStyle}
               >
                 {formatInteger(amounts[index] ?? 0)}
               </AmountText>
@@ -115,4 +118,7 @@ const useStyles = createStylesHook((colors) => ({
   tableRow: { justifyContent: 'flex-end', rowGap: 0 },
   tableTitle: { flexGrow: 1 },
   tableCell: { minWidth: '32%' },
+  // At large text a row's title takes its own line, so that the amounts stay in their columns.
+  wideTitle: { width: '100%' },
+  wideCell: { minWidth: '48%' },
 }));

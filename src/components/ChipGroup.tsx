@@ -95,7 +95,7 @@ const useStyles = createStylesHook((colors) => ({
   group: { minHeight: TOUCH_TARGET_SIZE },
   wrapped: { flexWrap: 'wrap', paddingVertical: 4 },
   chip: {
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: RADII.pill,
     backgroundColor: colors.inputBackground,

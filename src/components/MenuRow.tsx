@@ -34,10 +34,11 @@ export function MenuRow({
   trailing,
   isChecked,
 }: MenuRowProps): ReactElement {
-  const hasIconRoom = !useTextFit().isLargeText;
+  // Without a chevron, the icon is what sets an option apart from the text above it.
+  const showsIcon = !useTextFit().isLargeText || trailing !== undefined;
   const content = (
     <>
-      {leading ?? (icon && hasIconRoom ? <IconCircle icon={icon} tone={tone} /> : null)}
+      {leading ?? (icon && showsIcon ? <IconCircle icon={icon} tone={tone} /> : null)}
       <Fill>
         <AppText weight="medium" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

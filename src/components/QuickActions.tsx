@@ -18,9 +18,9 @@ export interface QuickAction {
 
 /** A tab's secondary actions: round icons with a word under each. */
 export function QuickActions({ actions }: { actions: readonly QuickAction[] }): ReactElement {
-  const { isNarrow } = useTextFit();
+  const { isNarrow, isLargeText } = useTextFit();
   return (
-    <Row gap={0} style={[styles.row, isNarrow && styles.widenedRow]}>
+    <Row gap={4} style={[styles.row, isNarrow && !isLargeText && styles.widenedRow]}>
       {actions.map(({ icon, label, accessibleName, onPress }) => (
         <Touchable
           key={icon}
@@ -40,7 +40,7 @@ export function QuickActions({ actions }: { actions: readonly QuickAction[] }): 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  // The labels may use most of the screen margins.
+  // Keeps the labels on one line by using most of the screen margins.
   widenedRow: { marginHorizontal: -16 },
   action: { flex: 1, alignItems: 'center', gap: 4 },
 });

@@ -53,7 +53,7 @@ export function SegmentedControl<Value extends string>({
             style={[
               styles.segment,
               !isScrollable && styles.shrinkable,
-              !isScrollable && !isNarrow && styles.equalWidth,
+              !isScrollable && (isNarrow ? styles.tight : styles.equalWidth),
               isSelected && styles.selected,
             ]}
           >
@@ -95,6 +95,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.summary,
   },
   shrinkable: { flexShrink: 1 },
+  tight: { paddingHorizontal: 3 },
   equalWidth: { flexBasis: 0 },
   selected: { backgroundColor: colors.segmentSelected, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

@@ -36,10 +36,11 @@ interface SplitRowProps {
  * text both are left-aligned, one above the other.
  */
 export function SplitRow({ children, trailing, isCompact = false }: SplitRowProps): ReactElement {
-  const isStacked = useTextFit().isLargeText && !isCompact;
+  const { isLargeText } = useTextFit();
+  const isStacked = isLargeText && !isCompact;
   return (
     <View style={!isStacked && styles.split}>
-      <View style={!isStacked && styles.leading}>{children}</View>
+      <View style={isLargeText ? styles.largeLeading : styles.leading}>{children}</View>
       <View style={isStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
     </View>
   );
@@ -50,7 +51,8 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1 },
   split: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  leading: { flexGrow: 1, flexShrink: 1, flexBasis: '33%' },
+  leading: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  largeLeading: { maxWidth: '100%' },
   stackedTrailing: { alignItems: 'flex-start' },
   trailing: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end' },
 });

@@ -22,7 +22,7 @@ function listColorPairs(foregrounds, backgrounds) {
 const TEXT_PAIRS = [
   ...listColorPairs(
     ['text', 'textSecondary', 'primary', 'danger', 'success', 'warning'],
-    ['background', 'surface', 'totalsBackground', 'inputBackground'],
+    ['background', 'surface', 'totalsBackground', 'toastBackground', 'inputBackground'],
   ),
   ...listColorPairs(['text', 'textSecondary'], ['segmentTrack']),
   ...listColorPairs(['onPrimary'], ['primary', 'danger', 'success']),

@@ -56,7 +56,7 @@ export function BackHeader({ title, actions }: HeaderProps): ReactElement {
           {title}
         </AppText>
       </Fill>
-      <View style={isCentered && styles.actions}>{actions}</View>
+      {isCentered ? <View style={styles.actions}>{actions}</View> : actions}
     </Row>
   );
 }

@@ -73,5 +73,10 @@ export const STATES = {
     waitForText('Chưa có bản lưu nào'),
   ],
   'delete-all': ['sample', pressControls('Cài đặt', 'Xoá toàn bộ dữ liệu')],
-  'start-new-ledger': ['emptied', pressControls('Bắt đầu sổ mới')],
+  'start-new-ledger': [
+    'emptied',
+    waitForText('Lấy lại bản'),
+    pressControls('Bắt đầu sổ mới'),
+    waitForText('Dùng sổ trống'),
+  ],
 };

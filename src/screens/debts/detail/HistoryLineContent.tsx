@@ -6,7 +6,6 @@ import { SplitRow } from '../../../components/layout';
 import type { HistoryLine } from '../../../domain/debts/history';
 import { getEntryKind, type AccountEntry } from '../../../domain/debts/types';
 import { formatSignedAmount } from '../../../formatters/debtFormat';
-import { useTextFit } from '../../../theme/TextFit';
 import { CUSTOMER_WORDING, type AccountWording } from '../accountWording';
 import { ENTRY_APPEARANCES } from '../entryAppearance';
 
@@ -33,17 +32,12 @@ export function HistoryLineContent({
       </AmountText>
     </>
   );
-  // Beside the amounts, a narrow screen would cut the note short.
-  const hasNoteLine = useTextFit().isNarrow && entry.note !== '';
   return (
-    <>
-      <SplitRow trailing={amounts}>
-        <AppText weight="medium">{wording.getKindLabel(kind)}</AppText>
-        <Caption numberOfLines={2}>
-          {entry.note === '' || hasNoteLine ? caption : `${caption} · ${entry.note}`}
-        </Caption>
-      </SplitRow>
-      {hasNoteLine ? <Caption numberOfLines={2}>{entry.note}</Caption> : null}
-    </>
+    <SplitRow trailing={amounts}>
+      <AppText weight="medium">{wording.getKindLabel(kind)}</AppText>
+      <Caption numberOfLines={3}>
+        {entry.note === '' ? caption : `${caption} · ${entry.note}`}
+      </Caption>
+    </SplitRow>
   );
 }
