@@ -79,7 +79,7 @@ function OpenedApp({
 
 function Startup(): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const { opened, preview, requestedRoute, hasTimedOut, reopen, requestRoute } =
+  const { opened, preview, requestedRoute, hasTimedOut, reopenLedger, requestRoute } =
     useOpenedLedger(useServices());
   // Without its font the app is still usable, in the system font.
   const canDrawText = areFontsLoaded || fontError !== null || hasTimedOut;
@@ -87,14 +87,14 @@ function Startup(): ReactElement {
   if (opened !== null && canDrawText) {
     return (
       <AppDataContext value={opened.data}>
-        <OpenedApp problem={opened.problem} initialRoute={requestedRoute} onReopen={reopen} />
+        <OpenedApp problem={opened.problem} initialRoute={requestedRoute} onReopen={reopenLedger} />
       </AppDataContext>
     );
   }
   if (hasTimedOut) {
     return (
       <ThemedRoot preference="system">
-        <TimeoutScreen onRetry={reopen} />
+        <TimeoutScreen onRetry={reopenLedger} />
       </ThemedRoot>
     );
   }

@@ -18,7 +18,7 @@ export class SampleBuilder {
     readonly now: Instant,
   ) {}
 
-  run<Input>(hoursAgo: number, command: Command<Input>, input: Input): void {
+  runCommand<Input>(hoursAgo: number, command: Command<Input>, input: Input): void {
     const now = new Date(Date.parse(this.now) - hoursAgo * HOUR_MILLISECONDS).toISOString();
     this.ledger = applyChanges(
       this.ledger,
@@ -28,13 +28,15 @@ export class SampleBuilder {
 
   /** Returns the new customer's id. */
   addCustomer(hoursAgo: number, name: string, phone: string, openingAmount: number): string {
-    this.run(hoursAgo, addCustomers, [{ name, phone, note: '', openingAmount, openingDay: null }]);
+    this.runCommand(hoursAgo, addCustomers, [
+      { name, phone, note: '', openingAmount, openingDay: null },
+    ]);
     return listRecords(this.ledger.customers)
       .map(({ id }) => id)
       .at(-1) as string;
   }
 
   addEntry(hoursAgo: number, customerId: string, kind: EntryKind, amount: number, note = ''): void {
-    this.run(hoursAgo, addEntry, { customerId, kind, amount, note, day: null });
+    this.runCommand(hoursAgo, addEntry, { customerId, kind, amount, note, day: null });
   }
 }

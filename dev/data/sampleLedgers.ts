@@ -42,22 +42,22 @@ export function createSampleLedger(now: Instant): Ledger {
   builder.addEntry(25, maiId, 'payment', 200_000, 'Chuyển khoản');
 
   const binhId = builder.addCustomer(2_600, 'Trần Văn Bình', '0900000002', 3_930_000);
-  builder.run(30, recordReminder, { customerId: binhId });
+  builder.runCommand(30, recordReminder, { customerId: binhId });
   builder.addEntry(2, binhId, 'payment', 1_150_000);
   builder.addEntry(1, binhId, 'debt', 420_000, 'Bia, nước ngọt');
 
   const tuId = builder.addCustomer(400, 'Chú Tư xe ôm', '', 1_863_000);
   builder.addEntry(392, tuId, 'writeOff', 3_000);
-  builder.run(200, setDueDay, { customerId: tuId, dueDay: addDays(getDay(now), -3) });
+  builder.runCommand(200, setDueDay, { customerId: tuId, dueDay: addDays(getDay(now), -3) });
 
   completeMarketplaceSamples(builder);
   addPayoutSamples(builder);
   addCourierSamples(builder);
   completeChatSamples(builder);
   addCashSamples(builder);
-  builder.run(1, addOrder, SAMPLE_ORDER);
+  builder.runCommand(1, addOrder, SAMPLE_ORDER);
   addSupplierSamples(builder);
-  builder.run(0, updateSettings, { bankAccount: BANK_ACCOUNT });
+  builder.runCommand(0, updateSettings, { bankAccount: BANK_ACCOUNT });
   return builder.ledger;
 }
 
@@ -69,7 +69,7 @@ export function createExtremeLedger(now: Instant): Ledger {
   builder.addEntry(2, customerId, 'payment', MAX_AMOUNT, name);
   builder.addEntry(1, customerId, 'debt', MAX_AMOUNT);
   builder.addEntry(1, builder.addCustomer(400, 'Đỗ Lan', '', 45_000), 'payment', 50_000);
-  builder.run(1, addOrder, {
+  builder.runCommand(1, addOrder, {
     ...SAMPLE_ORDER,
     channel: 'tiktok',
     customerName: name,
@@ -78,6 +78,6 @@ export function createExtremeLedger(now: Instant): Ledger {
     prepaid: 0,
   });
   addExtremeSuppliers(builder, name);
-  builder.run(0, updateSettings, { shopName: name, bankAccount: BANK_ACCOUNT });
+  builder.runCommand(0, updateSettings, { shopName: name, bankAccount: BANK_ACCOUNT });
   return builder.ledger;
 }

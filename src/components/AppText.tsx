@@ -17,7 +17,7 @@ export interface AppTextProps extends TextProps {
   readonly color?: ColorName;
   readonly weight?: FontWeight;
   readonly align?: 'center' | 'right';
-  /** For text in a fixed space, such as a control or a figure. It scales up less. */
+  /** For text in a fixed space, such as a control or an amount. It scales up less. */
   readonly isCompact?: boolean;
 }
 

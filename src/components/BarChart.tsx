@@ -20,7 +20,7 @@ interface BarChartProps {
 const PLOT_HEIGHT = 132;
 const MINIMUM_BAR_HEIGHT = 3;
 
-/** Grouped bars, followed by the same figures as a table for reading and for screen readers. */
+/** Grouped bars, followed by the same amounts as a table for reading and for screen readers. */
 export function BarChart({ series, groups }: BarChartProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();

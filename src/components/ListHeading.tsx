@@ -7,16 +7,16 @@ import { WrapRow } from './layout';
 interface ListHeadingProps {
   readonly title: string;
   /** The section's totals. */
-  readonly figures: readonly string[];
+  readonly captionParts: readonly string[];
 }
 
-export function ListHeading({ title, figures }: ListHeadingProps): ReactElement {
+export function ListHeading({ title, captionParts }: ListHeadingProps): ReactElement {
   return (
     <WrapRow style={styles.heading}>
       <Caption isCompact role="heading" weight="semiBold">
         {title}
       </Caption>
-      {figures.length > 0 ? <Caption isCompact>{figures.join(' · ')}</Caption> : null}
+      {captionParts.length > 0 ? <Caption isCompact>{captionParts.join(' · ')}</Caption> : null}
     </WrapRow>
   );
 }

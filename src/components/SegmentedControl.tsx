@@ -14,7 +14,7 @@ interface SegmentedControlProps<Value extends string> {
   readonly selectedValue: Value;
   readonly onSelect: (value: Value) => void;
   readonly getLabel: (value: Value) => string;
-  /** A figure shown above each label. */
+  /** A count shown above each label. */
   readonly getCount?: (value: Value) => string;
 }
 

@@ -22,7 +22,7 @@ const VisibleToastContext = createContext<Toast | null>(null);
 const SHORT_MILLISECONDS = 2_500;
 const LONG_MILLISECONDS = 6_000;
 
-/** Holds the toast. The front screen or sheet draws it, since only that knows where there is room. */
+/** Holds the toast. The front screen or sheet draws it, since only that has the layout of its free space. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
 

@@ -22,10 +22,10 @@ const ITEMS_PER_STEP = 200;
 /** For the last, short stage of a task: it reports a progress of 1. */
 export function* forEachInSteps<Item>(
   items: readonly Item[],
-  visit: (item: Item, index: number) => void,
+  visitItem: (item: Item, index: number) => void,
 ): SlicedTask<void> {
   for (let index = 0; index < items.length; index++) {
     if (index % ITEMS_PER_STEP === 0) yield 1;
-    visit(items[index] as Item, index);
+    visitItem(items[index] as Item, index);
   }
 }

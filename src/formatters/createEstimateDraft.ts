@@ -1,7 +1,7 @@
 import type { Localizable } from '../domain/Message';
 import type { TaxEstimateDraft } from '../domain/tax/estimateCommands';
 import { getThresholdStatus } from '../domain/tax/threshold';
-import type { PeriodEstimate, YearFigures } from '../domain/tax/yearFigures';
+import type { PeriodEstimate, YearTaxData } from '../domain/tax/yearTaxData';
 import { translate } from '../locales/i18n';
 import { formatMessage } from './formatMessage';
 
@@ -16,11 +16,11 @@ function formatStepLabel(label: Localizable, isForecast: boolean, isFinal: boole
 
 /** Translates the steps, so that a saved estimate keeps its wording. */
 export function createEstimateDraft(
-  figures: YearFigures,
+  taxData: YearTaxData,
   { period, input, result, isForecast }: PeriodEstimate,
 ): TaxEstimateDraft {
-  const { year, ruleSet, taxYear, revenue, withheld } = figures;
-  const isFinal = getThresholdStatus(figures) === 'exempt';
+  const { year, ruleSet, taxYear, revenue, withheld } = taxData;
+  const isFinal = getThresholdStatus(taxData) === 'exempt';
   const { orderCount, orders, counter, credit } = revenue.recorded[period];
   // Withheld tax is settled by the year.
   const withheldTax = period === 'year' ? withheld.vat + withheld.pit : 0;

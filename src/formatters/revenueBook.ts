@@ -4,7 +4,7 @@ import { EXPENSE_CATEGORIES } from '../domain/cash/types';
 import { formatMoney } from '../domain/money';
 import { calculateNetPit } from '../domain/tax/estimateTax';
 import type { RevenueBookHeader } from '../domain/tax/types';
-import type { PeriodEstimate } from '../domain/tax/yearFigures';
+import type { PeriodEstimate } from '../domain/tax/yearTaxData';
 import type { Worksheet, WorksheetCell } from '../domain/Worksheet';
 import { translate } from '../locales/i18n';
 import type { BookRow } from './bookRows';

@@ -7,8 +7,8 @@ import { getBookKind, type BookKind } from '../domain/tax/bookKind';
 import { getPeriodSpan, type YearPeriod } from '../domain/tax/period';
 import { getSector } from '../domain/tax/ruleSets';
 import { QUARTERS } from '../domain/tax/types';
-import { isDeductible, type PeriodEstimate, type YearFigures } from '../domain/tax/yearFigures';
 import { isShareOfYear } from '../domain/tax/yearRevenue';
+import { isDeductible, type PeriodEstimate, type YearTaxData } from '../domain/tax/yearTaxData';
 import { translate } from '../locales/i18n';
 import { createBookRows, type BookRow } from './bookRows';
 import { formatPeriod } from './taxFormat';
@@ -36,7 +36,7 @@ function createTypedRow(
 
 /** A year has a row for each typed quarter, and one for what they leave of the typed year. */
 function listTypedRevenueRows(
-  { year, revenue }: YearFigures,
+  { year, revenue }: YearTaxData,
   { period, input }: PeriodEstimate,
   today: Day,
 ): BookRow[] {
@@ -82,22 +82,22 @@ function listCostRows(
 
 export function selectRevenueBookContent(
   ledger: Ledger,
-  figures: YearFigures,
+  taxData: YearTaxData,
   estimate: PeriodEstimate,
   today: Day,
 ): RevenueBookContent {
-  const period = { year: figures.year, period: estimate.period };
+  const period = { year: taxData.year, period: estimate.period };
   const records = listCashRecords(ledger, getPeriodSpan(period));
-  const kind = getBookKind(ledger, figures, estimate, today);
+  const kind = getBookKind(ledger, taxData, estimate, today);
   return {
     ...period,
     kind,
     estimate,
-    sectorLabel: getSector(figures.ruleSet, figures.sector).label,
+    sectorLabel: getSector(taxData.ruleSet, taxData.sector).label,
     revenueRows:
-      figures.revenue.typed === null
+      taxData.revenue.typed === null
         ? createBookRows(records.filter((record) => !isExpense(record)))
-        : listTypedRevenueRows(figures, estimate, today).filter(({ amount }) => amount > 0),
+        : listTypedRevenueRows(taxData, estimate, today).filter(({ amount }) => amount > 0),
     costRows:
       kind === 'income'
         ? listCostRows(records.filter(isExpense), estimate.input.costs, period, today)

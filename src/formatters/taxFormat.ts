@@ -4,7 +4,7 @@ import { Decimal, formatInteger, formatMoney } from '../domain/money';
 import type { Duty } from '../domain/tax/duties';
 import { getAnnualReportDeadline, getQuarterNumber, type YearPeriod } from '../domain/tax/period';
 import { findThresholdQuarter, getThresholdStatus } from '../domain/tax/threshold';
-import type { YearFigures } from '../domain/tax/yearFigures';
+import type { YearTaxData } from '../domain/tax/yearTaxData';
 import { translate } from '../locales/i18n';
 
 export function formatPeriod({ year, period }: YearPeriod): string {
@@ -22,7 +22,7 @@ export function bindOperators(formula: string): string {
   return formula.replace(/ ([×÷+−≤]) /g, ' $1\u00a0');
 }
 
-function listCountedSources({ revenue }: YearFigures): string[] {
+function listCountedSources({ revenue }: YearTaxData): string[] {
   if (revenue.typed !== null) return [translate('tax.counted.typed')];
   return (['orders', 'counter', 'credit'] as const)
     .filter((source) => revenue.recorded.year[source] > 0)
@@ -30,16 +30,16 @@ function listCountedSources({ revenue }: YearFigures): string[] {
 }
 
 /** States what is known about the year against the threshold, and no more. */
-export function formatThresholdStatus(figures: YearFigures): string {
-  const { year, revenue, ruleSet, undecidedCredit } = figures;
-  const status = getThresholdStatus(figures);
-  const quarter = findThresholdQuarter(figures);
+export function formatThresholdStatus(taxData: YearTaxData): string {
+  const { year, revenue, ruleSet, undecidedCredit } = taxData;
+  const status = getThresholdStatus(taxData);
+  const quarter = findThresholdQuarter(taxData);
   const values = {
     year,
     threshold: formatBillions(ruleSet.annualExemptRevenue),
     revenue: formatMoney(revenue.amounts.year),
     recorded: formatMoney(revenue.recorded.year.total),
-    sources: listCountedSources(figures).join(', '),
+    sources: listCountedSources(taxData).join(', '),
     credit: formatMoney(undecidedCredit),
     deadline: formatDate(getAnnualReportDeadline(year)),
     forecast: formatMoney(revenue.forecast ?? 0),

@@ -34,7 +34,7 @@ export function useCommand(): CommandRunner {
 
   const undoCommit: CommandRunner['undoCommit'] = (commit, onSuccess) =>
     runAction(async () => {
-      await session.undo(commit);
+      await session.undoCommit(commit);
       showToast({ message: t('common.undone') });
       onSuccess?.();
     });
@@ -55,7 +55,7 @@ export function useCommand(): CommandRunner {
     { undoMessage, undoDetail, onSuccess } = {},
   ) =>
     runAction(async () => {
-      const commit = await session.execute(command, input);
+      const commit = await session.executeCommand(command, input);
       if (undoMessage !== undefined) offerUndo(commit, undoMessage, undoDetail);
       onSuccess?.(commit);
     });

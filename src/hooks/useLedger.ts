@@ -13,10 +13,10 @@ export function useAppData(): AppData {
   return useRequiredContext(AppDataContext);
 }
 
-/** Re-renders only when the result of `select` changes identity. */
-export function useLedgerValue<Value>(select: (ledger: Ledger) => Value): Value {
+/** Re-renders only when the result of `selectValue` changes identity. */
+export function useLedgerValue<Value>(selectValue: (ledger: Ledger) => Value): Value {
   const { session } = useAppData();
-  return useSyncExternalStore(session.subscribe, () => select(session.getLedger()));
+  return useSyncExternalStore(session.subscribe, () => selectValue(session.getLedger()));
 }
 
 function ignoreChanges(): () => void {

@@ -46,7 +46,7 @@ export class LedgerSession extends Observable {
   }
 
   /** Runs `command` inside the write queue, so that it sees the latest ledger. */
-  execute<Input>(command: Command<Input>, input: Input): Promise<Commit> {
+  executeCommand<Input>(command: Command<Input>, input: Input): Promise<Commit> {
     return this.queue.enqueueTask(async () => {
       const previousLedger = this.ledger;
       const changes = command(previousLedger, input, this.createContext());
@@ -63,8 +63,8 @@ export class LedgerSession extends Observable {
   }
 
   /** Rejects when another commit has followed `commit`. */
-  undo(commit: Commit): Promise<Commit> {
-    return this.execute((ledger) => {
+  undoCommit(commit: Commit): Promise<Commit> {
+    return this.executeCommand((ledger) => {
       if (ledger !== commit.ledger) throw new UserFacingError('common.errors.undoExpired');
       return invertChanges(commit.previousLedger, commit.changes);
     }, undefined);

@@ -5,16 +5,16 @@ const SLICE_MILLISECONDS = 12;
 
 export { yieldToEventLoop } from '../storage/SliceTimer';
 
-/** Calls `visit` for each item, letting input and rendering run between slices of work. */
+/** Calls `visitItem` for each item, letting input and rendering run between slices of work. */
 export async function forEachInSlices<Item, Result>(
   items: Iterator<Item, Result>,
-  visit: (item: Item) => void,
+  visitItem: (item: Item) => void,
 ): Promise<Result> {
   const timer = new SliceTimer(SLICE_MILLISECONDS);
   try {
     for (let step = items.next(); ; step = items.next()) {
       if (step.done) return step.value;
-      visit(step.value);
+      visitItem(step.value);
       if (timer.isElapsed()) await timer.startNextSlice();
     }
   } finally {

@@ -12,7 +12,7 @@ import { getSnapshotRevision, type AppData, type StorageServices } from './openL
 import { SnapshotManager } from './snapshots/SnapshotManager';
 
 /** Increase it when `OverviewPreview` changes in shape or meaning. */
-const PREVIEW_FORMAT = 1;
+const PREVIEW_FORMAT = 2;
 /** A smaller ledger opens so fast that a preview would only flicker. */
 const MIN_RECORD_COUNT = 5_000;
 

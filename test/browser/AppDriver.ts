@@ -10,7 +10,7 @@ const CONTROL_ROLES = ['radio', 'checkbox', 'switch', 'tab', 'link'];
 class AppDriver {
   constructor(readonly page) {}
 
-  async open(scenario) {
+  async openScenario(scenario) {
     await this.page.goto(scenario ? `/?scenario=${scenario}` : '/');
   }
 
@@ -61,7 +61,7 @@ class AppDriver {
     for (const [label, text] of Object.entries(textsByLabel)) await this.getField(label).fill(text);
   }
 
-  async swipe(name, distance) {
+  async swipeRow(name, distance) {
     const control = this.getControl(name);
     await control.scrollIntoViewIfNeeded();
     const { x, y, width, height } = await control.boundingBox();
@@ -79,7 +79,7 @@ class AppDriver {
   }
 
   /** Returns the path of the file that the button produces. */
-  async download(buttonName) {
+  async downloadFile(buttonName) {
     const download = this.page.waitForEvent('download');
     await this.pressControls(buttonName);
     return (await download).path();
@@ -91,7 +91,7 @@ class AppDriver {
     await match.scrollIntoViewIfNeeded();
   }
 
-  /** Asserts on a figure that has its label in its accessible name, such as a total. */
+  /** Asserts on an amount that has its label in its accessible name, such as a total. */
   async expectLabelledAmount(name) {
     await expect(this.page.getByRole('group', { name, exact: true }).first()).toBeVisible();
   }

@@ -20,7 +20,7 @@ export const CRASH_STATE = 'start-crash';
 export async function enterState(app, name) {
   const [scenario, ...steps] = STATES[name];
   await emulateFontScale(app.page);
-  await app.open(scenario);
+  await app.openScenario(scenario);
   for (const runStep of steps) await runStep(app);
   await waitForPaint(app.page);
 }

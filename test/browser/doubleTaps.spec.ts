@@ -4,12 +4,12 @@ import { test } from './AppDriver';
 import { openCompletedOrder, openMai } from './steps';
 
 async function openSample(app, steps) {
-  await app.open('sample');
+  await app.openScenario('sample');
   for (const runStep of steps) await runStep(app);
 }
 
 async function fillNewOrder(app) {
-  await app.open('empty');
+  await app.openScenario('empty');
   await app.pressControls('Đơn hàng', 'Thêm đơn hàng');
   await app.fillFields({
     'Tên khách': 'Đỗ Lan',
@@ -47,7 +47,7 @@ test('twice on "Đã nhận tiền" leaves the amount unchanged and unsaved', as
 });
 
 test('twice on "Đưa vào bảng" leaves the rows to be reviewed', async ({ app }) => {
-  await app.open('empty');
+  await app.openScenario('empty');
   await app.pressControls('Nhập từ sổ giấy', 'Dán danh sách');
   await app.fillFields({ 'Danh sách khách nợ': 'Chị Mai 250k' });
 
@@ -57,7 +57,7 @@ test('twice on "Đưa vào bảng" leaves the rows to be reviewed', async ({ app
 });
 
 test('twice on "Lưu ước tính" saves one estimate', async ({ app, page }) => {
-  await app.open('empty');
+  await app.openScenario('empty');
   await app.pressControls('Thuế', 'Tự nhập');
   await app.fillFields({ 'Doanh thu': '1.200.000.000' });
 
@@ -84,7 +84,7 @@ test('the second tap does not close the sheet that the first one opened', async 
 });
 
 test('the second tap does not switch to the tab that a save uncovers', async ({ app, page }) => {
-  await app.open('empty');
+  await app.openScenario('empty');
   await app.pressControls('Nhập từ sổ giấy');
   await app.fillFields({ 'Tên khách, dòng 1': 'Chị Mai', 'Số tiền, dòng 1': '250.000' });
 
@@ -103,7 +103,7 @@ test('the second tap on a save button does not press the undo that appears', asy
 });
 
 test('the second tap does not focus the field that appears', async ({ app, page }) => {
-  await app.open('empty');
+  await app.openScenario('empty');
   await app.pressControls('Cài đặt', /^Tài khoản nhận tiền/, /^Ngân hàng/);
   const field = page.getByLabel('Số tài khoản', { exact: true });
 

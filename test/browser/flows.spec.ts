@@ -18,7 +18,7 @@ function decodePayment(image) {
 const MAI_PAYMENT = { bankBin: '970403', accountNumber: '0011012345678', amount: '1250000' };
 
 test("a grocery's day from an empty app is still there after a reload", async ({ app, page }) => {
-  await app.open();
+  await app.openScenario();
   await app.pressControls('Nhập từ sổ giấy');
   await app.getField('Tên khách, dòng 1').click();
   await page.keyboard.type('Chị Mai\n0900000001\n500000\nChú Tư\n\n1tr2');
@@ -36,7 +36,7 @@ test("an online seller's day from an empty app is still there after a reload", a
   app,
   page,
 }) => {
-  await app.open();
+  await app.openScenario();
   await app.pressControls('Đơn hàng', 'Nhập đơn từ tệp');
   await app.pickFile('Chọn tệp', 'test/fixtures/marketplace/shopee.xlsx');
   await app.pressControls('Nhập 8 đơn', 'Xem đơn hàng', 'Thêm đơn hàng', 'Zalo', 'Dán tin nhắn');
@@ -55,9 +55,9 @@ test("an online seller's day from an empty app is still there after a reload", a
 });
 
 test('acceptance 12: a downloaded backup file restores after delete all', async ({ app }) => {
-  await app.open('sample');
+  await app.openScenario('sample');
   await app.pressControls('Thuế', 'Lưu ước tính', 'Cài đặt');
-  const backupPath = await app.download(/^Sao lưu ra tệp/);
+  const backupPath = await app.downloadFile(/^Sao lưu ra tệp/);
   await app.pressControls('Xoá toàn bộ dữ liệu');
   await app.fillFields({ 'Gõ XOA để xác nhận': 'xoá' });
   await app.pressControls('Xoá hết');
@@ -67,10 +67,12 @@ test('acceptance 12: a downloaded backup file restores after delete all', async 
   await app.pressControls('Khôi phục');
   await app.waitForText('Đã khôi phục dữ liệu');
 
-  const [before, after] = [backupPath, await app.download(/^Sao lưu ra tệp/)].map((filePath) => {
-    const { exportedAt, settings, ...collections } = JSON.parse(readFileSync(filePath, 'utf8'));
-    return collections;
-  });
+  const [before, after] = [backupPath, await app.downloadFile(/^Sao lưu ra tệp/)].map(
+    (filePath) => {
+      const { exportedAt, settings, ...collections } = JSON.parse(readFileSync(filePath, 'utf8'));
+      return collections;
+    },
+  );
   expect(after).toEqual(before);
   expect(after).toMatchObject({
     debtEntries: { length: 100 },
@@ -83,7 +85,7 @@ test('the preview recovers a lost store from the snapshot of an earlier page loa
   app,
   page,
 }) => {
-  await app.open();
+  await app.openScenario();
   await app.pickFile('Đã có bản sao lưu?', 'test/fixtures/backup-v1.json');
   await app.pressControls('Khôi phục');
   await app.waitForText('Đã khôi phục dữ liệu');
@@ -102,7 +104,7 @@ test('the preview recovers a lost store from the snapshot of an earlier page loa
 test('a wide window shows the preview at the width of a phone', async ({ app, page }) => {
   await page.setViewportSize({ width: 1280, height: 800 });
 
-  await app.open('sample');
+  await app.openScenario('sample');
 
   expect((await page.getByRole('tablist').boundingBox()).width).toBe(430);
 });
@@ -112,7 +114,7 @@ test('the QR code on a dark screen decodes to the account and the balance', asyn
   page,
 }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
-  await app.open('sample');
+  await app.openScenario('sample');
 
   await app.pressControls(MAI, 'Mã QR');
   await app.waitForText('LE THI BA');
@@ -121,9 +123,9 @@ test('the QR code on a dark screen decodes to the account and the balance', asyn
 });
 
 test('the shared reminder image still scans after JPEG compression', async ({ app, page }) => {
-  await app.open('sample');
+  await app.openScenario('sample');
   await app.pressControls(MAI, 'Nhắc nợ');
-  const image = readFileSync(await app.download('Gửi ảnh'));
+  const image = readFileSync(await app.downloadFile('Gửi ảnh'));
 
   await page.setContent(`<img src="data:image/png;base64,${image.toString('base64')}">`);
   const compressedImage = await page.screenshot({ type: 'jpeg', quality: 30 });
@@ -137,28 +139,28 @@ for (const [distance, title] of [
   [-120, 'Thu tiền'],
 ]) {
   test(`swiping an overview row by ${distance} opens ${title}`, async ({ app, page }) => {
-    await app.open('sample');
+    await app.openScenario('sample');
 
-    await app.swipe(/^Trần Văn Bình/, distance);
+    await app.swipeRow(/^Trần Văn Bình/, distance);
 
     await expect(page.getByRole('dialog', { name: title })).toContainText('Trần Văn Bình');
   });
 }
 
 test('swiping an entry offers to delete it', async ({ app }) => {
-  await app.open('sample');
+  await app.openScenario('sample');
   await app.pressControls(MAI);
 
-  await app.swipe(/^Thu tiền .*Chuyển khoản/, -130);
+  await app.swipeRow(/^Thu tiền .*Chuyển khoản/, -130);
   await app.pressControls('Xoá', 'Xoá khoản');
 
   await app.expectLabelledAmount('Còn nợ: 1.450.000 ₫');
 });
 
 test('a swiped entry closes when a new entry takes its position', async ({ app }) => {
-  await app.open('sample');
+  await app.openScenario('sample');
   await app.pressControls(MAI);
-  await app.swipe(/^Thu tiền .*Chuyển khoản/, -130);
+  await app.swipeRow(/^Thu tiền .*Chuyển khoản/, -130);
   await expect(app.getControl('Xoá')).toBeVisible();
 
   await app.pressControls('Ghi nợ', '285.000', /^Ghi nợ 285/);
@@ -167,7 +169,7 @@ test('a swiped entry closes when a new entry takes its position', async ({ app }
 });
 
 test('tapping the backdrop closes a sheet', async ({ app, page }) => {
-  await app.open('sample');
+  await app.openScenario('sample');
   await app.pressControls(MAI, 'Tuỳ chọn khác');
   await app.waitForText('Xoá khách');
 
@@ -177,7 +179,7 @@ test('tapping the backdrop closes a sheet', async ({ app, page }) => {
 });
 
 test('the lists of a large ledger are virtualised', async ({ app, page }) => {
-  await app.open('large');
+  await app.openScenario('large');
 
   await app.pressControls('Đơn hàng');
   await app.waitForText('DH20000');

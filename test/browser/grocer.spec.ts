@@ -24,7 +24,7 @@ async function expectTotalAfterReload(app, total) {
 }
 
 test.beforeEach(async ({ app }) => {
-  await app.open();
+  await app.openScenario();
   await app.pressControls('Nhập từ sổ giấy', 'Dán danh sách');
   await app.fillFields({ 'Danh sách khách nợ': NOTEBOOK });
   await app.doubleTap('Đưa vào bảng');
@@ -90,7 +90,7 @@ test('a reminder is remembered after a reload', async ({ app, page }) => {
 test('the Excel debt book has the total of the overview', async ({ app }) => {
   await app.pressControls(/^Báo cáo/);
 
-  const workbook = read(readFileSync(await app.download('Xuất sổ nợ ra Excel')));
+  const workbook = read(readFileSync(await app.downloadFile('Xuất sổ nợ ra Excel')));
 
   const rows = utils.sheet_to_json(workbook.Sheets[workbook.SheetNames[0]], { header: 1 });
   expect(rows.at(-1)).toEqual(['Tổng cộng', '', 1_740_000, 0]);

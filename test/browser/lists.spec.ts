@@ -11,7 +11,7 @@ function getCustomerRows(page) {
 }
 
 test('a long list mounts one screenful until it is scrolled', async ({ app, page }) => {
-  await app.open('large');
+  await app.openScenario('large');
   await app.getControl('Báo cáo nợ').waitFor();
 
   await page.clock.runFor(2_000);
@@ -20,7 +20,7 @@ test('a long list mounts one screenful until it is scrolled', async ({ app, page
 });
 
 test('scrolling a long list reaches the rows after its first screenful', async ({ app, page }) => {
-  await app.open('large');
+  await app.openScenario('large');
   await getCustomerRows(page).first().hover();
 
   await page.mouse.wheel(0, 200);
@@ -31,7 +31,7 @@ test('scrolling a long list reaches the rows after its first screenful', async (
 test('a long list fills a tall screen without a scroll', async ({ app, page }) => {
   await page.setViewportSize({ width: 390, height: 2_000 });
 
-  await app.open('large');
+  await app.openScenario('large');
 
   await expect(getCustomerRows(page).nth(18)).toBeInViewport();
 });

@@ -37,7 +37,7 @@ test('pasted messages become received COD that is still there after a reload', a
   app,
   page,
 }) => {
-  await app.open();
+  await app.openScenario();
   await enterOrders(app);
   await shipOrders(app);
   await app.pressControls(/^Tiền COD/);

@@ -6,7 +6,7 @@ const ADDRESS =
   'Phòng 1205, toà Landmark 3, chung cư Vinhomes Central Park, 720A đường Điện Biên Phủ, phường 22, quận Bình Thạnh, thành phố Hồ Chí Minh';
 
 test('the address field shows all of a pasted address', async ({ app, page }) => {
-  await app.open('empty');
+  await app.openScenario('empty');
   await app.pressControls('Đơn hàng', 'Thêm đơn hàng', 'Dán tin nhắn');
 
   await app.fillFields({ 'Tin nhắn của khách': `Đỗ Lan\n0900000002\n${ADDRESS}` });
@@ -20,7 +20,7 @@ test('the address field shows all of a pasted address', async ({ app, page }) =>
 });
 
 test('a new order in progress comes back after a reload', async ({ app, page }) => {
-  await app.open();
+  await app.openScenario();
   await app.pressControls('Đơn hàng', 'Thêm đơn hàng');
   await app.fillFields({ 'Tên khách': 'Đỗ Lan' });
 

@@ -9,7 +9,7 @@ const NOTEBOOK = `SỔ NỢ THÁNG 12
 6. Bà Sáu 950`;
 
 test('a notebook written in thousands is saved with its right total', async ({ app, page }) => {
-  await app.open();
+  await app.openScenario();
   await app.pressControls('Nhập từ sổ giấy', 'Dán danh sách');
   await app.fillFields({ 'Danh sách khách nợ': NOTEBOOK });
 

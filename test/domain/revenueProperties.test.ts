@@ -9,7 +9,7 @@ import { SALE_SPANS } from '../../src/domain/cash/types';
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import { listRecords } from '../../src/domain/ledger/records';
 import { QUARTERS, SECTOR_KEYS, TAX_METHODS } from '../../src/domain/tax/types';
-import { estimatePeriod, getYearFigures } from '../../src/domain/tax/yearFigures';
+import { estimatePeriod, getYearTaxData } from '../../src/domain/tax/yearTaxData';
 import { UserFacingError } from '../../src/domain/UserFacingError';
 import { createCashBookSheet } from '../../src/formatters/createCashBookSheet';
 import { readBackup, writeBackup } from '../support/backups';
@@ -71,10 +71,10 @@ describe('the quarters of an ended year', () => {
     .tuple(choices, revenueEntry, costEntry)
     .map(([settings, addRevenue, addCosts]) => {
       const ledger = addCosts(addRevenue(createLedger({ settings })));
-      const figures = getYearFigures(ledger, 2026, TODAY);
+      const taxData = getYearTaxData(ledger, 2026, TODAY);
       return {
-        year: estimatePeriod(figures, 'year'),
-        quarters: QUARTERS.map((quarter) => estimatePeriod(figures, quarter)),
+        year: estimatePeriod(taxData, 'year'),
+        quarters: QUARTERS.map((quarter) => estimatePeriod(taxData, quarter)),
       };
     });
 
@@ -188,7 +188,7 @@ describe('no sale counts twice', () => {
   }
 
   test.each([
-    ['the Tax tab', (ledger) => [getYearFigures(ledger, 2026, TODAY).revenue.amounts.year]],
+    ['the Tax tab', (ledger) => [getYearTaxData(ledger, 2026, TODAY).revenue.amounts.year]],
     [
       "the cash book's months",
       (ledger) =>

@@ -1,5 +1,5 @@
 import { createCashMonth } from '../../src/domain/cash/cashBook';
-import { estimatePeriod, getYearFigures } from '../../src/domain/tax/yearFigures';
+import { estimatePeriod, getYearTaxData } from '../../src/domain/tax/yearTaxData';
 import { describeCashLine } from '../../src/formatters/cashFormat';
 import { createSupplierEntry, createSupplierLedger } from '../support/supplierRecords';
 
@@ -33,7 +33,7 @@ test('only a purchase with a voucher is a deductible cost', () => {
     ],
   });
 
-  const figures = getYearFigures(ledger, 2027, '2027-01-10');
+  const taxData = getYearTaxData(ledger, 2027, '2027-01-10');
 
-  expect(estimatePeriod(figures, 'year').input.costs).toBe(300_000);
+  expect(estimatePeriod(taxData, 'year').input.costs).toBe(300_000);
 });

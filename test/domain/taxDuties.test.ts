@@ -1,6 +1,6 @@
 import { EMPTY_LEDGER } from '../../src/domain/ledger/ledger';
 import { listDuties, wasAboveThresholdLastYear } from '../../src/domain/tax/duties';
-import { getYearFigures } from '../../src/domain/tax/yearFigures';
+import { getYearTaxData } from '../../src/domain/tax/yearTaxData';
 import { recordQuarters, TODAY } from '../support/cashRecords';
 import { createLedger } from '../support/records';
 
@@ -9,7 +9,7 @@ const INCOME_LEDGER = createLedger({ settings: { taxMethod: 'income' } });
 describe('listDuties', () => {
   function describeDuties(ledger, year = 2026) {
     const duties = listDuties(
-      getYearFigures(ledger, year, TODAY),
+      getYearTaxData(ledger, year, TODAY),
       wasAboveThresholdLastYear(ledger, year, TODAY),
     );
     return duties.map(({ kind, deadline }) => `${kind} ${deadline}`);

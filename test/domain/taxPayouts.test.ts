@@ -1,6 +1,6 @@
 import { applyChanges } from '../../src/domain/ledger/applyChanges';
 import { putRecord } from '../../src/domain/ledger/changes';
-import { getYearFigures } from '../../src/domain/tax/yearFigures';
+import { getYearTaxData } from '../../src/domain/tax/yearTaxData';
 import { TODAY } from '../support/cashRecords';
 import { createId, createLedger, createSale, NOW } from '../support/records';
 
@@ -13,7 +13,7 @@ const ORDERS = createLedger({
 });
 
 /** Each payout is 800.000 after 9.000 of VAT and 4.000 of PIT. */
-function getFiguresWithPayouts(daysByExternalId) {
+function getTaxDataWithPayouts(daysByExternalId) {
   const amounts = { amount: 800_000, withheldVat: 9_000, withheldPit: 4_000 };
   const changes = Object.entries(daysByExternalId).map(([externalId, day]) =>
     putRecord('payouts', {
@@ -25,11 +25,11 @@ function getFiguresWithPayouts(daysByExternalId) {
       createdAt: NOW,
     }),
   );
-  return getYearFigures(applyChanges(ORDERS, changes), 2026, TODAY);
+  return getYearTaxData(applyChanges(ORDERS, changes), 2026, TODAY);
 }
 
 test("a payout replaces the estimate for its own order only, in the order's year", () => {
-  expect(getFiguresWithPayouts({ A: '2027-01-02' }).withheld).toEqual({
+  expect(getTaxDataWithPayouts({ A: '2027-01-02' }).withheld).toEqual({
     vat: 11_000,
     pit: 5_000,
     isEstimate: true,
@@ -37,7 +37,7 @@ test("a payout replaces the estimate for its own order only, in the order's year
 });
 
 test('withheld tax is no estimate once every order has a payout', () => {
-  expect(getFiguresWithPayouts({ A: '2026-12-31', B: '2026-12-31' }).withheld).toEqual({
+  expect(getTaxDataWithPayouts({ A: '2026-12-31', B: '2026-12-31' }).withheld).toEqual({
     vat: 18_000,
     pit: 8_000,
     isEstimate: false,
@@ -45,16 +45,16 @@ test('withheld tax is no estimate once every order has a payout', () => {
 });
 
 test('a payout without an order adds its withheld tax', () => {
-  expect(getFiguresWithPayouts({ C: '2026-12-31' })).toMatchObject({
+  expect(getTaxDataWithPayouts({ C: '2026-12-31' })).toMatchObject({
     withheld: { vat: 21_000, pit: 10_000 },
     unmatchedPayoutCount: 1,
   });
 });
 
 test('platform fees are a cost', () => {
-  expect(getFiguresWithPayouts({ A: '2026-12-31' }).costs.Q4).toBe(187_000);
+  expect(getTaxDataWithPayouts({ A: '2026-12-31' }).costs.Q4).toBe(187_000);
 });
 
 test('platform fees do not reduce the revenue', () => {
-  expect(getFiguresWithPayouts({ A: '2026-12-31' }).revenue.amounts.year).toBe(1_200_000);
+  expect(getTaxDataWithPayouts({ A: '2026-12-31' }).revenue.amounts.year).toBe(1_200_000);
 });

@@ -10,8 +10,8 @@ import {
 } from '../../src/domain/tax/threshold';
 import { TAX_PERIODS } from '../../src/domain/tax/types';
 import { settleWithheldTax } from '../../src/domain/tax/withheldTax';
-import { estimatePeriod, getYearFigures } from '../../src/domain/tax/yearFigures';
 import { splitRevenueByChannel } from '../../src/domain/tax/yearRevenue';
+import { estimatePeriod, getYearTaxData } from '../../src/domain/tax/yearTaxData';
 import { createEstimateDraft } from '../../src/formatters/createEstimateDraft';
 import { readBackup, writeBackup } from '../support/backups';
 import {
@@ -34,8 +34,8 @@ import {
 const QUARTERS = { Q1: 400, Q2: 240, Q3: 240, Q4: 420 };
 const INCOME_LEDGER = createLedger({ settings: { taxMethod: 'income' } });
 
-function getFigures(ledger, today = TODAY) {
-  return getYearFigures(ledger, 2026, today);
+function getTaxData(ledger, today = TODAY) {
+  return getYearTaxData(ledger, 2026, today);
 }
 
 test.each([
@@ -43,7 +43,7 @@ test.each([
   ['recorded', recordQuarters(EMPTY_LEDGER, Object.values(QUARTERS))],
 ])('%s quarters of 400, 240, 240 and 420 million share a tax of 14.050.000', (_name, ledger) => {
   const totals = TAX_PERIODS.map(
-    (period) => estimatePeriod(getFigures(ledger), period).result.total,
+    (period) => estimatePeriod(getTaxData(ledger), period).result.total,
   );
 
   expect(totals).toEqual([14_050_000, 4_323_077, 2_593_846, 2_593_846, 4_539_230]);
@@ -51,9 +51,9 @@ test.each([
 
 test('a loss of 100 million in Q1 lowers the PIT of the other quarters by their profit', () => {
   const sales = recordQuarters(INCOME_LEDGER, [300, 250, 250, 500]);
-  const figures = getFigures(addExpense(sales, '2026-01-05', 400 * MILLION));
+  const taxData = getTaxData(addExpense(sales, '2026-01-05', 400 * MILLION));
 
-  expect(TAX_PERIODS.map((period) => estimatePeriod(figures, period).result.pit)).toEqual([
+  expect(TAX_PERIODS.map((period) => estimatePeriod(taxData, period).result.pit)).toEqual([
     135_000_000, 0, 33_750_000, 33_750_000, 67_500_000,
   ]);
 });
@@ -91,7 +91,7 @@ describe('the annual revenue of a quarter', () => {
     ],
     ['two typed quarters × 4 ÷ 2', typeRevenue(recorded, { Q1: 400, Q2: 240 }), TODAY, 1_280, true],
   ])('is %s', (_name, ledger, today, millions, isForecast) => {
-    expect(estimatePeriod(getFigures(ledger, today), 'Q1')).toMatchObject({
+    expect(estimatePeriod(getTaxData(ledger, today), 'Q1')).toMatchObject({
       input: { annualRevenue: millions * MILLION },
       isForecast,
     });
@@ -99,13 +99,13 @@ describe('the annual revenue of a quarter', () => {
 });
 
 test('the whole of a running year is taxed on the records so far', () => {
-  const figures = getFigures(recordQuarters(EMPTY_LEDGER, [400]), '2026-03-31');
+  const taxData = getTaxData(recordQuarters(EMPTY_LEDGER, [400]), '2026-03-31');
 
-  expect(estimatePeriod(figures, 'year').result.total).toBe(0);
+  expect(estimatePeriod(taxData, 'year').result.total).toBe(0);
 });
 
 test('blank quarters share what the typed ones leave of the typed year', () => {
-  const { amounts } = getFigures(typeRevenue(EMPTY_LEDGER, { year: 1_300, Q1: 400 })).revenue;
+  const { amounts } = getTaxData(typeRevenue(EMPTY_LEDGER, { year: 1_300, Q1: 400 })).revenue;
 
   expect(amounts).toEqual({ year: 1_300e6, Q1: 400e6, Q2: 300e6, Q3: 300e6, Q4: 300e6 });
 });
@@ -121,7 +121,7 @@ test.each([
 
 test('typed amounts belong to their year', () => {
   expect(
-    getYearFigures(typeRevenue(EMPTY_LEDGER, QUARTERS), 2027, TODAY).revenue.amounts.year,
+    getYearTaxData(typeRevenue(EMPTY_LEDGER, QUARTERS), 2027, TODAY).revenue.amounts.year,
   ).toBe(0);
 });
 
@@ -150,7 +150,7 @@ describe('getThresholdStatus', () => {
     ['recordsPass', typeRevenue(recordQuarters(EMPTY_LEDGER, [1_001]), { year: 900 }), TODAY],
     ['passed', recordQuarters(EMPTY_LEDGER, [1_000, 1]), '2026-04-01'],
   ])('returns %s (case %#)', (expected, ledger, today) => {
-    expect(getThresholdStatus(getFigures(ledger, today))).toBe(expected);
+    expect(getThresholdStatus(getTaxData(ledger, today))).toBe(expected);
   });
 });
 
@@ -161,7 +161,7 @@ test.each([
   [{ year: 1_300 }, null],
   [{ year: 1_300, Q1: 400, Q2: 240, Q3: 240 }, 'Q4'],
 ])('findThresholdQuarter for typed %j returns %s', (millions, expected) => {
-  expect(findThresholdQuarter(getFigures(typeRevenue(EMPTY_LEDGER, millions)))).toBe(expected);
+  expect(findThresholdQuarter(getTaxData(typeRevenue(EMPTY_LEDGER, millions)))).toBe(expected);
 });
 
 test.each([
@@ -170,7 +170,7 @@ test.each([
 ])(
   "findExceededMethodLimit for %j million in 2026 uses next year's limit",
   (millions, expected) => {
-    expect(findExceededMethodLimit(getFigures(recordQuarters(EMPTY_LEDGER, millions)))).toBe(
+    expect(findExceededMethodLimit(getTaxData(recordQuarters(EMPTY_LEDGER, millions)))).toBe(
       expected,
     );
   },
@@ -187,25 +187,25 @@ describe('costs', () => {
   );
 
   test('default to the expenses that have a voucher', () => {
-    expect(getFigures(ledger).costs).toEqual({ year: 50, Q1: 30, Q2: 0, Q3: 20, Q4: 0 });
+    expect(getTaxData(ledger).costs).toEqual({ year: 50, Q1: 30, Q2: 0, Q3: 20, Q4: 0 });
   });
 
   test('typed for a quarter change the year', () => {
-    expect(getFigures(typeAmount(ledger, { name: 'typedCosts', period: 'Q1' }, 0)).costs.year).toBe(
+    expect(getTaxData(typeAmount(ledger, { name: 'typedCosts', period: 'Q1' }, 0)).costs.year).toBe(
       20,
     );
   });
 
   test('typed for the year are shared by revenue', () => {
-    const { costs } = getFigures(typeAmount(ledger, { name: 'typedCosts', period: 'year' }, 500));
+    const { costs } = getTaxData(typeAmount(ledger, { name: 'typedCosts', period: 'year' }, 500));
 
     expect(costs).toEqual({ year: 500, Q1: 100, Q2: 100, Q3: 100, Q4: 200 });
   });
 
   test('are not saved with an estimate of the revenue method', () => {
-    const figures = getFigures(ledger);
+    const taxData = getTaxData(ledger);
 
-    expect(createEstimateDraft(figures, estimatePeriod(figures, 'year')).costs).toBe(0);
+    expect(createEstimateDraft(taxData, estimatePeriod(taxData, 'year')).costs).toBe(0);
   });
 });
 
@@ -219,7 +219,7 @@ describe('with 200 million sold on Shopee', () => {
   });
 
   test("withheld tax is estimated at the sector's rates", () => {
-    expect(getFigures(ledger).withheld).toEqual({
+    expect(getTaxData(ledger).withheld).toEqual({
       vat: 2_000_000,
       pit: 1_000_000,
       isEstimate: true,
@@ -233,17 +233,17 @@ describe('with 200 million sold on Shopee', () => {
       0,
     );
 
-    expect(getFigures(typedLedger).withheld).toEqual({ vat: 5, pit: 0, isEstimate: false });
+    expect(getTaxData(typedLedger).withheld).toEqual({ vat: 5, pit: 0, isEstimate: false });
   });
 
   test('a typed year shares only its direct revenue among the quarters', () => {
-    const { revenue } = getFigures(typeRevenue(ledger, { year: 400 }));
+    const { revenue } = getTaxData(typeRevenue(ledger, { year: 400 }));
 
     expect(splitRevenueByChannel(revenue, 'Q1')).toEqual({ direct: 50e6, platform: 200e6 });
   });
 
   test('the rest of the quarter is direct revenue', () => {
-    const { revenue } = getFigures(addSale(ledger, '2026-03-01', 70));
+    const { revenue } = getTaxData(addSale(ledger, '2026-03-01', 70));
 
     expect(splitRevenueByChannel(revenue, 'Q1')).toEqual({ direct: 100, platform: 200_000_000 });
   });
@@ -269,5 +269,5 @@ test('a supplier purchase is a cost only with a voucher', () => {
     { ...purchase, amount: 5, hasVoucher: false },
   ].reduce((current, input) => runCommand(current, saveSupplierEntry, input), supplierLedger);
 
-  expect(getFigures(ledger).costs.year).toBe(30);
+  expect(getTaxData(ledger).costs.year).toBe(30);
 });

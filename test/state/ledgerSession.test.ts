@@ -44,7 +44,7 @@ test('a failed write leaves the ledger in memory as it was', async () => {
   const ledger = session.getLedger();
   store.isWriteFailing = true;
 
-  await expect(session.execute(addEntry, DEBT_INPUT)).rejects.toThrow('isWriteFailing');
+  await expect(session.executeCommand(addEntry, DEBT_INPUT)).rejects.toThrow('isWriteFailing');
 
   expect(session.getLedger()).toBe(ledger);
 });
@@ -53,8 +53,8 @@ test('overlapping commands each see the result of the one before', async () => {
   const { session } = createSession();
 
   await Promise.all([
-    session.execute(addOrder, createOrderInput()),
-    session.execute(addOrder, createOrderInput()),
+    session.executeCommand(addOrder, createOrderInput()),
+    session.executeCommand(addOrder, createOrderInput()),
   ]);
 
   expect(listOrders(session.getLedger().orders).map(({ code }) => code)).toEqual([
@@ -70,7 +70,7 @@ test('undo restores a deleted customer with every entry', async () => {
   });
   const { session } = createSession(ledger);
 
-  await session.undo(await session.execute(deleteCustomer, 'customer1'));
+  await session.undoCommit(await session.executeCommand(deleteCustomer, 'customer1'));
 
   expect(session.getLedger()).toEqual(ledger);
 });
@@ -78,7 +78,7 @@ test('undo restores a deleted customer with every entry', async () => {
 test('undo never lowers nextOrderNumber', async () => {
   const { session } = createSession();
 
-  await session.undo(await session.execute(addOrder, createOrderInput()));
+  await session.undoCommit(await session.executeCommand(addOrder, createOrderInput()));
 
   expect(session.getLedger()).toMatchObject({
     orders: new Map(),
@@ -88,10 +88,10 @@ test('undo never lowers nextOrderNumber', async () => {
 
 test('undo is refused after another commit', async () => {
   const { session } = createSession();
-  const commit = await session.execute(addEntry, DEBT_INPUT);
-  await session.execute(addEntry, DEBT_INPUT);
+  const commit = await session.executeCommand(addEntry, DEBT_INPUT);
+  await session.executeCommand(addEntry, DEBT_INPUT);
 
-  await expect(session.undo(commit)).rejects.toThrow('undoExpired');
+  await expect(session.undoCommit(commit)).rejects.toThrow('undoExpired');
 });
 
 describe('after any sequence of commands', () => {
@@ -161,22 +161,25 @@ describe('after any sequence of commands', () => {
   async function runSteps(sequence) {
     const storage = new MemoryKeyValueStorage();
     const session = new LedgerSession(await createStore(storage), EMPTY_LEDGER, createContext);
-    await session.execute(() => [...iterateRecordsAsChanges(createParcelLedger())], undefined);
+    await session.executeCommand(
+      () => [...iterateRecordsAsChanges(createParcelLedger())],
+      undefined,
+    );
     const committedActions = [];
     const modelBalances = new Map();
     for (const step of sequence) {
       try {
         const [command, input, customerId, difference = 0] = planStep(session.getLedger(), step);
-        const commit = await session.execute(command, input);
+        const commit = await session.executeCommand(command, input);
         if (commit.changes.length > 0) committedActions.push(step.action);
-        if (step.isUndone) await session.undo(commit);
+        if (step.isUndone) await session.undoCommit(commit);
         else modelBalances.set(customerId, (modelBalances.get(customerId) ?? 0) + difference);
       } catch (error) {
         if (!(error instanceof UserFacingError)) throw error;
       }
     }
     // An empty command waits in the queue for a pending compaction.
-    await session.execute(() => [], undefined);
+    await session.executeCommand(() => [], undefined);
     return { storage, ledger: session.getLedger(), modelBalances, committedActions };
   }
 

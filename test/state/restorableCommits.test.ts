@@ -29,7 +29,7 @@ test.each([
   'a commit that would invalidate the backup through %s names it',
   async (_name, command, input, text) => {
     const error = await createSession()
-      .execute(command, input)
+      .executeCommand(command, input)
       .catch((reason) => reason);
 
     expect(formatMessage(error).toLowerCase()).toContain(text.toLowerCase());
@@ -39,7 +39,7 @@ test.each([
 test('a commit that would invalidate the backup stores nothing', async () => {
   const session = createSession();
 
-  await expect(session.execute(saveSale, LONG_SALE)).rejects.toThrow('backup.notStorable');
+  await expect(session.executeCommand(saveSale, LONG_SALE)).rejects.toThrow('backup.notStorable');
 
   expect(session.getLedger()).toBe(EMPTY_LEDGER);
 });
@@ -49,7 +49,7 @@ test('a customer that was stored with an invalid field still takes a debt', asyn
   const session = createSession(createLedger({ customers }));
   const input = { customerId: 'customer1', kind: 'debt', amount: 1_000, note: '', day: null };
 
-  await session.execute(addEntry, input);
+  await session.executeCommand(addEntry, input);
 
   expect(countRecords(session.getLedger().debtEntries)).toBe(1);
 });

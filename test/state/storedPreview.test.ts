@@ -40,7 +40,7 @@ async function createStoredPreview(ledger = createLargeLedger()) {
 }
 
 function addDebt({ session }) {
-  return session.execute(addEntry, {
+  return session.executeCommand(addEntry, {
     customerId: 'mai',
     kind: 'debt',
     amount: 7_000,
@@ -51,7 +51,7 @@ function addDebt({ session }) {
 
 test('a stored preview holds the total of the stored ledger', async () => {
   const { readAt } = await createStoredPreview();
-  expect((await readAt(NOW)).figures.totalOutstanding).toBe(5_000_000);
+  expect((await readAt(NOW)).totals.totalOutstanding).toBe(5_000_000);
 });
 
 test('a commit invalidates the stored preview', async () => {
@@ -73,7 +73,7 @@ test.each([
   const { data, readAt } = await createStoredPreview();
   await addDebt(data);
   await savePreview(data);
-  expect((await readAt(now)).figures.newDebt).toBe(expected);
+  expect((await readAt(now)).totals.newDebt).toBe(expected);
 });
 
 test('a preview is not used after the clock is set back a day', async () => {

@@ -68,7 +68,7 @@ export class Phone {
   }
 
   commitChanges(changes) {
-    return runUntilSettled(this.data.session.execute(() => changes, undefined));
+    return runUntilSettled(this.data.session.executeCommand(() => changes, undefined));
   }
 
   addCustomers(...ids) {

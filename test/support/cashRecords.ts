@@ -1,7 +1,7 @@
 import { saveExpense, saveSale } from '../../src/domain/cash/cashCommands';
 import { listRecords } from '../../src/domain/ledger/records';
 import { setTaxAmount, setTaxChoices } from '../../src/domain/tax/taxYearCommands';
-import { estimatePeriod, getYearFigures } from '../../src/domain/tax/yearFigures';
+import { estimatePeriod, getYearTaxData } from '../../src/domain/tax/yearTaxData';
 import { createRevenueBooks } from '../../src/formatters/revenueBook';
 import { selectRevenueBookContent } from '../../src/formatters/revenueBookContent';
 import { runCommand } from './records';
@@ -46,8 +46,8 @@ export function recordQuarters(ledger, millionsByQuarter) {
 
 /** Returns the worksheets that the Tax tab exports for a period. */
 export function createBooks(ledger, period, year = 2026) {
-  const figures = getYearFigures(ledger, year, TODAY);
-  const content = selectRevenueBookContent(ledger, figures, estimatePeriod(figures, period), TODAY);
+  const taxData = getYearTaxData(ledger, year, TODAY);
+  const content = selectRevenueBookContent(ledger, taxData, estimatePeriod(taxData, period), TODAY);
   const header = { householdName: '', address: '', taxCode: '', businessLocation: '' };
   return createRevenueBooks(content, header, TODAY);
 }

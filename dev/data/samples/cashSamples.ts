@@ -14,7 +14,7 @@ import { saveTaxEstimate } from '../../../src/domain/tax/estimateCommands';
 import { getCurrentTaxYear } from '../../../src/domain/tax/period';
 import { setTaxChoices } from '../../../src/domain/tax/taxYearCommands';
 import { FIRST_TAX_YEAR } from '../../../src/domain/tax/types';
-import { estimatePeriod, getYearFigures } from '../../../src/domain/tax/yearFigures';
+import { estimatePeriod, getYearTaxData } from '../../../src/domain/tax/yearTaxData';
 import { createEstimateDraft } from '../../../src/formatters/createEstimateDraft';
 import type { SampleBuilder } from '../SampleBuilder';
 
@@ -33,7 +33,7 @@ export function addCashSamples(builder: SampleBuilder): void {
   const thisMonth = getMonth(today);
 
   function addSale(day: Day, amount: number, span: SaleSpan, note = ''): void {
-    builder.run(0, saveSale, { day, amount, span, note, includesParts: true });
+    builder.runCommand(0, saveSale, { day, amount, span, note, includesParts: true });
   }
 
   function addExpense(
@@ -43,7 +43,7 @@ export function addCashSamples(builder: SampleBuilder): void {
     note: string,
     hasVoucher = true,
   ): void {
-    builder.run(0, saveExpense, { day, amount, category, note, hasVoucher });
+    builder.runCommand(0, saveExpense, { day, amount, category, note, hasVoucher });
   }
 
   addSale(addDays(today, -2), 640_000, 'single', 'Giỏ quà Tết');
@@ -57,10 +57,14 @@ export function addCashSamples(builder: SampleBuilder): void {
     addExpense(`${month}-05`, (total * 3) / 4, 'goods', 'Hàng tạp hoá');
     addExpense(`${month}-10`, 6 * MILLION, 'services', 'Tiền mặt bằng');
   }
-  builder.run(0, updateSettings, { areCreditSalesInCounterTotals: false });
+  builder.runCommand(0, updateSettings, { areCreditSalesInCounterTotals: false });
 
   const year = Math.max(getYear(today) - 1, FIRST_TAX_YEAR);
-  builder.run(0, setTaxChoices, { year: getCurrentTaxYear(today), revenueSource: 'orders' });
-  const figures = getYearFigures(builder.ledger, year, today);
-  builder.run(48, saveTaxEstimate, createEstimateDraft(figures, estimatePeriod(figures, 'Q3')));
+  builder.runCommand(0, setTaxChoices, { year: getCurrentTaxYear(today), revenueSource: 'orders' });
+  const taxData = getYearTaxData(builder.ledger, year, today);
+  builder.runCommand(
+    48,
+    saveTaxEstimate,
+    createEstimateDraft(taxData, estimatePeriod(taxData, 'Q3')),
+  );
 }

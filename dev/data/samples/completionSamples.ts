@@ -10,8 +10,8 @@ import type { SampleBuilder } from '../SampleBuilder';
 function completeOrder(builder: SampleBuilder, hoursAgo: number, code: string): string {
   const orderId = listOrders(builder.ledger.orders).find((order) => order.code === code)
     ?.id as string;
-  builder.run(hoursAgo, setCourier, { orderId, courier: null });
-  builder.run(hoursAgo, changeOrderStatuses, { orderIds: [orderId], status: 'completed' });
+  builder.runCommand(hoursAgo, setCourier, { orderId, courier: null });
+  builder.runCommand(hoursAgo, changeOrderStatuses, { orderIds: [orderId], status: 'completed' });
   return orderId;
 }
 
@@ -24,8 +24,8 @@ export function completeMarketplaceSamples(builder: SampleBuilder): void {
 /** Hands two orders over in person. One buyer has not paid, and has promised to pay today. */
 export function completeChatSamples(builder: SampleBuilder): void {
   const orderId = completeOrder(builder, 60, 'DH0119');
-  builder.run(60, recordOrderAsDebt, { orderId, customerId: null, note: 'Đơn DH0119' });
+  builder.runCommand(60, recordOrderAsDebt, { orderId, customerId: null, note: 'Đơn DH0119' });
   const customerId = listRecords(builder.ledger.customers).at(-1)?.id as string;
-  builder.run(59, setDueDay, { customerId, dueDay: getDay(builder.now) });
+  builder.runCommand(59, setDueDay, { customerId, dueDay: getDay(builder.now) });
   completeOrder(builder, 28, 'DH0120');
 }

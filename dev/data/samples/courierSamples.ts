@@ -14,8 +14,8 @@ type SampleCourier = keyof typeof TRACKING_PREFIXES;
 function assignCourier(builder: SampleBuilder, orders: Order[], courier: SampleCourier): void {
   for (const { id: orderId, code } of orders) {
     const trackingNumber = TRACKING_PREFIXES[courier] + getOrderNumber(code);
-    builder.run(72, setCourier, { orderId, courier });
-    builder.run(72, setTrackingNumbers, [{ orderId, trackingNumber }]);
+    builder.runCommand(72, setCourier, { orderId, courier });
+    builder.runCommand(72, setTrackingNumbers, [{ orderId, trackingNumber }]);
   }
 }
 
@@ -33,7 +33,7 @@ export function addCourierSamples(builder: SampleBuilder): void {
   const paidOrders = completedOrders.slice(6, 9);
   const { codTotal, customerShippingTotal } = calculateSettledTotals(paidOrders);
   assignCourier(builder, paidOrders, 'GHTK');
-  builder.run(48, receiveCod, {
+  builder.runCommand(48, receiveCod, {
     courier: 'GHTK',
     orderIds: paidOrders.map(({ id }) => id),
     amount: codTotal - customerShippingTotal - 9_000,
@@ -42,7 +42,7 @@ export function addCourierSamples(builder: SampleBuilder): void {
   const refusedOrders = listChatOrders('cancelled').slice(0, 1);
   assignCourier(builder, refusedOrders, 'GHTK');
   for (const { id: orderId } of refusedOrders) {
-    builder.run(24, updateCancellation, { orderId, reason: 'refused', returnFee: 15_000 });
+    builder.runCommand(24, updateCancellation, { orderId, reason: 'refused', returnFee: 15_000 });
   }
-  builder.run(24, updateSettings, { lastCourier: 'GHTK' });
+  builder.runCommand(24, updateSettings, { lastCourier: 'GHTK' });
 }

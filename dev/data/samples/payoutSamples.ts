@@ -95,5 +95,5 @@ function convertMarketplaceOrders(
 
 /** Turns the generated Shopee and TikTok Shop orders into imported ones, most of them paid out. */
 export function addPayoutSamples(builder: SampleBuilder): void {
-  builder.run(24, convertMarketplaceOrders, null);
+  builder.runCommand(24, convertMarketplaceOrders, null);
 }

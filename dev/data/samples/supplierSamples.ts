@@ -55,15 +55,15 @@ const SUPPLIERS: readonly SampleSupplier[] = [
 
 function addSupplier(builder: SampleBuilder, sample: SampleSupplier): void {
   const { name, phone = '', note = '', openingAmount = 0, hasVoucher = false, dueInDays } = sample;
-  builder.run(700, saveSupplier, { name, phone, note, openingAmount, openingDay: null });
+  builder.runCommand(700, saveSupplier, { name, phone, note, openingAmount, openingDay: null });
   const supplierId = listRecords(builder.ledger.suppliers).at(-1)?.id as string;
   for (const [hoursAgo, kind, amount, entryNote] of sample.entries) {
     const input = { supplierId, kind, amount, note: entryNote, day: null, hasVoucher };
-    builder.run(hoursAgo, saveSupplierEntry, input);
+    builder.runCommand(hoursAgo, saveSupplierEntry, input);
   }
   if (dueInDays === undefined) return;
   const dueDay = addDays(getDay(builder.now), dueInDays);
-  builder.run(72, setSupplierDueDay, { supplierId, dueDay });
+  builder.runCommand(72, setSupplierDueDay, { supplierId, dueDay });
 }
 
 export function addSupplierSamples(builder: SampleBuilder): void {

@@ -5,8 +5,8 @@ import { getDebtOverview } from './overview';
 import { calculateDebtFlow, type DebtFlow } from './reports/debtFlow';
 import type { Customer, CustomerSummary } from './types';
 
-/** The figures on the overview's card. The flow is that of one day. */
-export interface OverviewFigures extends DebtFlow {
+/** The totals on the overview's card. The flow is that of one day. */
+export interface OverviewTotals extends DebtFlow {
   readonly totalOutstanding: number;
   readonly debtorCount: number;
 }
@@ -17,15 +17,15 @@ interface PreviewRow extends Pick<CustomerSummary, 'id' | 'balance' | 'lastEntry
 
 /** The overview's first screenful, as plain JSON. */
 export interface OverviewPreview extends Pick<Settings, 'shopName' | 'theme'> {
-  /** The day of the flow in `figures`. No entry is dated after it. */
+  /** The day of the flow in `totals`. No entry is dated after it. */
   readonly day: Day;
-  readonly figures: OverviewFigures;
+  readonly totals: OverviewTotals;
   readonly rows: readonly PreviewRow[];
 }
 
 const ROW_COUNT = 7;
 
-export function calculateOverviewFigures(ledger: Ledger, day: Day): OverviewFigures {
+export function calculateOverviewTotals(ledger: Ledger, day: Day): OverviewTotals {
   const { totalOutstanding, debtorSummaries } = getDebtOverview(ledger);
   const flow = calculateDebtFlow(ledger, getDayRange(day));
   return { ...flow, totalOutstanding, debtorCount: debtorSummaries.length };
@@ -46,12 +46,12 @@ export function createOverviewPreview(ledger: Ledger, now: Instant): OverviewPre
   const day = getDay(latestInstant);
   const { shopName, theme } = ledger.settings;
   const rows = debtorSummaries.slice(0, ROW_COUNT).map(createRow);
-  return { shopName, theme, day, figures: calculateOverviewFigures(ledger, day), rows };
+  return { shopName, theme, day, totals: calculateOverviewTotals(ledger, day), rows };
 }
 
 /** Returns null for a day before the preview's, whose flow it does not know. */
 export function getPreviewOfDay(preview: OverviewPreview, day: Day): OverviewPreview | null {
   if (day < preview.day) return null;
   if (day === preview.day) return preview;
-  return { ...preview, day, figures: { ...preview.figures, newDebt: 0, collected: 0 } };
+  return { ...preview, day, totals: { ...preview.totals, newDebt: 0, collected: 0 } };
 }

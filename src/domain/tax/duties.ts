@@ -4,7 +4,7 @@ import type { Ledger } from '../ledger/types';
 import { getAnnualReportDeadline, getPeriodSpan, getQuarterNumber } from './period';
 import { findThresholdQuarter, getThresholdStatus } from './threshold';
 import { FIRST_TAX_YEAR, QUARTERS, type Quarter } from './types';
-import { getYearFigures, type YearFigures } from './yearFigures';
+import { getYearTaxData, type YearTaxData } from './yearTaxData';
 
 /** `deadline` is the statutory day. Days off are announced yearly, so the screen states that rule. */
 export type Duty = { readonly deadline: Day } & (
@@ -22,17 +22,17 @@ function getQuarterDeadline(year: number, quarter: Quarter): Day {
 /** Such a household files from the first quarter, and has already registered for e-invoices. */
 export function wasAboveThresholdLastYear(ledger: Ledger, year: number, today: Day): boolean {
   if (year <= FIRST_TAX_YEAR) return false;
-  return getThresholdStatus(getYearFigures(ledger, year - 1, today)) === 'passed';
+  return getThresholdStatus(getYearTaxData(ledger, year - 1, today)) === 'passed';
 }
 
 /** Earliest deadline first. */
-export function listDuties(figures: YearFigures, wasAboveLastYear: boolean): Duty[] {
-  const { year, method } = figures;
-  if (!wasAboveLastYear && getThresholdStatus(figures) !== 'passed') {
+export function listDuties(taxData: YearTaxData, wasAboveLastYear: boolean): Duty[] {
+  const { year, method } = taxData;
+  if (!wasAboveLastYear && getThresholdStatus(taxData) !== 'passed') {
     return [{ kind: 'annualReport', deadline: getAnnualReportDeadline(year) }];
   }
 
-  const thresholdQuarter = wasAboveLastYear ? null : findThresholdQuarter(figures);
+  const thresholdQuarter = wasAboveLastYear ? null : findThresholdQuarter(taxData);
   // Where the quarter of passing is unknown, only the last return is certain.
   const firstQuarter = wasAboveLastYear ? 'Q1' : (thresholdQuarter ?? 'Q4');
   const duties = QUARTERS.filter((quarter) => quarter >= firstQuarter).map((quarter): Duty => ({

@@ -3,7 +3,7 @@ import { isExempt } from './estimateTax';
 import { listBlankQuarters } from './periodAmounts';
 import { getTaxRuleSet } from './ruleSets';
 import { QUARTERS, type Quarter } from './types';
-import type { YearFigures } from './yearFigures';
+import type { YearTaxData } from './yearTaxData';
 
 /** What is known about a year's revenue against the exemption threshold. */
 export type ThresholdStatus =
@@ -18,9 +18,9 @@ export type ThresholdStatus =
   | 'recordsPass'
   | 'passed';
 
-export function getThresholdStatus(figures: YearFigures): ThresholdStatus {
-  const { ruleSet, hasEnded, undecidedCredit } = figures;
-  const { amounts, forecast, typed, recorded } = figures.revenue;
+export function getThresholdStatus(taxData: YearTaxData): ThresholdStatus {
+  const { ruleSet, hasEnded, undecidedCredit } = taxData;
+  const { amounts, forecast, typed, recorded } = taxData.revenue;
   if (!isExempt(amounts.year, ruleSet)) return 'passed';
   if (!isExempt(amounts.year + undecidedCredit, ruleSet)) return 'dependsOnCredit';
   if (forecast !== null && !isExempt(forecast, ruleSet)) return 'forecastPasses';
@@ -30,7 +30,7 @@ export function getThresholdStatus(figures: YearFigures): ThresholdStatus {
 }
 
 /** Null when the threshold has not been passed, or when blank quarters hide where it was. */
-export function findThresholdQuarter({ revenue, ruleSet }: YearFigures): Quarter | null {
+export function findThresholdQuarter({ revenue, ruleSet }: YearTaxData): Quarter | null {
   const quarter = QUARTERS.find((_, index) => {
     const revenueSoFar = sumAmounts(QUARTERS.slice(0, index + 1), (key) => revenue.amounts[key]);
     return !isExempt(revenueSoFar, ruleSet);
@@ -43,7 +43,7 @@ export function findThresholdQuarter({ revenue, ruleSet }: YearFigures): Quarter
 }
 
 /** Returns next year's limit when the known revenue rules the revenue method out for that year. */
-export function findExceededMethodLimit({ year, revenue, ruleSet }: YearFigures): number | null {
+export function findExceededMethodLimit({ year, revenue, ruleSet }: YearTaxData): number | null {
   const nextLimit = getTaxRuleSet(year + 1).revenueMethodLimit;
   return revenue.amounts.year > Math.max(ruleSet.revenueMethodLimit, nextLimit) ? nextLimit : null;
 }

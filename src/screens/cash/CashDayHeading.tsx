@@ -19,5 +19,5 @@ export function CashDayHeading({ day, today, totals }: CashDayHeadingProps): Rea
     totals?.revenue && t('cash.dayRevenue', { amount: formatInteger(totals.revenue) }),
     totals?.spending && t('cash.daySpending', { amount: formatInteger(totals.spending) }),
   ].filter((amount) => typeof amount === 'string');
-  return <ListHeading title={formatDayHeading(day, today)} figures={amounts} />;
+  return <ListHeading title={formatDayHeading(day, today)} captionParts={amounts} />;
 }

@@ -19,7 +19,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { CashDayHeading } from './CashDayHeading';
 import { CashRow } from './CashRow';
 
-/** The records behind one figure of the cash book or the Tax tab. */
+/** The records that make up one total of the cash book or the Tax tab. */
 export function CashRecordsScreen({ route, navigation }: ScreenProps<'CashRecords'>): ReactElement {
   const { source, span, day } = route.params;
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SummaryCard } from '../../components/SummaryCard';
-import { SummaryFigures } from '../../components/SummaryFigures';
+import { SummaryTotals } from '../../components/SummaryTotals';
 import type { CashTotals } from '../../domain/cash/cashBook';
 import { formatMoney } from '../../domain/money';
 
@@ -16,8 +16,8 @@ export function CashSummaryCard({ totals, ...pillProps }: CashSummaryCardProps):
   return (
     <SummaryCard title={t('cash.difference')} amount={revenue - spending} {...pillProps}>
       {revenue === 0 && spending === 0 ? null : (
-        <SummaryFigures
-          figures={[
+        <SummaryTotals
+          totals={[
             { label: t('cash.revenue'), value: formatMoney(revenue) },
             { label: t('cash.spending'), value: formatMoney(spending) },
           ]}

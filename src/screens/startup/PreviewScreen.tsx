@@ -37,7 +37,7 @@ export function PreviewScreen({ preview, onRequestRoute }: PreviewScreenProps): 
   const header = (
     <>
       <OverviewCard
-        figures={preview.figures}
+        totals={preview.totals}
         showsToday={!isShort}
         onOpenDay={(filter) =>
           requestRoute({ name: 'DayEntries', params: { filter } }, t('preview.openingDay'))

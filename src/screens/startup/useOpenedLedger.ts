@@ -22,7 +22,7 @@ interface Attempt {
 }
 
 interface AttemptActions {
-  readonly reopen: () => void;
+  readonly reopenLedger: () => void;
   readonly requestRoute: (route: InitialRoute) => void;
 }
 
@@ -45,7 +45,7 @@ export function useOpenedLedger(services: Services): Attempt & AttemptActions {
 
   return {
     ...attempt,
-    reopen: () => setAttempt(createAttempt(index + 1)),
+    reopenLedger: () => setAttempt(createAttempt(index + 1)),
     requestRoute: (requestedRoute) => setAttempt((current) => ({ ...current, requestedRoute })),
   };
 }

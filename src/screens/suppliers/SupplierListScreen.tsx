@@ -85,10 +85,10 @@ export function SupplierListScreen({ navigation }: ScreenProps<'Suppliers'>): Re
         keyExtractor={({ supplier }) => supplier.id}
         ListHeaderComponent={hasSuppliers ? header : null}
         ListEmptyComponent={hasSuppliers ? <NoSearchResult query={query} /> : emptyBook}
-        renderItem={({ item: { supplier, ...figures } }) => (
+        renderItem={({ item: { supplier, ...summary } }) => (
           <AccountRow
             id={supplier.id}
-            {...figures}
+            {...summary}
             customer={supplier}
             wording={SUPPLIER_WORDING}
             today={today}

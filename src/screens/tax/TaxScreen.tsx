@@ -15,7 +15,7 @@ import {
 } from '../../domain/tax/period';
 import { listTaxEstimates } from '../../domain/tax/savedEstimates';
 import { FIRST_TAX_YEAR, TAX_PERIODS, type TaxPeriod } from '../../domain/tax/types';
-import { estimatePeriod, getYearFigures } from '../../domain/tax/yearFigures';
+import { estimatePeriod, getYearTaxData } from '../../domain/tax/yearTaxData';
 import { useLedger } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
 import { TabHeader } from '../shared/TabHeader';
@@ -31,7 +31,7 @@ export function TaxScreen(): ReactElement {
   const [period, setPeriod] = useState<TaxPeriod>('year');
   const dueYear = findYearToReport(today);
   const year = chosenYear ?? dueYear ?? getCurrentTaxYear(today);
-  const figures = getYearFigures(ledger, year, today);
+  const taxData = getYearTaxData(ledger, year, today);
 
   function showYearOfSale(day: Day): void {
     const saleYear = getYear(day);
@@ -65,8 +65,8 @@ export function TaxScreen(): ReactElement {
         getLabel={(value) => t(`tax.periods.${value}`)}
       />
       <LiveEstimate
-        figures={figures}
-        estimate={estimatePeriod(figures, period)}
+        taxData={taxData}
+        estimate={estimatePeriod(taxData, period)}
         onSaleSaved={showYearOfSale}
       />
       <SectionTitle style={{ marginTop: 8 }}>{t('tax.saved.title')}</SectionTitle>

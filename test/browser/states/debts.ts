@@ -124,7 +124,7 @@ export const STATES = {
     pressControls('Thu tiền', '200.000', /^Thu 200/),
     waitForText('Hoàn tác'),
   ],
-  'entry-swiped': ['sample', ...openMai, (app) => app.swipe(TRANSFER, -130), waitForText('Xoá')],
+  'entry-swiped': ['sample', ...openMai, (app) => app.swipeRow(TRANSFER, -130), waitForText('Xoá')],
   'entry-menu': ['sample', ...openMai, pressControls(TRANSFER)],
   'entry-switch': ['sample', ...openMai, pressControls(TRANSFER, 'Đổi thành Ghi nợ')],
   'entry-move': ['sample', ...openMai, pressControls(TRANSFER, 'Chuyển sang khách khác'), pickBinh],

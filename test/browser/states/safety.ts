@@ -8,13 +8,13 @@ function stallFileReads({ page }) {
   });
 }
 
-async function passTimeout({ page }) {
+async function advancePastTimeout({ page }) {
   await page.getByRole('progressbar').waitFor();
   await page.clock.fastForward(16_000);
 }
 
 export const STATES = {
-  'start-timeout': ['loading', passTimeout, waitForText('lâu hơn mọi khi')],
+  'start-timeout': ['loading', advancePastTimeout, waitForText('lâu hơn mọi khi')],
   'start-behind': ['behind', waitForText('Lấy lại bản')],
   'start-remains': ['unreadable-without-snapshot', waitForText('Lấy lại phần đọc được')],
   'start-restore': ['emptied', pressControls(/^Lấy lại bản/), waitForText('Khôi phục bản này')],

@@ -4,19 +4,20 @@ import type { Ledger } from '../../ledger/types';
 import { getDebtOverview } from '../overview';
 import type { Customer, CustomerSummary } from '../types';
 
-/** A debtor without a promised day is silent after this many days without an entry. */
-export const SILENT_DAY_COUNT = 30;
+/** A debtor without a promised day is inactive after this many days without an entry. */
+export const INACTIVE_DAY_COUNT = 30;
 /** After a reminder, the customer is left out of the count for this many days. */
 const REMINDER_INTERVAL_DAY_COUNT = 7;
 
 function createReminderMatcher(today: Day): (summary: CustomerSummary) => boolean {
-  const silenceEnd = getStartOfDay(addDays(today, 1 - SILENT_DAY_COUNT));
+  const inactivityCutoff = getStartOfDay(addDays(today, 1 - INACTIVE_DAY_COUNT));
   return ({ balance, lastEntryAt, customer: { dueDay } }) =>
-    balance > 0 && (dueDay === undefined ? (lastEntryAt ?? '') < silenceEnd : dueDay <= today);
+    balance > 0 &&
+    (dueDay === undefined ? (lastEntryAt ?? '') < inactivityCutoff : dueDay <= today);
 }
 
 /**
- * Returns the debtors who are due or overdue, then the silent ones, each by balance. A reminder
+ * Returns the debtors who are due or overdue, then the inactive ones, each by balance. A reminder
  * does not change the order, so that no row moves while the owner goes down the list.
  */
 export function listCustomersToRemind(ledger: Ledger, today: Day): CustomerSummary[] {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SummaryCard } from '../../../components/SummaryCard';
-import { SummaryFigures } from '../../../components/SummaryFigures';
+import { SummaryTotals } from '../../../components/SummaryTotals';
 import type { CodBalance } from '../../../domain/couriers/codOverview';
 import { formatMoney } from '../../../domain/money';
 import { useToday } from '../../../hooks/useToday';
@@ -12,7 +12,7 @@ export function CodSummary({ balance }: { balance: CodBalance }): ReactElement {
   const { heldTotal, heldOrders, shippingTotal, oldestDay } = balance;
   const { t } = useTranslation();
   const today = useToday();
-  const figures = [
+  const totals = [
     shippingTotal > 0 && { label: t('cod.shipping'), value: formatMoney(shippingTotal) },
     oldestDay !== null && { label: t('cod.oldest'), value: formatAge(oldestDay, today) },
   ];
@@ -22,7 +22,7 @@ export function CodSummary({ balance }: { balance: CodBalance }): ReactElement {
       amount={heldTotal}
       pillText={t('orders.orderCount', { orderCount: heldOrders.length })}
     >
-      <SummaryFigures figures={figures.filter((figure) => figure !== false)} />
+      <SummaryTotals totals={totals.filter((total) => total !== false)} />
     </SummaryCard>
   );
 }

@@ -7,7 +7,7 @@ import type { QuickAction } from '../../../components/QuickActions';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 
-/** Holds the quick actions and today's figures where they would push the list off the screen. */
+/** Holds the quick actions and today's totals where they would push the list off the screen. */
 export function ActionMenuButton({ actions }: { actions: readonly QuickAction[] }): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();

@@ -11,7 +11,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { getIndexKey, ScreenList } from '../../../components/screen/ScreenList';
 import { listCustomers, type CustomerSortKey } from '../../../domain/debts/customerList';
 import { getDebtOverview } from '../../../domain/debts/overview';
-import { calculateOverviewFigures } from '../../../domain/debts/overviewPreview';
+import { calculateOverviewTotals } from '../../../domain/debts/overviewPreview';
 import type { CustomerSummary } from '../../../domain/debts/types';
 import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
@@ -44,7 +44,7 @@ export function DebtOverviewScreen(): ReactElement {
   const rowLimit = useDeferredValue(listKey) === listKey ? Infinity : SCREENFUL_ROW_COUNT;
 
   const overview = getDebtOverview(ledger);
-  const figures = calculateOverviewFigures(ledger, today);
+  const totals = calculateOverviewTotals(ledger, today);
   const summaries = listCustomers(
     overview,
     { sortKey, isOwingOnly: filter === 'owing', query },
@@ -52,8 +52,8 @@ export function DebtOverviewScreen(): ReactElement {
   );
   const hasCustomers = overview.summaries.length > 0;
   const isSearching = query.trim() !== '';
-  const isCramped = isShort && summaries.length > 0;
-  const hasFullHeader = hasCustomers && !isCramped;
+  const isHeaderCompact = isShort && summaries.length > 0;
+  const hasFullHeader = hasCustomers && !isHeaderCompact;
   const clearSearch = (): void => setQuery('');
   const backupBanner = <BackupBanner ledger={ledger} today={today} />;
 
@@ -62,7 +62,7 @@ export function DebtOverviewScreen(): ReactElement {
       return (
         <Column>
           <CustomerRow summary={summary} today={today} />
-          {isCramped && index === 0 ? backupBanner : null}
+          {isHeaderCompact && index === 0 ? backupBanner : null}
         </Column>
       );
     }
@@ -85,12 +85,12 @@ export function DebtOverviewScreen(): ReactElement {
       {isSearching ? null : (
         <>
           <OverviewCard
-            figures={figures}
+            totals={totals}
             showsToday={hasFullHeader}
             onOpenDay={(dayFilter) => navigation.navigate('DayEntries', { filter: dayFilter })}
           />
           {hasFullHeader && !isSearchFocused ? <QuickActions actions={actions} /> : null}
-          {isCramped ? null : backupBanner}
+          {isHeaderCompact ? null : backupBanner}
         </>
       )}
       {hasCustomers || isSearching ? (
@@ -117,7 +117,7 @@ export function DebtOverviewScreen(): ReactElement {
     <Screen>
       <TabHeader
         title={t('common.tabs.debts')}
-        actions={isCramped ? <ActionMenuButton actions={actions} /> : null}
+        actions={isHeaderCompact ? <ActionMenuButton actions={actions} /> : null}
       />
       <ScreenList
         data={summaries}

@@ -2,21 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SummaryCard } from '../../../components/SummaryCard';
-import { SummaryFigures } from '../../../components/SummaryFigures';
-import type { OverviewFigures } from '../../../domain/debts/overviewPreview';
+import { SummaryTotals } from '../../../components/SummaryTotals';
+import type { OverviewTotals } from '../../../domain/debts/overviewPreview';
 import { formatInteger, formatMoney } from '../../../domain/money';
 
 type DayFilter = 'debt' | 'payment';
 
 interface OverviewCardProps {
-  readonly figures: OverviewFigures;
+  readonly totals: OverviewTotals;
   readonly showsToday: boolean;
   readonly onOpenDay: (filter: DayFilter) => void;
 }
 
-export function OverviewCard({ figures, showsToday, onOpenDay }: OverviewCardProps): ReactElement {
+export function OverviewCard({ totals, showsToday, onOpenDay }: OverviewCardProps): ReactElement {
   const { t } = useTranslation();
-  const { totalOutstanding, debtorCount, newDebt, collected } = figures;
+  const { totalOutstanding, debtorCount, newDebt, collected } = totals;
   return (
     <SummaryCard
       title={t('debts.overview.total')}
@@ -26,8 +26,8 @@ export function OverviewCard({ figures, showsToday, onOpenDay }: OverviewCardPro
       })}
     >
       {showsToday ? (
-        <SummaryFigures
-          figures={[
+        <SummaryTotals
+          totals={[
             {
               label: t('debts.overview.debtToday'),
               value: formatMoney(newDebt),

@@ -12,7 +12,10 @@ import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { Touchable } from '../../../components/Touchable';
 import { countDaysBetween, getDay, type Day } from '../../../domain/calendar';
 import { recordReminder } from '../../../domain/debts/reminders/recordReminder';
-import { isRecentlyReminded, SILENT_DAY_COUNT } from '../../../domain/debts/reminders/reminderList';
+import {
+  isRecentlyReminded,
+  INACTIVE_DAY_COUNT,
+} from '../../../domain/debts/reminders/reminderList';
 import type { Customer, CustomerSummary } from '../../../domain/debts/types';
 import type { Settings } from '../../../domain/ledger/settings';
 import { formatInteger, formatMoney } from '../../../domain/money';
@@ -40,7 +43,7 @@ function ReasonBadge({ summary, today }: Omit<ReminderRowProps, 'settings'>): Re
     );
   }
   const dayCount = summary.lastEntryAt ? countDaysBetween(getDay(summary.lastEntryAt), today) : 0;
-  if (dayCount < SILENT_DAY_COUNT) return null;
+  if (dayCount < INACTIVE_DAY_COUNT) return null;
   return <Badge label={t('collection.reminders.silent', { dayCount: formatInteger(dayCount) })} />;
 }
 

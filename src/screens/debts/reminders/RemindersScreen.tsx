@@ -18,7 +18,7 @@ import { canReceiveMessages } from '../../../domain/debts/reminders/messageLinks
 import {
   isRecentlyReminded,
   listCustomersToRemind,
-  SILENT_DAY_COUNT,
+  INACTIVE_DAY_COUNT,
 } from '../../../domain/debts/reminders/reminderList';
 import { formatInteger, sumAmounts } from '../../../domain/money';
 import { useLedger } from '../../../hooks/useLedger';
@@ -94,7 +94,7 @@ export function RemindersScreen(): ReactElement {
   const emptyState = (
     <EmptyState
       title={t('collection.reminders.emptyTitle')}
-      message={t('collection.reminders.emptyMessage', { dayCount: SILENT_DAY_COUNT })}
+      message={t('collection.reminders.emptyMessage', { dayCount: INACTIVE_DAY_COUNT })}
     >
       {lists.all.length > 0 ? (
         <Button

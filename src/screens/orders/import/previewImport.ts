@@ -85,7 +85,7 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const fileCount = pickedFiles.length;
 
-  /** SheetJS blocks the thread, so the bar is painted and a cancel is heard between its calls. */
+  /** SheetJS blocks the thread, so the bar is painted and a cancel is handled between its calls. */
   async function reportProgress(progress: number, fileNumber: number | null): Promise<void> {
     if (!signal.aborted) onProgress({ progress, fileNumber, fileCount });
     await yieldToEventLoop();

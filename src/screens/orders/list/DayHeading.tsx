@@ -20,7 +20,7 @@ export function DayHeading({ orders, index, today }: DayHeadingProps): ReactElem
   const summary = summarizeDayAt(orders, index);
   if (summary === null) return null;
   const { day, orderCount, total, cancelledCount } = summary;
-  const figures = [
+  const captionParts = [
     orderCount > 0 &&
       t('orders.list.daySummary', {
         orderCount: formatInteger(orderCount),
@@ -28,6 +28,6 @@ export function DayHeading({ orders, index, today }: DayHeadingProps): ReactElem
       }),
     cancelledCount > 0 &&
       t('orders.list.dayCancelled', { orderCount: formatInteger(cancelledCount) }),
-  ].filter((figure) => figure !== false);
-  return <ListHeading title={formatDayHeading(day, today)} figures={figures} />;
+  ].filter((part) => part !== false);
+  return <ListHeading title={formatDayHeading(day, today)} captionParts={captionParts} />;
 }

@@ -5,19 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { formatInteger, formatMoney } from '../../../domain/money';
 import { findExceededMethodLimit, getThresholdStatus } from '../../../domain/tax/threshold';
-import type { PeriodEstimate, YearFigures } from '../../../domain/tax/yearFigures';
+import type { PeriodEstimate, YearTaxData } from '../../../domain/tax/yearTaxData';
 import { formatBillions } from '../../../formatters/taxFormat';
 
 export interface EstimateProps {
-  readonly figures: YearFigures;
+  readonly taxData: YearTaxData;
   readonly estimate: PeriodEstimate;
 }
 
 /** A household that owes no tax can claim back all that a marketplace withheld. */
-export function RefundNotice({ figures }: { figures: YearFigures }): ReactElement | null {
+export function RefundNotice({ taxData }: { taxData: YearTaxData }): ReactElement | null {
   const { t } = useTranslation();
-  const { vat, pit, isEstimate } = figures.withheld;
-  const status = getThresholdStatus(figures);
+  const { vat, pit, isEstimate } = taxData.withheld;
+  const status = getThresholdStatus(taxData);
   if (vat + pit === 0 || status === 'passed') return null;
   const amounts = t('tax.withheld.amounts', { vat: formatMoney(vat), pit: formatMoney(pit) });
   const message = t(status === 'exempt' ? 'tax.withheld.refund' : 'tax.withheld.possibleRefund', {
@@ -27,16 +27,16 @@ export function RefundNotice({ figures }: { figures: YearFigures }): ReactElemen
 }
 
 /** Such payouts show that the recorded revenue is incomplete. */
-export function MissingOrdersNotice({ figures }: { figures: YearFigures }): ReactElement | null {
+export function MissingOrdersNotice({ taxData }: { taxData: YearTaxData }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (figures.unmatchedPayoutCount === 0 || figures.revenue.typed !== null) return null;
+  if (taxData.unmatchedPayoutCount === 0 || taxData.revenue.typed !== null) return null;
   return (
     <Notice
       tone="warning"
       icon="file-alert-outline"
       message={t('tax.withheld.missingOrders', {
-        payoutCount: formatInteger(figures.unmatchedPayoutCount),
+        payoutCount: formatInteger(taxData.unmatchedPayoutCount),
       })}
       actions={[
         {
@@ -59,10 +59,10 @@ export function MissingCostsNotice({
   return lacksCosts ? <Notice tone="warning" message={t('tax.noCosts')} /> : null;
 }
 
-export function MethodNotices({ figures, estimate }: EstimateProps): ReactElement {
+export function MethodNotices({ taxData, estimate }: EstimateProps): ReactElement {
   const { t } = useTranslation();
   const { incomeMethodSaving: saving, input, period, isExempt } = estimate;
-  const exceededLimit = findExceededMethodLimit(figures);
+  const exceededLimit = findExceededMethodLimit(taxData);
   const isProvisional = input.method === 'income' && period !== 'year' && !isExempt;
 
   function formatComparison(amount: number): string {

@@ -26,9 +26,9 @@ interface LiveEstimateProps extends EstimateProps {
 export function LiveEstimate({ onSaleSaved, ...props }: LiveEstimateProps): ReactElement {
   const { t } = useTranslation();
   const { executeCommand, isSaving } = useCommand();
-  const { figures, estimate } = props;
-  const draft = createEstimateDraft(figures, estimate);
-  const rate = formatPercent(figures.ruleSet.pitReductionRate);
+  const { taxData, estimate } = props;
+  const draft = createEstimateDraft(taxData, estimate);
+  const rate = formatPercent(taxData.ruleSet.pitReductionRate);
   return (
     <>
       <TaxResult
@@ -37,18 +37,18 @@ export function LiveEstimate({ onSaleSaved, ...props }: LiveEstimateProps): Reac
         reductionLabel={t('tax.pitReductionWithRate', { rate })}
       />
       <MissingCostsNotice estimate={estimate} />
-      <TaxActions year={figures.year} period={estimate.period} onSaleSaved={onSaleSaved} />
-      {getThresholdStatus(figures) === 'passed' ? null : <ThresholdNotice figures={figures} />}
+      <TaxActions year={taxData.year} period={estimate.period} onSaleSaved={onSaleSaved} />
+      {getThresholdStatus(taxData) === 'passed' ? null : <ThresholdNotice taxData={taxData} />}
       <RevenueCard {...props} />
-      <RefundNotice figures={figures} />
+      <RefundNotice taxData={taxData} />
       <MethodCard {...props} />
       <TaxSteps estimate={draft} />
-      <AdjustmentsCard figures={figures} />
+      <AdjustmentsCard taxData={taxData} />
       {draft.withheld && !estimate.isExempt ? (
         <WithheldTaxCard
           due={draft}
           withheld={draft.withheld}
-          isProvisional={figures.revenue.forecast !== null}
+          isProvisional={taxData.revenue.forecast !== null}
         />
       ) : null}
       <Button

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { IconName } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { getThresholdStatus, type ThresholdStatus } from '../../../domain/tax/threshold';
-import type { YearFigures } from '../../../domain/tax/yearFigures';
+import type { YearTaxData } from '../../../domain/tax/yearTaxData';
 import { formatThresholdStatus } from '../../../formatters/taxFormat';
 import type { Tone } from '../../../theme/colors';
 
@@ -17,11 +17,11 @@ const APPEARANCES: Record<ThresholdStatus, { tone: Tone; icon: IconName }> = {
   passed: { tone: 'warning', icon: 'calendar-clock' },
 };
 
-export function ThresholdNotice({ figures }: { figures: YearFigures }): ReactElement {
+export function ThresholdNotice({ taxData }: { taxData: YearTaxData }): ReactElement {
   return (
     <Notice
-      {...APPEARANCES[getThresholdStatus(figures)]}
-      message={formatThresholdStatus(figures)}
+      {...APPEARANCES[getThresholdStatus(taxData)]}
+      message={formatThresholdStatus(taxData)}
     />
   );
 }

@@ -19,16 +19,16 @@ const DUTY_ICONS: Record<Duty['kind'], IconName> = {
 };
 
 export function DutiesCard({
-  figures,
+  taxData,
   estimate,
   wasAboveLastYear,
 }: EstimateProps & { wasAboveLastYear: boolean }): ReactElement {
   const { t } = useTranslation();
-  const status = getThresholdStatus(figures);
+  const status = getThresholdStatus(taxData);
   const canPassThreshold = status !== 'passed' && status !== 'exempt' && !wasAboveLastYear;
   const isQuarterUnknown =
-    status === 'passed' && findThresholdQuarter(figures) === null && !wasAboveLastYear;
-  const rate = formatPercent(figures.ruleSet.pitReductionRate);
+    status === 'passed' && findThresholdQuarter(taxData) === null && !wasAboveLastYear;
+  const rate = formatPercent(taxData.ruleSet.pitReductionRate);
   const notes = [
     wasAboveLastYear && t('tax.duties.aboveLastYear'),
     isQuarterUnknown && t('tax.duties.unknownQuarter'),
@@ -39,8 +39,8 @@ export function DutiesCard({
   return (
     <Card>
       <SectionTitle>{t('tax.duties.title')}</SectionTitle>
-      {listDuties(figures, wasAboveLastYear).map((duty) => {
-        const { title, deadline } = formatDuty(duty, figures.year);
+      {listDuties(taxData, wasAboveLastYear).map((duty) => {
+        const { title, deadline } = formatDuty(duty, taxData.year);
         return (
           <MenuRow
             key={title}

@@ -9,7 +9,7 @@ import { BackHeader } from '../../../components/screen/ScreenHeader';
 import { useOpenSheet } from '../../../components/sheets/SheetProvider';
 import { getBookKind } from '../../../domain/tax/bookKind';
 import { wasAboveThresholdLastYear } from '../../../domain/tax/duties';
-import { estimatePeriod, getYearFigures } from '../../../domain/tax/yearFigures';
+import { estimatePeriod, getYearTaxData } from '../../../domain/tax/yearTaxData';
 import { useLedger } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useToday';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -28,27 +28,27 @@ export function FilingScreen({ route }: ScreenProps<'Filing'>): ReactElement {
   const ledger = useLedger();
   const today = useToday();
   const openSheet = useOpenSheet();
-  const figures = getYearFigures(ledger, year, today);
-  const estimate = estimatePeriod(figures, 'year');
-  const { withheld } = figures;
-  const bookKind = getBookKind(ledger, figures, estimate, today);
+  const taxData = getYearTaxData(ledger, year, today);
+  const estimate = estimatePeriod(taxData, 'year');
+  const { withheld } = taxData;
+  const bookKind = getBookKind(ledger, taxData, estimate, today);
   return (
     <FormLayout header={<BackHeader title={t('tax.filing.title', { year })} />}>
-      <ThresholdNotice figures={figures} />
-      <CreditQuestion uncountedCredit={figures.undecidedCredit} />
-      <MissingOrdersNotice figures={figures} />
-      <TypedYearConflict figures={figures} />
+      <ThresholdNotice taxData={taxData} />
+      <CreditQuestion uncountedCredit={taxData.undecidedCredit} />
+      <MissingOrdersNotice taxData={taxData} />
+      <TypedYearConflict taxData={taxData} />
       <DutiesCard
-        figures={figures}
+        taxData={taxData}
         estimate={estimate}
         wasAboveLastYear={wasAboveThresholdLastYear(ledger, year, today)}
       />
-      {figures.revenue.amounts.year > 0 ? <QuarterRevenueCard figures={figures} /> : null}
+      {taxData.revenue.amounts.year > 0 ? <QuarterRevenueCard taxData={taxData} /> : null}
       {withheld.vat + withheld.pit > 0 ? (
         <WithheldTaxCard
           due={estimate.result}
           withheld={withheld}
-          isProvisional={figures.revenue.forecast !== null}
+          isProvisional={taxData.revenue.forecast !== null}
         />
       ) : null}
       <Card>

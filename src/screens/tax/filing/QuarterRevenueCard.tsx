@@ -5,15 +5,15 @@ import { Caption, SectionTitle } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { findThresholdQuarter } from '../../../domain/tax/threshold';
 import { QUARTERS, type Quarter, type TaxPeriod } from '../../../domain/tax/types';
-import type { YearFigures } from '../../../domain/tax/yearFigures';
 import { isShareOfYear, splitRevenueByChannel } from '../../../domain/tax/yearRevenue';
+import type { YearTaxData } from '../../../domain/tax/yearTaxData';
 import { formatBillions } from '../../../formatters/taxFormat';
 import { AmountTable, type AmountRow } from './AmountTable';
 
-export function QuarterRevenueCard({ figures }: { figures: YearFigures }): ReactElement {
+export function QuarterRevenueCard({ taxData }: { taxData: YearTaxData }): ReactElement {
   const { t } = useTranslation();
-  const { revenue, ruleSet } = figures;
-  const thresholdQuarter = findThresholdQuarter(figures);
+  const { revenue, ruleSet } = taxData;
+  const thresholdQuarter = findThresholdQuarter(taxData);
   const hasPlatformRevenue = revenue.recorded.year.platform > 0;
   const columns = t('tax.filing.columns', { returnObjects: true });
 

@@ -18,7 +18,7 @@ import {
   revenueBookHeaderSchema,
 } from '../../../domain/tax/revenueBookHeader';
 import type { RevenueBookHeader } from '../../../domain/tax/types';
-import { estimatePeriod, getYearFigures } from '../../../domain/tax/yearFigures';
+import { estimatePeriod, getYearTaxData } from '../../../domain/tax/yearTaxData';
 import { createRevenueBooks } from '../../../formatters/revenueBook';
 import { selectRevenueBookContent } from '../../../formatters/revenueBookContent';
 import { formatPeriod } from '../../../formatters/taxFormat';
@@ -48,10 +48,10 @@ export function RevenueBookSheet({ year, period }: YearPeriod): ReactElement {
     resolver: yupResolver(revenueBookHeaderSchema),
   });
 
-  const figures = getYearFigures(ledger, year, today);
-  const estimate = estimatePeriod(figures, period);
+  const taxData = getYearTaxData(ledger, year, today);
+  const estimate = estimatePeriod(taxData, period);
   const { input } = estimate;
-  const kind = getBookKind(ledger, figures, estimate, today);
+  const kind = getBookKind(ledger, taxData, estimate, today);
 
   const exportBook = handleSubmit(async (values) => {
     const revenueBookHeader = normalizeRevenueBookHeader(values);
@@ -60,7 +60,7 @@ export function RevenueBookSheet({ year, period }: YearPeriod): ReactElement {
     shareSpreadsheet(
       `so-doanh-thu-${year}${periodSuffix}.xlsx`,
       () => {
-        const content = selectRevenueBookContent(ledger, figures, estimate, today);
+        const content = selectRevenueBookContent(ledger, taxData, estimate, today);
         return createRevenueBooks(content, revenueBookHeader, today);
       },
       closeSheet,
@@ -91,7 +91,7 @@ export function RevenueBookSheet({ year, period }: YearPeriod): ReactElement {
           <TotalsLine label={t('tax.costs')} value={formatMoney(input.costs)} />
         ) : null}
       </TotalsBox>
-      <CreditQuestion uncountedCredit={figures.undecidedCredit} />
+      <CreditQuestion uncountedCredit={taxData.undecidedCredit} />
       {kind === 'income' ? <Caption>{t('tax.revenueBook.otherForms')}</Caption> : null}
       <Caption>{t('tax.revenueBook.hint')}</Caption>
       {HEADER_FIELDS.map((field) => (

@@ -7,15 +7,15 @@ import { MenuRow } from '../../../components/MenuRow';
 import { Toggle } from '../../../components/Toggle';
 import { formatPercent } from '../../../domain/money';
 import { setTaxChoices } from '../../../domain/tax/taxYearCommands';
-import type { YearFigures } from '../../../domain/tax/yearFigures';
+import type { YearTaxData } from '../../../domain/tax/yearTaxData';
 import { StoredAmountField } from './StoredAmountField';
 import { useQueuedCommand } from './useQueuedCommand';
 
 /** The inputs that few owners need. */
-export function AdjustmentsCard({ figures }: { figures: YearFigures }): ReactElement {
+export function AdjustmentsCard({ taxData }: { taxData: YearTaxData }): ReactElement {
   const { t } = useTranslation();
   const queueCommand = useQueuedCommand();
-  const { year, taxYear, withheld, ruleSet } = figures;
+  const { year, taxYear, withheld, ruleSet } = taxData;
   const vatLabel = t('tax.vatReduction', { rate: formatPercent(ruleSet.vatReductionRate) });
   return (
     <CollapsibleCard title={t('tax.advanced')}>

@@ -13,12 +13,12 @@ import { MethodNotices, type EstimateProps } from '../estimate/EstimateNotices';
 import { StoredAmountField } from './StoredAmountField';
 import { useQueuedCommand } from './useQueuedCommand';
 
-export function MethodCard({ figures, estimate }: EstimateProps): ReactElement {
+export function MethodCard({ taxData, estimate }: EstimateProps): ReactElement {
   const { t } = useTranslation();
   const queueCommand = useQueuedCommand();
-  const { year, sector, method, ruleSet, taxYear } = figures;
+  const { year, sector, method, ruleSet, taxYear } = taxData;
   const { period } = estimate;
-  const costs = figures.costs[period];
+  const costs = taxData.costs[period];
   const hasCostsBelowQuarters = (taxYear.typedCosts?.[period] ?? costs) < costs;
   return (
     <Card gap={12}>
@@ -51,7 +51,7 @@ export function MethodCard({ figures, estimate }: EstimateProps): ReactElement {
           defaultAmount={costs}
         />
       ) : null}
-      <MethodNotices figures={figures} estimate={estimate} />
+      <MethodNotices taxData={taxData} estimate={estimate} />
     </Card>
   );
 }

@@ -33,13 +33,13 @@ function LinkRow({
 }
 
 /** The lines of the automatic source, each leading to its records. */
-export function RecordedRevenue({ figures, estimate: { period } }: EstimateProps): ReactElement {
+export function RecordedRevenue({ taxData, estimate: { period } }: EstimateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const summary = figures.revenue.recorded[period];
-  const span = getPeriodSpan({ year: figures.year, period });
-  const isCreditInCounter = summary.uncountedCredit > 0 && figures.undecidedCredit === 0;
+  const summary = taxData.revenue.recorded[period];
+  const span = getPeriodSpan({ year: taxData.year, period });
+  const isCreditInCounter = summary.uncountedCredit > 0 && taxData.undecidedCredit === 0;
   return (
     <Column gap={8}>
       <View>

@@ -15,7 +15,7 @@ import {
   type ThresholdStatus,
 } from '../../../domain/tax/threshold';
 import { REVENUE_SOURCES } from '../../../domain/tax/types';
-import type { YearFigures } from '../../../domain/tax/yearFigures';
+import type { YearTaxData } from '../../../domain/tax/yearTaxData';
 import { formatBillions } from '../../../formatters/taxFormat';
 import { CreditQuestion } from '../../cash/CreditQuestion';
 import { MissingOrdersNotice, type EstimateProps } from '../estimate/EstimateNotices';
@@ -31,12 +31,12 @@ const STATUSES_WITHOUT_BAR: readonly ThresholdStatus[] = [
   'recordsPass',
 ];
 
-function ThresholdBar({ figures }: { figures: YearFigures }): ReactElement | null {
+function ThresholdBar({ taxData }: { taxData: YearTaxData }): ReactElement | null {
   const { t } = useTranslation();
-  if (STATUSES_WITHOUT_BAR.includes(getThresholdStatus(figures))) return null;
-  const threshold = figures.ruleSet.annualExemptRevenue;
-  const revenue = figures.revenue.amounts.year;
-  const quarter = findThresholdQuarter(figures);
+  if (STATUSES_WITHOUT_BAR.includes(getThresholdStatus(taxData))) return null;
+  const threshold = taxData.ruleSet.annualExemptRevenue;
+  const revenue = taxData.revenue.amounts.year;
+  const quarter = findThresholdQuarter(taxData);
   const isExceeded = revenue > threshold;
   const message =
     quarter === null
@@ -57,9 +57,9 @@ function ThresholdBar({ figures }: { figures: YearFigures }): ReactElement | nul
   );
 }
 
-function ForecastField({ figures }: { figures: YearFigures }): ReactElement | null {
+function ForecastField({ taxData }: { taxData: YearTaxData }): ReactElement | null {
   const { t } = useTranslation();
-  const { year, taxYear, revenue } = figures;
+  const { year, taxYear, revenue } = taxData;
   if (revenue.forecast === null) return null;
   const isTooLow = (taxYear.forecast ?? Infinity) < revenue.amounts.year;
   return (
@@ -81,8 +81,8 @@ function ForecastField({ figures }: { figures: YearFigures }): ReactElement | nu
 export function RevenueCard(props: EstimateProps): ReactElement {
   const { t } = useTranslation();
   const queueCommand = useQueuedCommand();
-  const { figures } = props;
-  const { year, taxYear } = figures;
+  const { taxData } = props;
+  const { year, taxYear } = taxData;
   return (
     <Card gap={12}>
       <SegmentedControl
@@ -97,10 +97,10 @@ export function RevenueCard(props: EstimateProps): ReactElement {
       ) : (
         <TypedRevenue {...props} />
       )}
-      <CreditQuestion uncountedCredit={figures.undecidedCredit} />
-      <MissingOrdersNotice figures={figures} />
-      <ThresholdBar figures={figures} />
-      <ForecastField figures={figures} />
+      <CreditQuestion uncountedCredit={taxData.undecidedCredit} />
+      <MissingOrdersNotice taxData={taxData} />
+      <ThresholdBar taxData={taxData} />
+      <ForecastField taxData={taxData} />
     </Card>
   );
 }

@@ -6,19 +6,19 @@ import { Notice } from '../../../components/Notice';
 import { formatMoney } from '../../../domain/money';
 import { hasConflictingYear, sumQuarters } from '../../../domain/tax/periodAmounts';
 import { setTaxAmount } from '../../../domain/tax/taxYearCommands';
-import type { YearFigures } from '../../../domain/tax/yearFigures';
 import { isShareOfYear } from '../../../domain/tax/yearRevenue';
+import type { YearTaxData } from '../../../domain/tax/yearTaxData';
 import type { EstimateProps } from '../estimate/EstimateNotices';
 import { StoredAmountField } from './StoredAmountField';
 import { useQueuedCommand } from './useQueuedCommand';
 
 /** Offers to drop a typed year that its typed quarters contradict. */
-export function TypedYearConflict({ figures }: { figures: YearFigures }): ReactElement | null {
+export function TypedYearConflict({ taxData }: { taxData: YearTaxData }): ReactElement | null {
   const { t } = useTranslation();
   const queueCommand = useQueuedCommand();
-  const { typed } = figures.revenue;
+  const { typed } = taxData.revenue;
   if (typed === null || !hasConflictingYear(typed)) return null;
-  const field = { year: figures.year, name: 'typedRevenue', period: 'year' } as const;
+  const field = { year: taxData.year, name: 'typedRevenue', period: 'year' } as const;
 
   function dropTypedYear(): void {
     // A focused field keeps showing its text.
@@ -43,9 +43,9 @@ export function TypedYearConflict({ figures }: { figures: YearFigures }): ReactE
   );
 }
 
-export function TypedRevenue({ figures, estimate: { period } }: EstimateProps): ReactElement {
+export function TypedRevenue({ taxData, estimate: { period } }: EstimateProps): ReactElement {
   const { t } = useTranslation();
-  const { year, taxYear, revenue } = figures;
+  const { year, taxYear, revenue } = taxData;
   const { typed, amounts, recorded } = revenue;
   const isBlankQuarter = typed !== null && period !== 'year' && typed[period] === undefined;
 
@@ -69,7 +69,7 @@ export function TypedRevenue({ figures, estimate: { period } }: EstimateProps): 
         field={{ year, name: 'typedRevenue', period }}
         defaultAmount={isBlankQuarter ? 0 : amounts[period]}
       />
-      <TypedYearConflict figures={figures} />
+      <TypedYearConflict taxData={taxData} />
     </>
   );
 }

@@ -11,7 +11,7 @@ export function useQueuedCommand(): <Input>(command: Command<Input>, input: Inpu
   const { session } = useAppData();
   const showToast = useShowToast();
   return (command, input) => {
-    session.execute(command, input).catch((error: unknown) => {
+    session.executeCommand(command, input).catch((error: unknown) => {
       showToast({ message: formatError(error, 'common.errors.writeFailed'), isError: true });
     });
   };

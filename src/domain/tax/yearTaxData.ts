@@ -15,7 +15,7 @@ import { getWithholding, type Withholding } from './withheldTax';
 import { getYearRevenue, type YearRevenue } from './yearRevenue';
 
 /** All that a year's estimates, duties and books are calculated from. */
-export interface YearFigures extends Withholding {
+export interface YearTaxData extends Withholding {
   readonly year: number;
   readonly hasEnded: boolean;
   readonly ruleSet: TaxRuleSet;
@@ -53,7 +53,7 @@ function sumDeductibleCosts(ledger: Ledger, year: number): QuarterAmounts {
   );
 }
 
-export function getYearFigures(ledger: Ledger, year: number, today: Day): YearFigures {
+export function getYearTaxData(ledger: Ledger, year: number, today: Day): YearTaxData {
   const { taxSector: sector = 'distribution', taxMethod: method = 'revenue' } = ledger.settings;
   const taxYear = getTaxYear(ledger, year);
   const revenue = getYearRevenue(ledger, year, today);
@@ -74,17 +74,17 @@ export function getYearFigures(ledger: Ledger, year: number, today: Day): YearFi
   };
 }
 
-export function estimatePeriod(figures: YearFigures, period: TaxPeriod): PeriodEstimate {
-  const { ruleSet, sector, method, taxYear } = figures;
-  const { amounts, typed, forecast } = figures.revenue;
+export function estimatePeriod(taxData: YearTaxData, period: TaxPeriod): PeriodEstimate {
+  const { ruleSet, sector, method, taxYear } = taxData;
+  const { amounts, typed, forecast } = taxData.revenue;
   // A running year's records are taxed as they stand, and the forecast is shown beside them.
   const isForecast = forecast !== null && (period !== 'year' || typed !== null);
   const input: TaxInput = {
     sector,
     method,
     revenue: amounts[period],
-    costs: figures.costs[period],
-    lossOffset: calculateLossOffset(amounts, figures.costs, period),
+    costs: taxData.costs[period],
+    lossOffset: calculateLossOffset(amounts, taxData.costs, period),
     annualRevenue: isForecast ? forecast : amounts.year,
     isVatReduced: taxYear.isVatReduced ?? false,
   };

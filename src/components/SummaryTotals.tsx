@@ -9,32 +9,32 @@ import { Icon } from './Icon';
 import { Row } from './layout';
 import { Touchable } from './Touchable';
 
-interface SummaryFigure {
+interface SummaryTotal {
   readonly label: string;
   readonly value: string;
   readonly onPress?: () => void;
 }
 
-type FigurePosition = 'left' | 'right' | 'line';
+type TotalPosition = 'left' | 'right' | 'line';
 
 /** Upper bounds of the mean character widths at font scale 1, in dp. */
 const LABEL_CHARACTER_WIDTH = 7.4;
 const VALUE_CHARACTER_WIDTH = 9.4;
 const CHEVRON_SIZE = 18;
 
-function estimateWidth({ label, value, onPress }: SummaryFigure, fontScale: number): number {
+function estimateWidth({ label, value, onPress }: SummaryTotal, fontScale: number): number {
   return Math.max(
     label.length * LABEL_CHARACTER_WIDTH * fontScale,
     value.length * VALUE_CHARACTER_WIDTH * fontScale + (onPress ? CHEVRON_SIZE : 0),
   );
 }
 
-function Figure({
+function Total({
   label,
   value,
   onPress,
   position,
-}: SummaryFigure & { position: FigurePosition }): ReactElement {
+}: SummaryTotal & { position: TotalPosition }): ReactElement {
   const accessibleName = `${label}: ${value}`;
   const content = (
     <>
@@ -64,22 +64,22 @@ function Figure({
   );
 }
 
-/** Two figures in the corners of a `SummaryCard`, or one on each line where they do not fit. */
-export function SummaryFigures({ figures }: { figures: readonly SummaryFigure[] }): ReactElement {
+/** Two totals in the corners of a `SummaryCard`, or one on each line where they do not fit. */
+export function SummaryTotals({ totals }: { totals: readonly SummaryTotal[] }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const compactScale = Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
-  const totalWidth = figures.reduce((sum, figure) => sum + estimateWidth(figure, compactScale), 0);
-  const isSideBySide = figures.length === 2 && totalWidth <= width - CARD_HORIZONTAL_INSET;
+  const combinedWidth = totals.reduce((sum, total) => sum + estimateWidth(total, compactScale), 0);
+  const isSideBySide = totals.length === 2 && combinedWidth <= width - CARD_HORIZONTAL_INSET;
 
-  function getPosition(index: number): FigurePosition {
+  function getPosition(index: number): TotalPosition {
     if (!isSideBySide) return 'line';
     return index === 0 ? 'left' : 'right';
   }
 
   return (
     <View style={isSideBySide && styles.sideBySide}>
-      {figures.map((figure, index) => (
-        <Figure key={figure.label} {...figure} position={getPosition(index)} />
+      {totals.map((total, index) => (
+        <Total key={total.label} {...total} position={getPosition(index)} />
       ))}
     </View>
   );
