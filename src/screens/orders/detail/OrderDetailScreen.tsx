@@ -41,13 +41,9 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactE
       ) : null}
       <RecipientCard order={order} />
       <OrderReceipt order={order} codState={codState} />
-      {isPainted ? (
-        <>
-          <PayoutCard order={order} />
-          <DeliveryCard order={order} />
-          <StatusHistory order={order} />
-        </>
-      ) : null}
+      <PayoutCard order={order} />
+      <DeliveryCard order={order} />
+      {isPainted ? <StatusHistory order={order} /> : null}
     </FormLayout>
   );
 }
