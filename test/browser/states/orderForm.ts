@@ -1,6 +1,21 @@
 import { fillFields, openOrder, pressControls, waitForText } from '../steps';
 
+/** Only the plain preview keeps a draft across a reload. */
+async function reloadWithDraft({ page }) {
+  await page.waitForFunction(() =>
+    Object.keys(localStorage).some((key) => key.includes('orderDraft')),
+  );
+  await page.reload();
+}
+
 export const STATES = {
+  'order-form-draft': [
+    undefined,
+    pressControls('Đơn hàng', 'Thêm đơn hàng'),
+    fillFields({ 'Tên khách': 'Đỗ Lan' }),
+    reloadWithDraft,
+    waitForText('đang nhập dở'),
+  ],
   'order-form': ['sample', ...openOrder, pressControls('Tuỳ chọn khác', 'Sửa đơn')],
   'order-form-items': [
     'sample',

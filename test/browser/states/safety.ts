@@ -16,6 +16,11 @@ async function advancePastTimeout({ page }) {
 export const STATES = {
   'start-timeout': ['loading', advancePastTimeout, waitForText('lâu hơn mọi khi')],
   'start-behind': ['behind', waitForText('Lấy lại bản')],
+  'start-keep-stored': [
+    'behind',
+    pressControls('Dùng tiếp sổ trên máy'),
+    waitForText('Dùng sổ đang thiếu?'),
+  ],
   'start-remains': ['unreadable-without-snapshot', waitForText('Lấy lại phần đọc được')],
   'start-restore': ['emptied', pressControls(/^Lấy lại bản/), waitForText('Khôi phục bản này')],
   'backup-reminder': ['backup-due', waitForText('Sao lưu ngay')],

@@ -54,6 +54,18 @@ export const STATES = {
     pressControls('Nhập thiếu', '8', '5', '0', '000'),
   ],
   'supplier-payment': ['sample', ...openBeerAgent, pressControls('Trả tiền', /^Trả hết/)],
+  'supplier-overpayment': [
+    'sample',
+    ...openBeerAgent,
+    pressControls('Trả tiền', '9', '0', '000', '000', /^Trả 90/),
+    waitForText('Trả quá số nợ'),
+  ],
+  'supplier-overpaid': [
+    'sample',
+    ...openBeerAgent,
+    pressControls('Trả tiền', '9', '0', '000', '000', /^Trả 90/, 'Vẫn trả'),
+    waitForText('Tiệm trả dư'),
+  ],
   'supplier-menu': ['sample', ...openBeerAgent, pressControls('Tuỳ chọn khác')],
   'supplier-delete': [
     'sample',

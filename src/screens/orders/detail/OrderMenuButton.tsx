@@ -49,7 +49,7 @@ export function OrderMenuButton({ order, codState }: OrderPartProps): ReactEleme
             onPress: () => navigation.navigate('OrderForm', { orderId }),
           },
           {
-            icon: 'content-duplicate',
+            icon: 'cart-plus',
             title: t('orders.detail.duplicate'),
             onPress: () => navigation.navigate('OrderForm', { copiedOrderId: orderId }),
           },
