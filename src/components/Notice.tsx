@@ -22,6 +22,9 @@ interface NoticeProps {
   readonly actions?: readonly LabelledAction[];
 }
 
+/** At this scale the largest amount still fits on one line inside a card at 320 dp. */
+const MAX_MESSAGE_FONT_SCALE = 1.8;
+
 export function Notice({
   message,
   tone = 'info',
@@ -38,7 +41,12 @@ export function Notice({
     </Touchable>
   ));
   const text = (
-    <AppText variant="caption" color={foreground} style={styles.message}>
+    <AppText
+      variant="caption"
+      color={foreground}
+      maxFontSizeMultiplier={MAX_MESSAGE_FONT_SCALE}
+      style={styles.message}
+    >
       {message}
     </AppText>
   );
