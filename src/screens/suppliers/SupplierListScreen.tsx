@@ -24,7 +24,7 @@ import { SUPPLIER_WORDING } from '../debts/accountWording';
 import { AccountRow } from '../debts/overview/AccountRow';
 import { SupplierEntrySheet } from './SupplierEntrySheet';
 
-const SCREENFUL_SUPPLIER_COUNT = 10;
+const SCREENFUL_SUPPLIER_COUNT = 8;
 
 function SupplierCard({ overview }: { overview: SupplierOverview }): ReactElement {
   const { t } = useTranslation();
