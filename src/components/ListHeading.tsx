@@ -7,10 +7,10 @@ import { WrapRow } from './layout';
 interface ListHeadingProps {
   readonly title: string;
   /** The section's totals. */
-  readonly captionParts: readonly string[];
+  readonly captionParts?: readonly string[];
 }
 
-export function ListHeading({ title, captionParts }: ListHeadingProps): ReactElement {
+export function ListHeading({ title, captionParts = [] }: ListHeadingProps): ReactElement {
   return (
     <WrapRow style={styles.heading}>
       <Caption isCompact role="heading" weight="semiBold">

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Caption } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
+import { ListHeading } from '../../../components/ListHeading';
 import { getIndexKey, ScreenList } from '../../../components/screen/ScreenList';
 import { getDay } from '../../../domain/calendar';
 import { calculateHistory, type HistoryLine } from '../../../domain/debts/history';
@@ -45,11 +45,7 @@ export function HistoryList<Entry extends AccountEntry>({
         const isFirstOfDay = newerEntry === undefined || getDay(newerEntry.occurredAt) !== day;
         return (
           <>
-            {isFirstOfDay ? (
-              <Caption isCompact role="heading" weight="semiBold" style={{ marginTop: 16 }}>
-                {formatDayHeading(day, today)}
-              </Caption>
-            ) : null}
+            {isFirstOfDay ? <ListHeading title={formatDayHeading(day, today)} /> : null}
             {renderLine(item)}
           </>
         );

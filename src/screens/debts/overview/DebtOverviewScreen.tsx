@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Caption } from '../../../components/AppText';
 import { SearchField } from '../../../components/fields/SearchField';
 import { IconButton } from '../../../components/IconButton';
 import { Column } from '../../../components/layout';
+import { ListHeading } from '../../../components/ListHeading';
 import { QuickActions } from '../../../components/QuickActions';
 import { Screen } from '../../../components/screen/Screen';
 import { getIndexKey, ScreenList } from '../../../components/screen/ScreenList';
@@ -69,11 +69,7 @@ export function DebtOverviewScreen(): ReactElement {
     const isFirstPaidUp = summary.balance <= 0 && (summaries[index - 1]?.balance ?? 0) > 0;
     return (
       <>
-        {isFirstPaidUp ? (
-          <Caption role="heading" weight="semiBold" style={{ marginTop: 16 }}>
-            {t('debts.overview.paidUp')}
-          </Caption>
-        ) : null}
+        {isFirstPaidUp ? <ListHeading title={t('debts.overview.paidUp')} /> : null}
         <SearchResultRow summary={summary} today={today} onSaved={clearSearch} />
       </>
     );
